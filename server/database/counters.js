@@ -1,0 +1,38 @@
+import { sql } from 'kysely'
+import { digest } from './digest.js'
+
+/* Counters that expire, shared by every instance: rate limits and used nonces.
+
+A row is { key, count, expires_at }, with expires_at in ms since the epoch.
+*/
+
+export const counterKeys = {
+  address: network => `address:${digest(network)}`,
+  failedSignIns: email => `failures:${digest(email)}`,
+  nonce: nonce => `nonce:${digest(nonce)}`,
+  reading: userId => `reading:${userId}`,
+}
+
+/** Adds one, atomically. A counter that is missing or expired starts at 1 and lasts until `expiresAt`. */
+export async function addToCounter(db, key, now, expiresAt) {
+  const { rows } = await sql`
+    insert into counters (key, count, expires_at) values (${key}, 1, ${expiresAt})
+    on conflict (key) do update set
+      count = case when counters.expires_at > ${now} then counters.count + 1 else 1 end,
+      expires_at = case when counters.expires_at > ${now} then counters.expires_at else excluded.expires_at end
+    returning count, expires_at
+  `.execute(db)
+  return rows[0]
+}
+
+export const readCounter = (db, key, now) =>
+  db
+    .selectFrom('counters')
+    .selectAll()
+    .where('key', '=', key)
+    .where('expires_at', '>', now)
+    .executeTakeFirst()
+
+export const deleteCounter = (db, key) => db.deleteFrom('counters').where('key', '=', key).execute()
+
+export const sweepCounters = (db, now) => db.deleteFrom('counters').where('expires_at', '<=', now).execute()

@@ -1,0 +1,19 @@
+import { buildApp } from './app.js'
+import { openDatabase } from './database/open.js'
+import { rulesReader } from './reader/rules/index.js'
+import { readSettings } from './settings.js'
+
+try {
+  const settings = readSettings(process.env)
+  const reader = rulesReader
+  const db = await openDatabase(settings.database)
+  const app = buildApp({ db, reader, settings })
+  app.addHook('onClose', () => db.destroy())
+
+  const address = await app.listen(settings.listen)
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.close())
+  console.log(`Server listening at ${address} (reader: ${reader.name})`)
+} catch (error) {
+  console.error(`The server could not start: ${error.message || error.code}`)
+  process.exit(1)
+}

@@ -1,0 +1,26 @@
+import { randomBytes } from 'node:crypto'
+import { signUpInput } from './accounts/inputs.js'
+import { setPassword } from './accounts/users.js'
+import { openDatabase } from './database/open.js'
+import { readInput } from './http/input.js'
+import { readSettings } from './settings.js'
+
+try {
+  if (process.argv.length !== 3) throw new Error('Usage: npm run reset-password -- <e-mail>')
+  // The password comes from the environment, since other users of a machine can list arguments.
+  const chosen = process.env.NEW_PASSWORD
+  const credentials = readInput(signUpInput, {
+    email: process.argv[2],
+    password: chosen || randomBytes(12).toString('base64url'),
+  })
+
+  const db = await openDatabase(readSettings(process.env).database)
+  const found = await setPassword(db, credentials).finally(() => db.destroy())
+  if (!found) throw new Error(`No account signs in with a password as ${credentials.email}.`)
+
+  console.log(`${credentials.email} is signed out everywhere and has a new password.`)
+  if (!chosen) console.log(`Password: ${credentials.password}`)
+} catch (error) {
+  console.error(error.message || error.code)
+  process.exitCode = 1
+}
