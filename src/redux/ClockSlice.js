@@ -1,0 +1,20 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+/*
+{ now: ms, uses24h: boolean }
+The time that screens draw by. Not stored. The zone is in the settings.
+*/
+
+const slice = createSlice({
+  name: 'clock',
+  initialState: { now: 0, uses24h: true },
+  reducers: {
+    // The payload also has `timezone`, and `asked`: the commitments whose check-ins came due.
+    timePassed: (state, { payload: { now, uses24h } }) => ({ now, uses24h }),
+  },
+})
+
+export const { timePassed } = slice.actions
+export default slice.reducer
+
+export const selectNow = state => state.clock.now

@@ -1,0 +1,41 @@
+import { MINUTE, toIso, toMs } from '../domain/time'
+import { selectOpenCommitments } from './CommitmentsSlice'
+import { readClock } from './readClock'
+import { selectSnackbar, snackbarExpired, SNACKBAR_MS } from './SnackbarSlice'
+
+function nextMoment(state, now) {
+  let soonest = toIso((Math.floor(now / MINUTE) + 1) * MINUTE)
+  for (const { state: status, nextCheckinAt } of selectOpenCommitments(state)) {
+    if (status === 'active' && nextCheckinAt < soonest) soonest = nextCheckinAt
+  }
+  return toMs(soonest)
+}
+
+/** Reads the clock each minute and when a check-in comes due, and ends the snackbar. Returns how to stop. */
+export function keepTime(store, clock) {
+  let clockTimer, snackbarTimer
+  let seen = {}
+
+  function setTimers() {
+    const state = store.getState()
+    if (state.clock !== seen.clock || state.commitments !== seen.commitments) {
+      const now = clock.now()
+      clearTimeout(clockTimer)
+      clockTimer = setTimeout(() => store.dispatch(readClock()), nextMoment(state, now) - now)
+    }
+    if (selectSnackbar(state) !== selectSnackbar(seen)) {
+      clearTimeout(snackbarTimer)
+      if (selectSnackbar(state))
+        snackbarTimer = setTimeout(() => store.dispatch(snackbarExpired()), SNACKBAR_MS)
+    }
+    seen = state
+  }
+
+  setTimers()
+  const unsubscribe = store.subscribe(setTimers)
+  return () => {
+    unsubscribe()
+    clearTimeout(clockTimer)
+    clearTimeout(snackbarTimer)
+  }
+}

@@ -1,0 +1,50 @@
+import { checkEntitlement } from './EntitlementSlice'
+import { keepTime } from './keepTime'
+import { connectionChanged } from './NetworkSlice'
+import { notificationsCleared } from './NotificationsSlice'
+import { createNotificationSync } from './notificationSync'
+import { createPersistence } from './persistence'
+import { readClock } from './readClock'
+import { createStore, rootReducer } from './store'
+
+/**
+ * Loads one account's data into a store of its own and keeps watch over it until `close`.
+ * No state is shared between accounts. Rejects, having written nothing, if the data cannot be read.
+ */
+export async function openAccount({ user, keyPrefix, isNewSignIn }, services) {
+  const { appState, clock, keyValue, network, notifier } = services
+  const persistence = createPersistence({ keyValue, keyPrefix, userId: user.id })
+  const extra = { ...services, user, billing: services.billingFor(keyPrefix) }
+  const store = createStore(persistence.wrap(rootReducer), extra)
+  await persistence.load(store)
+
+  // The phone's notifications were cleared since these records were made, so none of them fired.
+  if (isNewSignIn) store.dispatch(notificationsCleared())
+  const sync = createNotificationSync({ store, notifier, clock })
+  await sync.readPermission()
+  store.dispatch(readClock())
+  await store.dispatch(checkEntitlement())
+  sync.start()
+
+  const stops = [
+    keepTime(store, clock),
+    network.subscribe(isOnline => store.dispatch(connectionChanged(isOnline))),
+    appState.subscribe(isInFront => {
+      if (!isInFront) return persistence.flush()
+      store.dispatch(readClock())
+      store.dispatch(checkEntitlement())
+      sync.refresh()
+    }),
+  ]
+
+  let closing
+  async function close() {
+    stops.forEach(stop => stop())
+    await sync.stop()
+    await persistence.close()
+  }
+
+  const account = { store, user, sync, flush: persistence.flush, close: () => (closing ??= close()) }
+  extra.account = account
+  return account
+}

@@ -1,0 +1,31 @@
+import { create } from '../domain/lifecycle'
+import { toIso, toMs } from '../domain/time'
+
+export const NOW = toMs('2027-01-06T10:00:00Z')
+
+let lastId = 0
+export const newId = () => `id-${++lastId}`
+
+export const iso = text => toIso(toMs(text))
+
+export const settingsWith = overrides => ({
+  notificationsOn: true,
+  lockPreview: 'hidden',
+  quietStart: null,
+  quietEnd: null,
+  timezone: 'Europe/London',
+  ...overrides,
+})
+
+/** The context that the rules take, at a time given in ms or as ISO text. */
+export const contextAt = (time, settings) => ({
+  now: typeof time === 'string' ? toMs(time) : time,
+  settings: settingsWith(settings),
+  notifies: true,
+  newId,
+})
+
+export function aCommitment({ dueAt = '2027-01-07T10:00Z', ...fields } = {}, createdAt = NOW) {
+  const defaults = { userId: 'user-1', rawText: 'Send the proposal', leadMin: 0, source: 'manual' }
+  return create({ ...defaults, dueAt: iso(dueAt), ...fields }, contextAt(createdAt))
+}
