@@ -1,11 +1,12 @@
 import { buildApp } from './app.js'
 import { openDatabase } from './database/open.js'
+import { createModelReader } from './reader/model/index.js'
 import { rulesReader } from './reader/rules/index.js'
 import { readSettings } from './settings.js'
 
 try {
   const settings = readSettings(process.env)
-  const reader = rulesReader
+  const reader = settings.model ? createModelReader(settings.model) : rulesReader
   const db = await openDatabase(settings.database)
   const app = buildApp({ db, reader, settings })
   app.addHook('onClose', () => db.destroy())

@@ -1,14 +1,22 @@
 import { fileURLToPath } from 'node:url'
+import ipaddr from 'ipaddr.js'
 import { z } from 'zod'
 
 const projectData = fileURLToPath(new URL('../data', import.meta.url))
 const perMinute = z.coerce.number().int().min(1).max(1e9).default(30)
+const addressList = z
+  .string()
+  .transform(list => list.split(',').map(entry => entry.trim()))
+  .refine(
+    entries => entries.every(entry => ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)),
+    'must be IP addresses or CIDR ranges, separated by commas',
+  )
 
 const environment = z
   .object({
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     HOST: z.string().default('127.0.0.1'),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: addressList.optional(),
     DATA_DIR: z.string().default(projectData),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
     AUTH_REQUESTS_PER_MINUTE: perMinute,

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { test } from 'node:test'
+import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose'
+import { sweepCounters } from '../database/counters.js'
+import { sendJson, startApp, startStandIn } from '../testing/app.js'
+import { assertError, statusesOf, times } from '../testing/client.js'
+
+const BOTH = { APPLE_BUNDLE_ID: 'com.example.tracker', GOOGLE_WEB_CLIENT_ID: 'web-client' }
+const CLAIMS = {
+  apple: { iss: 'https://appleid.apple.com', aud: BOTH.APPLE_BUNDLE_ID, sub: 'person-1' },
+  google: { iss: 'https://accounts.google.com', aud: BOTH.GOOGLE_WEB_CLIENT_ID, sub: 'person-1' },
+}
+const [providerKeys, otherKeys] = await Promise.all(times(2, () => generateKeyPair('RS256')))
+const keySet = { keys: [{ ...(await exportJWK(providerKeys.publicKey)), kid: 'current' }] }
+
+const signedBy = (keys, kid) => claims =>
+  new SignJWT(claims).setProtectedHeader({ alg: 'RS256', kid }).sign(keys.privateKey)
+
+async function start(t, { env = BOTH, keysStatus } = {}) {
+  const keysUrl = await startStandIn(t, (request, response) => sendJson(response, keySet, keysStatus))
+  const api = await startApp(t, { env, keysUrl })
+  const send = body => api.call('POST', '/auth/platform', { body })
+  async function credential(provider, claims, sign = signedBy(providerKeys, 'current')) {
+    const nonce = randomUUID()
+    const exp = Math.floor(api.clock() / 1000) + 600
+    return { provider, nonce, identityToken: await sign({ ...CLAIMS[provider], exp, nonce, ...claims }) }
+  }
+  return { ...api, send, credential, signInWith: (...args) => credential(...args).then(send) }
+}
+
+for (const provider of ['apple', 'google']) {
+  test(`${provider}: the first sign-in creates the account and the next finds it`, async t => {
+    const api = await start(t)
+    const first = await api.signInWith(provider, { email: 'Ada@gmail.com', email_verified: 'true' })
+    const second = await api.signInWith(provider)
+    assert.equal(first.body.user.email, 'ada@gmail.com')
+    assert.deepEqual(second.body.user, first.body.user)
+    assert.equal((await api.parse(second.body.token)).status, 200)
+  })
+
+  test(`${provider}: signature, issuer, audience, expiry, subject and nonce are checked`, async t => {
+    const api = await start(t)
+    const badClaims = [
+      { iss: 'https://example.com' },
+      { aud: 'another-app' },
+      { exp: 1 },
+      { exp: undefined },
+      { sub: undefined },
+      { nonce: 'another' },
+      { nonce: undefined },
+    ]
+    for (const claims of badClaims) assertError(await api.signInWith(provider, claims), 401, 'unauthorized')
+
+    const badSigners = [
+      signedBy(otherKeys, 'current'),
+      signedBy(otherKeys, 'unknown'),
+      claims => new UnsecuredJWT(claims).encode(),
+      () => 'not a token',
+    ]
+    for (const sign of badSigners) assertError(await api.signInWith(provider, {}, sign), 401, 'unauthorized')
+  })
+}
+
+test('a nonce works once, for as long as its token is accepted', async t => {
+  const api = await start(t)
+  const credential = await api.credential('apple')
+  assert.deepEqual(await statusesOf(times(3, () => api.send(credential))), [200, 401, 401])
+  api.passMinutes(10.5)
+  await sweepCounters(api.db, api.clock())
+  assertError(await api.send(credential), 401, 'unauthorized')
+})
+
+test('accounts are never linked by e-mail', async t => {
+  const api = await start(t)
+  const claims = { email: 'ada@gmail.com', email_verified: true }
+  const sessions = [
+    await api.signInWith('apple', claims),
+    await api.signUp(claims.email),
+    await api.signInWith('google', claims),
+  ]
+  assert.equal(new Set(sessions.map(({ body }) => body.user.id)).size, 3)
+})
+
+test('an e-mail is kept only if the provider vouches for it', async t => {
+  const api = await start(t)
+  const email = 'ada@example.com'
+  for (const [provider, claims, expected] of [
+    ['apple', {}, null],
+    ['apple', { email, email_verified: 'false' }, null],
+    ['apple', { email, email_verified: true }, email],
+    ['google', { email, email_verified: true }, null],
+    ['google', { email, email_verified: true, hd: 'example.com', iss: 'accounts.google.com' }, email],
+  ]) {
+    assert.equal((await api.signInWith(provider, { ...claims, sub: randomUUID() })).body.user.email, expected)
+  }
+})
+
+test('a provider that is unknown or not set up is refused', async t => {
+  const api = await start(t, { env: {} })
+  assertError(await api.signInWith('apple'), 400, 'invalid_input', /not set up/)
+  assertError(await api.signInWith('other'), 400, 'invalid_input', /apple or google/)
+})
+
+test("keys that cannot be fetched are the provider's failure", async t => {
+  const api = await start(t, { keysStatus: 503 })
+  assertError(await api.signInWith('google'), 502, 'provider_failed')
+})

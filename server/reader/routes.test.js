@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { IANAZone, Info } from 'luxon'
+import { startApp } from '../testing/app.js'
+import { assertError, SENTENCE } from '../testing/client.js'
+import { canonicalZone } from './zones.js'
+
+const commitment = { title: 'Call mum', dueAt: '2027-01-06T18:00:00.000Z' }
+
+test('the built-in reader answers a sentence and a reply', async t => {
+  const api = await startApp(t)
+  const token = await api.newToken()
+
+  const { confidence, ...fields } = (await api.parse(token)).body
+  assert.deepEqual(fields, { title: 'Call mum', forWhom: 'mum', dueAt: '2027-01-10T18:00:00.000Z' })
+  assert.ok(confidence >= 0.5)
+
+  const reply = await api.reply(token, { ...SENTENCE, text: 'push to Friday 10am', commitment })
+  assert.deepEqual(reply.body, { action: 'reschedule', dueAt: '2027-01-08T10:00:00.000Z' })
+})
+
+test("a two-field reply reaches the reader with the server's time, no zone and no extra field", async t => {
+  const reply = t.mock.fn(() => ({ action: 'done', dueAt: null }))
+  const api = await startApp(t, { reader: { reply } })
+  await api.reply(await api.newToken(), {
+    text: ' done ',
+    commitment: { ...commitment, rawText: 'more' },
+    extra: 1,
+  })
+  assert.deepEqual(reply.mock.calls[0].arguments, [{ text: 'done', commitment, now: new Date(api.clock()) }])
+})
+
+test('both endpoints need a token', async t => {
+  const api = await startApp(t)
+  for (const token of [undefined, 'made-up', 'two words']) {
+    assertError(await api.parse(token), 401, 'unauthorized')
+    assertError(await api.reply(token, { text: 'done', commitment }), 401, 'unauthorized')
+  }
+})
+
+test('a bad field is named', async t => {
+  const api = await startApp(t)
+  const token = await api.newToken()
+  for (const [field, values] of Object.entries({
+    text: [undefined, ' ', 7, 'x'.repeat(501)],
+    now: [undefined, 'today', '2027-01-06T12:00:00', '2027-02-30T12:00:00Z', '9999-12-31T23:00:00Z'],
+    timezone: [undefined, '', 'Mars/Olympus', 'UTC+99', 'local', 1],
+  })) {
+    for (const value of values) {
+      assertError(
+        await api.parse(token, { [field]: value }),
+        400,
+        'invalid_input',
+        new RegExp(`^${field} must`),
+      )
+    }
+  }
+  assertError(await api.reply(token, { text: 'done' }), 400, 'invalid_input', /^commitment must/)
+  const noDue = { text: 'done', commitment: { title: 'Call mum' } }
+  assertError(await api.reply(token, noDue), 400, 'invalid_input', /^commitment.dueAt must/)
+})
+
+test('an emoji counts as one of the 500 characters', async t => {
+  const api = await startApp(t)
+  assert.equal((await api.parse(await api.newToken(), { text: '🎂'.repeat(500) })).status, 200)
+})
+
+test('each zone has one spelling, which Luxon accepts', () => {
+  assert.equal(canonicalZone('eUROPE/lONDON'), 'Europe/London')
+  assert.ok(IANAZone.isValidZone(canonicalZone('Asia/Kolkata')))
+  for (const [name, minutes] of Object.entries({
+    UTC: 0,
+    'UTC+1': 60,
+    'GMT+1': 60,
+    'GMT-03:30': -210,
+    'GMT+0545': 345,
+  })) {
+    assert.equal(Info.normalizeZone(canonicalZone(name)).offset(0), minutes, name)
+  }
+})
