@@ -1,0 +1,58 @@
+import { Buffer } from 'node:buffer'
+
+const ANDROID_ROW_BYTES = 2 * 1024 * 1024
+
+export const bytesOf = text => Buffer.byteLength(text)
+
+/**
+ * AsyncStorage in memory, with the worse half of each phone: a row over 2 MB can be written but not read
+ * (Android), and a call that changes several rows can stop between two of them (iOS).
+ */
+export function createKeyValue(rows = []) {
+  async function read(keys) {
+    await keyValue.readsWaitFor
+    if (keyValue.failReads) throw new Error('The database cannot be read')
+    return keys.map(key => {
+      const value = keyValue.rows.get(key) ?? null
+      if (keyValue.unreadable.has(key)) throw new Error('The row cannot be read')
+      if (bytesOf(value ?? '') > keyValue.maxRowBytes) throw new Error('Row too big to fit into CursorWindow')
+      return [key, value]
+    })
+  }
+
+  async function change(pairs) {
+    await keyValue.writesWaitFor
+    for (const [key, value] of pairs) {
+      if (keyValue.failWrites || keyValue.writesLeft <= 0) throw new Error('Database or disk is full')
+      keyValue.writesLeft -= 1
+      if (value === null) keyValue.rows.delete(key)
+      else keyValue.rows.set(key, value)
+      keyValue.onWrite?.(key, value)
+    }
+  }
+
+  const keyValue = {
+    rows: new Map(rows),
+    maxRowBytes: ANDROID_ROW_BYTES,
+    failReads: false,
+    failWrites: false,
+    /** Keys whose rows fail to be read. */
+    unreadable: new Set(),
+    /** How many more rows can be set or removed before every write fails. */
+    writesLeft: Infinity,
+    /** Promises that make reads or writes slow. */
+    readsWaitFor: null,
+    writesWaitFor: null,
+    /** Called with the key and value after each row is set, and with a null value after one is removed. */
+    onWrite: null,
+
+    getItem: async key => (await read([key]))[0][1],
+    multiGet: read,
+    getAllKeys: () => read([]).then(() => [...keyValue.rows.keys()]),
+    setItem: (key, value) => change([[key, value]]),
+    multiSet: change,
+    removeItem: key => change([[key, null]]),
+    multiRemove: keys => change(keys.map(key => [key, null])),
+  }
+  return keyValue
+}
