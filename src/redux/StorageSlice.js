@@ -2,14 +2,20 @@ import { createSlice } from '@reduxjs/toolkit'
 
 /*
 { writeFailed: whether a change is still waiting to be saved, damagedCount: records set aside at this launch }
+Not stored. `damagedCount` arrives with the stored state.
 */
 
 const slice = createSlice({
   name: 'storage',
   initialState: { writeFailed: false, damagedCount: 0 },
-  reducers: {},
+  reducers: {
+    writeEnded: (state, { payload: isSaved }) => {
+      state.writeFailed = !isSaved
+    },
+  },
 })
 
+export const { writeEnded } = slice.actions
 export default slice.reducer
 
 export const selectStorage = state => state.storage

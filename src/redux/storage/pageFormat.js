@@ -1,0 +1,33 @@
+import { parseJson } from './records'
+import { MAX_ROW_LENGTH } from './rows'
+import { isCommitment } from './shapes'
+
+/*
+A page is a row with one line for each of up to 16 commitments. The line is the commitment's record or,
+where that is too long, a JSON list of the names of the part rows that hold it.
+*/
+
+export const PAGE_SIZE = 16
+export const MAX_LINE_LENGTH = Math.floor(MAX_ROW_LENGTH / PAGE_SIZE) - 1
+
+// iOS keeps a value of up to 1,024 characters in a shared manifest. When a longer one shrinks to that,
+// it deletes the value's file before it saves the manifest, and a kill in between would lose the page.
+const MIN_PAGE_LENGTH = 1025
+
+export const joinPage = lines => (lines.length > 0 ? lines.join('\n').padEnd(MIN_PAGE_LENGTH) : null)
+export const splitPage = text => text.trimEnd().split('\n')
+
+export const lineFor = partNames => JSON.stringify(partNames)
+export const partNamesIn = line => (line.startsWith('["part:') && parseJson(line)) || []
+
+export const encodeCommitment = ({ userId, events, ...fields }, records) =>
+  records.encode({ ...fields, events: events.map(({ commitmentId, ...event }) => event) })
+
+/** Undefined if the record is damaged. */
+export function decodeCommitment(text, records, userId) {
+  const commitment = records.decode('commitment', text, isCommitment)
+  if (!commitment) return undefined
+  commitment.userId = userId
+  for (const event of commitment.events) event.commitmentId = commitment.id
+  return commitment
+}

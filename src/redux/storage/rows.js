@@ -1,0 +1,53 @@
+// A UTF-16 unit takes at most 3 bytes of UTF-8, so a row of this length stays under 1 MB.
+export const MAX_ROW_LENGTH = 330_000
+
+const endsInsideEmoji = text => /[\ud800-\udbff]/.test(text.at(-1))
+
+/** The text in pieces that each fit a row. Half an emoji would not survive being stored as UTF-8. */
+export function splitIntoRows(text) {
+  if (text.length <= MAX_ROW_LENGTH) return [text]
+  const cut = MAX_ROW_LENGTH - (endsInsideEmoji(text.slice(0, MAX_ROW_LENGTH)) ? 1 : 0)
+  return [text.slice(0, cut), ...splitIntoRows(text.slice(cut))]
+}
+
+/** The rows named "<series>:1", "<series>:2"… among `names`, in order, and a source of unused names. */
+export function findSeries(series, names) {
+  const pattern = new RegExp(`^${series}:\\d+$`)
+  const numberOf = name => Number(name.slice(series.length + 1))
+  const found = names.filter(name => pattern.test(name)).sort((a, b) => numberOf(a) - numberOf(b))
+  let last = found.length > 0 ? numberOf(found.at(-1)) : 0
+  return { names: found, nextName: () => `${series}:${++last}` }
+}
+
+/** One account's rows, each named by its key without the prefix. */
+export function openRows(keyValue, keyPrefix) {
+  const keyOf = name => keyPrefix + name
+  const nameOf = key => key.slice(keyPrefix.length)
+
+  // One bad row fails a whole multiGet.
+  async function readOneByOne(keys) {
+    const pairs = []
+    for (const key of keys) pairs.push([key, await keyValue.getItem(key).catch(() => undefined)])
+    return pairs
+  }
+
+  return {
+    list: async () => (await keyValue.getAllKeys()).filter(key => key.startsWith(keyPrefix)).map(nameOf),
+
+    /** A Map from name to text, which is null if there is no such row and undefined if it cannot be read. */
+    async read(names) {
+      const keys = names.map(keyOf)
+      const pairs = await keyValue.multiGet(keys).catch(() => readOneByOne(keys))
+      return new Map(pairs.map(([key, text]) => [nameOf(key), text]))
+    },
+
+    /** Applies a Map from name to text, or to null for removal. Removals go first, to make room. */
+    async write(changes) {
+      const pairs = [...changes].map(([name, text]) => [keyOf(name), text])
+      const removed = pairs.filter(([, text]) => text === null).map(([key]) => key)
+      const written = pairs.filter(([, text]) => text !== null)
+      if (removed.length > 0) await keyValue.multiRemove(removed)
+      if (written.length > 0) await keyValue.multiSet(written)
+    },
+  }
+}
