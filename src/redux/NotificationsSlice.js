@@ -5,7 +5,7 @@ import { timePassed } from './ClockSlice'
 /*
 {
   permission: 'undetermined' | 'granted' | 'denied' (not stored),
-  scheduled: [{ commitmentId, localId, fireAt, isRepeat }]
+  scheduled: [{ commitmentId, localId, fireAt, isRepeat }], only those that the phone accepted
 }
 */
 
@@ -15,6 +15,10 @@ const slice = createSlice({
   reducers: {
     permissionRead: (state, { payload }) => {
       state.permission = payload
+    },
+    notificationsScheduled: (state, { payload }) => {
+      // Most runs change no record, and then nothing needs saving.
+      if (JSON.stringify(payload) !== JSON.stringify(state.scheduled)) state.scheduled = payload
     },
     notificationsCleared: state => {
       state.scheduled = []
@@ -27,7 +31,7 @@ const slice = createSlice({
     }),
 })
 
-export const { permissionRead, notificationsCleared } = slice.actions
+export const { permissionRead, notificationsScheduled, notificationsCleared } = slice.actions
 export default slice.reducer
 
 export const selectPermission = state => state.notifications.permission

@@ -1,0 +1,90 @@
+import { matchNotifications } from './matchNotifications'
+import { permissionRead, selectPermission } from './NotificationsSlice'
+import { selectSettings } from './SettingsSlice'
+
+const INPUTS = [state => state.commitments, selectSettings, selectPermission]
+
+/** Decides when the phone's notifications are matched to the store. Runs never overlap. */
+export function createNotificationSync(services) {
+  const { store, notifier, clock } = services
+  const owed = { run: false, rearm: false, permission: false }
+  let knowsPermission = false
+  let running = null
+  let validity = null
+  let seen, unsubscribe
+
+  async function learnPermission(ask) {
+    owed.permission = false
+    try {
+      const permission = await ask()
+      knowsPermission = true
+      store.dispatch(permissionRead(permission))
+    } catch {
+      owed.permission = true
+    }
+  }
+  const readPermission = () => learnPermission(notifier.permission)
+
+  async function run() {
+    validity = null
+    if (owed.permission) await readPermission()
+    const { rearm } = owed
+    Object.assign(owed, { run: false, rearm: false })
+    // A permission that could not be read is no reason to cancel anything.
+    const isAllowed = !knowsPermission || selectPermission(store.getState()) === 'granted'
+    validity = await matchNotifications(services, { isAllowed, rearm })
+    if (!validity) owed.rearm ||= rearm
+  }
+
+  async function runWhileOwed() {
+    try {
+      while (owed.run) await run()
+    } finally {
+      running = null
+    }
+  }
+
+  function request(work) {
+    if (!unsubscribe) return
+    Object.assign(owed, work, { run: true })
+    // Starting a moment later lets all the actions of one tap share a run.
+    running ??= Promise.resolve().then(runWhileOwed)
+  }
+
+  function isOutdated() {
+    const now = clock.now()
+    return owed.permission || !validity || now < validity.from || now >= validity.until
+  }
+
+  function follow() {
+    const before = seen
+    seen = store.getState()
+    const hasChanged = INPUTS.some(select => select(seen) !== select(before))
+    if (hasChanged || (seen.clock !== before.clock && isOutdated())) request()
+  }
+
+  async function settled() {
+    while (running) await running
+  }
+
+  return {
+    readPermission,
+    askPermission: () => learnPermission(notifier.askPermission),
+    settled,
+    start() {
+      seen = store.getState()
+      unsubscribe = store.subscribe(follow)
+      // Android still lists the alarms that it lost to a force-stop.
+      request({ rearm: true })
+    },
+    refresh() {
+      request({ rearm: true, permission: true })
+      return settled()
+    },
+    stop() {
+      unsubscribe?.()
+      unsubscribe = null
+      return settled()
+    },
+  }
+}
