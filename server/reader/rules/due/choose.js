@@ -1,0 +1,64 @@
+import { canCombine, namesADay, namesATime } from '../phrases/join.js'
+import { ROLE, roleOf } from './roles.js'
+
+const LIST_GAP = /^(?: ?[-/] ?|,? (?:or|and|to|until|through|thru)(?: maybe)? (?:on |at |by )?(?:the )?)$/
+const gapBetween = (a, b) => a.text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start))
+
+/** Whether a mention elsewhere in the sentence completes the main one, as "tomorrow … at 4" does. */
+function completes(main, other) {
+  if (other.role === ROLE.none) return other.said.origin === 'date' && other.start !== main.start
+  const [day, time] = namesADay(other.said) ? [other, main] : [main, other]
+  const gap = gapBetween(main, other)
+  // "Call Jo at 3 about Friday's party" is due at 3 today.
+  if (!namesADay(time.said) && day.start > time.start && day.role <= ROLE.topic) {
+    const isTheTopic =
+      /\b(?:about|re|for|to|because|that) (?:the |my |our )?$/.test(gap) ||
+      /\b(?:about|re|because)\b/.test(gap)
+    return !isTheTopic || (time.role !== ROLE.deadline && /\bremind/.test(main.text) && !/\bto\b/.test(gap))
+  }
+  if (other.role === ROLE.label && !namesADay(other.said))
+    return main.role <= ROLE.plain && !/\b(?:about|re)\b/.test(gap)
+  const bothNameDays = namesADay(main.said) && namesADay(other.said)
+  if (!bothNameDays) return true
+  const parts = { ...main.said, ...other.said }
+  return Boolean(parts.period) && ('weekday' in parts || 'day' in parts)
+}
+
+/** "Before Friday" is Thursday, and "after the weekend" is Monday. */
+function sideOf({ said, before, after }) {
+  if (namesATime(said) || said.edge || said.shift || after.startsWith("'s")) return {}
+  if (/(?<!not )\bbefore $/.test(before)) return { side: -1 }
+  if (!/\bafter $/.test(before)) return {}
+  return { side: { weekend: 2, week: 3 }[said.period?.unit] ?? 1 }
+}
+
+/**
+ * Which of a sentence's mentions give its due time.
+ * Returns `{ said, used, hasRival }`, where `used` are the mentions that it took, or null if none does.
+ */
+export function chooseDue(found, now) {
+  const mentions = found.map(mention => ({ ...mention, role: roleOf(mention) }))
+  const main = mentions.reduce((best, each) => (each.role > best.role ? each : best), mentions[0])
+  if (!main || main.role === ROLE.none) return null
+
+  const used = [main]
+  let said = main.said
+  let hasRival = false
+  for (const other of mentions.filter(each => each !== main).sort((a, b) => b.role - a.role)) {
+    const fits = canCombine(said, other.said, now)
+    if (fits && completes(main, other)) {
+      said = { ...other.said, ...said }
+      used.push(other)
+    } else if (
+      main.role < ROLE.newTime &&
+      other.start > main.start &&
+      LIST_GAP.test(gapBetween(main, other))
+    ) {
+      // A range or a choice is due at its start.
+      used.push({ ...other, start: main.end })
+    } else if (other.role === main.role && (!fits || namesADay(other.said))) {
+      hasRival = true
+    }
+  }
+  return { said: { ...said, ...(said.shift ? {} : sideOf({ ...main, said })) }, used, hasRival }
+}

@@ -1,0 +1,97 @@
+import { calendarDay, inWeekOf, lastDayOf, nthWeekday, onOrAfter, plusWorkdays } from './calendar.js'
+
+const [MONDAY, WEDNESDAY, FRIDAY, SATURDAY, SUNDAY] = [1, 3, 5, 6, 0]
+const WEEK_EDGES = { start: MONDAY, middle: WEDNESDAY, end: FRIDAY }
+
+// Far enough to reach the next 29 February, and the next Friday the 31st.
+const YEARS_AHEAD = 8
+const MONTHS_AHEAD = 24
+
+/** The first of `dayAt(0)`, `dayAt(1)`, … that exists and is not past. */
+function firstAhead(today, limit, dayAt) {
+  for (let step = 0; step <= limit; step++) {
+    const day = dayAt(step)
+    if (day?.isValid && day >= today) return day
+  }
+  return undefined
+}
+
+function inWeek({ period: { unit, offset }, edge, weekday }, today) {
+  const week = today.plus({ weeks: offset })
+  if (weekday !== undefined) return inWeekOf(week, weekday)
+  if (unit === 'weekend')
+    return firstAhead(today, 1, step => inWeekOf(week, step || edge === 'end' ? SUNDAY : SATURDAY))
+  const day = inWeekOf(week, WEEK_EDGES[edge ?? (offset === 0 ? 'end' : 'start')])
+  if (day >= today || offset !== 0) return day
+  return edge === 'start' || edge === 'middle' ? day.plus({ weeks: 1 }) : inWeekOf(week, SUNDAY)
+}
+
+/** The day that is meant in the month, quarter or year that starts on `first`. */
+function inSpan(first, unit, { day, weekday, nth, nthWeek, edge, workday }) {
+  if (day) return calendarDay(first.year, first.month, day)
+  if (nth || nthWeek) return nthWeekday(first, nth ?? nthWeek, weekday ?? MONDAY)
+  const last = lastDayOf(first, unit)
+  if (edge === 'end') return workday ? plusWorkdays(last.plus({ days: 1 }), -1) : last
+  if (edge === 'middle') return first.plus({ months: Math.floor((last.month - first.month) / 2), days: 14 })
+  return weekday === undefined ? first : onOrAfter(first, weekday)
+}
+
+function inPeriod(said, today) {
+  const { unit, offset } = said.period
+  if (unit.startsWith('week')) return inWeek(said, today)
+  const place = offset === 0 ? { edge: 'end', ...said } : said
+  const dayAt = step => inSpan(today.startOf(unit).plus({ [unit]: offset + step }), unit, place)
+  return offset === 0 ? firstAhead(today, 2, dayAt) : dayAt(0)
+}
+
+function inYear(said, today, zone) {
+  const dayIn = year =>
+    said.holiday ? said.holiday(year, zone) : inSpan(calendarDay(year, said.month, 1), 'month', said)
+  if (said.year || said.period) return dayIn(said.year ?? today.year + said.period.offset)
+  const isThisMonthAsAWhole =
+    said.month === today.month && !said.day && !said.edge && !said.nth && !said.nthWeek
+  return isThisMonthAsAWhole
+    ? lastDayOf(today, 'month')
+    : firstAhead(today, YEARS_AHEAD, step => dayIn(today.year + step))
+}
+
+function dayOfMonth({ day, weekday }, today) {
+  return firstAhead(today, MONTHS_AHEAD, step => {
+    const months = today.month - 1 + step
+    const found = calendarDay(today.year + Math.floor(months / 12), (months % 12) + 1, day)
+    return weekday === undefined || found.weekday % 7 === weekday ? found : undefined
+  })
+}
+
+function weekdays({ weekday, which }, today) {
+  if (which === 'last') return []
+  if (which === 'next') return [inWeekOf(today.plus({ weeks: 1 }), weekday)]
+  if (which === 'coming') return [onOrAfter(today.plus({ days: 1 }), weekday)]
+  const day = onOrAfter(today, weekday)
+  return [day, day.plus({ weeks: 1 })]
+}
+
+function namedDays(said, today, zone) {
+  if (said.holiday || said.month) return [inYear(said, today, zone)]
+  if (said.period) return [inPeriod(said, today)]
+  if (said.day) return [dayOfMonth(said, today)]
+  if ('fromToday' in said) return [today.plus({ days: said.fromToday })]
+  if ('weekday' in said) return weekdays(said, today)
+  return [today, today.plus({ days: 1 })]
+}
+
+export function shifted(day, { months = 0, days = 0, workdays = 0 }) {
+  const moved = day.plus({ months: Math.trunc(months), days: Math.ceil(days + (months % 1) * 30) })
+  return workdays ? plusWorkdays(moved, Math.round(workdays)) : moved
+}
+
+/** The days that a phrase may mean, the likeliest first: "Friday", said on a Friday, is today or a week on. */
+export function candidateDays(said, today, zone) {
+  const { shift, origin, weekday, ...named } = said
+  // In "two weeks from today on Friday" the shift finds the week; in "a week on Friday" it counts from Friday.
+  const findsTheWeek = shift && weekday !== undefined && (origin !== 'date' || 'fromToday' in said)
+  const days = namedDays(findsTheWeek ? named : said, today, zone).filter(day => day?.isValid)
+  if (!shift || days.length === 0) return days
+  const day = shifted(days[0], shift)
+  return [findsTheWeek ? inWeekOf(day, weekday) : day]
+}

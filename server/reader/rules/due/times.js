@@ -1,0 +1,44 @@
+const NOON = 12 * 60
+const DAY = 24 * 60
+const SMALL_HOURS = 5 * 60
+
+const MORNING_HINT = /\b(?:wake|alarm|get up|breakfast|sunrise|morning|school run)\b/
+const EVENING_HINT =
+  /\b(?:dinner|supper|drinks|party|pub|movie|film|cinema|concert|gig|bed|sleep|evening|night|babysit)\b/
+
+function hintedHalf(text) {
+  if (MORNING_HINT.test(text)) return 'am'
+  return EVENING_HINT.test(text) ? 'pm' : undefined
+}
+
+// "Friday night at 1" is early on Saturday, but "tonight at 1", said just after midnight, is within the hour.
+const nightTimes = (early, said) => (said.fromToday === 0 ? [early, early + DAY] : [early + DAY])
+
+/** The times that a clock reading may mean, in minutes after the start of its day, the likeliest first. */
+export function candidateTimes(said, text) {
+  const { hour, minute = 0, meridiem, partOfDay } = said
+  const stated = hour * 60 + minute
+  const early = stated % NOON
+  const isExact = meridiem !== undefined || hour > 12 || hour === 0
+
+  const isLate = partOfDay?.at > 18
+  if (isLate && (isExact ? stated : early) < (partOfDay.half === 'night' || isExact ? SMALL_HOURS : 60)) {
+    return nightTimes(early, said)
+  }
+  if (isExact) return [stated]
+
+  const half = partOfDay?.half ?? (hour === 12 ? 'pm' : hintedHalf(text))
+  if (half === 'am' || (partOfDay?.at === 12 && hour === 11)) return [early]
+  if (half || hour <= 6) return [early + NOON]
+  const isToday = said.fromToday === 0 || !('weekday' in said || 'day' in said)
+  return isToday ? [early, early + NOON] : [early]
+}
+
+/** When a part of the day is due on `day`: at its usual hour or, once that has passed, soon and within the part. */
+export function timeInPart({ at, until }, day, now) {
+  const usual = day.plus({ minutes: at * 60 })
+  if (usual > now) return usual
+  const lastMinute = day.plus({ minutes: until * 60 - 1 })
+  const inAnHour = now.plus({ hours: 1 }).startOf('minute')
+  return inAnHour < lastMinute ? inAnHour : lastMinute
+}

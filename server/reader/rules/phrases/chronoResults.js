@@ -1,0 +1,84 @@
+import { regex, surroundings } from '../text/patterns.js'
+import { COUNTS_SOMETHING, ENDS_PHRASE, MONTH, WEEKDAY } from '../text/vocabulary.js'
+import { OWN_PHRASE } from './parser.js'
+import { isIn } from './regions.js'
+
+const DATE_CUE = regex`\b(?:on|by|before|until|due|for|${WEEKDAY},?) $`
+const HAS_MONTH = regex`${MONTH}`
+const SHORT_YEAR = /(?<=[a-z\d]),? (\d\d)$/
+const MODAL_MAY = /^ (?:be|have|need|not|want|take|come|get|go|help|change|work)\b/
+
+function checkWeekday(result) {
+  if (/weekend|weekday/.test(result.text)) return false
+  const [, which, week] = /\b(this|next|last|past) ?(week)?/.exec(result.text) ?? []
+  const offset = { this: 0, next: 1 }[which] ?? -1
+  if (week) result.start.assign('period', { unit: 'week', offset })
+  else if (which) result.start.assign('which', which === 'past' ? 'last' : which)
+  return true
+}
+
+// Every real clock time has been rewritten with a colon, so "at 14" here is an address or an amount.
+function checkClock(result, { before, after }) {
+  const [, lead, time] = /^(\D*)(\d\d?:\d\d(?:[ap]m)?)/.exec(result.text) ?? []
+  if (!time || /\d[:.]$/.test(before) || /^ (?:ratio|scale|pace)\b/.test(after)) return false
+  // A clock time ends at its meridiem: chrono would go on to read "to 5pm" as a range, and "at night" as well.
+  result.text = lead + time
+  const hour = Number.parseInt(time, 10)
+  if (!time.endsWith('m')) result.start.assign('hour', hour).delete('meridiem')
+  if (time.startsWith('0')) result.start.assign('meridiem', 0)
+  return true
+}
+
+function checkNumericDate(result, { before, after }, { zone }) {
+  const [first, second, year] = result.text.split(/\D/).map(Number)
+  if (/[a-z]$|\d[.:]$/.test(before) || /^\.\d/.test(after)) return false
+  if (first <= 12 && second <= 12 && first !== second && isIn('unknown', zone))
+    result.start.assign('doubt', true)
+  if (year !== undefined) return true
+  const looksLikeAFraction = first < second && second <= 4
+  if (DATE_CUE.test(before))
+    return !COUNTS_SOMETHING.test(after) && (!looksLikeAFraction || ENDS_PHRASE.test(after))
+  return ENDS_PHRASE.test(after) && (!looksLikeAFraction || /^,? (?:at )?\d\d?:/.test(after))
+}
+
+function checkWrittenDate(result, { before, after }, { now }) {
+  if (
+    /\d[:.]$/.test(before) ||
+    (result.text.endsWith('may') && MODAL_MAY.test(after) && !/(?:st|nd|rd|th|on) /.test(result.text))
+  )
+    return false
+  result.text = result.text.trimEnd()
+
+  // Chrono takes any number after a date for its year.
+  const year = result.start.isCertain('year') && result.start.get('year')
+  const [shortYear] = (year && SHORT_YEAR.exec(result.text)) || []
+  if (shortYear && (year < now.year || year > now.year + 10 || !ENDS_PHRASE.test(after))) {
+    result.text = result.text.slice(0, -shortYear.length)
+    result.start.delete('year')
+    return true
+  }
+  // "give June 2 tickets"
+  return !(
+    /^[a-z]+ \d\d?$/.test(result.text) &&
+    !DATE_CUE.test(before) &&
+    before &&
+    COUNTS_SOMETHING.test(after)
+  )
+}
+
+function checkFor({ start, text }) {
+  if (start.isCertain('weekday')) return checkWeekday
+  if (!start.isCertain('day')) return checkClock
+  if (HAS_MONTH.test(text)) return checkWrittenDate
+  return /^\d{4}/.test(text) ? () => true : checkNumericDate
+}
+
+/** A refiner for what chrono's own parsers found: it drops what is no date, and notes what they leave out. */
+export const checkChronoResults = {
+  refine: ({ text, option }, results) =>
+    results.filter(result => {
+      if (result.start.tags().has(OWN_PHRASE)) return true
+      const around = surroundings(text, result.index, result.index + result.text.length)
+      return checkFor(result)(result, around, option)
+    }),
+}

@@ -1,0 +1,107 @@
+import { anyOf, regex } from '../text/patterns.js'
+import { DAY_WORD, ENDS_PHRASE, MOVE_VERB } from '../text/vocabulary.js'
+import { parser } from './parser.js'
+
+const UNITS = [
+  ['(?:business|working|work) ?days?', 'workdays', 1],
+  ['months?|mos?', 'months', 1],
+  ['minutes?|min|m', 'minutes', 1],
+  ['seconds|secs', 'minutes', 1 / 60],
+  ['hours?|hr|h', 'minutes', 60],
+  ['days?|d', 'days', 1],
+  ['weeks?|w', 'days', 7],
+  ['fortnights?', 'days', 14],
+  ['years?|yrs?', 'months', 12],
+].map(([names, unit, size]) => ({ names, pattern: regex`^(?:${names})$`, unit, size }))
+
+const FRACTIONS = [
+  [/^(?:3 quarters|3\/4)/, 0.75],
+  [/quarter|1\/4/, 0.25],
+  [/^(?:a )?half|1\/2/, 0.5],
+  [/couple/, 2],
+  [/few/, 3],
+  [/^(?:an?|another|the)\b/, 1],
+]
+
+const AMOUNT =
+  anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?half[ -](?:an? )?, [13]/[24] (?:an )?,
+  (?:a )?couple (?:of )?, (?:a )?few , an? , another , \d{1,4}(?:\.\d+)?(?:(?:-| to | or )\d\d?)?(?: and a half)? ?`)
+const UNIT = `(?:${UNITS.map(({ names }) => names).join('|')})`
+const TERM = String.raw`(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])( and a half|[0-5]\d\b| [0-5]\d$)?`
+const EACH_TERM = new RegExp(TERM, 'g')
+const DURATION = regex`\b(?:${TERM}(?:,? (?:and )?)?){1,3}(?<![ ,]|and)(?:'?s?'? time)?`
+
+function shiftOf(words, sign) {
+  const shift = {}
+  for (const [, amount, name, extra = ''] of words.matchAll(EACH_TERM)) {
+    const { unit, size } = UNITS.find(({ pattern }) => pattern.test(name))
+    const whole = FRACTIONS.find(([pattern]) => pattern.test(amount))?.[1] ?? Number.parseFloat(amount)
+    const half = (amount + extra).includes('and a half') ? 0.5 : 0
+    const looseMinutes = size === 60 ? Number(extra) || 0 : 0
+    shift[unit] = (shift[unit] ?? 0) + sign * ((whole + half) * size + looseMinutes)
+  }
+  return shift
+}
+
+const ROUGHLY = '(?:(?:about|around|like|roughly|approx|maybe|just|under|less than|exactly|the next|next) )?'
+const FROM_NOW_BEFORE = regex`(?:\b(?:in|within|after|(?:timer|alarm|reminder) for) |\+)${ROUGHLY}$`
+const FROM_NOW_AFTER = /^ (?:from now|later|hence|timer)\b/
+const LOOKS_BACK = /(?:\b(?:not|never|1th time)|n't) (?:\w+ (?:\w+ ){0,3})?in $/
+const PERFECT_TENSE = /\b(?:have|has|had|haven't|hasn't|i've|we've|1th time)\b/
+const BEFORE_A_DATE = /^ (?:before(?:hand)?|prior|ahead|in advance|early|earlier)\b/
+const AFTER_A_DATE = regex`^ (?:from|after)\b`
+const BRITISH_WEEK = regex`^ (?:on |this |next )?${DAY_WORD}\b`
+
+const MOVES_DUE = regex`\b(?:(?!snooze)${MOVE_VERB}|back|add|forward|out)\b(?: \w+){0,3} $`
+const MOVES_EARLIER = /\b(?:earlier|sooner|bring\b.*\bforward)\b/
+const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|needs?|snooze(?: it)?(?: for)?|wait|be|take|for)
+  \b ?)${ROUGHLY}(?:another |an extra )?$`
+
+/** In a reply a duration needs no "in": "45m", "give me an hour", "push it back a day". */
+function replyDelay(words, { before, after, text }) {
+  if (/^ (?:ago|of)\b/.test(after) || /\b(?:in|within) $/.test(before)) return null
+  if (MOVES_EARLIER.test(text)) return { shift: shiftOf(words, -1), origin: 'due' }
+  if (MOVES_DUE.test(before) || after.startsWith(' later')) return { shift: shiftOf(words, 1), origin: 'due' }
+  const asksForTime = ASKS_FOR_TIME.test(before) || /another|more|extra/.test(words)
+  const looksBack = /\b(?:been|was|were|took|spent|waited|worked)\b[^,.]*$/.test(before)
+  return asksForTime && !looksBack ? { shift: shiftOf(words, 1), origin: 'now' } : null
+}
+
+function delay([words], around, { isReply }) {
+  const { before, after } = around
+  if (/\d\.$/.test(before) || (LOOKS_BACK.test(before) && PERFECT_TENSE.test(before))) return null
+  const inReply =
+    isReply && !AFTER_A_DATE.test(after) && !BRITISH_WEEK.test(after) && replyDelay(words, around)
+  if (inReply) return inReply
+
+  const shift = shiftOf(words, 1)
+  const isCued = FROM_NOW_BEFORE.test(before)
+  if (FROM_NOW_AFTER.test(after)) return { shift, origin: 'now' }
+  if (!isCued && BEFORE_A_DATE.test(after)) return { shift: shiftOf(words, -1), origin: 'date' }
+  if (AFTER_A_DATE.test(after) && !(isCued && shift.minutes)) return { shift, origin: 'date' }
+  // "in 30 minute slots" describes the slots.
+  const describesANoun =
+    /\d (?:minute|hour|day|week)$/.test(words) && !/^1 /.test(words) && !ENDS_PHRASE.test(after)
+  if (isCued) return describesANoun ? null : { shift, origin: 'now' }
+  if (words.endsWith('time')) return { shift, origin: 'now' }
+  const isWeeks = /week|fortnight/.test(words) && !/\bfor $/.test(before)
+  return isWeeks && BRITISH_WEEK.test(after) ? { shift, origin: 'date' } : null
+}
+
+/** "in 45m", "an hour and a half from now", "a week on Tuesday", "two days before". */
+export const delayParsers = [
+  parser(DURATION, delay),
+  parser(/\b(?:with)?in the (?:next )?hour\b/, () => ({ shift: { minutes: 60 }, origin: 'now' })),
+  parser(/\bthe (?:day|night|evening|(week)) (before|after)\b(?! next)/, ([, week, side]) => ({
+    shift: { days: (week ? 7 : 1) * (side === 'before' ? -1 : 1) },
+    origin: 'date',
+  })),
+  // A bare number of minutes: "back in 10", "give me 5".
+  parser(
+    /\b(in|give me|gimme|snooze(?: for)?) (\d\d?)(?=\W*$|,| please)/,
+    ([, cue, minutes], { before }, { isReply }) =>
+      minutes % 5 === 0 && (isReply || cue === 'in') && !/\b(?:hand|turn|put|fill|send) $/.test(before)
+        ? { shift: { minutes: Number(minutes) }, origin: 'now' }
+        : null,
+  ),
+]

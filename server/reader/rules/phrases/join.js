@@ -1,0 +1,66 @@
+import { anyOf, regex } from '../text/patterns.js'
+
+const DAY_PARTS = ['fromToday', 'holiday', 'period', 'month', 'day', 'weekday', 'nthWeek']
+const EXCLUSIVE = [
+  ['fromToday', 'holiday'],
+  ['fromToday', 'period'],
+  ['fromToday', 'month'],
+  ['fromToday', 'day'],
+  ['holiday', 'month'],
+  ['holiday', 'day'],
+]
+
+export const namesADay = said => DAY_PARTS.some(part => part in said)
+export const namesATime = said => 'hour' in said || 'partOfDay' in said
+
+/** What a chrono result states, without what chrono implied from the server's own clock. */
+export const statedBy = ({ start }) =>
+  Object.fromEntries(start.getCertainComponents().map(part => [part, start.get(part)]))
+
+function excludes(a, b, now) {
+  if (EXCLUSIVE.some(([one, other]) => one in a && other in b)) return true
+  if (a.period && 'month' in b && a.period.unit !== 'year') return true
+  if (a.origin && a.origin !== 'date') {
+    if (a.shift.minutes) return namesADay(b) ? b.fromToday !== 0 : namesATime(b)
+    if (namesADay(b) && !('weekday' in b)) return true
+  }
+  const isOtherDay = 'fromToday' in a && 'weekday' in b && (now.weekday + a.fromToday) % 7 !== b.weekday
+  return isOtherDay && !a.shift
+}
+
+/** Whether two phrases can be parts of one due time, as "Friday" and "at 3" can. */
+export function canCombine(a, b, now) {
+  const repeats = Object.keys(a).some(part => part in b && a[part] !== b[part] && part !== 'partOfDay')
+  const partsClash = a.partOfDay && b.partOfDay && (a.partOfDay.half === 'am') !== (b.partOfDay.half === 'am')
+  return !repeats && !partsClash && !excludes(a, b, now) && !excludes(b, a, now)
+}
+
+const FILLER =
+  anyOf(`at, on, by, of, the, in, around, about, from, for, before, after, this, sometime, some time,
+  say, like, is, until, due, starting, early, late, later, now, 's`)
+const GAP = regex`^[\s,.()@-]*(?:${FILLER}[\s,]+){0,3}$`
+
+function belongTogether(left, right, gap, now) {
+  if (!GAP.test(gap) || !canCombine(left, right, now)) return false
+  // In "for Friday by 5pm" and "at 5 for Friday", Friday is what the task is about.
+  return !(/\b(?:for|about)\b/.test(gap) && !namesADay(left) && !left.shift && namesADay(right))
+}
+
+/** A refiner that joins neighbouring phrases into one: "next week", "on Tuesday" and "at 3:00". */
+export const joinNeighbours = {
+  refine({ text, option }, results) {
+    const joined = []
+    for (const result of results.filter(({ start }) => !start.isCertain('noDate'))) {
+      const last = joined.at(-1)
+      const gap = last && text.slice(last.index + last.text.length, result.index)
+      const said = statedBy(result)
+      if (last && belongTogether(statedBy(last), said, gap, option.now)) {
+        for (const [part, value] of Object.entries(said)) last.start.assign(part, value)
+        last.text += gap + result.text
+      } else {
+        joined.push(result)
+      }
+    }
+    return joined
+  },
+}

@@ -1,0 +1,58 @@
+import { regex } from '../text/patterns.js'
+import { ENDS_PHRASE, MONTH, ORDINAL, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
+import { parser } from './parser.js'
+
+const FROM_TODAY = { yesterday: -1, today: 0, tomorrow: 1, overmorrow: 2 }
+
+const DAY_CUE = regex`\b(?:on|by|for|before|until|due|from|to|after|around|every|${WEEKDAY},?|month,?) $`
+const PERIOD_AFTER = regex`^ (?:of )?(?:this|next|the|each|every|${MONTH})\b`
+const WEEKDAY_BEFORE = regex`\b${WEEKDAY},? $`
+const NOUN_AFTER =
+  /^ (?:of|draft|floor|try|go|set|run|visit|test|check|order|call|review|book|post|report|place)\b/
+
+function dayOfMonth([, the, digits, suffix], { before, after }) {
+  const day = Number(digits)
+  if (day < 1 || day > 31) return null
+  if (suffix && after.startsWith(' of') && PERIOD_AFTER.test(after)) return { day }
+  if (!ENDS_PHRASE.test(after) || NOUN_AFTER.test(after)) return null
+  if (!suffix) {
+    const isCued =
+      WEEKDAY_BEFORE.test(before) || (the ? DAY_CUE.test(before) : day > 1 && /\bon $/.test(before))
+    return isCued && !/\b(?:work|working|focus|turn|put) on $/.test(before) ? { day } : null
+  }
+  // "the first" and "the second" are mostly no dates, so they need a cue.
+  const standsAlone = (the || !before) && (day > 3 || /^\W*$|^ at \d/.test(after))
+  return DAY_CUE.test(before) ||
+    standsAlone ||
+    (/^ at \d\d?:/.test(after) && day > 3 && !/(?:'s|his|her|my) $/.test(before))
+    ? { day }
+    : null
+}
+
+/** "tomorrow", "the day after", "Tuesday week", "the 18th". */
+export const namedDayParsers = [
+  parser(/\b(?:yesterday|today|tomorrow|overmorrow)\b/, ([name]) => ({ fromToday: FROM_TODAY[name] })),
+  parser(/\b(?:the )?day after tomorrow\b/, () => ({ fromToday: 2 })),
+  parser(/\b(?:(?:the )?(?:next|following) day|the day after(?=\W*$))\b/, () => ({ fromToday: 1 })),
+  parser(/\b(?:(?:for|during) the day|this day)\b/, (match, { after }) =>
+    /^\W*$/.test(after) ? { fromToday: 0 } : null,
+  ),
+  parser(/\b(?:the )?next (?:working|business|work|week) ?day\b/, () => ({
+    shift: { workdays: 1 },
+    origin: 'now',
+  })),
+  parser(regex`\b(?:(?:this|the) )?(coming|upcoming|following) (${WEEKDAY})\b`, ([, which, name]) => ({
+    weekday: WEEKDAYS.indexOf(name),
+    which: which === 'following' ? 'next' : 'coming',
+  })),
+  parser(
+    regex`\b(?:the )?(${WEEKDAY}) (week|fortnight|after next)\b(?! (?:of|after|\d))`,
+    ([, name, span]) => ({
+      weekday: WEEKDAYS.indexOf(name),
+      which: 'coming',
+      shift: { days: span === 'fortnight' ? 14 : 7 },
+      origin: 'date',
+    }),
+  ),
+  parser(regex`\b(the )?(?=${ORDINAL}\b|\d\d?\b)(\d\d?)(st|nd|rd|th)?`, dayOfMonth),
+]

@@ -1,0 +1,63 @@
+import { anyOf, regex } from '../text/patterns.js'
+import { ENDS_PHRASE, MONTH, monthNumber, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
+import { parser } from './parser.js'
+
+const UNIT = anyOf('weekend, week, month, quarter, year')
+const WHICH = anyOf('this coming, this, next, following, coming, upcoming, current, last, each, every')
+const EDGE = anyOf(`start, beginning, early, top, 1(?:st|th) day, mid, middle, end, close, late, later,
+  last day, last (?:working|business) day`)
+const EDGE_OF = `(?:the )?(${EDGE})(?:[ -](?:of|in))?[ -]`
+
+const OFFSETS = { next: 1, following: 1, last: -1 }
+const SHORT_UNITS = { w: 'week', m: 'month', q: 'quarter', y: 'year' }
+
+function edgeOf(word) {
+  if (!word) return {}
+  if (word.startsWith('mid')) return { edge: 'middle' }
+  const edge = /^(?:end|close|la)/.test(word) ? 'end' : 'start'
+  return / (?:working|business) /.test(word) ? { edge, workday: true } : { edge }
+}
+
+function period([, edge, which, unit, afterNext], { before, after }) {
+  const isCuedWeekend =
+    unit === 'weekend' && /(?:^|\b(?:at|on|over|by|before|after|for|until|during|to) )$/.test(before)
+  const isPartOfDate = /(?:\d(?:st|nd|rd|th)|day|week) of $/.test(before)
+  if (!edge && !which && !afterNext && !isCuedWeekend && !isPartOfDate) return null
+  if (/^(?:each|every)$/.test(which) && unit !== 'weekend' && !isPartOfDate) return null
+  if (/^ of\b/.test(after)) return null
+  return { period: { unit, offset: afterNext ? 2 : (OFFSETS[which] ?? 0) }, ...edgeOf(edge) }
+}
+
+function month([, edge, next, name, year], { before, after }) {
+  const isCued = /\b(?:in|by|before|until|during|this|(?:day|week|weekend) of) $/.test(before)
+  if (!edge && !((isCued || next) && ENDS_PHRASE.test(after))) return null
+  return { month: monthNumber(name), ...(year && { year: Number(year) }), ...edgeOf(edge) }
+}
+
+const nthOf = word => (word === 'last' ? -1 : Number.parseInt(word, 10))
+const OF_A_MONTH = `(?= (?:of|in) (?:${MONTH}|(?:the |${WHICH} )+month)\\b| next month)`
+
+/** Weeks, months, quarters and years, and places in them: "early next week", "the first Monday of June". */
+export const periodParsers = [
+  parser(
+    regex`\b(?:${EDGE_OF})?(?:the )?(?:(${WHICH}) )?(?:work |working )?(${UNIT})(s?(?= \w+ing\b)| after next)?\b`,
+    (match, around) => period([match[0], match[1], match[2], match[3], match[4]?.includes('next')], around),
+  ),
+  parser(/\b(?:eo([wmqy])|(month|quarter|year)(?:'s)?[ -]end)\b/, ([, letter, unit], { after }) =>
+    ENDS_PHRASE.test(after)
+      ? { period: { unit: unit ?? SHORT_UNITS[letter], offset: 0 }, edge: 'end' }
+      : null,
+  ),
+  parser(regex`\b${EDGE_OF}q([1-4])\b`, ([, edge, quarter]) => {
+    const place = edgeOf(edge)
+    return { month: quarter * 3 - ['end', 'middle', 'start'].indexOf(place.edge), ...place }
+  }),
+  parser(regex`\b(?:${EDGE_OF})?(next )?(${MONTH})(?: (20\d\d))?\b`, month),
+  parser(
+    regex`\b(?:the )?([1-5](?:st|nd|rd|th)|last) (${WEEKDAY}|weekend|week)${OF_A_MONTH}`,
+    ([, nth, name]) => {
+      if (name === 'week') return { nthWeek: nthOf(nth) }
+      return { nth: nthOf(nth), weekday: WEEKDAYS.indexOf(name === 'weekend' ? 'saturday' : name) }
+    },
+  ),
+]

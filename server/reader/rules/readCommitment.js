@@ -1,0 +1,51 @@
+import { toWall } from './due/calendar.js'
+import { chooseDue } from './due/choose.js'
+import { resolve } from './due/resolve.js'
+import { findMentions } from './phrases/findMentions.js'
+import { findPerson } from './task/forWhom.js'
+import { titleOf } from './task/title.js'
+import { withoutDue } from './task/withoutDue.js'
+import { normalize, tidy } from './text/normalize.js'
+
+const CONFIDENCE = { taskAndDate: 0.9, task: 0.7, date: 0.55, doubt: 0.3, nothing: 0.1 }
+
+const UNREAD_CLOCK = /\d:\d\d(?!\d)|\d ?[ap]m\b/
+const NO_TASK =
+  /^(?:\P{L}*|[^aeiouy\P{ASCII}]*|(?:hi|hello|hey|thanks|thank you|ok|okay|yes|no|test|asdf\w*|qwerty\w*)\W*)$/iu
+
+/** Whether something that looks like a clock time was left unread, such as "25:00". */
+function hasUnreadClock(text, mentions) {
+  const starts = [0, ...mentions.map(({ end }) => end)]
+  return starts.some((start, index) => UNREAD_CLOCK.test(text.slice(start, mentions[index]?.start)))
+}
+
+function readDue(source, instant, zone) {
+  const { text, sourceSpan } = normalize(source)
+  const now = toWall(instant, zone)
+  const mentions = findMentions(text, { now, zone, isReply: false })
+  const choice = chooseDue(mentions, now)
+  if (!choice) return { due: null, spans: [], inDoubt: false }
+
+  const isClear = !choice.hasRival && !choice.said.doubt && !hasUnreadClock(text, mentions)
+  const due = isClear ? resolve(choice.said, { instant, zone, now, text }) : null
+  return { due, spans: due ? choice.used.map(sourceSpan) : [], inDoubt: !due }
+}
+
+function confidenceOf(hasTask, { due, inDoubt }) {
+  if (inDoubt) return CONFIDENCE.doubt
+  if (hasTask) return due ? CONFIDENCE.taskAndDate : CONFIDENCE.task
+  return due ? CONFIDENCE.date : CONFIDENCE.nothing
+}
+
+export function readCommitment({ text, now, timezone }) {
+  const source = tidy(text)
+  const reading = readDue(source, now, timezone)
+  const words = withoutDue(source, reading.spans)
+  const title = titleOf(words)
+  return {
+    title: title || 'Follow up',
+    forWhom: findPerson(words),
+    dueAt: reading.due?.toISOString() ?? null,
+    confidence: confidenceOf(!NO_TASK.test(title), reading),
+  }
+}

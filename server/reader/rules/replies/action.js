@@ -1,0 +1,64 @@
+import { regex } from '../text/patterns.js'
+import { signalOf } from './signals.js'
+import { plainWording } from './wording.js'
+
+export const CLAUSE_BREAK =
+  /[,;!?]|\.(?!\d)| - |\b(?:but|so|because|though|although|and(?= (?:i|it|will|then|she|he|they|now)\b))\b/
+
+const UNSURE = regex`\b(?:not (?:sure|certain|remember|recall|know)|unsure|no (?:idea|clue)|yes and no|depends|either\b.*\bor
+  |who knows|hard to say|let me (?:check|think|see)|we will see|yes right)\b`
+const GUESS =
+  /\b(?:maybe|perhaps|probably|possibly|might|think|guess|believe|pretty sure|apparently|suppose)\b/
+const QUESTION = regex`^(?:(?:what|how)(?! about)|why|who|where|when(?! i )|which|whats
+  |(?:is|was|are|has|does) (?:it|this|that|there|she|he|the|they)|(?:did|have|do|should|am) (?:i|we|you)
+  |did (?:she|he|they))\b`
+const PROPOSAL = /\b(?:ok|okay|fine|alright|possible|work)\W*$/
+
+const PLEASANTRY = String.raw`(?:\W|\b(?:thanks|thank you|thx|ta|sir|mate|finally|sorry|lol|haha|oops|unfortunately|i have|i am|it is|all good|just now)\b)*`
+const ONLY_YES = regex`^${PLEASANTRY}(?:(?:yes|sure did|of course|absolutely|indeed|affirmative|check|correct)\b${PLEASANTRY})+$`
+const STARTS_WITH_NO = /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?:problem|prob|worries|need|longer|point))/
+const MY_PLAN =
+  /\b(?:(?<!she |he |they |it )will|going to|rest|instead|remind me|try|do it|finish|let's|make it|how about|can we|ask me)\b/
+
+function withNewTime(signals, wording) {
+  const isPlanned = signals.has('move') || signals.has('keep') || MY_PLAN.test(wording)
+  // "Booked it for Friday" and "cancel, she is away next week" name a time without asking for it.
+  if (signals.has('cancel')) return isPlanned ? 'reschedule' : 'cancel'
+  if (!signals.has('done') || signals.has('not_yet')) return 'reschedule'
+  if (!isPlanned) return 'done'
+  return /^\W*(?:yes\W+)?(?:all )?(?:done|finished)\s*[,.!]/.test(wording) ? 'unknown' : 'reschedule'
+}
+
+function withoutNewTime(signals, last, wording) {
+  const has = signal => signals.has(signal)
+  if (has('doubt') || GUESS.test(wording)) return has('not_yet') && signals.size === 1 ? 'not_yet' : 'unknown'
+  if (has('cancel')) {
+    if (has('keep') || has('move') || wording.endsWith('?')) return 'unknown'
+    if (has('done'))
+      return /\b(?:cancel|no need|no longer)\b/.test(wording) && !/^\W*(?:already )?done/.test(wording)
+        ? 'cancel'
+        : 'done'
+    return has('not_yet') && last !== 'cancel' ? 'unknown' : 'cancel'
+  }
+  if (has('done')) {
+    if (has('not_yet') && last !== 'done') return 'not_yet'
+    const isContradicted = has('move') || STARTS_WITH_NO.test(wording) || wording.endsWith('?')
+    return isContradicted || (has('not_yet') && !/\b(?:but|now|finally)\b/.test(wording)) ? 'unknown' : 'done'
+  }
+  if (has('move')) return 'reschedule'
+  if (has('not_yet') || has('keep') || STARTS_WITH_NO.test(wording)) return 'not_yet'
+  return ONLY_YES.test(wording) ? 'done' : 'unknown'
+}
+
+/** The action that a normalized reply asks for. Doubt gives "unknown". */
+export function actionOf(text, { title, namesNewTime }) {
+  const wording = plainWording(text)
+  if (QUESTION.test(wording) && !(namesNewTime && PROPOSAL.test(wording))) return 'unknown'
+  const found = wording
+    .split(CLAUSE_BREAK)
+    .map(clause => signalOf(clause.trim(), title))
+    .filter(Boolean)
+  const signals = new Set(found)
+  if (UNSURE.test(wording) && !(namesNewTime && MY_PLAN.test(wording))) return 'unknown'
+  return namesNewTime ? withNewTime(signals, wording) : withoutNewTime(signals, found.at(-1), wording)
+}

@@ -1,0 +1,50 @@
+import { toWall } from '../due/calendar.js'
+import { chooseDue } from '../due/choose.js'
+import { isExactDelay, resolve } from '../due/resolve.js'
+import { findMentions } from '../phrases/findMentions.js'
+import { regex } from '../text/patterns.js'
+import { MOVE_VERB } from '../text/vocabulary.js'
+import { CLAUSE_BREAK } from './action.js'
+import { plainWording } from './wording.js'
+
+const LOOKS_AHEAD = regex`\b(?:will(?! not)|going to|until|not before|${MOVE_VERB}(?: \w+){0,2} (?:to|by|for)|remind|try|ask me|rest)\b`
+const LOOKS_BACK = regex`\b(?:was|were|did|had|meant|supposed|forgot|sent|paid|rang|spoke|went|took|got|been|saw|met|already
+  |(?!need|speed|${MOVE_VERB})\w{3,}ed)\b`
+const IS_IMPOSSIBLE =
+  /\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|packed|bad|is out|off|travell?ing|too (?:soon|early|late))\b/
+
+/** Whether a mention is offered as the new time, and is neither history nor an excuse. */
+function isOffered({ before, after }) {
+  const lead = plainWording(before.split(CLAUSE_BREAK).at(-1))
+  const rest = plainWording(after.split(CLAUSE_BREAK)[0])
+  if (LOOKS_AHEAD.test(lead) && !/\b(?:not|no)\b(?!.*\b(?:until|before|will|move|push)\b)/.test(lead))
+    return true
+  const clause = `${lead.replace(/^(?:no|not yet|not done|not now)\b/, '')} ${rest.replace(/\b(?:not|if|as|when)\b.*\d.*|\bnot \w+day\b|\bnot tomorrow\b/, '')}`
+  return !LOOKS_BACK.test(clause) && !IS_IMPOSSIBLE.test(clause)
+}
+
+const KEEPS_THE_DAY = regex`\b(?:${MOVE_VERB}|make (?:it|that)|instead|later|earlier|back|forward)\b`
+
+function commitmentSetting(dueAt, zone, text) {
+  const currentDue = new Date(dueAt ?? Number.NaN)
+  if (Number.isNaN(currentDue.getTime())) return {}
+  const wall = toWall(currentDue, zone)
+  const firstDay = KEEPS_THE_DAY.test(text) ? wall.startOf('day') : undefined
+  return { currentDue, usualTime: { hour: wall.hour, minute: wall.minute }, firstDay }
+}
+
+/**
+ * The new time that a normalized reply offers: null if it offers none, else `{ due }`.
+ * `due` is null where the time is unclear, or needs a zone and there is none.
+ */
+export function findNewTime(text, { dueAt, instant, timezone }) {
+  const zone = timezone ?? 'UTC'
+  const now = toWall(instant, zone)
+  const choice = chooseDue(findMentions(text, { now, zone, isReply: true }).filter(isOffered), now)
+  if (!choice) return null
+
+  const { said, hasRival } = choice
+  const isClear = !hasRival && !said.doubt && (timezone || isExactDelay(said))
+  const setting = { instant, zone, now, text, ...commitmentSetting(dueAt, zone, text) }
+  return { due: isClear ? resolve(said, setting) : null }
+}

@@ -1,0 +1,51 @@
+import { anyOf, regex } from '../text/patterns.js'
+import { DETERMINER } from '../text/vocabulary.js'
+import { withoutPreambles } from './preambles.js'
+import { TASK_VERBS } from './verbs.js'
+
+const MAX_LENGTH = 120
+
+const MEAL = anyOf('breakfast, brunch, lunch, dinner, supper, coffee, drinks')
+const OUTING =
+  anyOf(`meeting, appointment, appt, party, interview, class, lesson, exam, wedding, concert, conference,
+  dentist, doctor, gym, vet, standup, rehearsal, game, match`)
+const OCCASION =
+  anyOf(`${OUTING}, ${MEAL}, birthday, anniversary, event, flight, trip, vacation, holiday, day, deadline,
+  bill, rent, laundry, homework, haircut, practice, session, club, yoga`)
+
+// A title must complete "Did you …?", so one that names a thing is given a verb.
+const VERB_FOR_A_THING = [
+  [regex`^${MEAL}\b`, 'have'],
+  [regex`^${DETERMINER} (?:\S+ ){0,2}${OUTING}\b`, 'go to'],
+  [regex`^${OUTING}(?! (?!with|at|in|about|for|on|appointment|appt)\w)\b`, 'go to the'],
+  [
+    regex`^(?:(?:${DETERMINER}|i|i'm|we|we're|it's|when|\S+'s) |(?:(?!${DETERMINER} )\S+ ){0,2}${OCCASION}\b)`,
+    'remember',
+  ],
+]
+
+function withVerb(task) {
+  const lower = task.toLowerCase()
+  const [owes] = /^(?:i )?(?:still )?owe /.exec(lower) ?? []
+  if (owes) return `give ${task.slice(owes.length)}`
+  if (TASK_VERBS.has(lower.split(' ', 1)[0])) return task
+  const [, verb] = VERB_FOR_A_THING.find(([pattern]) => pattern.test(lower)) ?? []
+  return verb ? `${verb} ${task.replace(COMMON_FIRST_WORD, word => word.toLowerCase())}` : task
+}
+const COMMON_FIRST_WORD = new RegExp(regex`^(?:${DETERMINER}|${OCCASION}|we|when)\b`, 'i')
+
+function cutAtAWord(title) {
+  if (title.length <= MAX_LENGTH) return title
+  const lastSpace = title.lastIndexOf(' ', MAX_LENGTH - 1)
+  if (lastSpace > 0) return `${title.slice(0, lastSpace)}…`
+  const { index } = new Intl.Segmenter().segment(title).containing(MAX_LENGTH - 1)
+  return `${title.slice(0, index)}…`
+}
+
+const isShouted = words => /[A-Z]{2}.* [A-Z]{2}/.test(words) && words === words.toUpperCase()
+
+/** The title for words that no longer hold the due time; empty if they name no task. */
+export function titleOf(words) {
+  const task = withoutPreambles(isShouted(words) ? words.toLowerCase() : words)
+  return cutAtAWord(withVerb(task).replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase()))
+}

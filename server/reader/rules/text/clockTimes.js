@@ -1,0 +1,75 @@
+import { regex } from './patterns.js'
+import { rule } from './rewrite.js'
+import { COUNTS_SOMETHING, DAY_WORD, ENDS_PHRASE, FOLLOWS_A_DATE, MONTH, PART_OF_DAY } from './vocabulary.js'
+
+/** "h:mm", or nothing if no clock shows it. A leading zero is kept, since it marks a 24-hour time. */
+export function clock(hour, minute = 0, meridiem = '') {
+  if (hour > 24 || minute > 59) return undefined
+  const is24Hour = hour > 12 || Number(hour) === 0
+  return `${hour}:${String(minute).padStart(2, '0')}${is24Hour ? '' : meridiem}`
+}
+
+const CLOCK_CUE = regex`\b(?:at|by|around|before|until|from|between|make it|say|it's|${PART_OF_DAY})(?: about)? $`
+const DAY_AFTER = regex`^,? (?:on |this |next |in the |at )?(?:${DAY_WORD}|${PART_OF_DAY})\b`
+const AFTER_MONTH = regex`\b${MONTH}\.? $`
+const YEAR_POSITION = regex`(?:\b${MONTH}|\bby|\bbefore|\buntil|\bfrom|\d(?:st|nd|rd|th)?),? $`
+const ABOUT_MONEY =
+  /\b(?:pay|owe|transfer|lend|refund|venmo|repay|send|give|deposit|charge|price|costs?|sell)\b/
+const NEW_TIME = /(?:^|\b(?:push|move|reschedule|change|snooze)(?: it)?(?: to)? |\b(?:alarm|reminder) for )$/
+
+/** Whether digits that could be an amount stand where a clock time would. */
+function standsAsClock({ before, after, text }, isRound) {
+  if (COUNTS_SOMETHING.test(after)) return false
+  if (CLOCK_CUE.test(before)) return true
+  if (NEW_TIME.test(before)) return ENDS_PHRASE.test(after)
+  const besideADay = (FOLLOWS_A_DATE.test(before) && ENDS_PHRASE.test(after)) || DAY_AFTER.test(after)
+  return besideADay && isRound && !ABOUT_MONEY.test(text)
+}
+
+function withMeridiem([, hour, separator, minute, half], { before }) {
+  // "march 5 10 am" and "table for 4 10am" hold two numbers, not one time.
+  const twoNumbers =
+    separator === ' ' && (AFTER_MONTH.test(before) || (/^1[0-2]$/.test(minute) && !CLOCK_CUE.test(before)))
+  if (twoNumbers) return `${hour} ${clock(minute, 0, `${half}m`) ?? minute}`
+  return clock(hour, minute, `${half}m`)
+}
+
+function fourDigits([digits, hour, minute, unit], around) {
+  const isYear = /^(?:19|20)\d\d$/.test(digits) && YEAR_POSITION.test(around.before)
+  const isCertain = hour.length === 2 && (unit || (hour[0] === '0' && ENDS_PHRASE.test(around.after)))
+  const isUncuedAmount =
+    !CLOCK_CUE.test(around.before) && DAY_AFTER.test(around.after) && /(?:00|50)$/.test(digits)
+  const isClock = isCertain || (!isYear && !isUncuedAmount && standsAsClock(around, minute % 15 === 0))
+  return isClock ? clock(hour, minute) : undefined
+}
+
+/** Clock times written in digits: "730pm", "9.am", "14h30", "0900", "19.30". */
+export const clockRules = [
+  rule(/(?<=\d:\d\d):\d\d(?![\d.z+-])/, ' '),
+  rule(/\b(\d\d?)(?::00)? ?o'? ?'?clock\b/, ([, hour]) => clock(hour)),
+  rule(/(?<=\d)[ -]?ish\b(?= ?[ap]m)/, ' '),
+  rule(
+    /(?<![\d:/.])\b(\d\d?)(?:([:.; ]?)([0-5]\d))?\.? {0,2}([ap])(?:\. ?| )?m\b(?:\.(?= |$))?/,
+    withMeridiem,
+  ),
+  rule(/\b(\d\d?)(?::?([0-5]\d))?([ap])\b/, ([words, hour, minute, half], around) =>
+    words.includes(':') || (hour <= 12 && standsAsClock(around, half === 'p'))
+      ? clock(hour, minute, `${half}m`)
+      : undefined,
+  ),
+  rule(/\b12(?::00)? ?(noon|midday|midnight)\b/, ([, name]) => name),
+  rule(/\b(\d\d?)h([0-5]\d)?\b/, ([, hour, minute], around) => {
+    const isDelay = /\b(?:in|within|for|another|me|back|need) $/.test(around.before)
+    const isClock = hour.length === 2 && minute ? !isDelay : hour > 6 && standsAsClock(around, true)
+    return isClock && (minute || around.before) ? clock(hour, minute) : undefined
+  }),
+  rule(/(?<![\d:/.,-])\b(\d\d?)([0-5]\d)( ?(?:hours|h))?\b(?![/:-]\d)/, fourDigits),
+  rule(/(?<![\d.])\b(\d\d?)\.([0-5]\d)(?:h\b|\b)/, ([, hour, minute], around) =>
+    standsAsClock(around, minute % 15 === 0) ? clock(hour, minute) : undefined,
+  ),
+  rule(/(?<![\d:/.-])\b(\d\d?) ([0-5]\d)\b(?!:)/, ([, hour, minute], around) =>
+    !AFTER_MONTH.test(around.before) && standsAsClock(around, minute % 5 === 0)
+      ? clock(hour, minute)
+      : undefined,
+  ),
+]

@@ -1,0 +1,39 @@
+import { bareHourRules } from './bareHours.js'
+import { clockRules } from './clockTimes.js'
+import { dateSpellingRules } from './dateSpellings.js'
+import { maskRules } from './masks.js'
+import { numberWordRules } from './numberWords.js'
+import { rewrite } from './rewrite.js'
+import { spellingRules } from './spelling.js'
+import { spokenClockRules } from './spokenClock.js'
+
+const RULES = [
+  ...spellingRules,
+  ...numberWordRules,
+  ...maskRules,
+  ...dateSpellingRules,
+  ...clockRules,
+  ...spokenClockRules,
+  ...bareHourRules,
+]
+
+/** The user's words with plain spaces, apostrophes and digits. Titles are cut from this. */
+export const tidy = text =>
+  text
+    .normalize('NFC')
+    .replace(/[\u200b\u200e\u200f\u2060\u00ad]/g, '')
+    .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'))
+    .replace(/[‘’ʼ`´]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+
+// Keeps every position. Accented letters become plain ones, or "\b" would find "mon" in "démon".
+const fold = text =>
+  text
+    .replace(/[^\P{L}a-zA-Z]/gu, letter => 'x'.repeat(letter.length))
+    .replace(/[‐‑‒–—−]/g, '-')
+    .toLowerCase()
+
+/** Rewrites tidy text into the lower-case spellings that the parsers read, with every clock time as "h:mm". */
+export const normalize = tidyText => rewrite(fold(tidyText), RULES)

@@ -1,0 +1,16 @@
+/** A regular expression from a template that may run over several lines. Line breaks and indents are dropped. */
+export const regex = (strings, ...parts) => new RegExp(String.raw(strings, ...parts).replace(/\n\s*/g, ''))
+
+/** "a, b c" gives the pattern "(?:a|b c)". */
+export const anyOf = list => `(?:${list.trim().split(/,\s+/).join('|')})`
+
+export const wordSet = words => new Set(words.trim().split(/\s+/))
+
+const REACH = 60
+
+/** What stands on each side of a span. The reach is bounded, so that a long text costs no more per match. */
+export const surroundings = (text, start, end) => ({
+  before: text.slice(Math.max(0, start - REACH), start),
+  after: text.slice(end, end + REACH),
+  text,
+})

@@ -1,0 +1,87 @@
+import { regex, wordSet } from './patterns.js'
+import { rule } from './rewrite.js'
+import { intendedWord } from './typos.js'
+import { DAY_WORD, DETERMINER, WEEKDAYS } from './vocabulary.js'
+
+const SHORT_FORMS = {
+  today: '2day tdy tday todya tody toady toda todat',
+  tomorrow: `tmrw tmr tmw tmrow tmro tmoro tmrrw tmmrw tmorow tomo tomoz tomm tomor tomoro tomorro tomrw tomrow
+    tommo tomoz tmz 2moro 2morrow 2morro 2morow 2mrw 2mro 2moz 2mor 2mr`,
+  tonight: '2nite 2night 2nyt tonite tnite tonyt tonght tngt',
+  yesterday: 'yday yest',
+  monday: 'mon mond',
+  tuesday: 'tue tues tus teus',
+  wednesday: 'wed weds wedn wensday wendsday wenesday',
+  thursday: 'thu thur thurs thrs thurday thusday',
+  friday: 'fri frid',
+  saturday: 'sat',
+  sunday: 'sun',
+  morning: 'morn mrng',
+  afternoon: 'arvo aft aftn',
+  evening: 'evng evenin',
+  night: 'nite',
+  next: 'nxt nex',
+  week: 'wk weke',
+  weeks: 'wks',
+  weekend: 'wknd wkend wkd',
+  month: 'mth mnth',
+  months: 'mths mnths',
+  minutes: 'mins minuts mintes',
+  hours: 'hrs huors',
+  before: 'b4',
+  until: 'til till untill',
+  christmas: 'xmas',
+  quarter: 'qtr',
+}
+const FULL_FORMS = new Map(
+  Object.entries(SHORT_FORMS).flatMap(([full, forms]) => [...wordSet(forms)].map(form => [form, full])),
+)
+
+const OFTEN_MISTYPED = [
+  ...WEEKDAYS,
+  ...wordSet(`tomorrow tonight morning afternoon evening midnight weekend minutes christmas january february
+    august september october november december`),
+]
+const BADLY_MISTYPED = ['tomorrow', 'tuesday', 'wednesday', 'thursday', 'saturday']
+const NOT_TYPOS = wordSet(`frida sundae sundar sundry sunray moaning mourning mooring morphing minute minuets
+  augusta auguste augusto weakend`)
+
+function mendTypo(word) {
+  if (word.length < 5 || NOT_TYPOS.has(word)) return undefined
+  const looksLikeADay = word.length > 6 && /(?:y|ya|r+ow?)$/.test(word)
+  return (
+    intendedWord(word, OFTEN_MISTYPED) ?? (looksLikeADay ? intendedWord(word, BADLY_MISTYPED, 2) : undefined)
+  )
+}
+
+const PLURAL_DAY = regex`^(${DAY_WORD}|tomm?orr?ow|tmrw)s$`
+const PLURAL_PART = /^(?:morning|afternoon|evening|weekend)s$/
+
+function spellOut([word]) {
+  const [, day] = PLURAL_DAY.exec(word) ?? []
+  if (day) return `${spellOut([day]) ?? day}'s`
+  return FULL_FORMS.get(word) ?? (PLURAL_PART.test(word) ? undefined : mendTypo(word))
+}
+
+const ORDINARY_WORD_BEFORE = regex`\b(?:${DETERMINER}|some|i|we|he|she|they|who|just|has|have|newly|c')\s?$`
+const ORDINARY_WORD_AFTER = regex`^[ -](?:cream|screen|hat|block|lotion|lounger|room|nav|down|exams?|tests?|prep
+  |scores?|practice|results?|tutor|essay|registration|ami|cheri)\b`
+
+export const spellingRules = [
+  rule(/\bhttps?:\/\/\S+|\bwww\.\S+|\b[\w.+-]{1,40}@[a-z][\w-]*\.[\w.]+/, 'link'),
+  rule(/\b(?:sat|sun|wed|mon)\b/, (match, { before, after }) =>
+    ORDINARY_WORD_BEFORE.test(before) || ORDINARY_WORD_AFTER.test(after) ? 'word' : undefined,
+  ),
+  rule(/(?<=\b(?:mon|tues?|wed|thu|thurs?|fri|sat|sun))\.(?= ?\d| at\b)/, (match, { after }) =>
+    after.startsWith(' ') ? ',' : ' ',
+  ),
+  rule(/\b2?[a-z]+4?\b/, spellOut),
+  rule(/\bto[ -](morrow|night(?=\W*$))\b/, ([, rest]) => `to${rest}`),
+  rule(/\bmid[ -](night|day)\b/, ([, rest]) => `mid${rest}`),
+  rule(/\bweek[ -]end\b/, 'weekend'),
+  rule(/\bafter noon\b/, 'afternoon'),
+  rule(/ ?[@~] ?(?=\d|noon|midnight|lunch)/, ' at '),
+  rule(regex`(?<=\b(?:${DAY_WORD}|this|in the) )(?:eve|([ap])\.?m\b\.?)(?!\w| i\b)`, ([, half]) =>
+    half ? { a: 'morning', p: 'afternoon' }[half] : 'evening',
+  ),
+]
