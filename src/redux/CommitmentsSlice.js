@@ -1,4 +1,4 @@
-import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit'
+import { createAction, createEntityAdapter, createSelector } from '@reduxjs/toolkit'
 import { isOpen } from '../domain/lifecycle'
 import { timePassed } from './ClockSlice'
 
@@ -17,30 +17,47 @@ A commitment holds its events, so one action changes both and one stored record 
 The state machine is domain/lifecycle.js; these actions carry its results.
 */
 
+export const commitmentCaptured = createAction('commitments/commitmentCaptured')
+export const commitmentAdvanced = createAction('commitments/commitmentAdvanced')
+export const commitmentAnnotated = createAction('commitments/commitmentAnnotated')
+export const commitmentRestored = createAction('commitments/commitmentRestored')
+export const commitmentDeleted = createAction('commitments/commitmentDeleted')
+
 const adapter = createEntityAdapter()
 
-const slice = createSlice({
-  name: 'commitments',
-  initialState: adapter.getInitialState(),
-  reducers: {
-    commitmentCaptured: adapter.addOne,
-    commitmentAdvanced: (state, { payload }) => adapter.setOne(state, payload.after),
-    commitmentAnnotated: adapter.setOne,
-    commitmentRestored: adapter.setOne,
-    commitmentDeleted: adapter.removeOne,
-  },
-  extraReducers: builder =>
-    builder.addCase(timePassed, (state, { payload }) => adapter.setMany(state, payload.asked)),
-})
+function put(state, commitments) {
+  if (commitments.length === 0) return state
+  const added = commitments.map(({ id }) => id).filter(id => !Object.hasOwn(state.entities, id))
+  const entities = {}
+  for (const id of state.ids) entities[id] = state.entities[id]
+  for (const commitment of commitments) entities[commitment.id] = commitment
+  return { ids: added.length > 0 ? [...state.ids, ...added] : state.ids, entities }
+}
 
-export const {
-  commitmentCaptured,
-  commitmentAdvanced,
-  commitmentAnnotated,
-  commitmentRestored,
-  commitmentDeleted,
-} = slice.actions
-export default slice.reducer
+function remove(state, id) {
+  if (!Object.hasOwn(state.entities, id)) return state
+  const entities = { ...state.entities }
+  delete entities[id]
+  return { ids: state.ids.filter(other => other !== id), entities }
+}
+
+// Not createSlice: Immer would freeze every commitment at launch, and walk them all again at each answer.
+export default function reducer(state = adapter.getInitialState(), { type, payload }) {
+  switch (type) {
+    case commitmentCaptured.type:
+    case commitmentAnnotated.type:
+    case commitmentRestored.type:
+      return put(state, [payload])
+    case commitmentAdvanced.type:
+      return put(state, [payload.after])
+    case timePassed.type:
+      return put(state, payload.asked)
+    case commitmentDeleted.type:
+      return remove(state, payload)
+    default:
+      return state
+  }
+}
 
 const { selectAll } = adapter.getSelectors(state => state.commitments)
 
@@ -48,6 +65,14 @@ const { selectAll } = adapter.getSelectors(state => state.commitments)
 export const selectCommitment = ({ commitments: { entities } }, id) =>
   Object.hasOwn(entities, id) ? entities[id] : undefined
 
-export const selectOpenCommitments = createSelector([selectAll], all => all.filter(isOpen))
+const haveSameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index])
+
+// The list stays the same array while its items do, so a change elsewhere sorts and draws nothing again.
+const selectWhere = isWanted =>
+  createSelector([selectAll], all => all.filter(isWanted), {
+    memoizeOptions: { resultEqualityCheck: haveSameItems },
+  })
+
+export const selectOpenCommitments = selectWhere(isOpen)
 export const selectOpenCount = state => selectOpenCommitments(state).length
-export const selectResolvedCommitments = createSelector([selectAll], all => all.filter(one => !isOpen(one)))
+export const selectResolvedCommitments = selectWhere(one => !isOpen(one))

@@ -23,15 +23,18 @@ export const readClock =
       notifies: selectNotifies(state),
     }
     const fired = selectScheduled(state).filter(record => record.isRepeat && record.fireAt <= nowIso)
+    const repeated = new Set(fired.map(record => record.commitmentId))
+    const isAsked = one => (one.state === 'active' ? one.nextCheckinAt <= nowIso : repeated.has(one.id))
 
-    const asked = selectOpenCommitments(state).flatMap(commitment => {
-      if (commitment.nextCheckinAt > nowIso) return []
-      const repeats = fired
-        .filter(record => record.commitmentId === commitment.id)
-        .map(record => record.fireAt)
-      const next = catchUp(commitment, repeats, context)
-      return next === commitment ? [] : [next]
-    })
+    const asked = selectOpenCommitments(state)
+      .filter(isAsked)
+      .flatMap(commitment => {
+        const repeats = fired
+          .filter(record => record.commitmentId === commitment.id)
+          .map(record => record.fireAt)
+        const next = catchUp(commitment, repeats, context)
+        return next === commitment ? [] : [next]
+      })
     dispatch(timePassed({ now, timezone, uses24h, asked }))
     return context
   }
