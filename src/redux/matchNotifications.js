@@ -45,7 +45,7 @@ function findChanges({ pending, shown }, state, notifies, now) {
 /**
  * One run: makes what is pending and what is in the tray match the state, and records what is scheduled.
  * `rearm` also schedules again what the phone already lists. A failed call stops no other.
- * Resolves to the span `{ from, until }` (ms) for which the result holds, or to null if a call failed.
+ * Resolves to the instant (ms) until which the result holds, or to null if a call failed.
  */
 export async function matchNotifications({ store, notifier, clock }, { isAllowed, rearm }) {
   let hasFailed = false
@@ -84,5 +84,5 @@ export async function matchNotifications({ store, notifier, clock }, { isAllowed
   )
   const scheduled = [...planned.values()].filter(one => onPhone.has(one.localId))
   store.dispatch(notificationsScheduled([...unplanned, ...scheduled]))
-  return hasFailed ? null : { from: now, until: validUntil }
+  return hasFailed ? null : validUntil
 }

@@ -10,8 +10,8 @@ export function createNotificationSync(services) {
   const owed = { run: false, rearm: false, permission: false }
   let knowsPermission = false
   let running = null
-  let validity = null
-  let seen, unsubscribe
+  let validUntil = null
+  let lastRunAt, seen, unsubscribe
 
   async function learnPermission(ask) {
     owed.permission = false
@@ -26,14 +26,16 @@ export function createNotificationSync(services) {
   const readPermission = () => learnPermission(notifier.permission)
 
   async function run() {
-    validity = null
-    if (owed.permission) await readPermission()
-    const { rearm } = owed
+    // A clock that went back puts alarms ahead again that may have been lost.
+    const rearm = owed.rearm || clock.now() < lastRunAt
+    lastRunAt = clock.now()
     Object.assign(owed, { run: false, rearm: false })
+    validUntil = null
+    if (owed.permission) await readPermission()
     // A permission that could not be read is no reason to cancel anything.
     const isAllowed = !knowsPermission || selectPermission(store.getState()) === 'granted'
-    validity = await matchNotifications(services, { isAllowed, rearm })
-    if (!validity) owed.rearm ||= rearm
+    validUntil = await matchNotifications(services, { isAllowed, rearm })
+    if (!validUntil) owed.rearm ||= rearm
   }
 
   async function runWhileOwed() {
@@ -53,7 +55,7 @@ export function createNotificationSync(services) {
 
   function isOutdated() {
     const now = clock.now()
-    return owed.permission || !validity || now < validity.from || now >= validity.until
+    return owed.permission || !validUntil || now >= validUntil || now < lastRunAt
   }
 
   function follow() {

@@ -1,4 +1,3 @@
-import * as Notifications from 'expo-notifications'
 import { notificationId } from '../domain/notificationPlan'
 import { toMs } from '../domain/time'
 import i18n from '../i18n'
@@ -29,7 +28,7 @@ const toCheckins = requests =>
     }))
 
 /** The phone's local notifications. Times are ISO strings. docs/notifications.md lists the interface. */
-export function createNotifier(expo = Notifications) {
+export function createNotifier(expo = require('expo-notifications')) {
   expo.setNotificationHandler({ handleNotification: async () => IN_FOREGROUND })
 
   let channel, lastTap

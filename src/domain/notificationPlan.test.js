@@ -1,0 +1,84 @@
+import * as fc from 'fast-check'
+import { aCommitment, iso, NOW, settingsWith } from '../testing/builders'
+import { expectedNotifications } from '../testing/expectedNotifications'
+import { planNotifications } from './notificationPlan'
+import * as schedule from './schedule'
+import { DAY, HOUR, MINUTE, toIso, toMs } from './time'
+
+const NIGHTS = { quietStart: '22:00', quietEnd: '07:00' }
+
+const dueAtTimes = times =>
+  times.map((time, index) => ({ id: `c${index}`, dueAt: toIso(time), nextCheckinAt: toIso(time) }))
+const spread = (count, from, step) => Array.from({ length: count }, (none, index) => from + index * step)
+const plan = (commitments, settings, now = NOW) =>
+  planNotifications(commitments, settingsWith(settings), now).notifications
+
+afterEach(() => jest.restoreAllMocks())
+
+test('one commitment gets eight: its lead, its due time, then 1, 2, 3, 10, 17 and 24 days on', () => {
+  const notifications = plan([aCommitment({ dueAt: '2027-01-07T10:00Z', leadMin: 30 })])
+  expect(notifications.map(one => [one.fireAt, one.isRepeat])).toEqual([
+    [iso('2027-01-07T09:30Z'), false],
+    ...['07', '08', '09', '10', '17', '24', '31'].map(day => [iso(`2027-01-${day}T10:00Z`), true]),
+  ])
+})
+
+test("a first check-in within 30 days goes before others' repeats, and says when a later one will", () => {
+  const commitments = dueAtTimes([...spread(20, NOW + HOUR, MINUTE), NOW + 30 * DAY, NOW + 30 * DAY + MINUTE])
+  const { notifications, validUntil } = planNotifications(commitments, settingsWith(), NOW)
+  expect(notifications).toHaveLength(60)
+  expect(notifications.at(-1).commitmentId).toBe('c20')
+  expect(validUntil).toBe(NOW + MINUTE)
+  expect(plan(commitments, {}, validUntil).at(-1).commitmentId).toBe('c21')
+})
+
+test('at one instant, a new check-in goes before the repeats of ignored ones', () => {
+  const commitments = dueAtTimes([...spread(70, NOW - 9 * DAY, 0), NOW + DAY])
+  expect(plan(commitments)[0].commitmentId).toBe('c70')
+})
+
+// The table in docs/notifications.md.
+test.each([
+  [1, 31],
+  [7, 31],
+  [10, 17],
+  [15, 3],
+  [20, 2],
+  [30, 1],
+  [60, 0],
+])('with %i due together, the last notification comes %i days later', (count, days) => {
+  const notifications = plan(dueAtTimes(spread(count, NOW + DAY, 0)))
+  expect(toMs(notifications.at(-1).fireAt)).toBe(NOW + DAY + days * DAY)
+})
+
+test.each([
+  ['ahead', spread(10_000, NOW + MINUTE, HOUR)],
+  ['overdue', spread(10_000, NOW - MINUTE, -53 * MINUTE)],
+  ['due at one instant', spread(10_000, NOW + DAY, 0)],
+])('of 10,000 commitments %s, under 500 cost any calendar arithmetic', (name, times) => {
+  const calendar = jest.spyOn(schedule, 'upcomingAsks')
+  expect(plan(dueAtTimes(times), NIGHTS)).toHaveLength(60)
+  expect(calendar.mock.calls.length).toBeGreaterThanOrEqual(60)
+  expect(calendar.mock.calls.length).toBeLessThan(500)
+})
+
+test('skipping commitments never changes the plan, also around clock changes', () => {
+  const scenario = fc.record({
+    day: fc.constantFrom('2027-03-13', '2027-03-27', '2027-04-03', '2027-10-30', '2027-11-06'),
+    quarters: fc.integer({ min: 0, max: 300 }),
+    timezone: fc.constantFrom('Europe/London', 'America/New_York', 'Australia/Lord_Howe'),
+    quiet: fc.constantFrom({}, NIGHTS, { quietStart: '09:00', quietEnd: '08:00' }),
+    start: fc.integer({ min: -40 * 96, max: 96 }),
+    step: fc.integer({ min: 1, max: 90 }),
+  })
+  fc.assert(
+    fc.property(scenario, ({ day, quarters, timezone, quiet, start, step }) => {
+      const now = toMs(day) + quarters * 15 * MINUTE
+      const commitments = dueAtTimes(spread(250, now + start * 15 * MINUTE, step * MINUTE))
+      const settings = settingsWith({ ...quiet, timezone })
+      const planned = plan(commitments, settings, now).map(one => [one.commitmentId, one.fireAt])
+      expect(planned.sort()).toEqual(expectedNotifications(commitments, settings, now))
+    }),
+    { seed: 60, numRuns: 60 },
+  )
+})

@@ -1,0 +1,129 @@
+import { MINUTE } from '../domain/time'
+import { iso, NOW } from '../testing/builders'
+import { launchApp } from '../testing/notifyingApp'
+import { commitmentDeleted } from './CommitmentsSlice'
+import { undo } from './commitmentThunks'
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }))
+afterEach(() => jest.clearAllTimers())
+
+const TOMORROW = '2027-01-07T10:00Z'
+
+describe.each(['ios', 'android'])('on %s', platform => {
+  async function withCheckinInTray(settings) {
+    const app = await launchApp(platform, settings)
+    const id = await app.add('I need to call mum', '2027-01-06T10:05Z')
+    await app.wait(6 * MINUTE)
+    expect(app.phone.tray()).toHaveLength(1)
+    return { app, id }
+  }
+
+  test('with previews hidden, a check-in reads "Commitment check-in" and holds no title', async () => {
+    const { app } = await withCheckinInTray({ lockPreview: 'hidden' })
+    expect(app.phone.tray()).toMatchObject([{ title: 'Commitment Tracker', body: 'Commitment check-in' }])
+    expect(JSON.stringify([app.phone.tray(), app.phone.pending()])).not.toContain('mum')
+  })
+
+  test('hiding previews takes the title out of the tray and of all that is pending', async () => {
+    const { app } = await withCheckinInTray({ lockPreview: 'full' })
+    expect(app.trayBodies()).toEqual(['Did you call mum?'])
+    await app.choose({ lockPreview: 'hidden' })
+    expect(app.phone.pending()).toHaveLength(8)
+    expect(JSON.stringify([app.phone.tray(), app.phone.pending()])).not.toContain('mum')
+  })
+
+  test('an unanswered check-in stays in the tray through a restart and other changes', async () => {
+    const { app } = await withCheckinInTray()
+    await app.close()
+    await app.open()
+    await app.add('Pay rent', TOMORROW)
+    await app.choose({ lockPreview: 'full' })
+    expect(app.trayBodies()).toEqual(['Commitment check-in'])
+  })
+
+  test('a renamed commitment is no longer asked about by its old title', async () => {
+    const { app, id } = await withCheckinInTray({ lockPreview: 'full' })
+    await app.act(id, { ...app.commitment(id), type: 'edit', title: 'Call dad' })
+    expect(app.trayBodies()).toEqual([])
+    expect(app.phone.pending().map(one => one.body)).toEqual(Array(8).fill('Did you call dad?'))
+  })
+
+  test.each([
+    ['Done', (app, id) => app.act(id, { type: 'done' }), 0],
+    ['Cancel', (app, id) => app.act(id, { type: 'cancel' }), 0],
+    ['Delete', (app, id) => app.dispatch(commitmentDeleted(id)), 0],
+    ['Not yet', (app, id) => app.act(id, { type: 'not_yet' }), 8],
+    ['Reschedule', (app, id) => app.act(id, { type: 'reschedule', dueAt: iso(TOMORROW) }), 8],
+  ])('%s leaves nothing in the tray', async (name, answer, pendingCount) => {
+    const { app, id } = await withCheckinInTray()
+    await answer(app, id)
+    expect(app.phone.tray()).toEqual([])
+    expect(app.phone.pending()).toHaveLength(pendingCount)
+  })
+
+  test('Undo brings back what was pending', async () => {
+    const { app, id } = await withCheckinInTray()
+    const before = app.phone.pending()
+    await app.act(id, { type: 'done' })
+    await app.dispatch(undo())
+    expect(app.phone.pending()).toEqual(before)
+  })
+
+  test('an old snooze does not fire after a reschedule', async () => {
+    const { app, id } = await withCheckinInTray()
+    await app.act(id, { type: 'not_yet' })
+    expect(app.pendingTimes()[0]).toBe(iso('2027-01-07T10:06Z'))
+    await app.act(id, { type: 'reschedule', dueAt: iso('2027-01-20T09:00Z') })
+    await app.closeUntil('2027-01-20T09:00Z')
+    expect(app.phone.tray().map(one => one.fireAt)).toEqual([Date.now()])
+  })
+
+  test('nothing goes on after notifications are switched off', async () => {
+    const { app } = await withCheckinInTray()
+    await app.choose({ notificationsOn: false })
+    await app.add('Pay rent', TOMORROW)
+    await app.closeUntil('2027-06-01T00:00Z')
+    expect(app.phone.tray()).toEqual([])
+  })
+
+  test('check-ins at one instant all show, also those that quiet hours gathered', async () => {
+    const app = await launchApp(platform, { lockPreview: 'full', quietStart: '22:00', quietEnd: '07:00' })
+    await app.add('Pack', '2027-01-06T23:30Z')
+    await app.add('Run', '2027-01-07T07:00Z')
+    await app.add('Shave', '2027-01-07T07:00Z')
+    expect(app.pendingTimes()[0]).toBe(iso('2027-01-07T07:00Z'))
+    await app.closeUntil('2027-01-07T07:00Z')
+    expect(app.trayBodies().sort()).toEqual(['Did you pack?', 'Did you run?', 'Did you shave?'])
+  })
+
+  test('an ignored check-in is asked again with the app closed, and each time is logged once', async () => {
+    const app = await launchApp(platform)
+    const id = await app.add('Call mum', TOMORROW)
+    await app.closeUntil('2027-01-18T00:00Z')
+    expect(app.phone.tray()).toHaveLength(5)
+    await app.open()
+    await app.close()
+    await app.open()
+    const asked = app.commitment(id).events.filter(event => event.kind === 'checkin_sent')
+    expect(asked.map(event => event.at)).toEqual(
+      ['07', '08', '09', '10', '17'].map(day => iso(`2027-01-${day}T10:00Z`)),
+    )
+  })
+
+  test('repeats and quiet hours keep their wall time across a clock change', async () => {
+    const app = await launchApp(platform, { quietStart: '22:00', quietEnd: '07:00' })
+    await app.add('Call mum', '2027-03-27T09:00Z')
+    await app.add('Pack', '2027-03-27T23:30Z')
+    expect(app.pendingTimes().slice(0, 3)).toEqual(
+      ['2027-03-27T09:00Z', '2027-03-28T06:00Z', '2027-03-28T08:00Z'].map(iso),
+    )
+  })
+
+  test('quiet hours follow the phone into another zone', async () => {
+    const app = await launchApp(platform, { quietStart: '22:00', quietEnd: '07:00' })
+    await app.add('Call mum', TOMORROW)
+    app.clock.timezone = 'America/New_York'
+    await app.foreground()
+    expect(app.pendingTimes()[0]).toBe(iso('2027-01-07T12:00Z'))
+  })
+})

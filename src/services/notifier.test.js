@@ -1,0 +1,98 @@
+import { Platform } from 'react-native'
+import { DAY, HOUR, toIso } from '../domain/time'
+import { NOW } from '../testing/builders'
+import { createExpoNotifications } from '../testing/fakeExpoNotifications'
+import { createNotifier } from './notifier'
+
+let expo, phone, notifier
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW })
+  expo = createExpoNotifications({ platform: Platform.OS })
+  phone = expo.phone
+  phone.permission = 'granted'
+  notifier = createNotifier(expo)
+})
+
+async function deliverAndKeepOnePending(commitmentId) {
+  const localId = await notifier.schedule(commitmentId, toIso(Date.now() + HOUR), 'Now')
+  await notifier.schedule(commitmentId, toIso(Date.now() + DAY), 'Later')
+  jest.advanceTimersByTime(HOUR)
+  return localId
+}
+
+test('the prompt appears, which on Android takes a channel', async () => {
+  phone.permission = 'undetermined'
+  expect(await notifier.askPermission()).toBe('granted')
+})
+
+test('a notification is scheduled by date on a channel that exists, and listed with its time', async () => {
+  const schedule = jest.spyOn(expo, 'scheduleNotificationAsync')
+  const createChannel = jest.spyOn(expo, 'setNotificationChannelAsync')
+  const fireAt = toIso(NOW + DAY)
+  const localId = await notifier.schedule('a', fireAt, 'Old words')
+  await notifier.schedule('a', fireAt, 'New words')
+  const [[channelId, { name }]] = createChannel.mock.calls
+  expect(name).toBe('Check-ins')
+  expect(schedule.mock.calls[0][0].trigger).toEqual({ type: 'date', date: NOW + DAY, channelId })
+  expect(await notifier.pending()).toEqual([{ localId, commitmentId: 'a', fireAt, body: 'New words' }])
+})
+
+test('a time that has just passed still notifies', async () => {
+  await notifier.schedule('a', toIso(NOW - 1), 'Now')
+  jest.advanceTimersByTime(5000)
+  expect(phone.tray()).toHaveLength(1)
+})
+
+test('a notification shows with the app in front', async () => {
+  const shown = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true }
+  expect(await phone.handler.handleNotification()).toMatchObject(shown)
+})
+
+test.each([
+  ['ios', { permission: 'provisional' }, 'granted'],
+  ['android', { permission: 'granted', isChannelBlocked: true }, 'denied'],
+])('on %s, %j counts as %s', async (platform, setting, permission) => {
+  const other = createExpoNotifications({ platform })
+  Object.assign(other.phone, setting)
+  expect(await createNotifier(other).permission()).toBe(permission)
+})
+
+test("cancel removes one commitment's notifications and clear removes all, from the tray too", async () => {
+  await deliverAndKeepOnePending('a')
+  await deliverAndKeepOnePending('b')
+  await notifier.cancel('a')
+  expect([...phone.pending(), ...phone.tray()].map(one => one.data.commitmentId)).toEqual(['b', 'b'])
+  await notifier.clear()
+  expect([...phone.pending(), ...phone.tray()]).toEqual([])
+})
+
+test("the system's own entries in the tray are not listed", async () => {
+  await expo.scheduleNotificationAsync({ identifier: 'summary', content: {}, trigger: null })
+  expect(phone.tray()).toHaveLength(1)
+  expect(await notifier.shown()).toEqual([])
+})
+
+test.each(['before', 'after'])(
+  'a tap %s the app listens is delivered once and never replayed',
+  async when => {
+    const localId = await deliverAndKeepOnePending('a')
+    const listener = jest.fn()
+    if (when === 'before') phone.tap(localId)
+    const unsubscribe = notifier.onTap(listener)
+    if (when === 'after') phone.tap(localId)
+    unsubscribe()
+    createNotifier(expo).onTap(listener)
+    expect(listener.mock.calls).toEqual([['a']])
+  },
+)
+
+test('a cold-start tap that also arrives as an event is delivered once', async () => {
+  phone.tap(await deliverAndKeepOnePending('a'))
+  const response = expo.getLastNotificationResponse()
+  const subscribe = jest.spyOn(expo, 'addNotificationResponseReceivedListener')
+  const listener = jest.fn()
+  notifier.onTap(listener)
+  subscribe.mock.calls[0][0](response)
+  expect(listener.mock.calls).toEqual([['a']])
+})
