@@ -73,7 +73,7 @@ const hasCommitmentFields = shape({
 
 export const isCommitment = value =>
   hasCommitmentFields(value) &&
-  value.events.length > 0 &&
+  value.events[0]?.kind === 'created' &&
   (isOpen(value) ? value.nextCheckinAt : value.resolvedAt) != null
 
 export const isEntitlement = shape({

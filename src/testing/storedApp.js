@@ -1,0 +1,64 @@
+import { advance } from '../domain/lifecycle'
+import { commitmentCaptured, commitmentRestored } from '../redux/CommitmentsSlice'
+import { createPersistence } from '../redux/persistence'
+import { createStore, rootReducer } from '../redux/store'
+import { aCommitment, contextAt, newId, NOW } from './builders'
+import { createKeyValue } from './fakeKeyValue'
+
+export const PREFIX = 'user:1:'
+
+/** A store with its persistence and nothing else, not yet loaded. */
+export function createStoredApp(keyValue, options) {
+  const persistence = createPersistence({ keyValue, keyPrefix: PREFIX, userId: 'user-1', ...options })
+  const store = createStore(persistence.wrap(rootReducer), {})
+  const { dispatch, getState } = store
+  return {
+    ...persistence,
+    keyValue,
+    dispatch,
+    getState,
+    load: () => persistence.load(store),
+    put: commitment => dispatch(commitmentRestored(commitment)),
+    all: () => getState().commitments.ids.map(id => getState().commitments.entities[id]),
+  }
+}
+
+export async function launch(keyValue = createKeyValue(), options) {
+  const app = createStoredApp(keyValue, options)
+  await app.load()
+  return app
+}
+
+/** What the next launch would find if the app were killed now. It runs on a copy of the rows. */
+export const relaunch = ({ rows }, options) => launch(createKeyValue(rows), options)
+
+/** A running app that has saved these commitments. */
+export async function launchWith(commitments) {
+  const app = await launch()
+  commitments.forEach(one => app.dispatch(commitmentCaptured(one)))
+  await app.flush()
+  return app
+}
+
+export const someCommitments = count =>
+  Array.from({ length: count }, (_, index) => aCommitment({ rawText: `Promise no. ${index}.` }))
+
+export const done = commitment => advance(commitment, { type: 'done' }, contextAt(NOW))
+
+/** The commitment with `count` more events, each with this note. */
+export function withNotes(commitment, count, note) {
+  const edit = { ...commitment, type: 'edit', title: `${commitment.title}!` }
+  const event = advance({ ...commitment, state: 'active' }, edit, contextAt(NOW)).events.at(-1)
+  const added = Array.from({ length: count }, () => ({ ...event, id: newId(), note }))
+  return { ...commitment, events: [...commitment.events, ...added] }
+}
+
+/** The keys set or removed from now on. */
+export function watchWrites(keyValue) {
+  const keys = []
+  keyValue.onWrite = key => keys.push(key)
+  return keys
+}
+
+export const storedText = ({ rows }, name = '') =>
+  [...rows].flatMap(([key, text]) => (key.startsWith(PREFIX + name) ? [text] : [])).join('')
