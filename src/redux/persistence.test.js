@@ -10,6 +10,7 @@ import {
   someCommitments,
   storedText,
   watchWrites,
+  withFakeTimers,
 } from '../testing/storedApp'
 import { timePassed } from './ClockSlice'
 import { commitmentDeleted } from './CommitmentsSlice'
@@ -18,8 +19,7 @@ import { permissionRead } from './NotificationsSlice'
 import { settingsChosen } from './SettingsSlice'
 import { selectStorage } from './StorageSlice'
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.clearAllTimers())
+withFakeTimers()
 
 const wait = ms => jest.advanceTimersByTimeAsync(ms)
 

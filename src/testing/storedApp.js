@@ -7,6 +7,12 @@ import { createKeyValue } from './fakeKeyValue'
 
 export const PREFIX = 'user:1:'
 
+/** For a whole test file, so that no retry outlives its test. */
+export function withFakeTimers() {
+  beforeEach(() => jest.useFakeTimers())
+  afterEach(() => jest.clearAllTimers())
+}
+
 /** A store with its persistence and nothing else, not yet loaded. */
 export function createStoredApp(keyValue, options) {
   const persistence = createPersistence({ keyValue, keyPrefix: PREFIX, userId: 'user-1', ...options })

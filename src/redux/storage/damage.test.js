@@ -14,11 +14,11 @@ import {
   someCommitments,
   storedText,
   withNotes,
+  withFakeTimers,
 } from '../../testing/storedApp'
 import { settingsChosen } from '../SettingsSlice'
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.clearAllTimers())
+withFakeTimers()
 
 const damagedCount = app => app.getState().storage.damagedCount
 
@@ -49,6 +49,7 @@ describe('a damaged commitment', () => {
     ['an unknown state', withFields({ state: 'paused' })],
     ['open without a check-in', withFields({ nextCheckinAt: null })],
     ['resolved without a time', withFields({ state: 'done' })],
+    ['a creation without a due time', withEvent({ changes: {} })],
     ['no events', withFields({ events: [] })],
     ['an event of unknown kind', withEvent({ kind: 'moved' })],
     ['an event whose note is no text', withEvent({ note: {} })],

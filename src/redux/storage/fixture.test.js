@@ -1,10 +1,9 @@
 import { createKeyValue } from '../../testing/fakeKeyValue'
-import { launch, relaunch } from '../../testing/storedApp'
+import { launch, relaunch, withFakeTimers } from '../../testing/storedApp'
 import format1 from './fixtures/format1.json'
 import { MIGRATIONS } from './migrations'
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.clearAllTimers())
+withFakeTimers()
 
 // A fixture is what a released version left on phones: never edit or regenerate its rows.
 const FIXTURES = [format1]

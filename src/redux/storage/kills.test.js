@@ -8,11 +8,11 @@ import {
   someCommitments,
   storedText,
   withNotes,
+  withFakeTimers,
 } from '../../testing/storedApp'
 import { commitmentDeleted } from '../CommitmentsSlice'
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.clearAllTimers())
+withFakeTimers()
 
 const NOTE = 'n'.repeat(500)
 

@@ -9,11 +9,11 @@ import {
   relaunch,
   someCommitments,
   watchWrites,
+  withFakeTimers,
 } from '../../testing/storedApp'
 import { MIGRATIONS } from './migrations'
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.clearAllTimers())
+withFakeTimers()
 
 const all = someCommitments(20)
 const saved = async () => createKeyValue((await launchWith(all)).keyValue.rows)

@@ -61,6 +61,8 @@ const hasEventFields = shape({
 
 const isEvent = value => hasEventFields(value) && (value.changes != null || value.kind === 'checkin_sent')
 
+const isCreation = event => event?.kind === 'created' && 'dueAt' in event.changes
+
 const hasCommitmentFields = shape({
   ...CHANGING_FIELDS,
   id: isId,
@@ -73,7 +75,7 @@ const hasCommitmentFields = shape({
 
 export const isCommitment = value =>
   hasCommitmentFields(value) &&
-  value.events[0]?.kind === 'created' &&
+  isCreation(value.events[0]) &&
   (isOpen(value) ? value.nextCheckinAt : value.resolvedAt) != null
 
 export const isEntitlement = shape({

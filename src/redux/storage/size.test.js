@@ -10,14 +10,14 @@ import {
   storedText,
   watchWrites,
   withNotes,
+  withFakeTimers,
 } from '../../testing/storedApp'
 import { timePassed } from '../ClockSlice'
 import { commitmentDeleted } from '../CommitmentsSlice'
 import { MAX_LINE_LENGTH, PAGE_SIZE } from './pageFormat'
 import { MAX_ROW_LENGTH, splitIntoRows } from './rows'
 
-beforeEach(() => jest.useFakeTimers())
-afterEach(() => jest.clearAllTimers())
+withFakeTimers()
 
 const WIDEST_NOTE = '約'.repeat(500)
 
