@@ -10,7 +10,7 @@ appended. What the state does not allow returns the very same object.
 The context is { now, settings, newId }.
 */
 
-const DOUBLE_TAP_MS = 600
+export const DOUBLE_TAP_MS = 600
 
 export const isOpen = ({ state }) => state === 'active' || state === 'needs_checkin'
 
@@ -22,7 +22,8 @@ function append(commitment, event, { now, newId }) {
 function change(commitment, fields, event, context) {
   const changes = Object.entries(fields)
     .map(([field, to]) => [field, { from: commitment[field] ?? null, to }])
-    .filter(([, { from, to }]) => from !== to)
+    // Two Not yets in one night both ask again when quiet hours end, and each must say so.
+    .filter(([field, { from, to }]) => from !== to || (event.kind === 'not_yet' && field === 'nextCheckinAt'))
   if (changes.length === 0) return commitment
   const logged = { ...event, changes: { ...Object.fromEntries(changes), ...event.changes } }
   return append({ ...commitment, ...fields }, logged, context)

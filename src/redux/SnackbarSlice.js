@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit'
+import { toMs } from '../domain/time'
 import {
   commitmentAdvanced,
   commitmentAnnotated,
@@ -8,29 +9,33 @@ import {
 } from './CommitmentsSlice'
 
 /*
-null, or { kind, shownAt: ms, commitment, before }
-`kind` is that of the event just logged, and `before` is what Undo restores, where Undo is offered. Not stored.
+null, or { kind, shownAt, commitment, before }
+`kind` names the message. After a change it is the kind of event logged, and `before` is what Undo restores,
+where Undo is offered. Not stored.
 */
 
 export const SNACKBAR_MS = 8000
 
-const announce = (commitment, before) => {
+function reportOn(commitment, before) {
   const { kind, at } = commitment.events.at(-1)
-  return { kind, shownAt: Date.parse(at), commitment, before: kind === 'edited' ? null : before }
+  return { kind, shownAt: toMs(at), commitment, before: kind === 'edited' ? null : before }
 }
 
 const slice = createSlice({
   name: 'snackbar',
   initialState: null,
-  reducers: { snackbarExpired: () => null },
+  reducers: {
+    announced: (state, { payload }) => ({ kind: payload }),
+    snackbarExpired: () => null,
+  },
   extraReducers: builder =>
     builder
-      .addCase(commitmentCaptured, (state, { payload }) => announce(payload, null))
-      .addCase(commitmentAdvanced, (state, { payload }) => announce(payload.after, payload.before))
+      .addCase(commitmentCaptured, (state, { payload }) => reportOn(payload, null))
+      .addCase(commitmentAdvanced, (state, { payload }) => reportOn(payload.after, payload.before))
       .addMatcher(isAnyOf(commitmentAnnotated, commitmentRestored, commitmentDeleted), () => null),
 })
 
-export const { snackbarExpired } = slice.actions
+export const { announced, snackbarExpired } = slice.actions
 export default slice.reducer
 
 export const selectSnackbar = state => state.snackbar

@@ -11,6 +11,7 @@ import {
 } from './CommitmentsSlice'
 import { selectHasPro } from './EntitlementSlice'
 import { readClock } from './readClock'
+import { settingsChosen } from './SettingsSlice'
 import { selectSnackbar, SNACKBAR_MS } from './SnackbarSlice'
 
 // `capture` and `act` answer 'changed', 'unchanged', 'past' (the due time has gone by) or 'needsPro'.
@@ -63,4 +64,10 @@ export const writeNote = (id, eventId, text) => (dispatch, getState) => {
   const before = selectCommitment(getState(), id)
   const after = before && annotate(before, eventId, text, context)
   if (after !== before) dispatch(commitmentAnnotated(after))
+}
+
+/** What came due under the old settings is logged before the new ones apply. */
+export const chooseSettings = changes => dispatch => {
+  dispatch(readClock())
+  dispatch(settingsChosen(changes))
 }

@@ -1,6 +1,7 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit'
 import clock from './ClockSlice'
 import commitments from './CommitmentsSlice'
+import draft from './DraftSlice'
 import entitlement from './EntitlementSlice'
 import network from './NetworkSlice'
 import notifications from './NotificationsSlice'
@@ -11,6 +12,7 @@ import storage from './StorageSlice'
 export const rootReducer = combineReducers({
   clock,
   commitments,
+  draft,
   entitlement,
   network,
   notifications,

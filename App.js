@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import Constants from 'expo-constants'
+import { randomUUID } from 'expo-crypto'
+import { useFonts } from 'expo-font'
+import * as SplashScreen from 'expo-splash-screen'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
+import Root from './src/navigation/Root'
+import { createSession } from './src/redux/session'
+import { createAccounts } from './src/services/accounts'
+import { createApi } from './src/services/api'
+import { createBilling } from './src/services/billing'
+import { clock } from './src/services/clock'
+import { createNotifier } from './src/services/notifier'
+import { platformSignIn } from './src/services/platformSignIn'
+import { serverUrl } from './src/services/serverUrl'
+import { appState, network } from './src/services/signals'
+import { system } from './src/services/system'
+import { token } from './src/services/token'
+import fontFiles from './src/theme/fontFiles'
+
+SplashScreen.preventAutoHideAsync()
+
+const api = createApi({ baseUrl: serverUrl(Constants.expoConfig), fetch: (...request) => fetch(...request) })
+
+// The one place where the real services are chosen.
+const session = createSession({
+  accounts: createAccounts(AsyncStorage),
+  ai: api.ai,
+  api,
+  appState,
+  billingFor: keyPrefix => createBilling({ keyValue: AsyncStorage, keyPrefix, clock }),
+  clock,
+  keyValue: AsyncStorage,
+  network,
+  newId: randomUUID,
+  notifier: createNotifier(),
+  platformSignIn,
+  system,
+  token,
+})
+const started = session.start()
+
+export default function App() {
+  const [areFontsLoaded, fontError] = useFonts(fontFiles)
+  const canDraw = areFontsLoaded || Boolean(fontError)
+
+  useEffect(() => {
+    if (canDraw) started.then(SplashScreen.hide)
+  }, [canDraw])
+
+  if (!canDraw) return null
+  return (
+    <>
+      <StatusBar style='light' />
+      <Root session={session} />
+    </>
+  )
+}

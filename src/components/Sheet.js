@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next'
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { radius, space } from '../theme/tokens'
+import Heading from './Heading'
+import IconButton from './IconButton'
+import { KeyboardAvoidingView } from './keyboard'
+
+/** A bottom sheet that rides on the keyboard. `footer` stays in view while the rest scrolls. */
+export default function Sheet({ title, onClose, footer, children }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  return (
+    <KeyboardAvoidingView
+      behavior='padding'
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { backgroundColor: colors.backdrop }]}
+    >
+      <Pressable
+        testID='scrim'
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[styles.screen, { minHeight: insets.top + space.s }]}
+      />
+      <View
+        role='dialog'
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { backgroundColor: colors.raised, paddingBottom: insets.bottom + space.l }]}
+      >
+        <View style={styles.top}>
+          <Heading variant='titleLarge' style={styles.screen}>
+            {title}
+          </Heading>
+          <IconButton
+            icon='close'
+            label={t('common.close')}
+            color={colors.onSurfaceVariant}
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.l,
+    paddingRight: space.xs,
+    paddingTop: space.s,
+  },
+  content: { paddingHorizontal: space.l, paddingBottom: space.l, gap: space.m },
+  footer: { paddingHorizontal: space.l, gap: space.xs },
+})

@@ -1,0 +1,88 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useTheme } from 'react-native-paper'
+import { useSelector, useStore } from 'react-redux'
+import { isOpen } from '../domain/lifecycle'
+import { selectCommitment } from '../redux/CommitmentsSlice'
+import { readClock } from '../redux/readClock'
+import { selectSettings } from '../redux/SettingsSlice'
+import { followTaps } from '../redux/systemThunks'
+import CaptureScreen from '../screens/CaptureScreen'
+import CheckInScreen from '../screens/CheckInScreen'
+import ConfirmScreen from '../screens/ConfirmScreen'
+import DetailScreen from '../screens/DetailScreen/DetailScreen'
+import EditScreen from '../screens/EditScreen'
+import NoteScreen from '../screens/NoteScreen'
+import OnboardingScreen from '../screens/OnboardingScreen'
+import PaywallScreen from '../screens/PaywallScreen'
+import RescheduleScreen from '../screens/RescheduleScreen'
+import { linking } from './links'
+import Tabs from './Tabs'
+
+const Stack = createStackNavigator()
+
+const byCommitment = ({ params }) => params.id
+
+function openFromNotification(id, store, navigation) {
+  store.dispatch(readClock())
+  const commitment = selectCommitment(store.getState(), id)
+  if (commitment) navigation.navigate(isOpen(commitment) ? 'CheckIn' : 'Detail', { id })
+  else navigation.navigate('Tabs', { screen: 'Active' }, { pop: true })
+}
+
+/** The root stack over the three tabs. With `startsAtHome`, the link that opened the app is not followed. */
+export default function AccountNavigator({ startsAtHome }) {
+  const { t } = useTranslation()
+  const { colors, dark } = useTheme()
+  const store = useStore()
+  const isOnboarded = useSelector(state => selectSettings(state).onboarded)
+  const navigation = useNavigationContainerRef()
+  const [links] = useState(linking)
+  const [isReady, setIsReady] = useState(false)
+
+  useEffect(() => {
+    if (isReady && isOnboarded)
+      return store.dispatch(followTaps(id => openFromNotification(id, store, navigation)))
+  }, [isReady, isOnboarded, store, navigation])
+
+  const { primary, page: background, surface: card, onSurface: text, outlineVariant: border } = colors
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={links}
+      initialState={startsAtHome ? { routes: [{ name: 'Tabs' }] } : undefined}
+      theme={{
+        ...DefaultTheme,
+        dark,
+        colors: { ...DefaultTheme.colors, primary, background, card, text, border },
+      }}
+      documentTitle={{ formatter: () => t('appName') }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        {isOnboarded ? (
+          <>
+            <Stack.Screen name='Tabs' component={Tabs} />
+            <Stack.Screen name='Detail' component={DetailScreen} getId={byCommitment} />
+            <Stack.Screen name='CheckIn' component={CheckInScreen} getId={byCommitment} />
+            <Stack.Screen name='Edit' component={EditScreen} getId={byCommitment} />
+            <Stack.Screen name='Confirm' component={ConfirmScreen} />
+            <Stack.Screen name='Paywall' component={PaywallScreen} />
+            <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
+              <Stack.Screen name='Capture' component={CaptureScreen} />
+              <Stack.Screen name='Reschedule' component={RescheduleScreen} getId={byCommitment} />
+              <Stack.Screen name='Note' component={NoteScreen} getId={({ params }) => params.eventId} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name='Onboarding' component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } })

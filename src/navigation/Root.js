@@ -1,0 +1,49 @@
+import { useState, useSyncExternalStore } from 'react'
+import { StyleSheet, useColorScheme } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { PaperProvider } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider as StoreProvider } from 'react-redux'
+import ErrorBoundary from '../components/ErrorBoundary'
+import Icon from '../components/Icon'
+import { KeyboardProvider } from '../components/keyboard'
+import UnreadableScreen from '../screens/UnreadableScreen'
+import WelcomeScreen from '../screens/WelcomeScreen'
+import { darkTheme, lightTheme } from '../theme'
+import AccountNavigator from './AccountNavigator'
+
+const PAPER_SETTINGS = { icon: props => <Icon {...props} /> }
+
+function Stage({ session, hasCrashed }) {
+  const { status, account, expiredUser, isNewer } = useSyncExternalStore(session.subscribe, session.getState)
+  // A link is for the first account that opens, not for whoever signs in after it.
+  const [firstAccount, setFirstAccount] = useState(account)
+  if (account && !firstAccount) setFirstAccount(account)
+
+  if (status === 'starting') return null
+  if (status === 'unreadable') return <UnreadableScreen isNewer={isNewer} onRetry={session.start} />
+  if (status === 'signedOut') return <WelcomeScreen session={session} expiredUser={expiredUser} />
+  return (
+    <StoreProvider store={account.store}>
+      <AccountNavigator startsAtHome={hasCrashed || account !== (firstAccount ?? account)} />
+    </StoreProvider>
+  )
+}
+
+/** The whole app for a session: its providers, and Welcome or the signed-in account. */
+export default function Root({ session }) {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.page }]}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+            <ErrorBoundary>{failures => <Stage session={session} hasCrashed={failures > 0} />}</ErrorBoundary>
+          </PaperProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } })

@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { useTranslation } from 'react-i18next'
+import { useTheme } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Icon from '../components/Icon'
+import ActiveScreen from '../screens/ActiveScreen'
+import ResolvedScreen from '../screens/ResolvedScreen'
+import SettingsScreen from '../screens/SettingsScreen/SettingsScreen'
+
+const Tab = createBottomTabNavigator()
+
+const BAR_HEIGHT = 58
+
+const TABS = [
+  { name: 'Active', component: ActiveScreen, title: 'active.title', icon: 'flag' },
+  { name: 'Resolved', component: ResolvedScreen, title: 'resolved.title', icon: 'check-circle' },
+  { name: 'Settings', component: SettingsScreen, title: 'settings.title', icon: 'cog' },
+]
+
+export default function Tabs() {
+  const { t } = useTranslation()
+  const { colors, fonts } = useTheme()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarLabelStyle: fonts.labelMedium,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      {TABS.map(({ name, component, title, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(title),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  )
+}

@@ -1,0 +1,103 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import Button from '../components/Button'
+import DuePicker from '../components/DuePicker'
+import Field, { isTooLong } from '../components/Field'
+import Hint from '../components/Hint'
+import Sheet from '../components/Sheet'
+import { useDueProblem } from '../components/useDueProblem'
+import { isBlank, MAX_LENGTH } from '../domain/text'
+import { interpret, selectAiStatus } from '../redux/aiThunks'
+import { drafted, selectDraft } from '../redux/DraftSlice'
+import { selectFormat, selectQuietSettings } from '../redux/selectors'
+import { useCapture } from './shared/useCapture'
+import { useLatestRequest } from './shared/useLatestRequest'
+import { useLeave } from './shared/useLeave'
+
+export default function CaptureScreen({ navigation }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { text, dueAt } = useSelector(selectDraft)
+  const aiStatus = useSelector(selectAiStatus)
+  const quietSettings = useSelector(selectQuietSettings)
+  const format = useSelector(selectFormat)
+  const leave = useLeave()
+  const capture = useCapture()
+  const { isWaiting, send, drop } = useLatestRequest()
+  const [byHand, setByHand] = useState(null) // why: 'chosen' or 'failed'
+  const [hasTried, setHasTried] = useState(false)
+  const isManual = aiStatus !== 'ready' || Boolean(byHand)
+
+  function checkText() {
+    setHasTried(true)
+    return !isBlank(text) && !isTooLong(text, MAX_LENGTH.words)
+  }
+
+  const { problem, submit } = useDueProblem(dueAt, chosen =>
+    capture({ rawText: text, dueAt: chosen, source: 'manual' }),
+  )
+  const save = chosen => checkText() && submit(chosen)
+
+  function showReading(interpretation) {
+    if (!navigation.isFocused()) return
+    setByHand(interpretation ? null : 'failed')
+    dispatch(drafted({ interpretation }))
+    if (interpretation) navigation.navigate('Confirm')
+  }
+  const read = () => checkText() && send(() => dispatch(interpret(text.trim())), showReading)
+
+  function type(next) {
+    drop()
+    dispatch(drafted({ text: next }))
+  }
+
+  function pickByHand() {
+    drop()
+    setByHand('chosen')
+  }
+
+  const footer = (
+    <>
+      {isManual && (
+        <Button mode='contained' onPress={() => save(dueAt)}>
+          {t('common.save')}
+        </Button>
+      )}
+      {aiStatus === 'ready' && (
+        <Button mode={isManual ? 'text' : 'contained'} loading={isWaiting} onPress={read}>
+          {t(isWaiting ? 'ai.reading' : 'capture.interpret')}
+        </Button>
+      )}
+      {!isManual && <Button onPress={pickByHand}>{t('capture.byHand')}</Button>}
+    </>
+  )
+
+  return (
+    <Sheet title={t('capture.title')} onClose={leave} footer={footer}>
+      <Field
+        label={t('capture.words')}
+        placeholder={t(isManual ? 'capture.manualExample' : 'capture.example')}
+        value={text}
+        limit={MAX_LENGTH.words}
+        error={hasTried && isBlank(text) && t('capture.missing')}
+        onChangeText={type}
+        multiline
+        autoFocus
+        ground='raised'
+      />
+      <Hint isError>{byHand === 'failed' && t('ai.failed')}</Hint>
+      <Hint>{aiStatus === 'offline' && t('ai.offline')}</Hint>
+      {isManual && (
+        <DuePicker
+          value={dueAt}
+          problem={problem}
+          quiet={quietSettings && { settings: quietSettings, leadMin: quietSettings.defaultLeadMin }}
+          format={format}
+          onChange={chosen => dispatch(drafted({ dueAt: chosen }))}
+          onUseTomorrow={save}
+        />
+      )}
+    </Sheet>
+  )
+}

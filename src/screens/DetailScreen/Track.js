@@ -1,0 +1,109 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Text, useTheme } from 'react-native-paper'
+import Hint from '../../components/Hint'
+import { calendarDay } from '../../domain/time'
+import { layOutTrack, trackMarks, trackStretches } from '../../domain/track'
+import { space } from '../../theme/tokens'
+import Line from './Line'
+
+const DOT = 12
+const LINE = 4
+const LABEL_TOP = DOT + space.xs
+// Stands in for a label's size until it has been measured.
+const USUAL_LABEL = { width: 48, height: 32 }
+
+const STRETCH_COLORS = { elapsed: 'primary', overdue: 'error', ahead: 'outlineVariant' }
+const OUTCOME_COLORS = { done: 'accent', cancelled: 'onSurfaceVariant' }
+
+/** From created, through first due and due, to now or the outcome. */
+export default function Track({ commitment, firstDueAt, format }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const width = useWindowDimensions().width - 2 * space.l
+  const [sizes, setSizes] = useState({})
+
+  const marks = trackMarks(commitment, firstDueAt, format.now)
+  const stretches = trackStretches(marks)
+  const labels = marks.map(({ kind }) => sizes[kind] ?? USUAL_LABEL)
+  const places = layOutTrack(
+    marks,
+    labels.map(label => label.width),
+    width,
+  )
+  const laneHeight = Math.max(...labels.map(label => label.height))
+  const laneCount = Math.max(...places.map(place => place.lane)) + 1
+  // Dots stay whole at both ends.
+  const dotLeft = index => (places[index].x / width) * (width - DOT)
+
+  const days = marks.map(({ at }) => calendarDay(format.local(at)))
+  const isOneDay = days.every(day => day === days[0])
+  // A date that the mark before already gave would tell the two apart less well than the time.
+  const valueOf = index =>
+    format[isOneDay || days[index] === days[index - 1] ? 'time' : 'date'](marks[index].at)
+  const sentence = marks.map(({ kind, at }) => `${t(`track.${kind}`)} ${format.when(at)}`).join('; ')
+
+  function dotLook({ kind }, index) {
+    const arrival = stretches[index - 1]?.tone
+    const color =
+      colors[OUTCOME_COLORS[kind] ?? (kind === 'now' && arrival === 'overdue' ? 'error' : 'primary')]
+    const isHollow = kind === 'firstDue' || arrival === 'ahead'
+    return { left: dotLeft(index), borderColor: color, backgroundColor: isHollow ? colors.page : color }
+  }
+
+  const measure =
+    kind =>
+    ({ nativeEvent: { layout } }) =>
+      setSizes(known => ({ ...known, [kind]: { width: Math.ceil(layout.width), height: layout.height } }))
+
+  return (
+    <View
+      accessible
+      role='img'
+      aria-label={sentence}
+      style={[styles.track, { height: LABEL_TOP + laneCount * laneHeight }]}
+    >
+      {stretches.map(({ tone, isMoved }, index) => (
+        <Line
+          key={index}
+          color={colors[STRETCH_COLORS[tone]]}
+          dashes={isMoved ? Math.ceil((dotLeft(index + 1) - dotLeft(index)) / (2 * LINE)) : 0}
+          style={[
+            styles.stretch,
+            { left: dotLeft(index) + DOT / 2, width: dotLeft(index + 1) - dotLeft(index) },
+          ]}
+        />
+      ))}
+      {marks.map((mark, index) => (
+        <View key={mark.kind} style={[styles.dot, dotLook(mark, index)]} />
+      ))}
+      {marks.map(({ kind }, index) => (
+        <View
+          key={kind}
+          testID='track-label'
+          onLayout={measure(kind)}
+          style={[
+            styles.label,
+            { alignItems: index === 0 ? 'flex-start' : index === marks.length - 1 ? 'flex-end' : 'center' },
+            // Moved and not positioned, so that its measured width never depends on where it stands.
+            {
+              top: LABEL_TOP + places[index].lane * laneHeight,
+              transform: [{ translateX: places[index].labelLeft }],
+            },
+          ]}
+        >
+          <Hint variant='bodySmall'>{t(`track.${kind}`)}</Hint>
+          <Text variant='labelMedium'>{valueOf(index)}</Text>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { marginTop: space.s },
+  stretch: { position: 'absolute', top: (DOT - LINE) / 2, height: LINE, flexDirection: 'row' },
+  dot: { position: 'absolute', width: DOT, height: DOT, borderRadius: DOT / 2, borderWidth: 2 },
+  label: { position: 'absolute', left: 0 },
+})

@@ -1,0 +1,57 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useDispatch } from 'react-redux'
+import Button from '../components/Button'
+import Field, { isTooLong } from '../components/Field'
+import Sheet from '../components/Sheet'
+import { MAX_LENGTH } from '../domain/text'
+import { writeNote } from '../redux/commitmentThunks'
+import { useDiscardGuard } from './shared/useDiscardGuard'
+import { useLeave } from './shared/useLeave'
+import { withCommitment } from './shared/withCommitment'
+
+function NoteScreen({ commitment, route }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { eventId } = route.params
+  const event = commitment.events.find(({ id }) => id === eventId)
+  const note = event?.note ?? ''
+  const [text, setText] = useState(note)
+  const leave = useLeave()
+  const { question, leaveSaved } = useDiscardGuard(text.trim() !== note)
+
+  function save(next) {
+    if (isTooLong(next, MAX_LENGTH.note)) return
+    dispatch(writeNote(commitment.id, eventId, next))
+    leaveSaved()
+  }
+
+  const footer = (
+    <>
+      <Button mode='contained' onPress={() => save(text)}>
+        {t('common.save')}
+      </Button>
+      {note !== '' && <Button onPress={() => save('')}>{t('note.remove')}</Button>}
+    </>
+  )
+  const title = event ? t('note.title', { entry: t(`timeline.kind.${event.kind}`) }) : t('note.label')
+
+  return (
+    <>
+      <Sheet title={title} onClose={leave} footer={footer}>
+        <Field
+          label={t('note.label')}
+          value={text}
+          limit={MAX_LENGTH.note}
+          onChangeText={setText}
+          multiline
+          autoFocus
+          ground='raised'
+        />
+      </Sheet>
+      {question}
+    </>
+  )
+}
+
+export default withCommitment(NoteScreen)

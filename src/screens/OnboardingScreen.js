@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import Button from '../components/Button'
+import Hint from '../components/Hint'
+import SettingRow from '../components/SettingRow'
+import { chooseSettings } from '../redux/commitmentThunks'
+import { selectPermission } from '../redux/NotificationsSlice'
+import { askPermission } from '../redux/systemThunks'
+import { space } from '../theme/tokens'
+import AccountPage from './shared/AccountPage'
+import { AiRow, ExactAlarmsRow, PreviewsRow } from './shared/firstSettings'
+
+export default function OnboardingScreen() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const permission = useSelector(selectPermission)
+  const isUnasked = permission === 'undetermined'
+
+  function finish() {
+    // Nobody should miss check-ins for having skipped a button. The way on does not wait for the answer.
+    if (isUnasked) dispatch(askPermission())
+    dispatch(chooseSettings({ onboarded: true }))
+  }
+
+  const footer = (
+    <Button mode='contained' onPress={finish} style={styles.inset}>
+      {t('onboarding.continue')}
+    </Button>
+  )
+
+  return (
+    <AccountPage title={t('onboarding.title')} footer={footer}>
+      <ScrollView>
+        <SettingRow
+          icon='bell-outline'
+          title={t('onboarding.notifications')}
+          help={t(permission === 'denied' ? 'active.inAppOnly' : 'onboarding.notificationsHelp')}
+          value={permission === 'granted' && t('onboarding.granted')}
+        >
+          {isUnasked && (
+            <Button mode='contained-tonal' onPress={() => dispatch(askPermission())}>
+              {t('onboarding.allow')}
+            </Button>
+          )}
+        </SettingRow>
+        <ExactAlarmsRow />
+        <PreviewsRow />
+        <AiRow />
+        <Hint style={styles.inset}>{t('onboarding.intro')}</Hint>
+      </ScrollView>
+    </AccountPage>
+  )
+}
+
+const styles = StyleSheet.create({ inset: { margin: space.l } })

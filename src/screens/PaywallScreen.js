@@ -1,0 +1,108 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text, useTheme } from 'react-native-paper'
+import { useDispatch, useSelector } from 'react-redux'
+import Button from '../components/Button'
+import FormScroll from '../components/FormScroll'
+import Heading from '../components/Heading'
+import Hint from '../components/Hint'
+import Icon from '../components/Icon'
+import TintedCard from '../components/TintedCard'
+import { FREE_NOT_YET, FREE_OPEN } from '../domain/limits'
+import { act } from '../redux/commitmentThunks'
+import { selectDraft } from '../redux/DraftSlice'
+import { fetchPlan, selectHasPro, unlockPro } from '../redux/EntitlementSlice'
+import { space } from '../theme/tokens'
+import AccountPage from './shared/AccountPage'
+import { useLeave } from './shared/useLeave'
+
+// Why it opened: the Add button, saving a draft, Reopen or Not yet. From Settings there is no reason.
+const REASONS = new Map([
+  ['add', 'paywall.reason.add'],
+  ['save', 'paywall.reason.add'],
+  ['reopen', 'paywall.reason.reopen'],
+  ['not_yet', 'paywall.reason.not_yet'],
+])
+
+export default function PaywallScreen({ navigation, route }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const dispatch = useDispatch()
+  const hasPro = useSelector(selectHasPro)
+  const { pending } = useSelector(selectDraft)
+  const leave = useLeave()
+  const reason = route.params?.reason
+  const [price, setPrice] = useState(null)
+  const [busyWith, setBusyWith] = useState(null)
+  const [problem, setProblem] = useState(null)
+
+  useEffect(() => {
+    dispatch(fetchPlan()).then(setPrice, () => setProblem('paywall.failed'))
+  }, [dispatch])
+
+  function carryOn() {
+    if (!navigation.isFocused()) return
+    if (reason === 'add') return navigation.replace('Capture')
+    if (pending && pending.action.type === reason) dispatch(act(pending.id, pending.action))
+    leave()
+  }
+
+  async function unlock(how) {
+    if (busyWith) return
+    setProblem(null)
+    setBusyWith(how)
+    try {
+      if (await dispatch(unlockPro(how))) carryOn()
+      else setProblem(`paywall.refused.${how}`)
+    } catch {
+      setProblem('paywall.failed')
+    }
+    setBusyWith(null)
+  }
+
+  return (
+    <AccountPage title={t('paywall.title')} onBack={leave}>
+      <FormScroll>
+        {REASONS.has(reason) && (
+          <Text variant='bodyLarge'>{t(REASONS.get(reason), { open: FREE_OPEN, notYet: FREE_NOT_YET })}</Text>
+        )}
+        <TintedCard>
+          <Heading variant='titleLarge'>{t('paywall.plan')}</Heading>
+          <Hint variant='bodyLarge'>
+            {price ? t('paywall.price', { price }) : !problem && t('paywall.loading')}
+          </Hint>
+          {['paywall.commitments', 'paywall.followUps'].map(benefit => (
+            <View key={benefit} style={styles.benefit}>
+              <Icon name='check' color={colors.accent} />
+              <Text variant='bodyLarge' style={styles.words}>
+                {t(benefit)}
+              </Text>
+            </View>
+          ))}
+        </TintedCard>
+        <Hint isError>{problem && t(problem)}</Hint>
+        {hasPro ? (
+          <Text variant='bodyLarge'>{t('paywall.unlocked')}</Text>
+        ) : (
+          ['buy', 'restore'].map(how => (
+            <Button
+              key={how}
+              mode={how === 'buy' ? 'contained' : 'outlined'}
+              loading={busyWith === how}
+              onPress={() => unlock(how)}
+            >
+              {t(`paywall.${how}`)}
+            </Button>
+          ))
+        )}
+        <Hint>{t('paywall.noMoney')}</Hint>
+      </FormScroll>
+    </AccountPage>
+  )
+}
+
+const styles = StyleSheet.create({
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  words: { flex: 1 },
+})

@@ -1,0 +1,52 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import Hint from '../../components/Hint'
+import MomentField from '../../components/MomentField'
+import SettingRow from '../../components/SettingRow'
+import { atTimeOfDay, timeOfDayOf } from '../../domain/time'
+
+const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }
+const OFF = { quietStart: null, quietEnd: null }
+
+// The pickers need a day to show a time on, and today may be one on which clocks skip an hour.
+const PLAIN_DAY = '2027-01-12T12:00:00Z'
+
+export default function QuietHoursRow({ settings, format, onChoose }) {
+  const { t } = useTranslation()
+  // Equal times stay on screen beside their error, unsaved, so that a picker can pass through them.
+  const [refused, setRefused] = useState(null)
+  const hours = refused ?? { quietStart: settings.quietStart, quietEnd: settings.quietEnd }
+  const isOn = hours.quietStart !== null
+
+  function choose(next) {
+    const isEqual = next.quietStart !== null && next.quietStart === next.quietEnd
+    setRefused(isEqual ? next : null)
+    if (!isEqual) onChoose(next)
+  }
+
+  return (
+    <SettingRow
+      icon='weather-night'
+      title={t('settings.quiet')}
+      help={t('settings.quietHelp')}
+      isOn={isOn}
+      onToggle={turnOn => choose(turnOn ? NIGHT : OFF)}
+    >
+      {isOn && (
+        <>
+          {Object.keys(NIGHT).map(end => (
+            <MomentField
+              key={end}
+              mode='time'
+              label={t(`settings.${end}`)}
+              value={atTimeOfDay(format.local(PLAIN_DAY), hours[end])}
+              format={format}
+              onChange={moment => moment && choose({ ...hours, [end]: timeOfDayOf(moment) })}
+            />
+          ))}
+          <Hint isError>{refused && t('settings.quietEqual')}</Hint>
+        </>
+      )}
+    </SettingRow>
+  )
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import Notice from '../../components/Notice'
+import Page from '../../components/Page'
+import { selectStorage } from '../../redux/StorageSlice'
+import { saveNow } from '../../redux/systemThunks'
+import AppSnackbar from './AppSnackbar'
+
+/** A page of a signed-in account: it tells of a failed save, and has the snackbar above its `footer`. */
+export default function AccountPage({ footer, children, ...page }) {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { writeFailed } = useSelector(selectStorage)
+  return (
+    <Page {...page}>
+      {writeFailed && (
+        <Notice
+          isWarning
+          icon='content-save-alert-outline'
+          text={t('trouble.writeFailed')}
+          action={t('common.retry')}
+          onAction={() => dispatch(saveNow())}
+        />
+      )}
+      <View style={styles.content}>{children}</View>
+      <AppSnackbar />
+      {footer}
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } })

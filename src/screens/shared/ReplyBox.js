@@ -1,0 +1,95 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator, Text, useTheme } from 'react-native-paper'
+import { useDispatch, useSelector } from 'react-redux'
+import Button from '../../components/Button'
+import Field, { isTooLong } from '../../components/Field'
+import Hint from '../../components/Hint'
+import IconButton from '../../components/IconButton'
+import { isBlank, MAX_LENGTH } from '../../domain/text'
+import { readReply, selectAiStatus } from '../../redux/aiThunks'
+import { selectFormat } from '../../redux/selectors'
+import { space, TOUCH_TARGET } from '../../theme/tokens'
+import { useAnswer } from './useAnswer'
+import { useLatestRequest } from './useLatestRequest'
+
+const PROBLEMS = { failed: 'ai.failed', unclear: 'reply.unclear' }
+
+function Understood({ action, onApply }) {
+  const { t } = useTranslation()
+  const format = useSelector(selectFormat)
+  const meaning =
+    action.type === 'reschedule' && action.dueAt
+      ? t('reply.meaning.rescheduleTo', { when: format.soon(action.dueAt) })
+      : t(`reply.meaning.${action.type}`)
+  return (
+    <View style={styles.box}>
+      <Text variant='bodyLarge' role='status' aria-live='polite'>
+        {t('reply.understood', { meaning })}
+      </Text>
+      <Button mode='contained' onPress={onApply}>
+        {t('reply.apply')}
+      </Button>
+    </View>
+  )
+}
+
+/** A reply in the user's own words, read back before anything changes. Absent without consent. */
+export default function ReplyBox({ commitment, ground }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const dispatch = useDispatch()
+  const status = useSelector(selectAiStatus)
+  const answer = useAnswer(commitment.id)
+  const { isWaiting, send, drop } = useLatestRequest()
+  const [text, setText] = useState('')
+  const [reading, setReading] = useState(null)
+  if (status === 'off') return null
+
+  const canSend = status === 'ready' && !isBlank(text) && !isTooLong(text, MAX_LENGTH.note)
+  const read = () => canSend && send(() => dispatch(readReply(commitment, text.trim())), setReading)
+
+  function type(next) {
+    drop()
+    setReading(null)
+    setText(next)
+  }
+
+  const trailing = isWaiting ? (
+    <ActivityIndicator aria-label={t('ai.reading')} style={styles.progress} />
+  ) : (
+    <IconButton
+      icon='send'
+      label={t('reply.send')}
+      color={canSend ? colors.primary : colors.outline}
+      disabled={!canSend}
+      onPress={read}
+    />
+  )
+
+  return (
+    <View style={styles.box}>
+      <Field
+        label={t('reply.label')}
+        value={text}
+        limit={MAX_LENGTH.note}
+        error={PROBLEMS[reading] && t(PROBLEMS[reading])}
+        onChangeText={type}
+        onSubmitEditing={read}
+        returnKeyType='send'
+        trailing={trailing}
+        ground={ground}
+      />
+      <Hint>{status === 'offline' && t('ai.offline')}</Hint>
+      {reading?.type && (
+        <Understood action={reading} onApply={() => answer(reading) === 'changed' && type('')} />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  box: { gap: space.s },
+  progress: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+})

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next'
+import { useDispatch, useSelector } from 'react-redux'
+import Hint from '../../components/Hint'
+import SettingRow from '../../components/SettingRow'
+import { chooseSettings } from '../../redux/commitmentThunks'
+import { selectIsOnline } from '../../redux/NetworkSlice'
+import { selectSettings } from '../../redux/SettingsSlice'
+import { getSystemLinks } from '../../redux/systemThunks'
+
+// The settings that Onboarding asks for too.
+
+export function AiRow() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { aiConsent } = useSelector(selectSettings)
+  const isOnline = useSelector(selectIsOnline)
+  return (
+    <SettingRow
+      icon='creation-outline'
+      title={t('settings.ai')}
+      help={t('settings.aiHelp')}
+      isOn={aiConsent}
+      onToggle={isOn => dispatch(chooseSettings({ aiConsent: isOn }))}
+    >
+      {!isOnline && <Hint isError>{t('ai.offline')}</Hint>}
+    </SettingRow>
+  )
+}
+
+export function PreviewsRow() {
+  const { t } = useTranslation()
+  const dispatch = useDispatch()
+  const { lockPreview } = useSelector(selectSettings)
+  return (
+    <SettingRow
+      icon='cellphone-lock'
+      title={t('settings.previews')}
+      help={t(`settings.previewsHelp.${lockPreview}`)}
+      isOn={lockPreview === 'full'}
+      onToggle={isOn => dispatch(chooseSettings({ lockPreview: isOn ? 'full' : 'hidden' }))}
+    />
+  )
+}
+
+export function ExactAlarmsRow() {
+  const { t } = useTranslation()
+  const { openExactAlarmSettings } = useDispatch()(getSystemLinks())
+  if (!openExactAlarmSettings) return null
+  return (
+    <SettingRow
+      icon='alarm'
+      title={t('settings.exactAlarms')}
+      help={t('settings.exactAlarmsHelp')}
+      onPress={openExactAlarmSettings}
+    />
+  )
+}

@@ -1,0 +1,41 @@
+const TIMEOUT_MS = 10_000
+const KNOWN_CODES = ['wrong_password', 'unauthorized', 'email_taken', 'rate_limited', 'invalid_input']
+
+/** Every failure has a `kind`: one of the known codes, or 'offline', 'insecure' or 'unknown'. */
+const failure = kind => Object.assign(new Error(`Request failed: ${kind}`), { kind })
+
+/** The app's server. `baseUrl` is null in a build that has no address it may use. Nothing is retried. */
+export function createApi({ baseUrl, fetch }) {
+  async function request(method, path, { body, token }) {
+    if (!baseUrl) throw failure('insecure')
+    const response = await fetch(`${baseUrl.replace(/\/+$/, '')}${path}`, {
+      method,
+      headers: {
+        ...(body && { 'content-type': 'application/json' }),
+        ...(token && { authorization: `Bearer ${token}` }),
+      },
+      body: body && JSON.stringify(body),
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    }).catch(() => {
+      throw failure('offline')
+    })
+    if (response.status === 204) return null
+    // A Wi-Fi login page or a proxy answers in HTML, and must not pass for the server's word.
+    const answer = await response.json().catch(() => {
+      throw failure('unknown')
+    })
+    if (response.ok) return answer
+    throw failure(KNOWN_CODES.includes(answer?.error?.code) ? answer.error.code : 'unknown')
+  }
+
+  return {
+    /** `how` is 'signup', 'login' or 'platform'. */
+    authenticate: (how, body) => request('POST', `/auth/${how}`, { body }),
+    logOut: token => request('POST', '/auth/logout', { token }),
+    deleteAccount: token => request('DELETE', '/account', { token }),
+    ai: {
+      parse: (body, token) => request('POST', '/ai/parse', { body, token }),
+      reply: (body, token) => request('POST', '/ai/reply', { body, token }),
+    },
+  }
+}

@@ -1,0 +1,18 @@
+import { getCalendars } from 'expo-localization'
+import { Info } from 'luxon'
+
+// Hermes keeps a stale zone in Date after the phone's changes, so the zone goes to Luxon by name where it can.
+function usableZone(name) {
+  const zone = name && Info.normalizeZone(name.replace(/^GMT(?=[+-])/, 'UTC'))
+  return zone?.isValid ? zone.name : 'system'
+}
+
+const localeUses24h = () => !/[ap]\.?\s?m/i.test(new Date(0).toLocaleTimeString())
+
+export const clock = {
+  now: () => Date.now(),
+  preferences() {
+    const [{ timeZone, uses24hourClock }] = getCalendars()
+    return { timezone: usableZone(timeZone), uses24h: uses24hourClock ?? localeUses24h() }
+  },
+}
