@@ -1,6 +1,7 @@
 import { toWall } from './due/calendar.js'
 import { chooseDue } from './due/choose.js'
 import { resolve } from './due/resolve.js'
+import { ROLE } from './due/roles.js'
 import { findMentions } from './phrases/findMentions.js'
 import { findPerson } from './task/forWhom.js'
 import { titleOf } from './task/title.js'
@@ -11,7 +12,14 @@ const CONFIDENCE = { taskAndDate: 0.9, task: 0.7, date: 0.55, doubt: 0.3, nothin
 
 const UNREAD_CLOCK = /\d:\d\d(?!\d)|\d ?[ap]m\b/
 const NO_TASK =
-  /^(?:\P{L}*|[^aeiouy\P{ASCII}]*|(?:hi|hello|hey|thanks|thank you|ok|okay|yes|no|test|asdf\w*|qwerty\w*)\W*)$/iu
+  /^(?:\P{L}*|[b-df-hj-np-tv-xz]+|(?:hi|hello|hey|thanks|thank you|ok|okay|yes|no|test|asdf\w*|qwerty\w*)\W*)$/iu
+
+const QUESTION = /^(?:what|who|why|where|how)\b/i
+
+const isShouted = text => text.includes(' ') && text === text.toUpperCase()
+
+// "İ" grows when lower-cased, which would move every span after it.
+const lowerInPlace = text => text.replaceAll('İ', 'I').toLowerCase()
 
 /** Whether something that looks like a clock time was left unread, such as "25:00". */
 function hasUnreadClock(text, mentions) {
@@ -26,9 +34,10 @@ function readDue(source, instant, zone) {
   const choice = chooseDue(mentions, now)
   if (!choice) return { due: null, spans: [], inDoubt: false }
 
+  const spanOf = mention => ({ ...sourceSpan(mention), isLabel: mention.role === ROLE.label })
   const isClear = !choice.hasRival && !choice.said.doubt && !hasUnreadClock(text, mentions)
   const due = isClear ? resolve(choice.said, { instant, zone, now, text }) : null
-  return { due, spans: due ? choice.used.map(sourceSpan) : [], inDoubt: !due }
+  return { due, spans: due ? choice.used.map(spanOf) : [], inDoubt: !due }
 }
 
 function confidenceOf(hasTask, { due, inDoubt }) {
@@ -40,12 +49,12 @@ function confidenceOf(hasTask, { due, inDoubt }) {
 export function readCommitment({ text, now, timezone }) {
   const source = tidy(text)
   const reading = readDue(source, now, timezone)
-  const words = withoutDue(source, reading.spans)
+  const words = withoutDue(isShouted(source) ? lowerInPlace(source) : source, reading.spans)
   const title = titleOf(words)
   return {
     title: title || 'Follow up',
     forWhom: findPerson(words),
     dueAt: reading.due?.toISOString() ?? null,
-    confidence: confidenceOf(!NO_TASK.test(title), reading),
+    confidence: confidenceOf(!NO_TASK.test(title) && !QUESTION.test(source), reading),
   }
 }

@@ -2,11 +2,13 @@ import { canCombine, namesADay, namesATime } from '../phrases/join.js'
 import { ROLE, roleOf } from './roles.js'
 
 const LIST_GAP = /^(?: ?[-/] ?|,? (?:or|and|to|until|through|thru)(?: maybe)? (?:on |at |by )?(?:the )?)$/
+const SETS_UP_AN_EVENT =
+  /\b(?:remind(?:er)?|schedule|set|add|put|create|book|calendar|alarm|meeting|appointment)\b/
 const gapBetween = (a, b) => a.text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start))
 
 /** Whether a mention elsewhere in the sentence completes the main one, as "tomorrow … at 4" does. */
 function completes(main, other) {
-  if (other.role === ROLE.none) return other.said.origin === 'date' && other.start !== main.start
+  if (other.role === ROLE.none) return other.said.origin === 'date' && !namesADay(other.said)
   const [day, time] = namesADay(other.said) ? [other, main] : [main, other]
   const gap = gapBetween(main, other)
   // "Call Jo at 3 about Friday's party" is due at 3 today.
@@ -14,7 +16,9 @@ function completes(main, other) {
     const isTheTopic =
       /\b(?:about|re|for|to|because|that) (?:the |my |our )?$/.test(gap) ||
       /\b(?:about|re|because)\b/.test(gap)
-    return !isTheTopic || (time.role !== ROLE.deadline && /\bremind/.test(main.text) && !/\bto\b/.test(gap))
+    const setsUpAnEvent =
+      SETS_UP_AN_EVENT.test(time.before) && time.role !== ROLE.deadline && !/\bto\b/.test(gap)
+    return !isTheTopic || setsUpAnEvent
   }
   if (other.role === ROLE.label && !namesADay(other.said))
     return main.role <= ROLE.plain && !/\b(?:about|re)\b/.test(gap)
@@ -24,9 +28,11 @@ function completes(main, other) {
   return Boolean(parts.period) && ('weekday' in parts || 'day' in parts)
 }
 
-/** "Before Friday" is Thursday, and "after the weekend" is Monday. */
-function sideOf({ said, before, after }) {
-  if (namesATime(said) || said.edge || said.shift || after.startsWith("'s")) return {}
+/** "Before Friday" is Thursday, "after the weekend" is Monday, and "by Friday" on a Friday is today. */
+function effectOfPreposition({ said, before, after }) {
+  if (said.shift || said.edge || after.startsWith("'s")) return {}
+  if (/\bby $/.test(before) && !said.which) return { which: 'this' }
+  if (namesATime(said)) return {}
   if (/(?<!not )\bbefore $/.test(before)) return { side: -1 }
   if (!/\bafter $/.test(before)) return {}
   return { side: { weekend: 2, week: 3 }[said.period?.unit] ?? 1 }
@@ -60,5 +66,5 @@ export function chooseDue(found, now) {
       hasRival = true
     }
   }
-  return { said: { ...said, ...(said.shift ? {} : sideOf({ ...main, said })) }, used, hasRival }
+  return { said: { ...said, ...effectOfPreposition({ ...main, said }) }, used, hasRival }
 }

@@ -90,8 +90,11 @@ export function candidateDays(said, today, zone) {
   const { shift, origin, weekday, ...named } = said
   // In "two weeks from today on Friday" the shift finds the week; in "a week on Friday" it counts from Friday.
   const findsTheWeek = shift && weekday !== undefined && (origin !== 'date' || 'fromToday' in said)
-  const days = namedDays(findsTheWeek ? named : said, today, zone).filter(day => day?.isValid)
+  // "Monday 5 June" is a mistake if that is a Tuesday, and there is no telling which half is right.
+  const agrees = day => weekday === undefined || !said.day || day.weekday % 7 === weekday
+  const days = namedDays(findsTheWeek ? named : said, today, zone).filter(day => day?.isValid && agrees(day))
   if (!shift || days.length === 0) return days
   const day = shifted(days[0], shift)
-  return [findsTheWeek ? inWeekOf(day, weekday) : day]
+  if (!findsTheWeek) return [day]
+  return [shift.months ? onOrAfter(day, weekday) : inWeekOf(day, weekday)]
 }

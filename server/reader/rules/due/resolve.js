@@ -58,9 +58,6 @@ export function resolve(said, setting) {
   const zone = said.zone ?? ('timezoneOffset' in said ? said.timezoneOffset : setting.zone)
   const there = zone === setting.zone ? setting : { ...setting, now: toWall(instant, zone) }
   const days = daysFor(said, there)
-  const contradictsItself =
-    'weekday' in said && said.day && !said.shift && days[0]?.weekday % 7 !== said.weekday
-  if (contradictsItself) return null
 
   // Minutes before or after a date need a clock time to count from.
   const minutes = said.origin !== 'date' || 'hour' in said ? (said.shift?.minutes ?? 0) : 0

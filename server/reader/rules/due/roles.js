@@ -14,7 +14,7 @@ const RULED_OUT_BEFORE = regex`\b(?:not(?: on| at| by| for)?|instead of|rather t
 const SAID_EARLIER =
   /\b(?:said|told \w+|promised(?: \w+)?|agreed|met|asked(?: me)?|borrowed|spoke|discussed|bought|sent|got|missed)(?: on)? $/
 const PROMISE_AFTER = /^,? (?:that )?(?:i'd|i would|we'd|i'll|i will)\b/
-const FIXED_NAME_AFTER = /^ (?:roast|times|school|paper|league|crossword|best|the 13th)\b/
+const FIXED_NAME_AFTER = /^ (?:roast|times|school|paper|league|crossword|best)\b/
 const RECORD_AFTER =
   /^'s (?:\w+ )?(?:notes|minutes|recording|photos|results|numbers|receipts|figures|paper|episode)\b/
 const EVENT_AFTER = regex`^ (?:\w+ )?${EVENT}\b`
@@ -30,6 +30,23 @@ const TOPIC_BEFORE = regex`\b(?:for|about|re|of|from|regarding|is|are|'s|starts?
 const CALENDAR_FOR = regex`\b(?:calendar|reminder|alarm|event|schedule|set|it|${EVENT}) for $`
 const INSIDE_TOPIC =
   /\b(?:about|re|regarding|because|since|as|before|ahead of|for (?:the|my|our|his|her)|if|whether|that) (?:\S+ ){1,7}$/
+
+// "Ask Jo about Friday", "tell Jo it is on Friday", "tickets for the 20 June gig", "the e-mail from Monday".
+const ONLY_THE_SUBJECT = regex`\b(?:(?:ask|call|ring|email|text|tell|message|talk|speak|check)\b.* (?:about|re|regarding)(?: the| our| my)?
+  |if|whether|(?:cancel|move|reschedule) (?:the|my|our)
+  |(?:tell|let|ask)\b(?! me).* (?:is|are|was)(?: on| at)?
+  |(?:email|message|notes|minutes|photos|receipts?|recording|feedback|slides|items|leftovers) from) $`
+const THING_FOR_AN_EVENT = /^(?!.*\b(?:remind|alert|alarm|notif|calendar)).* for (?:the|our|my) $/
+
+function isOnlyTheSubject({ said, before, after }) {
+  const isRoughTime = 'hour' in said && before.endsWith(' about ')
+  if (ONLY_THE_SUBJECT.test(before) && !isRoughTime && !/\bremind/.test(before)) return true
+  return (
+    THING_FOR_AN_EVENT.test(before) &&
+    /^ [a-z]/.test(after) &&
+    (EVENT_AFTER.test(after) || !ENDS_PHRASE.test(after))
+  )
+}
 
 function isNoDueTime({ said, words, before, after }) {
   const isPast = said.fromToday < 0 || said.which === 'last' || said.period?.offset < 0
@@ -51,10 +68,16 @@ function isNoDueTime({ said, words, before, after }) {
 
 export function roleOf(mention) {
   const { said, before, after } = mention
-  if (isNoDueTime(mention)) return ROLE.none
+  if (isNoDueTime(mention) || isOnlyTheSubject(mention)) return ROLE.none
   if (!namesADay(said) && !namesATime(said) && (!said.shift || said.origin === 'date')) return ROLE.none
   if (MOVED_TO.test(before) || /^ instead\b(?! of)/.test(after)) return ROLE.newTime
-  if (after.startsWith("'s") || (LABEL_BEFORE.test(before) && (!ENDS_PHRASE.test(after) || !namesADay(said))))
+  if (
+    after.startsWith("'s") ||
+    (LABEL_BEFORE.test(before) &&
+      (!ENDS_PHRASE.test(after) ||
+        !namesADay(said) ||
+        (EVENT_AFTER.test(after) && 'weekday' in said && !said.day)))
+  )
     return ROLE.label
   if (REMIND_AT.test(before)) return ROLE.newTime
   if (DEADLINE_BEFORE.test(before)) return ROLE.deadline

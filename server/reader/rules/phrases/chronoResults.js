@@ -19,10 +19,10 @@ function checkWeekday(result) {
 
 // Every real clock time has been rewritten with a colon, so "at 14" here is an address or an amount.
 function checkClock(result, { before, after }) {
-  const [, lead, time] = /^(\D*)(\d\d?:\d\d(?:[ap]m)?)/.exec(result.text) ?? []
+  const [time] = /^\d\d?:\d\d(?:[ap]m)?/.exec(result.text) ?? []
   if (!time || /\d[:.]$/.test(before) || /^ (?:ratio|scale|pace)\b/.test(after)) return false
   // A clock time ends at its meridiem: chrono would go on to read "to 5pm" as a range, and "at night" as well.
-  result.text = lead + time
+  result.text = time
   const hour = Number.parseInt(time, 10)
   if (!time.endsWith('m')) result.start.assign('hour', hour).delete('meridiem')
   if (time.startsWith('0')) result.start.assign('meridiem', 0)
@@ -42,12 +42,8 @@ function checkNumericDate(result, { before, after }, { zone }) {
 }
 
 function checkWrittenDate(result, { before, after }, { now }) {
-  if (
-    /\d[:.]$/.test(before) ||
-    (result.text.endsWith('may') && MODAL_MAY.test(after) && !/(?:st|nd|rd|th|on) /.test(result.text))
-  )
-    return false
-  result.text = result.text.trimEnd()
+  const isModalMay = /^\d+ may$/.test(result.text) && MODAL_MAY.test(after) && !DATE_CUE.test(before)
+  if (isModalMay || /\d[:.]$/.test(before)) return false
 
   // Chrono takes any number after a date for its year.
   const year = result.start.isCertain('year') && result.start.get('year')
@@ -66,6 +62,13 @@ function checkWrittenDate(result, { before, after }, { now }) {
   )
 }
 
+// The words that lead into a date tell its role in the sentence, so they must stay outside it.
+function trim(result) {
+  const [lead] = /^[,( ]*(?:(?:on|at|from) ?)?/.exec(result.text)
+  result.index += lead.length
+  result.text = result.text.slice(lead.length).replace(/[,) ]+$/, '')
+}
+
 function checkFor({ start, text }) {
   if (start.isCertain('weekday')) return checkWeekday
   if (!start.isCertain('day')) return checkClock
@@ -78,6 +81,7 @@ export const checkChronoResults = {
   refine: ({ text, option }, results) =>
     results.filter(result => {
       if (result.start.tags().has(OWN_PHRASE)) return true
+      trim(result)
       const around = surroundings(text, result.index, result.index + result.text.length)
       return checkFor(result)(result, around, option)
     }),

@@ -29,7 +29,11 @@ const AMOUNT =
 const UNIT = `(?:${UNITS.map(({ names }) => names).join('|')})`
 const TERM = String.raw`(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])( and a half|[0-5]\d\b| [0-5]\d$)?`
 const EACH_TERM = new RegExp(TERM, 'g')
-const DURATION = regex`\b(?:${TERM}(?:,? (?:and )?)?){1,3}(?<![ ,]|and)(?:'?s?'? time)?`
+const DIRECTION = anyOf(
+  'from now, later, hence, before(?:hand)?, prior(?: to)?, ahead(?: of time| of)?, in advance, early, earlier, after',
+)
+const DURATION = regex`\b(?<words>(?:${TERM}(?:,? (?:and )?)?){1,3}(?<![ ,]|and)(?:'?s?'? time)?)
+  (?<direction> ${DIRECTION}\b)?`
 
 function shiftOf(words, sign) {
   const shift = {}
@@ -67,11 +71,14 @@ function replyDelay(words, { before, after, text }) {
   return asksForTime && !looksBack ? { shift: shiftOf(words, 1), origin: 'now' } : null
 }
 
-function delay([words], around, { isReply }) {
-  const { before, after } = around
+function delay({ groups: { words, direction = '' } }, { before, after: rest, text }, { isReply }) {
+  const after = direction + rest
   if (/\d\.$/.test(before) || (LOOKS_BACK.test(before) && PERFECT_TENSE.test(before))) return null
   const inReply =
-    isReply && !AFTER_A_DATE.test(after) && !BRITISH_WEEK.test(after) && replyDelay(words, around)
+    isReply &&
+    !AFTER_A_DATE.test(after) &&
+    !BRITISH_WEEK.test(after) &&
+    replyDelay(words, { before, after, text })
   if (inReply) return inReply
 
   const shift = shiftOf(words, 1)
@@ -82,6 +89,7 @@ function delay([words], around, { isReply }) {
   // "in 30 minute slots" describes the slots.
   const describesANoun =
     /\d (?:minute|hour|day|week)$/.test(words) && !/^1 /.test(words) && !ENDS_PHRASE.test(after)
+  if (isCued && direction) return { shift, origin: 'now' }
   if (isCued) return describesANoun ? null : { shift, origin: 'now' }
   if (words.endsWith('time')) return { shift, origin: 'now' }
   const isWeeks = /week|fortnight/.test(words) && !/\bfor $/.test(before)

@@ -31,21 +31,19 @@ const pipeline = locale =>
   new Chrono({
     parsers: [
       ...holidayParsers,
-      ...CHRONO_PARSERS,
-      named(locale.parsers, 'SlashDateFormatParser'),
       ...namedDayParsers,
+      ...partOfDayParsers,
       ...periodParsers,
       ...delayParsers,
-      ...partOfDayParsers,
       ...namedZoneParsers,
+      ...CHRONO_PARSERS,
+      named(locale.parsers, 'SlashDateFormatParser'),
     ],
     refiners: [checkChronoResults, named(locale.refiners, 'OverlapRemovalRefiner'), joinNeighbours],
   })
 
 const MONTH_FIRST = pipeline(en.casual)
 const DAY_FIRST = pipeline(en.GB)
-
-const CHRONO_LEAD = /^[,( ]*(?:(?:on|at|from) )?/
 
 /**
  * The date and time phrases in normalized text, each as `{ said, words, start, end, before, after }`.
@@ -54,11 +52,11 @@ const CHRONO_LEAD = /^[,( ]*(?:(?:on|at|from) )?/
 export function findMentions(text, options) {
   const chrono = isIn('month first', options.zone) ? MONTH_FIRST : DAY_FIRST
   return chrono.parse(text, options.now.toJSDate(), options).map(result => {
-    const start = result.index + CHRONO_LEAD.exec(result.text)[0].length
-    const end = result.index + result.text.replace(/[, ]+$/, '').length
+    const start = result.index
+    const end = start + result.text.length
     return {
       said: statedBy(result),
-      words: text.slice(start, end),
+      words: result.text,
       start,
       end,
       ...surroundings(text, start, end),

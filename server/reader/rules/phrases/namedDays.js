@@ -1,12 +1,11 @@
 import { regex } from '../text/patterns.js'
-import { ENDS_PHRASE, MONTH, ORDINAL, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
+import { AFTER_WEEKDAY, ENDS_PHRASE, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
 import { parser } from './parser.js'
 
 const FROM_TODAY = { yesterday: -1, today: 0, tomorrow: 1, overmorrow: 2 }
 
 const DAY_CUE = regex`\b(?:on|by|for|before|until|due|from|to|after|around|every|${WEEKDAY},?|month,?) $`
-const PERIOD_AFTER = regex`^ (?:of )?(?:this|next|the|each|every|${MONTH})\b`
-const WEEKDAY_BEFORE = regex`\b${WEEKDAY},? $`
+const PERIOD_AFTER = regex`^ (?:of )?(?:this|next|the|each|every)\b`
 const NOUN_AFTER =
   /^ (?:of|draft|floor|try|go|set|run|visit|test|check|order|call|review|book|post|report|place)\b/
 
@@ -17,16 +16,16 @@ function dayOfMonth([, the, digits, suffix], { before, after }) {
   if (!ENDS_PHRASE.test(after) || NOUN_AFTER.test(after)) return null
   if (!suffix) {
     const isCued =
-      WEEKDAY_BEFORE.test(before) || (the ? DAY_CUE.test(before) : day > 1 && /\bon $/.test(before))
+      AFTER_WEEKDAY.test(before) || (the ? DAY_CUE.test(before) : day > 1 && /\bon $/.test(before))
     return isCued && !/\b(?:work|working|focus|turn|put) on $/.test(before) ? { day } : null
   }
   // "the first" and "the second" are mostly no dates, so they need a cue.
   const standsAlone = (the || !before) && (day > 3 || /^\W*$|^ at \d/.test(after))
-  return DAY_CUE.test(before) ||
-    standsAlone ||
-    (/^ at \d\d?:/.test(after) && day > 3 && !/(?:'s|his|her|my) $/.test(before))
-    ? { day }
-    : null
+  const endsTheTask =
+    day > 3 &&
+    /^\W*$|^,? (?:at )?\d\d?:/.test(after) &&
+    !/(?:'s|\b(?:his|her|my|our|and|came|finish)) $/.test(before)
+  return DAY_CUE.test(before) || standsAlone || endsTheTask ? { day } : null
 }
 
 /** "tomorrow", "the day after", "Tuesday week", "the 18th". */
@@ -54,5 +53,11 @@ export const namedDayParsers = [
       origin: 'date',
     }),
   ),
-  parser(regex`\b(the )?(?=${ORDINAL}\b|\d\d?\b)(\d\d?)(st|nd|rd|th)?`, dayOfMonth),
+  parser(regex`\b([2-9]) (${WEEKDAY})'s from (?:now|today)\b`, ([, count, name]) => ({
+    weekday: WEEKDAYS.indexOf(name),
+    which: 'coming',
+    shift: { days: 7 * (count - 1) },
+    origin: 'date',
+  })),
+  parser(regex`\b(the )?(\d\d?)(st|nd|rd|th)?\b`, dayOfMonth),
 ]

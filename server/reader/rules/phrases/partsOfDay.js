@@ -75,7 +75,11 @@ export const partOfDayParsers = [
   parser(regex`\b(?:the )?end of(?: the)?(?= ${DAY_WORD}\b)`, () => ({
     partOfDay: PARTS_OF_DAY['end of day'],
   })),
-  parser(/\b(?:noon|midday)(?:-?ish)?\b/, () => ({ hour: 12, minute: 0, meridiem: 1 })),
+  parser(/\b(?:noon|midday)(?:-?ish| ?time)?\b/, () => ({ hour: 12, minute: 0, meridiem: 1 })),
+  parser(/\b(?<=\b(?:this|same) time )next (week|month|year)\b/, ([, unit]) => ({
+    shift: { week: { days: 7 }, month: { months: 1 }, year: { months: 12 } }[unit],
+    origin: 'now',
+  })),
   parser(/\bmidnight\b(?! (?:mass|snack|feast|oil|blue))/, () => ({ hour: 24, minute: 0 })),
   parser(
     /\b(this|(?:the )?same) time\b(?=,? (?:on |next |in )|,? \w+(?:day|morrow))/,

@@ -22,15 +22,19 @@ function period([, edge, which, unit, afterNext], { before, after }) {
   const isCuedWeekend =
     unit === 'weekend' && /(?:^|\b(?:at|on|over|by|before|after|for|until|during|to) )$/.test(before)
   const isPartOfDate = /(?:\d(?:st|nd|rd|th)|day|week) of $/.test(before)
-  if (!edge && !which && !afterNext && !isCuedWeekend && !isPartOfDate) return null
+  const isCued = isCuedWeekend || isPartOfDate || before.endsWith('within ')
+  if (!edge && !which && !afterNext && !isCued) return null
   if (/^(?:each|every)$/.test(which) && unit !== 'weekend' && !isPartOfDate) return null
   if (/^ of\b/.test(after)) return null
   return { period: { unit, offset: afterNext ? 2 : (OFFSETS[which] ?? 0) }, ...edgeOf(edge) }
 }
 
 function month([, edge, next, name, year], { before, after }) {
-  const isCued = /\b(?:in|by|before|until|during|this|(?:day|week|weekend) of) $/.test(before)
-  if (!edge && !((isCued || next) && ENDS_PHRASE.test(after))) return null
+  const isCued =
+    /\b(?:in|by|before|until|during|this|(?:reminder|calendar|it) (?:for|to)|(?:push|move|postpone) to|(?:\w*day|week|weekend) of) $/.test(
+      before,
+    )
+  if (!edge && !((isCued || next || year) && ENDS_PHRASE.test(after))) return null
   return { month: monthNumber(name), ...(year && { year: Number(year) }), ...edgeOf(edge) }
 }
 
@@ -40,8 +44,8 @@ const OF_A_MONTH = `(?= (?:of|in) (?:${MONTH}|(?:the |${WHICH} )+month)\\b| next
 /** Weeks, months, quarters and years, and places in them: "early next week", "the first Monday of June". */
 export const periodParsers = [
   parser(
-    regex`\b(?:${EDGE_OF})?(?:the )?(?:(${WHICH}) )?(?:work |working )?(${UNIT})(s?(?= \w+ing\b)| after next)?\b`,
-    (match, around) => period([match[0], match[1], match[2], match[3], match[4]?.includes('next')], around),
+    regex`\b(?:${EDGE_OF})?(?:the )?(?:(${WHICH}) )?(?:work |working )?(${UNIT})( after next)?\b`,
+    period,
   ),
   parser(/\b(?:eo([wmqy])|(month|quarter|year)(?:'s)?[ -]end)\b/, ([, letter, unit], { after }) =>
     ENDS_PHRASE.test(after)

@@ -1,4 +1,6 @@
+import { TASK_VERB } from '../task/verbs.js'
 import { regex } from '../text/patterns.js'
+import { DAY_WORD, LINKING_WORD } from '../text/vocabulary.js'
 import { signalOf } from './signals.js'
 import { plainWording } from './wording.js'
 
@@ -14,16 +16,33 @@ const QUESTION = regex`^(?:(?:what|how)(?! about)|why|who|where|when(?! i )|whic
   |did (?:she|he|they))\b`
 const PROPOSAL = /\b(?:ok|okay|fine|alright|possible|work)\W*$/
 
-const PLEASANTRY = String.raw`(?:\W|\b(?:thanks|thank you|thx|ta|sir|mate|finally|sorry|lol|haha|oops|unfortunately|i have|i am|it is|all good|just now)\b)*`
-const ONLY_YES = regex`^${PLEASANTRY}(?:(?:yes|sure did|of course|absolutely|indeed|affirmative|check|correct)\b${PLEASANTRY})+$`
+const PLEASANTRY = String.raw`(?:\W|\b(?:thanks|thank you|thx|ta|sir|mate|finally|sorry|lol|haha|oops|unfortunately|earlier|yesterday|last night|i am|it is|all good|just now)\b)*`
+const ONLY_YES = regex`^${PLEASANTRY}(?:(?:yes|sure did|sure have|i have|of course|absolutely|indeed|affirmative|check|correct)\b${PLEASANTRY})+$`
 const STARTS_WITH_NO = /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?:problem|prob|worries|need|longer|point))/
+const TAKES_IT_BACK = /\b(?:(?<!said |says |was a )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
+const DISMISSES_THE_REMINDER =
+  /^\W*(?:already )?done,|\b(?:never mind|the reminder|stop|off (?:my|the) list)\b/
 const MY_PLAN =
-  /\b(?:(?<!she |he |they |it )will|going to|rest|instead|remind me|try|do it|finish|let's|make it|how about|can we|ask me)\b/
+  /\b(?:(?<!she |he |they |it )will|going to|rest|instead|remind me|try|do it|finish|let's|make it|how about|can (?:we|i)|ask me|until|give (?:me|it)|should be)\b/
 
-function withNewTime(signals, wording) {
+const FILLER = regex`^(?:${LINKING_WORD}|${TASK_VERB}|${DAY_WORD}|yes|same|time|better|best|good|fine|say|how|what|can|could|me|us|now
+  |need|more|another|gimme|perhaps|aim\w*|just|about|like|sounds?|suits?|um+|hmm|ugh|oops|actually|rather|then|be|am|s|m|d
+  |free|back|later|earlier|ready|due|deadline|new|date|possible|alright|realistic|likely|think|reckon|first|thing|\w+ing)$`
+
+/** A reply that names a time and signals nothing: "Friday then" is a new time, "nice weather today" is not. */
+function onlyATime(wording, rest) {
+  if (/^yes\b.*\b(?:this morning|earlier|today)\W*$/.test(wording))
+    return /\btoday/.test(wording) ? 'unknown' : 'done'
+  const words = plainWording(rest).match(/[a-z]+/g) ?? []
+  return words.every(word => FILLER.test(word)) ? 'reschedule' : 'unknown'
+}
+
+function withNewTime(signals, wording, rest) {
   const isPlanned = signals.has('move') || signals.has('keep') || MY_PLAN.test(wording)
   // "Booked it for Friday" and "cancel, she is away next week" name a time without asking for it.
+  if (signals.has('doubt') && !isPlanned) return 'unknown'
   if (signals.has('cancel')) return isPlanned ? 'reschedule' : 'cancel'
+  if (signals.size === 0 && !isPlanned) return onlyATime(wording, rest)
   if (!signals.has('done') || signals.has('not_yet')) return 'reschedule'
   if (!isPlanned) return 'done'
   return /^\W*(?:yes\W+)?(?:all )?(?:done|finished)\s*[,.!]/.test(wording) ? 'unknown' : 'reschedule'
@@ -32,12 +51,14 @@ function withNewTime(signals, wording) {
 function withoutNewTime(signals, last, wording) {
   const has = signal => signals.has(signal)
   if (has('doubt') || GUESS.test(wording)) return has('not_yet') && signals.size === 1 ? 'not_yet' : 'unknown'
+  if (TAKES_IT_BACK.test(wording) && (has('done') || has('cancel')))
+    return has('not_yet') ? 'not_yet' : 'unknown'
   if (has('cancel')) {
     if (has('keep') || has('move') || wording.endsWith('?')) return 'unknown'
-    if (has('done'))
-      return /\b(?:cancel|no need|no longer)\b/.test(wording) && !/^\W*(?:already )?done/.test(wording)
-        ? 'cancel'
-        : 'done'
+    if (has('done')) {
+      if (DISMISSES_THE_REMINDER.test(wording)) return 'done'
+      return /\b(?:cancel|no need|no longer|not needed)\b/.test(wording) ? 'cancel' : 'unknown'
+    }
     return has('not_yet') && last !== 'cancel' ? 'unknown' : 'cancel'
   }
   if (has('done')) {
@@ -51,7 +72,8 @@ function withoutNewTime(signals, last, wording) {
 }
 
 /** The action that a normalized reply asks for. Doubt gives "unknown". */
-export function actionOf(text, { title, namesNewTime }) {
+export function actionOf(text, { title, newTime }) {
+  const namesNewTime = newTime !== null
   const wording = plainWording(text)
   if (QUESTION.test(wording) && !(namesNewTime && PROPOSAL.test(wording))) return 'unknown'
   const found = wording
@@ -60,5 +82,7 @@ export function actionOf(text, { title, namesNewTime }) {
     .filter(Boolean)
   const signals = new Set(found)
   if (UNSURE.test(wording) && !(namesNewTime && MY_PLAN.test(wording))) return 'unknown'
-  return namesNewTime ? withNewTime(signals, wording) : withoutNewTime(signals, found.at(-1), wording)
+  return namesNewTime
+    ? withNewTime(signals, wording, newTime.rest)
+    : withoutNewTime(signals, found.at(-1), wording)
 }

@@ -11,12 +11,13 @@ const LOOKS_AHEAD = regex`\b(?:will(?! not)|going to|until|not before|${MOVE_VER
 const LOOKS_BACK = regex`\b(?:was|were|did|had|meant|supposed|forgot|sent|paid|rang|spoke|went|took|got|been|saw|met|already
   |(?!need|speed|${MOVE_VERB})\w{3,}ed)\b`
 const IS_IMPOSSIBLE =
-  /\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|packed|bad|is out|off|travell?ing|too (?:soon|early|late))\b/
+  /\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|packed|bad|is out|(?:is|'s|'m|am|day) off|travell?ing|too (?:soon|early|late))\b/
 
 /** Whether a mention is offered as the new time, and is neither history nor an excuse. */
 function isOffered({ before, after }) {
   const lead = plainWording(before.split(CLAUSE_BREAK).at(-1))
   const rest = plainWording(after.split(CLAUSE_BREAK)[0])
+  if (/^instead\b(?! of)/.test(rest)) return true
   if (LOOKS_AHEAD.test(lead) && !/\b(?:not|no)\b(?!.*\b(?:until|before|will|move|push)\b)/.test(lead))
     return true
   const clause = `${lead.replace(/^(?:no|not yet|not done|not now)\b/, '')} ${rest.replace(/\b(?:not|if|as|when)\b.*\d.*|\bnot \w+day\b|\bnot tomorrow\b/, '')}`
@@ -33,8 +34,17 @@ function commitmentSetting(dueAt, zone, text) {
   return { currentDue, usualTime: { hour: wall.hour, minute: wall.minute }, firstDay }
 }
 
+/** "Later today" cannot mean the time that the commitment is already due at, so it is read from then on. */
+function resolveAsAChange(said, setting) {
+  const { currentDue, zone, now } = setting
+  const due = resolve(said, setting)
+  if (!due || 'hour' in said || due.getTime() !== currentDue?.getTime()) return due
+  const dueWall = toWall(currentDue, zone)
+  return dueWall.hasSame(now, 'day') ? resolve(said, { ...setting, instant: currentDue, now: dueWall }) : due
+}
+
 /**
- * The new time that a normalized reply offers: null if it offers none, else `{ due }`.
+ * The new time that a normalized reply offers: null if it offers none, else `{ due, rest }`, with the other words.
  * `due` is null where the time is unclear, or needs a zone and there is none.
  */
 export function findNewTime(text, { dueAt, instant, timezone }) {
@@ -43,8 +53,9 @@ export function findNewTime(text, { dueAt, instant, timezone }) {
   const choice = chooseDue(findMentions(text, { now, zone, isReply: true }).filter(isOffered), now)
   if (!choice) return null
 
-  const { said, hasRival } = choice
+  const { said, used, hasRival } = choice
   const isClear = !hasRival && !said.doubt && (timezone || isExactDelay(said))
   const setting = { instant, zone, now, text, ...commitmentSetting(dueAt, zone, text) }
-  return { due: isClear ? resolve(said, setting) : null }
+  const rest = used.reduce((words, mention) => words.replace(mention.words, ' '), text)
+  return { due: isClear ? resolveAsAChange(said, setting) : null, rest }
 }

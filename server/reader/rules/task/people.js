@@ -31,7 +31,7 @@ export const FIRST_NAMES =
   frank fred gary gemma george greg hana hannah harry hassan helen henry hugo ian isla ivan jack jake james jamie jane
   jason jeff jen jenny jess jessica jill jim jo joe john jon jorge jose josh juan julia julie kai karen kat kate katie
   kelly ken kevin kim kyle lara laura lauren leah lee lena leo liam lily linda lisa liz lou lucas lucy luis luke marco
-  marcus maria marta martin mary matt max maya meg megan mei mia michael michelle mike mo molly nadia nat neil nick
+  marcus maria mark marta martin mary matt max maya meg megan mei mia michael michelle mike mo molly nadia nat neil nick
   nina noah nora olga oliver olivia omar oscar owen pam paul pedro pete peter phil priya rachel rahul raj ravi rebecca
   richard rick rita rob robert rosa ruth ryan sam sara sarah scott sean simon sofia sophie stan steph steve sue susan
   tara ted tess theo tim tina toby tom tony vera vic wei yuki zach zara zoe`)
@@ -49,4 +49,4 @@ export const NOT_NAMES =
   approval prod production staging main master server website site app project deadline sick free good sure ready
   homework laundry dishes groceries shopping milk food water gas car dog dogs cat cats taxi cab uber resume cv time
   let let's today tomorrow tonight yesterday week month year monday tuesday wednesday thursday friday saturday sunday
-  morning night christmas easter halloween valentine new there what who how here sale print repair service`)
+  mon tue tues wed thu thurs fri sat sun morning night christmas easter halloween valentine new there what who how here sale print repair service`)

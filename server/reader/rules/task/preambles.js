@@ -5,12 +5,12 @@ const caseless = (...template) => new RegExp(regex(...template), 'i')
 const CHATTER =
   anyOf(`please, pls, plz, kindly, hey, hi, ok, okay, ugh, oh, um, uh, so, well, right, yeah, also, and,
   then, just, really, actually, definitely, btw, fyi, alexa, siri, olly, cortana, pda, google(?= (?:please|set|remind|add|schedule)),
-  note to self, to-?do(?=:), oops, argh, hmm, omg, lol, damn, yes, alright, urgent, important`)
+  note to self, yesterday(?=,? i ), to-?do(?=:), oops, argh, hmm, omg, lol, damn, yes, alright, urgent, important`)
 const CALENDAR = String.raw`(?:(?:my|the|our) )?(?:\w+ )?(?:calend[ae]r|diary|schedule|agenda|reminders|to-? ?do list|planner)`
 const REMINDER = String.raw`(?:(?:an?|the|my|this) )?(?:new )?(?:calendar )?
-  (?:reminder(?: notification)?|notification|alert|alarm|timer|note|notice|entry|event)s?`
+  (?:reminder(?: notification)?|notification|alert|alarm|timer|note|entry|event)s?`
 const MAKE = anyOf(
-  'set, make, create, add, put, schedule, send, give, open, save, place, need, want, get, have, like',
+  'set, make, create, add, put, schedule, send, give, open, save, keep, place, need, want, get, have, like',
 )
 const ABOUT = String.raw`(?: (?:for me|up|(?:in|on|to) ${CALENDAR}))*(?: (?:to|that|about|of|for|on|as|saying|called)\b)?`
 const WHO = String.raw`(?:(?:the|my|our) )?(?:[\p{L}.'-]+ ){1,3}?`
@@ -22,13 +22,13 @@ const OPENERS = [
   caseless`^${CHATTER}\b(?!')`,
   caseless`^(?:can|could|will|would) (?:you|u)\b`,
   caseless`^(?:i(?:'d| would)? (?:need|want|like)|need) (?:you )?to\b`,
-  caseless`^(?:be (?:reminded|notified|alerted)|(?:remind|alert|notify|tell|warn|ping) me|remind(?= (?:to|about)\b)
-    |let me know|help me remember)(?: again)?${ABOUT}`,
-  caseless`^(?:i(?:'d| would)? )?(?:${MAKE}(?: up| me)* |new )?${REMINDER}(?: reminder)?(?: set)?
+  caseless`^(?:be (?:reminded|notified|alerted)|(?:remind|alert|notify|inform|tell|warn|ping) me|remind(?= (?:to|about)\b)
+    |let me know|send me (?:a )?notice|help me remember)(?: again)?${ABOUT}`,
+  caseless`^(?:i(?:'d| would)? )?(?:${MAKE}(?: up| me)* |new |(?!.{0,8}event))${REMINDER}(?: reminder)?(?: set)?
     (?=$|[,:.]| (?:for|to|that|about|of|on|in|up|as|i|so|saying|called)\b)${ABOUT}`,
-  caseless`^(?:${MAKE}(?: up| me)* (?:an? )?|event )?reminder\b`,
+  caseless`^(?:${MAKE}(?: up| me)* (?:an? )?|event )?reminder\b|^(?:(?:add|create)(?: an?)?(?: new)?|new) event\b`,
   caseless`^(?:(?:add|put)(?: it)? (?:to|in|on)|mark|in|on) ${CALENDAR}(?: put)?${ABOUT}`,
-  caseless`^(?:(?:do not|don'?t|mustn'?t|must not|can'?t)(?: let me)? forget|remember(?= to| that)|(?:make|be) sure|write down|note(?= that))
+  caseless`^(?:(?:do not|don'?t|mustn'?t|must not|can'?t)(?: let me)? forget|remember(?= to| that)|(?:make|be) sure(?: that)?(?: i| we)?|write down|note(?= that))
     (?: (?:to|that|about)\b)?`,
   new RegExp(
     regex`^(?:(?:i|we)(?:'ve| have)? )?(?:promised?|told|said(?: to)?|assured|agreed with|swore(?: to)?) (?:${WHO})??(?:${I_WILL}|to)\b`,
@@ -40,6 +40,7 @@ const OPENERS = [
     (?:(?:need|have|got|ought|want|plan|planning|going|about|supposed|meant|intend|hope|try) to|gotta|gonna|wanna|must|should|need 2)\b`,
   caseless`^(?:(?:i|we)(?:'ll|'d| will| shall| would| can)|ill(?= \w)|will(?= \w)|let'?s|to(?= \w)|that(?= (?:i|we|there|it)\b))\b`,
   caseless`^(?:(?:i|we)(?:'ve got| have got| have| got|'ve)|there(?:'s| is))(?= (?:an?|the|my|\w+ing)\b)`,
+  caseless`^(?:(?:mark|save|note) (?:it )?as|add(?= (?:\S+ ){0,3}(?:party|meeting|appointment|birthday|lunch|dinner)\b(?! to)))\b`,
   caseless`^(?:about|for|of|as|is|it'?s time to|when it'?s time to)(?= \w)`,
 ]
 

@@ -15,24 +15,27 @@ const OCCASION =
 
 // A title must complete "Did you …?", so one that names a thing is given a verb.
 const VERB_FOR_A_THING = [
-  [regex`^${MEAL}\b`, 'have'],
+  [regex`^${MEAL}(?! (?!with|w\b|at|in|for)\w)\b`, 'have'],
   [regex`^${DETERMINER} (?:\S+ ){0,2}${OUTING}\b`, 'go to'],
   [regex`^${OUTING}(?! (?!with|at|in|about|for|on|appointment|appt)\w)\b`, 'go to the'],
   [
-    regex`^(?:(?:${DETERMINER}|i|i'm|we|we're|it's|when|\S+'s) |(?:(?!${DETERMINER} )\S+ ){0,2}${OCCASION}\b)`,
+    regex`^(?:(?:${DETERMINER}|i|i'm|we|we're|it's|when|\S+'s|\S+ (?:is|needs|wants|has)) |(?:(?!${DETERMINER} )\S+ ){0,2}${OCCASION}\b)`,
     'remember',
   ],
 ]
 
-function withVerb(task) {
+const REMINDED_OF = /\b(?:(?:remind|notif|alert)[a-z ]* (?:about|of|for|that)|forget) $/i
+const COMMON_FIRST_WORD = new RegExp(regex`^(?:${DETERMINER}|${OCCASION}|we|when)\b`, 'i')
+
+function withVerb(task, words) {
   const lower = task.toLowerCase()
   const [owes] = /^(?:i )?(?:still )?owe /.exec(lower) ?? []
   if (owes) return `give ${task.slice(owes.length)}`
   if (TASK_VERBS.has(lower.split(' ', 1)[0])) return task
-  const [, verb] = VERB_FOR_A_THING.find(([pattern]) => pattern.test(lower)) ?? []
+  const isRemindedOf = REMINDED_OF.test(words.slice(0, words.indexOf(task)))
+  const verb = isRemindedOf ? 'remember' : VERB_FOR_A_THING.find(([pattern]) => pattern.test(lower))?.[1]
   return verb ? `${verb} ${task.replace(COMMON_FIRST_WORD, word => word.toLowerCase())}` : task
 }
-const COMMON_FIRST_WORD = new RegExp(regex`^(?:${DETERMINER}|${OCCASION}|we|when)\b`, 'i')
 
 function cutAtAWord(title) {
   if (title.length <= MAX_LENGTH) return title
@@ -42,10 +45,10 @@ function cutAtAWord(title) {
   return `${title.slice(0, index)}…`
 }
 
-const isShouted = words => /[A-Z]{2}.* [A-Z]{2}/.test(words) && words === words.toUpperCase()
-
 /** The title for words that no longer hold the due time; empty if they name no task. */
 export function titleOf(words) {
-  const task = withoutPreambles(isShouted(words) ? words.toLowerCase() : words)
-  return cutAtAWord(withVerb(task).replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase()))
+  const task = withoutPreambles(words)
+  return (
+    task && cutAtAWord(withVerb(task, words).replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase()))
+  )
 }

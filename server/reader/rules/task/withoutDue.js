@@ -2,14 +2,11 @@ import { anyOf, regex } from '../text/patterns.js'
 
 const LEAD_WORD =
   anyOf(`on, at, by, for, in, within, before, b4, after, until, till, til, from, around, about, over,
-  during, due, no later than, not later than, sometime, some time, every, each, the, this, early, later, like,
+  during, due, no later than, not later than, sometime, some time, every, each, the, this, next, early, later, like,
   starting, approx, either`)
 
 const LEADS_IN = new RegExp(regex`(?:(?:^|[ (])${LEAD_WORD}){1,4} $|[@~+] ?$`, 'i')
-const TRAILS = new RegExp(
-  regex`^(?:'s\b| (?:sharp|at the latest|latest|or so|from now|later|tops|in advance|beforehand|before(?=\W*$)|o'?clock)\b)+`,
-  'i',
-)
+const TRAILS = new RegExp(regex`^(?:'s\b| (?:sharp|next(?=\W*$)|at the latest|latest|or so|tops)\b)+`, 'i')
 const PARTICLE = /\b(?:check|log|sign|hand(?: it)?|turn(?: it)?|drop|stop|come|go|pop|swing|put|move) $/i
 
 function wordsBefore(text) {
@@ -25,21 +22,15 @@ function wordsBefore(text) {
 /** The user's words without the spans that gave the due time, or the words that lead into them. */
 export function withoutDue(text, spans) {
   let words = text
-  for (const { start, end } of spans.toSorted((a, b) => b.start - a.start)) {
-    const isOwner =
-      /^'s\b/i.test(words.slice(end)) ||
-      (/(?:days|rows|nights)$/i.test(words.slice(start, end)) && /^\D+$/.test(words.slice(start, end)))
+  for (const { start, end, isLabel } of spans.toSorted((a, b) => b.start - a.start)) {
     const head = words.slice(0, start)
     const tail = words.slice(end).replace(TRAILS, '')
-    // "Slides for Monday's meeting" becomes "slides for the meeting".
-    if (isOwner && /^ \w/.test(tail)) words = `${head}the${tail}`
-    else if (
-      /\b(?:the|my|an?|our) $/i.test(head) &&
-      /^ \w/.test(tail) &&
-      !LEADS_IN.test(`${/^ \w+/.exec(tail)[0]} `)
-    )
-      words = head + tail
-    else words = `${wordsBefore(head)} ${tail}`
+    // "Slides for Monday's meeting" becomes "slides for the meeting", and "my 3pm call" "my call".
+    if (!isLabel || !/^ \w/.test(tail)) words = `${wordsBefore(head)} ${tail}`
+    else
+      words = /(?:\b(?:the|my|an?|our|your|his|her|their)|'s) $/i.test(head)
+        ? head + tail
+        : `${head}the${tail}`
   }
   return words
     .replace(/\( *\)/g, '')

@@ -1,6 +1,14 @@
 import { regex } from './patterns.js'
 import { rule } from './rewrite.js'
-import { COUNTS_SOMETHING, DAY_WORD, ENDS_PHRASE, FOLLOWS_A_DATE, MONTH, PART_OF_DAY } from './vocabulary.js'
+import {
+  AFTER_MONTH,
+  COUNTS_SOMETHING,
+  DAY_WORD,
+  ENDS_PHRASE,
+  FOLLOWS_A_DATE,
+  MONTH,
+  PART_OF_DAY,
+} from './vocabulary.js'
 
 /** "h:mm", or nothing if no clock shows it. A leading zero is kept, since it marks a 24-hour time. */
 export function clock(hour, minute = 0, meridiem = '') {
@@ -11,7 +19,6 @@ export function clock(hour, minute = 0, meridiem = '') {
 
 const CLOCK_CUE = regex`\b(?:at|by|around|before|until|from|between|make it|say|it's|${PART_OF_DAY})(?: about)? $`
 const DAY_AFTER = regex`^,? (?:on |this |next |in the |at )?(?:${DAY_WORD}|${PART_OF_DAY})\b`
-const AFTER_MONTH = regex`\b${MONTH}\.? $`
 const YEAR_POSITION = regex`(?:\b${MONTH}|\bby|\bbefore|\buntil|\bfrom|\d(?:st|nd|rd|th)?),? $`
 const ABOUT_MONEY =
   /\b(?:pay|owe|transfer|lend|refund|venmo|repay|send|give|deposit|charge|price|costs?|sell)\b/
@@ -45,6 +52,7 @@ function fourDigits([digits, hour, minute, unit], around) {
 
 /** Clock times written in digits: "730pm", "9.am", "14h30", "0900", "19.30". */
 export const clockRules = [
+  rule(/(?<=\b\d\d?)(?: : ?|: |,)(?=[0-5]\d ?[ap]\.?m\b)/, ':'),
   rule(/(?<=\d:\d\d):\d\d(?![\d.z+-])/, ' '),
   rule(/\b(\d\d?)(?::00)? ?o'? ?'?clock\b/, ([, hour]) => clock(hour)),
   rule(/(?<=\d)[ -]?ish\b(?= ?[ap]m)/, ' '),

@@ -1,6 +1,6 @@
 import { regex } from './patterns.js'
 import { rule } from './rewrite.js'
-import { ENDS_PHRASE, MONTH, ORDINAL } from './vocabulary.js'
+import { ENDS_PHRASE, MONTH, MOVES_SOMETHING, ORDINAL } from './vocabulary.js'
 
 const DATE_CUE = /\b(?:on|by|until|before|due) (?:the )?$/
 
@@ -13,10 +13,14 @@ export const dateSpellingRules = [
       : parts.join('-'),
   ),
   rule(regex`\b(${MONTH}) the (?=\d)`, ([, month]) => `${month} `),
+  rule(
+    regex`\b(${ORDINAL}) (?:to|until|through|and) (?:the )?${ORDINAL} (?:of )?(${MONTH})\b`,
+    ([, day, month], { text }) => (MOVES_SOMETHING.test(text) ? undefined : `${day} ${month}`),
+  ),
   rule(regex`(?<=\b${ORDINAL} )day of (?=${MONTH}\b)`, 'of '),
   rule(regex`\b(\d\d?)\. ?(${MONTH})\b\.?(?=\d{4})?`, ([, day, month]) => `${day} ${month} `),
   rule(
-    regex`(?<=\b${MONTH}(?: \d\d?(?:th)?)?,? )(?:20 |')([1-4]\d)\b(?! ?[ap]\.? ?m\b)`,
+    regex`(?<=\b${MONTH}(?: \d\d?(?:th)?)?,? )(?:20 |')([1-4]\d)\b(?! ?[ap]\.? ?m\b| \d\d\b)`,
     ([words, year], { before }) => (words.startsWith("'") || /\d/.test(before) ? `20${year}` : undefined),
   ),
   rule(regex`(?<=\b${MONTH}(?: \d\d?(?:st|nd|rd|th)?)? )(?:of|in) (20\d\d)\b`, ([, year]) => year),

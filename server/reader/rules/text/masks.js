@@ -1,5 +1,6 @@
 import { anyOf, regex } from './patterns.js'
 import { rule } from './rewrite.js'
+import { MONTH, WEEKDAY } from './vocabulary.js'
 
 const LABEL =
   anyOf(`room, rm, flat, apt, apartment, suite, unit, gate, platform, terminal, floor, level, seat, row,
@@ -7,7 +8,8 @@ const LABEL =
   episode, season, version, ver, issue, ticket, bug, pr, number, route, size, grade, sprint, phase, ratio,
   score, verse, psalm, ext, pin, code, model, ios, python, node, windows`)
 
-const NOT_A_CLOCK_OR_DATE = String.raw`(?![\d:/]|[.h]\d| ?[ap]\.?m\b| o'? ?clock|st|nd|rd|th)`
+const NOT_A_CLOCK_OR_DATE = regex`(?![\d:/]|[.h]\d| ?[ap]\.?m\b| o'? ?clock|st|nd|rd|th|-\d| ?ish
+  | ${MONTH}\b(?! \d\d?\b(?!:| ?[ap]m))| (?:minutes|hours|days|weeks|${WEEKDAY}'s))`
 
 /** Hides numbers that are no date, so that no parser can take them for one. They stay in the title. */
 export const maskRules = [
@@ -17,7 +19,11 @@ export const maskRules = [
     'number',
   ),
   rule(/\b(?:\d{3}[ -])?\d{3}-\d{4}\b|\b0\d{2,4} \d{3,6}\b/, 'number'),
-  rule(regex`(?<=\b${LABEL} )\d+(?:-\d+)?${NOT_A_CLOCK_OR_DATE}(?! (?:minutes|hours|days|weeks))`, 'number'),
+  rule(
+    /(?<=\b(?:flight|bus|order|invoice|po) (?:[a-z]{2} )?)(?<! (?:at|by|on|in|is|to) )\d{3,4}\b/,
+    'number',
+  ),
+  rule(regex`(?<=\b${LABEL} )\d+(?:-\d+)?${NOT_A_CLOCK_OR_DATE.source}`, 'number'),
   rule(
     /(?<=\b(?:version|section|chapter|ratio|score|psalm|verse|ios|python|release|rated) )\d+(?:[.:/]\d+)+\b/,
     'number',

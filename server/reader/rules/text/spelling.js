@@ -75,10 +75,15 @@ export const spellingRules = [
   rule(/(?<=\b(?:mon|tues?|wed|thu|thurs?|fri|sat|sun))\.(?= ?\d| at\b)/, (match, { after }) =>
     after.startsWith(' ') ? ',' : ' ',
   ),
+  rule(/\b(\w{3,6}day|tomorrow|tmrw|at|by)(?=\d\d?(?:\b|[ap]m))/, ([word]) => `${word} `),
+  rule(/(?<=\d)(?:mins|hrs|wks|mths)\b/, ([unit]) => ` ${unit}`),
   rule(/\b2?[a-z]+4?\b/, spellOut),
   rule(/\bto[ -](morrow|night(?=\W*$))\b/, ([, rest]) => `to${rest}`),
   rule(/\bmid[ -](night|day)\b/, ([, rest]) => `mid${rest}`),
   rule(/\bweek[ -]end\b/, 'weekend'),
+  rule(/(?<=\b(?:this|next) )(week|month|morning|afternoon|evening)s\b/, ([, unit]) => `${unit}'s`),
+  rule(/\bmidweek\b/, 'mid week'),
+  rule(/\beo[wm](?= (?:next|this) )/, 'end of'),
   rule(/\bafter noon\b/, 'afternoon'),
   rule(/ ?[@~] ?(?=\d|noon|midnight|lunch)/, ' at '),
   rule(regex`(?<=\b(?:${DAY_WORD}|this|in the) )(?:eve|([ap])\.?m\b\.?)(?!\w| i\b)`, ([, half]) =>

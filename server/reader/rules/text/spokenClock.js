@@ -1,7 +1,15 @@
 import { clock } from './clockTimes.js'
 import { regex } from './patterns.js'
 import { rule } from './rewrite.js'
-import { COUNTS_SOMETHING, DAY_WORD, ENDS_PHRASE, FOLLOWS_A_DATE, MONTH, MOVE_VERB } from './vocabulary.js'
+import {
+  AFTER_MONTH,
+  COUNTS_SOMETHING,
+  DAY_WORD,
+  ENDS_PHRASE,
+  FOLLOWS_A_DATE,
+  MONTH,
+  MOVES_SOMETHING,
+} from './vocabulary.js'
 
 const NAMED_MINUTES = { half: 30, quarter: 15 }
 const NAMED_HOURS = { noon: [12, 'pm'], midday: [12, 'pm'], midnight: [12, 'am'] }
@@ -25,8 +33,6 @@ function pastOrTo([, named, count, unit, direction, namedHour, digits, half], { 
 
 const TIME = String.raw`(\d\d?)(?:[:.](\d\d))?([ap]m)?`
 const RANGE = regex`(?<![\d:/.-])\b(between |from )?${TIME}(?: ?- ?| to | until | and | or )${TIME}\b(?![/:-]| ${MONTH}\b)`
-const MOVES_SOMETHING = regex`\b${MOVE_VERB}\b`
-const AFTER_MONTH = regex`\b${MONTH} $`
 const BEFORE_A_DAY = regex`^ (?:on )?${DAY_WORD}\b`
 
 function rangeStart(

@@ -18,6 +18,8 @@ export const DETERMINER = anyOf('the, a, an, my, our, your, his, her, their')
 export const MOVE_VERB = anyOf(`mov(?:e|ed|ing), push(?:ed|ing)?, reschedul(?:e|ed|ing), postpon(?:e|ed|ing),
   shift(?:ed)?, bump(?:ed)?, delay(?:ed)?, defer(?:red)?, chang(?:e|ed), rearranged?, extend(?:ed)?, snooze`)
 
+export const MOVES_SOMETHING = regex`\b${MOVE_VERB}\b`
+
 export const LINKING_WORD =
   anyOf(`at, on, in, by, to, for, from, with, about, re, and, or, but, so, if, then, that,
   because, as, when, before, after, until, till, around, this, next, please, pls, plz, thanks, ok, okay, sharp,
@@ -36,5 +38,7 @@ export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:
   |(?:(?!${LINKING_WORD} )[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|drive|way|close|place|square|court|blvd)
   )\b)`
 
+export const AFTER_MONTH = regex`\b${MONTH}\.? $`
+export const AFTER_WEEKDAY = regex`\b${WEEKDAY},? $`
 export const FOLLOWS_A_DATE = regex`\b(?:${DAY_WORD}|${ORDINAL}|${MONTH} \d\d?|\d\d? ${MONTH}
   |${ORDINAL} (?:of )?${MONTH}|\d/\d\d?),? $`
