@@ -4,6 +4,8 @@ import { ROLE, roleOf } from './roles.js'
 const LIST_GAP = /^(?: ?[-/] ?|,? (?:or|and|to|until|through|thru)(?: maybe)? (?:on |at |by )?(?:the )?)$/
 const SETS_UP_AN_EVENT =
   /\b(?:remind(?:er)?|schedule|set|add|put|create|book|calendar|alarm|meeting|appointment)\b/
+const CORRECTION_GAP =
+  /^\W+(?:(?:no|wait|sorry|actually|i mean|make (?:it|that)|rather|or|scratch that)\W+)+(?:on |at |by )?$/
 const gapBetween = (a, b) => a.text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start))
 
 /** Whether a mention elsewhere in the sentence completes the main one, as "tomorrow … at 4" does. */
@@ -26,6 +28,14 @@ function completes(main, other) {
   if (!bothNameDays) return true
   const parts = { ...main.said, ...other.said }
   return Boolean(parts.period) && ('weekday' in parts || 'day' in parts)
+}
+
+function uncorrected({ hour, minute, meridiem, partOfDay, ...day }, correction) {
+  if (correction.shift || (namesADay(correction) && namesATime(correction))) return {}
+  if (namesATime(correction)) return day.shift?.minutes ? {} : day
+  return Object.fromEntries(
+    Object.entries({ hour, minute, meridiem, partOfDay }).filter(([, part]) => part !== undefined),
+  )
 }
 
 /** "Before Friday" is Thursday, "after the weekend" is Monday, and "by Friday" on a Friday is today. */
@@ -55,6 +65,14 @@ export function chooseDue(found, now) {
     if (fits && completes(main, other)) {
       said = { ...other.said, ...said }
       used.push(other)
+    } else if (
+      main.role === ROLE.newTime &&
+      other.start < main.start &&
+      CORRECTION_GAP.test(gapBetween(main, other))
+    ) {
+      // A correction replaces only what it names: "Friday at 3, no wait, Monday" is Monday at 3.
+      said = { ...uncorrected(other.said, said), ...said }
+      used.push({ ...other, end: main.start })
     } else if (
       main.role < ROLE.newTime &&
       other.start > main.start &&

@@ -10,6 +10,7 @@ table('several dates in one sentence', due(), {
   "ring Noor at 3 about Friday's viewing": '2027-03-10 15:00',
   'move the viewing from Friday to Monday': '2027-03-15 09:00',
   "I told Noor on Monday I'd reply Friday": '2027-03-12 09:00',
+  'ring Noor Friday at 3, no wait, Monday': '2027-03-15 15:00',
   'ring Noor Friday or Saturday': '2027-03-12 09:00',
   'on Friday take the cat in at 4': '2027-03-12 16:00',
   'alert me 20 minutes before my 3pm viewing': '2027-03-10 14:40',

@@ -20,7 +20,7 @@ const RECORD_AFTER =
 const EVENT_AFTER = regex`^ (?:\w+ )?${EVENT}\b`
 
 const LABEL_BEFORE = regex`(?:\b${DETERMINER}|[a-z]'s) $`
-const MOVED_TO = regex`\b(?:${MOVE_VERB}\b.*\b(?:to|until)|reschedule\b.*\bfor|put it on|make (?:it|that)|actually|i mean|no wait),? $`
+const MOVED_TO = regex`\b(?:${MOVE_VERB}\b.*\b(?:to|until)|reschedule\b.*\bfor|put it on|make (?:it|that)|actually|i mean|no,? wait|sorry|scratch that|(?<=, )no),? (?:on |at |by )?$`
 const MOVED_FROM = regex`\b${MOVE_VERB}\b.*\bfrom $`
 const REMIND_AT = /\b(?:remind(?:er)?|alert|notify|ping|wake)(?: me)?(?: up)?(?: (?:on|at|in|for|by))? $/
 const DEADLINE_BEFORE =

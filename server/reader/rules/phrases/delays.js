@@ -106,7 +106,7 @@ export const delayParsers = [
   })),
   // A bare number of minutes: "back in 10", "give me 5".
   parser(
-    /\b(in|give me|gimme|snooze(?: for)?) (\d\d?)(?=\W*$|,| please)/,
+    /\b(in|another|give me|gimme|snooze(?: for)?) (\d\d?)(?=\W*$|,| please)/,
     ([, cue, minutes], { before }, { isReply }) =>
       minutes % 5 === 0 && (isReply || cue === 'in') && !/\b(?:hand|turn|put|fill|send) $/.test(before)
         ? { shift: { minutes: Number(minutes) }, origin: 'now' }

@@ -41,7 +41,7 @@ const EVERYDAY_MARKS = [
   ['before (?:i go to )?(?:bed|sleep)|bed ?time|last thing(?: at night)?', 'late night'],
 ].map(([phrases, name]) => ({ phrases, pattern: regex`^(?:${phrases})$`, partOfDay: PARTS_OF_DAY[name] }))
 
-const AFTER_A_CLOCK = /(?:\d:\d\d(?:[ap]m)?|\bevery|\beach|\bby),? $|^$/
+const AFTER_A_CLOCK = /(?:\d:\d\d(?:[ap]m)?|\bevery|\beach|\bby|\b(?:to|until)(?= $)),? $|^$/
 const BEFORE_A_CLOCK = regex`^ (?:(?:at |around |by )?\d\d?:|of\b)`
 
 function partOfDay([, degree, cue, innerDegree, name], { before, after }) {

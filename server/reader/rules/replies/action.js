@@ -10,7 +10,7 @@ export const CLAUSE_BREAK =
 const UNSURE = regex`\b(?:not (?:sure|certain|remember|recall|know)|unsure|no (?:idea|clue)|yes and no|depends|either\b.*\bor
   |who knows|hard to say|let me (?:check|think|see)|we will see|yes right)\b`
 const GUESS =
-  /\b(?:maybe|perhaps|probably|possibly|might|think|guess|believe|pretty sure|apparently|suppose)\b/
+  /\b(?:maybe|perhaps|probably|possibly|might|(?<!did not )think|guess|believe|pretty sure|apparently|suppose)\b/
 const QUESTION = regex`^(?:(?:what|how)(?! about)|why|who|where|when(?! i )|which|whats
   |(?:is|was|are|has|does) (?:it|this|that|there|she|he|the|they)|(?:did|have|do|should|am) (?:i|we|you)
   |did (?:she|he|they))\b`
@@ -19,11 +19,11 @@ const PROPOSAL = /\b(?:ok|okay|fine|alright|possible|work)\W*$/
 const PLEASANTRY = String.raw`(?:\W|\b(?:thanks|thank you|thx|ta|sir|mate|finally|sorry|lol|haha|oops|unfortunately|earlier|yesterday|last night|i am|it is|all good|just now)\b)*`
 const ONLY_YES = regex`^${PLEASANTRY}(?:(?:yes|sure did|sure have|i have|of course|absolutely|indeed|affirmative|check|correct)\b${PLEASANTRY})+$`
 const STARTS_WITH_NO = /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?:problem|prob|worries|need|longer|point))/
-const TAKES_IT_BACK = /\b(?:(?<!said |says |was a )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
+const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
 const DISMISSES_THE_REMINDER =
-  /^\W*(?:already )?done,|\b(?:never mind|the reminder|stop|off (?:my|the) list)\b/
+  /^\W*(?:already )?done,|\bno need\W+(?:i )?already|\b(?:never mind|the reminder|stop|off (?:my|the) list)\b/
 const MY_PLAN =
-  /\b(?:(?<!she |he |they |it )will|going to|rest|instead|remind me|try|do it|finish|let's|make it|how about|can (?:we|i)|ask me|until|give (?:me|it)|should be)\b/
+  /\b(?:(?<!she |he |they |it )will|going to|rest|instead|remind me|try|do it|finish|let's|make it|how about|can (?:we|i)|ask me|until|expect|hoping|hopefully|wants it|needs it|give (?:me|it)|should be)\b/
 
 const FILLER = regex`^(?:${LINKING_WORD}|${TASK_VERB}|${DAY_WORD}|yes|same|time|better|best|good|fine|say|how|what|can|could|me|us|now
   |need|more|another|gimme|perhaps|aim\w*|just|about|like|sounds?|suits?|um+|hmm|ugh|oops|actually|rather|then|be|am|s|m|d
@@ -33,7 +33,7 @@ const FILLER = regex`^(?:${LINKING_WORD}|${TASK_VERB}|${DAY_WORD}|yes|same|time|
 function onlyATime(wording, rest) {
   if (/^yes\b.*\b(?:this morning|earlier|today)\W*$/.test(wording))
     return /\btoday/.test(wording) ? 'unknown' : 'done'
-  const words = plainWording(rest).match(/[a-z]+/g) ?? []
+  const words = rest.match(/[a-z]+/g) ?? []
   return words.every(word => FILLER.test(word)) ? 'reschedule' : 'unknown'
 }
 

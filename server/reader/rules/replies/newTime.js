@@ -7,16 +7,18 @@ import { MOVE_VERB } from '../text/vocabulary.js'
 import { CLAUSE_BREAK } from './action.js'
 import { plainWording } from './wording.js'
 
-const LOOKS_AHEAD = regex`\b(?:will(?! not)|going to|until|not before|${MOVE_VERB}(?: \w+){0,2} (?:to|by|for)|remind|try|ask me|rest)\b`
+const LOOKS_AHEAD = regex`\b(?:will(?! not)|should be|expect|(?:done|finished|sorted|sent|paid) by|going to|until|not before|${MOVE_VERB}(?: \w+){0,2} (?:to|by|for)|remind|try|ask me|rest)\b`
 const LOOKS_BACK = regex`\b(?:was|were|did|had|meant|supposed|forgot|sent|paid|rang|spoke|went|took|got|been|saw|met|already
   |(?!need|speed|${MOVE_VERB})\w{3,}ed)\b`
 const IS_IMPOSSIBLE =
   /\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|packed|bad|is out|(?:is|'s|'m|am|day) off|travell?ing|too (?:soon|early|late))\b/
 
+const clauseAround = ({ before, after }) =>
+  [before.split(CLAUSE_BREAK).at(-1), after.split(CLAUSE_BREAK)[0]].map(plainWording)
+
 /** Whether a mention is offered as the new time, and is neither history nor an excuse. */
-function isOffered({ before, after }) {
-  const lead = plainWording(before.split(CLAUSE_BREAK).at(-1))
-  const rest = plainWording(after.split(CLAUSE_BREAK)[0])
+function isOffered(mention) {
+  const [lead, rest] = clauseAround(mention)
   if (/^instead\b(?! of)/.test(rest)) return true
   if (LOOKS_AHEAD.test(lead) && !/\b(?:not|no)\b(?!.*\b(?:until|before|will|move|push)\b)/.test(lead))
     return true
@@ -44,7 +46,7 @@ function resolveAsAChange(said, setting) {
 }
 
 /**
- * The new time that a normalized reply offers: null if it offers none, else `{ due, rest }`, with the other words.
+ * The new time that a normalized reply offers: null if it offers none, else `{ due, rest }`, with the other words of its clause.
  * `due` is null where the time is unclear, or needs a zone and there is none.
  */
 export function findNewTime(text, { dueAt, instant, timezone }) {
@@ -56,6 +58,6 @@ export function findNewTime(text, { dueAt, instant, timezone }) {
   const { said, used, hasRival } = choice
   const isClear = !hasRival && !said.doubt && (timezone || isExactDelay(said))
   const setting = { instant, zone, now, text, ...commitmentSetting(dueAt, zone, text) }
-  const rest = used.reduce((words, mention) => words.replace(mention.words, ' '), text)
+  const rest = clauseAround(used[0]).join(' ')
   return { due: isClear ? resolveAsAChange(said, setting) : null, rest }
 }

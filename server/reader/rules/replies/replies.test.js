@@ -37,6 +37,8 @@ table(
     'yes but not sent',
     'dont cancel it',
     'never did it',
+    'first part done',
+    'rang but nobody picked up',
   ]),
 )
 
@@ -55,6 +57,8 @@ table('new times', reply, {
   "can't do Friday, how about Monday?": movedTo('2027-03-15 11:30'),
   'was ill yesterday, will do it tonight': movedTo('2027-03-10 20:00'),
   'sent half, rest tomorrow': movedTo('2027-03-11 11:30'),
+  'done by 5': movedTo('2027-03-10 17:00'),
+  'should be finished tomorrow': movedTo('2027-03-11 11:30'),
   'give me 20 mins': movedTo('2027-03-10 11:40'),
   'push it by 2 hours': movedTo('2027-03-10 13:30'),
   'can we move it?': movedTo(null),

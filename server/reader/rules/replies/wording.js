@@ -50,6 +50,7 @@ export const plainWording = text =>
     .replace(/\b(do|does|did|have|has|had|is|was|are|were|could|should|would|need|ai)n'?t\b/g, '$1 not')
     .replace(/'ll\b|(?<=^i)ll\b/g, ' will')
     .replace(/[✅✔☑✓👍]/gu, ' yes ')
+    .replace(/[👎❌]/gu, ' no ')
     .replace(/([a-z])\1{2,}/g, '$1')
     .replace(/(?<!')\b[a-z]+\b/g, spellOut)
     .trim()

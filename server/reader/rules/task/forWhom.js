@@ -1,54 +1,68 @@
 import { anyOf, regex } from '../text/patterns.js'
+import { LINKING_WORD } from '../text/vocabulary.js'
 import { couldBeAName, personAt, splitIntoWords } from './names.js'
 import { FIRST_NAMES, ROLES } from './people.js'
-import { TASK_VERBS } from './verbs.js'
+import { TASK_VERB, TASK_VERBS } from './verbs.js'
 
 const MAX_LENGTH = 80
 
 const CONTACT =
   anyOf(`(?:call|ring|text)(?: back)?, phone, text, txt, e-?mail, message, msg, dm, ping, whatsapp, facetime, slack,
   contact, tell, ask, thank, remind, chase(?: up)?, nudge, invite, congratulate, wish, meet, brief, owe, venmo, repay,
-  notify, (?:reply|respond|back|talk|speak|write|apologi[sz]e|out|report) to, (?:up|in|base|meet|meeting|chat|call) with`)
+  notify, answer, radio, page, skype, warn, consult, (?:reply|respond|back|talk|speak|write|apologi[sz]e|out|report) to, (?:up|in|base|meet|meeting|chat|call) with`)
 const GIVE = anyOf(
-  'send, give, pay, lend, wire, bring, buy, get, show, make, write, cook, bake, book, teach, order',
+  'send, forward, mail, post, hand, pass, offer, give, pay, lend, wire, bring, buy, get, show, make, write, cook, bake, book, teach, order',
 )
 const LOOK_AFTER =
   anyOf(`${GIVE}, see, visit, help, pick up, collect, fetch, drop, drop off, take, drive, let, update,
   invoice, babysit, treat, wake, introduce, interview, pay back, check on`)
 
-const HANDS_OVER = regex`\b(?:send|give|get|hand|handover|return|ship|deliver|submit|forward|transfer|pay|lend|post|mail
-  |email|have|present|invoice|report|back|over|text|bring|owe|\w+s)\b`
-const INFINITIVE = /\b(?:need|have|me|got|want|go|going|reminder|remember|forget|time) to $/
-const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
+const HANDS_OVER = regex`\b(?:send|give|get|hand|handover|return|ship|deliver|submit|forward|transfer|pay|lend|post
+  |mail|email|have|present|invoice|report|back|over|text|bring|owe|\w+s)\b`
+const NO_RECIPIENT = regex`\b(?:go|going|drive|fly|flight|train|trip|travel|walk|move|switch|upgrade|upload|add|take
+  |tickets?|head|introduce)\b|\b(?:need|have|me|you|got|want|reminder|remind|remember|forget|time|how|try|promised?) \S+ $
+  |\b(?:for|${TASK_VERB}) 2 $`
+const FOR_AFTER_AN_OBJECT =
+  /^(?!.*\b(?:reminder|alarm|timer|calendar|event|notification|alert)\b)(?:\S+ ){2,}for $/
+const TAKES_A_THING = regex`^(?:watch|read|buy|cancel|renew|order|book|install|play|fix|finish|submit|use|open|check|add
+  |please|${LINKING_WORD}) $`
 
+const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
+const LAST_WORD_SINGULAR = /^\S*[^s\s]$/
+const A_REQUEST = /^(?:\S+ ){1,2}(?:asked|wants|needs|expects) (?!to\b)/
+
+const always = () => true
 const isGiven = ({ before, after }) =>
   AN_OBJECT.test(after) || (/\b(?:pay|lend|give|wire) $/.test(before) && /^\S+ (?:\d|back\b)/.test(after))
 
 // Where the other party stands, the most telling place first. `cue` tests the two words before it, and `fits`
 // the wider sentence. Where `sure` holds, any unknown word is a name; elsewhere it needs a capital or must be known.
 const PLACES = [
-  { cue: /\b(?:promised|told|assured) $/, sure: () => true },
-  {
-    cue: /^$/,
-    fits: ({ after }) => /^(?:\S+ ){1,2}(?:asked|wants|needs|expects) (?!to\b)/.test(after),
-    sure: () => true,
-  },
+  { cue: /\b(?:promised|told|assured) $/, sure: always },
+  { cue: /^$/, fits: ({ after }) => A_REQUEST.test(after), sure: always },
   {
     cue: regex`\b${CONTACT} $`,
     sure: ({ before, after }) =>
       !/\b(?:e-?mail|text|message) $/.test(before) || !/^\S+ (?:to|for) /.test(after),
     isContacted: true,
   },
-  { cue: regex`\b${GIVE} $`, fits: isGiven, sure: () => true },
+  { cue: regex`\b${GIVE} $`, fits: isGiven, sure: always },
   {
-    cue: /\bto $/,
-    fits: ({ before, after }) =>
-      HANDS_OVER.test(before) && !INFINITIVE.test(before) && !AN_OBJECT.test(after),
-    sure: () => true,
+    cue: /\b(?:to|2) $/,
+    fits: ({ before, after }) => !NO_RECIPIENT.test(before) && !AN_OBJECT.test(after),
+    sure: ({ before, after }) =>
+      (before.endsWith('to ') && HANDS_OVER.test(before)) || LAST_WORD_SINGULAR.test(after),
   },
   { cue: regex`\b${LOOK_AFTER} $` },
   { cue: /\b(?:with|w) $/, sure: ({ before }) => !/\b(?:help|deal|up|done|it) with $/.test(before) },
-  { cue: /\b(?:for|4) $/ },
+  {
+    cue: /\b(?:for|4) $/,
+    sure: ({ before, after }) => FOR_AFTER_AN_OBJECT.test(before) && LAST_WORD_SINGULAR.test(after),
+  },
+  {
+    cue: /^\S+ $/,
+    fits: ({ before, after }) => !TAKES_A_THING.test(before) && !ROLES.has(after.split(' ')[0]),
+  },
 ]
 
 function inAPlace(words) {

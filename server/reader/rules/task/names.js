@@ -13,7 +13,7 @@ export function splitIntoWords(text) {
     const word = raw.replace(/'s?$/i, '')
     const lower = word.toLowerCase()
     const isAbbreviated = dot && HONORIFICS.has(lower)
-    const owns = word !== raw
+    const owns = /'s$|s'$/i.test(raw)
     return {
       typed: isAbbreviated ? word + dot : word,
       lower,
@@ -27,11 +27,14 @@ export function splitIntoWords(text) {
 export function couldBeAName(word) {
   if (!word) return false
   const { lower } = word
-  const isOrdinary = NOT_NAMES.has(lower) || TASK_VERBS.has(lower) || /\w{3}ing$/.test(lower)
+  const isOrdinary =
+    NOT_NAMES.has(lower) || TASK_VERBS.has(lower) || /\w{3}(?:ing|tion|ment|ance|ness)$/.test(lower)
   return FIRST_NAMES.has(lower) || (/^\p{L}[\p{L}']/u.test(lower) && !isOrdinary)
 }
 
 const both = (first, second) => `${first.typed} ${second.typed}`
+
+const withNextWord = (word, next) => (!word.ends && couldBeAName(next) ? both(word, next) : word.typed)
 
 /** "landlord", "sales team", or the name in "my sister Ana". */
 function roleAt(words, index, isContacted) {
@@ -47,7 +50,13 @@ function roleAt(words, index, isContacted) {
 /** The person whose name starts at `index`, if there is one. */
 export function personAt(words, index, { isSure, isContacted }) {
   const [first, second] = words.slice(index, index + 2)
-  if (DETERMINERS.has(first.lower)) return roleAt(words, index + 1, isContacted)
+  if (DETERMINERS.has(first.lower)) {
+    const isAddressed = couldBeAName(second) && (isContacted || (isSure && second.hasCapital))
+    return (
+      roleAt(words, index + 1, isContacted) ??
+      (isAddressed ? withNextWord(second, words[index + 2]) : undefined)
+    )
+  }
   const runsOn = !first.ends && couldBeAName(second)
   if (HONORIFICS.has(first.lower) && runsOn) return both(first, second)
   const role = roleAt(words, index, isContacted)

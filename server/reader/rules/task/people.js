@@ -7,7 +7,7 @@ export const HONORIFICS =
 /** People and parties named by what they are to the writer. */
 export const ROLES =
   wordSet(`mum mom mommy mummy mam mama mother dad daddy papa father parents folks nan nana nanna gran
-  granny grandma grandmother grandad granddad grandpa grandfather grandparents sister sis brother bro son daughter
+  granny pops pop nonna oma opa grandma grandmother grandad granddad grandpa grandfather grandparents sister sis brother bro son daughter
   kid kids children wife husband hubby partner girlfriend boyfriend gf bf fiance fiancee aunt auntie aunty uncle
   cousin niece nephew family in-laws mother-in-law father-in-law sister-in-law brother-in-law friend friends mate
   neighbour neighbours neighbor neighbors roommate flatmate housemate boss manager supervisor colleague colleagues
@@ -34,7 +34,17 @@ export const FIRST_NAMES =
   marcus maria mark marta martin mary matt max maya meg megan mei mia michael michelle mike mo molly nadia nat neil nick
   nina noah nora olga oliver olivia omar oscar owen pam paul pedro pete peter phil priya rachel rahul raj ravi rebecca
   richard rick rita rob robert rosa ruth ryan sam sara sarah scott sean simon sofia sophie stan steph steve sue susan
-  tara ted tess theo tim tina toby tom tony vera vic wei yuki zach zara zoe`)
+  tara ted tess theo tim tina toby tom tony vera vic wei yuki zach zara zoe abdul adrian aiden alison amber amelia andre angela anita ann annie anthony arthur ashley
+  barry becky betty billy bobby brenda bruno caleb callum cam cameron carmen caroline cathy charles charlotte
+  cindy clara colin connor craig daisy darren dean deepak denise derek dom donna doug dylan eddie edward elizabeth
+  ellen erica evan evie felix freya gabe gabriel gail gavin gina glen gordon grace graham gus heather holly imran
+  ines irene isaac isabel jacob jan janet jay jean jennifer jeremy jerry jesse jimmy joan joanna joel johnny jonathan
+  jordan joseph judy julian justin kathy keith kirsty kofi larry lars laurie leila lewis lila logan lola louis
+  louise lynn maggie mandy margaret marie mario mason matthew mel melissa miguel mila mohammed nancy naomi natalie
+  nathan neha nico nicole nikhil ollie pablo pat patrick paula penny pierre polly ray rex robin roger ron rose
+  rosie ross roy ruby sally samantha samir sandra sandy sanjay sasha seb shane sharon sonia stacy stella stephanie
+  steven stuart suzy tanya terry thomas todd tommy tracy trevor tyler val vanessa vicky victor vikram vince walter
+  wendy william yasmin yusuf`)
 
 /** Words that stand where a name could, and are none. */
 export const NOT_NAMES =
@@ -49,4 +59,5 @@ export const NOT_NAMES =
   approval prod production staging main master server website site app project deadline sick free good sure ready
   homework laundry dishes groceries shopping milk food water gas car dog dogs cat cats taxi cab uber resume cv time
   let let's today tomorrow tonight yesterday week month year monday tuesday wednesday thursday friday saturday sunday
-  mon tue tues wed thu thurs fri sat sun morning night christmas easter halloween valentine new there what who how here sale print repair service`)
+  mon tue tues wed thu thurs fri sat sun morning night christmas easter halloween valentine new there what who how here standup demo launch exam test interview conference audit release sprint retro gym yoga football
+  kitchen garden house office bathroom business insurance budget everything something anything sale fun real dessert tea date college uni print repair service`)

@@ -24,6 +24,9 @@ table('who for', text => parse(text).forWhom, {
   'email my sister Ana': 'Ana',
   'chase the sales team': 'sales team',
   "return Imran's ladder": 'Imran',
+  'ring the piano tuner': 'piano tuner',
+  'outbid Wojtek at noon': 'Wojtek',
+  'proofs to Ngozi': 'Ngozi',
   'call the garage': 'garage',
   ...all(null, ['clean the garage', 'pick up bread', 'drive to Leeds', 'get back to him', 'book room 12']),
 })

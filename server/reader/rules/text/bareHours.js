@@ -14,7 +14,7 @@ import {
 } from './vocabulary.js'
 
 const STRONG_CUE = /\b(?:at|by|before|until)(?: about| around| like)? $/
-const WEAK_CUE = regex`(?:\b(?:around|after|make it|make that|let's say|how about|what about|${PART_OF_DAY},?)
+const WEAK_CUE = regex`(?:\b(?:${DAY_WORD}|${PART_OF_DAY}),? (?:about|say|like|maybe|from)|\b(?:around|after|make it|make that|let's say|how about|what about|${PART_OF_DAY},?)
   |\b(?:alarm|reminder|meeting|appointment|call|schedule|set it|reschedule|aim|aiming)(?: set)? for
   |\b${MOVE_VERB}(?: it| this| that)?(?: back)?(?: from \S+)? to) $`
 const AMOUNT_CUE = regex`\b(?:(?:look|looking|priced?|capped|valued|keep it|set it) at
