@@ -8,7 +8,7 @@ export const CLAUSE_BREAK =
   /[,;!?]|\.(?!\d)| - |\b(?:but|so|because|though|although|and(?= (?:i|it|will|then|she|he|they|now)\b))\b/
 
 const UNSURE = regex`\b(?:not (?:sure|certain|remember|recall|know)|unsure|no (?:idea|clue)|yes and no|depends|either\b.*\bor
-  |who knows|hard to say|let me (?:check|think|see)|we will see|yes right)\b`
+  |maybe\b.*\bmaybe|who knows|hard to say|let me (?:check|think|see)|we will see|yes right)\b`
 const GUESS =
   /\b(?:maybe|perhaps|probably|possibly|might|(?<!did not )think|guess|believe|pretty sure|apparently|suppose)\b/
 const QUESTION = regex`^(?:(?:what|how)(?! about)|why|who|where|when(?! i )|which|whats
