@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import Constants from 'expo-constants'
-import { randomUUID } from 'expo-crypto'
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
@@ -11,7 +10,9 @@ import { createAccounts } from './src/services/accounts'
 import { createApi } from './src/services/api'
 import { createBilling } from './src/services/billing'
 import { clock } from './src/services/clock'
+import { newId } from './src/services/newId'
 import { createNotifier } from './src/services/notifier'
+import { otherWindows } from './src/services/otherWindows'
 import { platformSignIn } from './src/services/platformSignIn'
 import { serverUrl } from './src/services/serverUrl'
 import { appState, network } from './src/services/signals'
@@ -33,8 +34,9 @@ const session = createSession({
   clock,
   keyValue: AsyncStorage,
   network,
-  newId: randomUUID,
+  newId,
   notifier: createNotifier(),
+  otherWindows,
   platformSignIn,
   system,
   token,

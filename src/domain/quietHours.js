@@ -1,7 +1,7 @@
 import { atTimeOfDay, inZone, timeOfDayOf } from './time'
 
 function isQuiet(timeOfDay, start, end) {
-  return start < end ? start <= timeOfDay && timeOfDay < end : start <= timeOfDay || timeOfDay < end
+  return start <= end ? start <= timeOfDay && timeOfDay < end : start <= timeOfDay || timeOfDay < end
 }
 
 /** `ms` itself, or the end of the quiet hours that it falls in. */

@@ -58,6 +58,7 @@ export default {
     reopened: 'Reopened. Due {{due}}',
     copied: 'Copied as text',
     shareFailed: "Couldn't share that",
+    browserSettings: "Allow notifications in your browser's settings for this site",
     undo: 'Undo',
   },
   error: {
@@ -76,15 +77,19 @@ export default {
   },
   trouble: {
     unreadable: "Couldn't read your data",
-    unreadableHelp: 'Nothing was changed or erased. Try again, or restart the phone.',
-    newerHelp:
-      'It was saved by a newer version of the app. Nothing was changed. Update the app and try again.',
+    elsewhere: 'The app is open in another tab',
+    useHere: 'Use it here',
+    help: {
+      unreadable: 'Nothing was changed or erased. Try again, or restart the phone.',
+      newer: 'It was saved by a newer version of the app. Nothing was changed. Update the app and try again.',
+      elsewhere: 'It runs in one tab at a time, so that nothing is lost.',
+    },
     crashed: 'Something went wrong',
     crashedHelp: 'Your commitments are safe.',
     backToActive: 'Back to Active',
     writeFailed: "Couldn't save your latest changes. They are kept while the app is open.",
-    damaged_one: "One damaged record couldn't be read and was set aside. Everything else is here.",
-    damaged_other: "{{count}} damaged records couldn't be read and were set aside. Everything else is here.",
+    damaged_one: "One record couldn't be read. It is kept aside, and everything else is here.",
+    damaged_other: "Some records couldn't be read. They are kept aside, and everything else is here.",
     missing: "This commitment isn't here",
     missingHelp: 'It was deleted, or it belongs to another account or phone.',
   },

@@ -1,13 +1,12 @@
 import { useState, useSyncExternalStore } from 'react'
-import { StyleSheet, useColorScheme } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { StyleSheet, useColorScheme, View } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider } from 'react-redux'
 import ErrorBoundary from '../components/ErrorBoundary'
 import Icon from '../components/Icon'
 import { KeyboardProvider } from '../components/keyboard'
-import UnreadableScreen from '../screens/UnreadableScreen'
+import StoppedScreen from '../screens/StoppedScreen'
 import WelcomeScreen from '../screens/WelcomeScreen'
 import { darkTheme, lightTheme } from '../theme'
 import AccountNavigator from './AccountNavigator'
@@ -15,13 +14,13 @@ import AccountNavigator from './AccountNavigator'
 const PAPER_SETTINGS = { icon: props => <Icon {...props} /> }
 
 function Stage({ session, hasCrashed }) {
-  const { status, account, expiredUser, isNewer } = useSyncExternalStore(session.subscribe, session.getState)
+  const { status, account, expiredUser, reason } = useSyncExternalStore(session.subscribe, session.getState)
   // A link is for the first account that opens, not for whoever signs in after it.
   const [firstAccount, setFirstAccount] = useState(account)
   if (account && !firstAccount) setFirstAccount(account)
 
   if (status === 'starting') return null
-  if (status === 'unreadable') return <UnreadableScreen isNewer={isNewer} onRetry={session.start} />
+  if (status === 'stopped') return <StoppedScreen reason={reason} onRetry={session.start} />
   if (status === 'signedOut') return <WelcomeScreen session={session} expiredUser={expiredUser} />
   return (
     <StoreProvider store={account.store}>
@@ -34,7 +33,7 @@ function Stage({ session, hasCrashed }) {
 export default function Root({ session }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.page }]}>
+    <View style={[styles.root, { backgroundColor: theme.colors.page }]}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
@@ -42,7 +41,7 @@ export default function Root({ session }) {
           </PaperProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   )
 }
 

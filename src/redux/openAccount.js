@@ -23,14 +23,15 @@ export async function openAccount({ user, keyPrefix, isNewSignIn }, services) {
   const sync = createNotificationSync({ store, notifier, clock })
   await sync.readPermission()
   store.dispatch(readClock())
-  await store.dispatch(checkEntitlement())
   sync.start()
+  store.dispatch(checkEntitlement())
 
   const stops = [
     keepTime(store, clock),
     network.subscribe(isOnline => store.dispatch(connectionChanged(isOnline))),
     appState.subscribe(isInFront => {
-      if (!isInFront) return persistence.flush()
+      // Timers stop in the background, so the records of a notification run under way are saved too.
+      if (!isInFront) return persistence.flush().then(sync.settled).then(persistence.flush)
       store.dispatch(readClock())
       store.dispatch(checkEntitlement())
       sync.refresh()
@@ -44,7 +45,7 @@ export async function openAccount({ user, keyPrefix, isNewSignIn }, services) {
     await persistence.close()
   }
 
-  const account = { store, user, sync, flush: persistence.flush, close: () => (closing ??= close()) }
+  const account = { store, sync, flush: persistence.flush, close: () => (closing ??= close()) }
   extra.account = account
   return account
 }

@@ -6,11 +6,11 @@ const ignore = () => {}
  * Who is signed in. Its state is one of
  *   { status: 'starting' }
  *   { status: 'signedOut', expiredUser }  where `expiredUser` is set if the server ended the sign-in
- *   { status: 'unreadable', isNewer }
+ *   { status: 'stopped', reason }         'unreadable', 'newer', or 'elsewhere' (another browser tab has the data)
  *   { status: 'open', account }           see openAccount.js
  */
 export function createSession(services) {
-  const { accounts, api, notifier, platformSignIn, token } = services
+  const { accounts, api, notifier, otherWindows, platformSignIn, token } = services
   const listeners = new Set()
   let state = { status: 'starting' }
   let current = null
@@ -21,7 +21,8 @@ export function createSession(services) {
     listeners.forEach(listener => listener())
   }
 
-  const showUnreadable = error => show({ status: 'unreadable', isNewer: error.kind === 'newer' })
+  const showUnreadable = error =>
+    show({ status: 'stopped', reason: error.kind === 'newer' ? 'newer' : 'unreadable' })
 
   async function open(entry, isNewSignIn) {
     current = entry
@@ -30,9 +31,11 @@ export function createSession(services) {
   }
 
   async function resume() {
+    otherWindows.claim()
     const last = await accounts.last()
     if (!last) {
-      // The keychain outlives an uninstall.
+      // The keychain outlives an uninstall, and a sign-out may have failed to clear the notifications.
+      await notifier.clear().catch(ignore)
       await token.discard().catch(ignore)
       return show({ status: 'signedOut' })
     }
@@ -62,6 +65,14 @@ export function createSession(services) {
     await token.discard().catch(ignore)
     show({ status: 'signedOut', expiredUser })
   }
+
+  otherWindows.onClaimed(async () => {
+    await starting
+    const { account } = state
+    show({ status: 'stopped', reason: 'elsewhere' })
+    await account?.close()
+    await notifier.clear()
+  })
 
   const session = {
     getState: () => state,

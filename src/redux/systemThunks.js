@@ -1,20 +1,24 @@
 import { announced } from './SnackbarSlice'
 
-/** The system's own screens: `{ openSettings, openExactAlarmSettings }`, each null where there is none. */
-export const getSystemLinks =
-  () =>
-  (dispatch, getState, { system }) =>
-    system
-
 export const shareText =
   text =>
   async (dispatch, getState, { system }) => {
-    try {
-      if ((await system.share(text)) === 'copied') dispatch(announced('copied'))
-    } catch (error) {
-      if (error.name !== 'AbortError') dispatch(announced('shareFailed'))
-    }
+    const message = await system.share(text).catch(error => error.name !== 'AbortError' && 'shareFailed')
+    if (message) dispatch(announced(message))
   }
+
+export const openSystemSettings =
+  () =>
+  async (dispatch, getState, { system }) => {
+    const message = await system.openSettings()
+    if (message) dispatch(announced(message))
+  }
+
+/** How to open Android's "Alarms & reminders", or null on a system without it. */
+export const getExactAlarmLink =
+  () =>
+  (dispatch, getState, { system }) =>
+    system.openExactAlarmSettings
 
 export const askPermission =
   () =>

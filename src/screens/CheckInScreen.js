@@ -51,7 +51,6 @@ function CheckInScreen({ commitment, navigation }) {
           </Hint>
           <StatusChips commitment={commitment} now={format.now} />
         </View>
-        <ReplyBox commitment={commitment} ground='page' />
         <View style={styles.answers}>
           {ANSWERS.map(({ type, icon }) => (
             <Button
@@ -63,8 +62,9 @@ function CheckInScreen({ commitment, navigation }) {
               {t(`answer.${type}`)}
             </Button>
           ))}
-          <Button onPress={() => navigation.navigate('Detail', { id })}>{t('checkIn.details')}</Button>
         </View>
+        <ReplyBox commitment={commitment} ground='page' />
+        <Button onPress={() => navigation.navigate('Detail', { id })}>{t('checkIn.details')}</Button>
       </FormScroll>
     </AccountPage>
   )

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -15,11 +16,14 @@ export default function OnboardingScreen() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const permission = useSelector(selectPermission)
-  const isUnasked = permission === 'undetermined'
+  // Android reports "denied" before it has asked at all.
+  const [hasAsked, setHasAsked] = useState(false)
+  const isUnasked = permission !== 'granted' && !hasAsked
+  const ask = () => dispatch(askPermission()).then(() => setHasAsked(true))
 
   function finish() {
     // Nobody should miss check-ins for having skipped a button. The way on does not wait for the answer.
-    if (isUnasked) dispatch(askPermission())
+    if (isUnasked) ask()
     dispatch(chooseSettings({ onboarded: true }))
   }
 
@@ -35,11 +39,11 @@ export default function OnboardingScreen() {
         <SettingRow
           icon='bell-outline'
           title={t('onboarding.notifications')}
-          help={t(permission === 'denied' ? 'active.inAppOnly' : 'onboarding.notificationsHelp')}
+          help={t(hasAsked && permission !== 'granted' ? 'active.inAppOnly' : 'onboarding.notificationsHelp')}
           value={permission === 'granted' && t('onboarding.granted')}
         >
           {isUnasked && (
-            <Button mode='contained-tonal' onPress={() => dispatch(askPermission())}>
+            <Button mode='contained-tonal' onPress={ask}>
               {t('onboarding.allow')}
             </Button>
           )}

@@ -4,10 +4,10 @@ import { Linking, Platform, Share } from 'react-native'
 
 const ANDROID_12 = 31
 
-/** What the app hands over to the operating system. A null entry is something this system does not have. */
+/** What the app hands over to the operating system. A call resolves to the name of a message for the user, if there is one. */
 export const system = {
-  share: message => Share.share({ message }).then(() => 'shared'),
-  openSettings: () => Linking.openSettings(),
+  share: message => Share.share({ message }).then(() => null),
+  openSettings: () => Linking.openSettings().then(() => null),
   openExactAlarmSettings:
     Platform.OS === 'android' && Platform.Version >= ANDROID_12
       ? () =>

@@ -26,6 +26,7 @@ export default {
   page: night(5),
   surface: night(10),
   raised: night(13),
+  menu: night(21),
   onSurface: night(92),
   surfaceVariant: night(14),
   onSurfaceVariant: night(72),

@@ -17,8 +17,8 @@ const fonts = Object.fromEntries(
 )
 
 function themeOf(base, roles) {
-  const { raised } = roles
-  const elevation = { ...base.colors.elevation, level1: raised, level2: raised, level3: raised }
+  const { raised, menu } = roles
+  const elevation = { ...base.colors.elevation, level1: raised, level2: menu, level3: raised }
   return { ...base, fonts, colors: { ...base.colors, ...roles, onBackground: roles.onSurface, elevation } }
 }
 

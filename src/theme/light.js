@@ -27,6 +27,7 @@ export default {
   page: slate(100),
   surface: slate(100),
   raised: slate(100),
+  menu: slate(100),
   onSurface: grey(11),
   surfaceVariant: grey(94),
   onSurfaceVariant: grey(38),

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon'
 import { useState } from 'react'
 import { useTheme } from 'react-native-paper'
+import { dotted } from '../../i18n/phrases'
 import { font, radius, space } from '../../theme/tokens'
 
 const INPUTS = {
@@ -43,8 +44,10 @@ export default function MomentField({ label, mode = 'datetime', value, format, o
   const text = !value || (isIncomplete && mode === 'time') ? '' : value.toFormat(pattern)
   return (
     <label style={frame}>
-      {label}
+      {/* The browser's field shows no weekday, and orders day and month by its own language. */}
+      {dotted(label, mode === 'datetime' && value && format.exact(value.toMillis()))}
       <input
+        aria-label={label}
         type={type}
         max={max}
         style={input}

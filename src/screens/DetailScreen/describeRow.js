@@ -68,7 +68,7 @@ const KINDS = {
 function describeEvent({ event, at, offersNote, dueThen }, format) {
   // Under an earlier day's heading, "tomorrow" would be read from that day.
   const when = format.isToday(at) ? format.when : format.exact
-  const { changes, details } = KINDS[event.kind](event, { dueThen, when, format })
+  const { changes = [], details } = KINDS[event.kind](event, { dueThen, when, format })
   const isReply = event.via === 'ai_reply'
   return {
     look: event.kind,

@@ -24,7 +24,7 @@ export default function AccountPage({ footer, children, ...page }) {
         />
       )}
       <View style={styles.content}>{children}</View>
-      <AppSnackbar />
+      <AppSnackbar isTab={page.isTab} />
       {footer}
     </Page>
   )

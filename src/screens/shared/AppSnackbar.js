@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native'
+import { useIsFocused, useRoute } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
@@ -9,15 +9,18 @@ import { selectSnackbar } from '../../redux/SnackbarSlice'
 import { TOUCH_TARGET } from '../../theme/tokens'
 
 /** The one snackbar, drawn by whichever screen is in front. It takes room of its own, so it covers nothing. */
-export default function AppSnackbar() {
+export default function AppSnackbar({ isTab }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const snackbar = useSelector(selectSnackbar)
   const format = useSelector(selectFormat)
   const isFocused = useIsFocused()
+  const { params } = useRoute()
   if (!snackbar || !isFocused) return null
 
   const { kind, commitment, before } = snackbar
+  // On the page of one commitment, news of another would read as its own.
+  if (commitment && !isTab && commitment.id !== params?.id) return null
   const times = commitment?.nextCheckinAt && {
     due: format.when(commitment.dueAt),
     next: format.when(commitment.nextCheckinAt),

@@ -28,7 +28,7 @@ function Understood({ action, onApply }) {
       <Text variant='bodyLarge' role='status' aria-live='polite'>
         {t('reply.understood', { meaning })}
       </Text>
-      <Button mode='contained' onPress={onApply}>
+      <Button mode='contained-tonal' onPress={onApply}>
         {t('reply.apply')}
       </Button>
     </View>

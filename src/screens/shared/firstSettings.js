@@ -5,7 +5,7 @@ import SettingRow from '../../components/SettingRow'
 import { chooseSettings } from '../../redux/commitmentThunks'
 import { selectIsOnline } from '../../redux/NetworkSlice'
 import { selectSettings } from '../../redux/SettingsSlice'
-import { getSystemLinks } from '../../redux/systemThunks'
+import { getExactAlarmLink } from '../../redux/systemThunks'
 
 // The settings that Onboarding asks for too.
 
@@ -44,7 +44,8 @@ export function PreviewsRow() {
 
 export function ExactAlarmsRow() {
   const { t } = useTranslation()
-  const { openExactAlarmSettings } = useDispatch()(getSystemLinks())
+  const dispatch = useDispatch()
+  const openExactAlarmSettings = dispatch(getExactAlarmLink())
   if (!openExactAlarmSettings) return null
   return (
     <SettingRow

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next'
+import MessageCard from '../components/MessageCard'
+import Page from '../components/Page'
+
+/** The data is not open. `reason` is 'unreadable', 'newer' or 'elsewhere'. */
+export default function StoppedScreen({ reason, onRetry }) {
+  const { t } = useTranslation()
+  const isElsewhere = reason === 'elsewhere'
+  return (
+    <Page title={t('appName')}>
+      <MessageCard
+        icon={isElsewhere ? 'tab' : 'database-alert-outline'}
+        message={t(isElsewhere ? 'trouble.elsewhere' : 'trouble.unreadable')}
+        help={t(`trouble.help.${reason}`)}
+        action={t(isElsewhere ? 'trouble.useHere' : 'common.retry')}
+        onAction={onRetry}
+      />
+    </Page>
+  )
+}
