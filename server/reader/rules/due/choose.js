@@ -8,6 +8,11 @@ const CORRECTION_GAP =
   /^\W+(?:(?:no|wait|sorry|actually|i mean|make (?:it|that)|rather|or|scratch that)\W+)+(?:on |at |by )?$/
 const gapBetween = (a, b) => a.text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start))
 
+const isCorrectedBy = (main, other) =>
+  main.role === ROLE.newTime && other.start < main.start && CORRECTION_GAP.test(gapBetween(main, other))
+const isListedAfter = (main, other) =>
+  main.role < ROLE.newTime && other.start > main.start && LIST_GAP.test(gapBetween(main, other))
+
 /** Whether a mention elsewhere in the sentence completes the main one, as "tomorrow … at 4" does. */
 function completes(main, other) {
   if (other.role === ROLE.none) return other.said.origin === 'date' && !namesADay(other.said)
@@ -65,19 +70,11 @@ export function chooseDue(found, now) {
     if (fits && completes(main, other)) {
       said = { ...other.said, ...said }
       used.push(other)
-    } else if (
-      main.role === ROLE.newTime &&
-      other.start < main.start &&
-      CORRECTION_GAP.test(gapBetween(main, other))
-    ) {
+    } else if (isCorrectedBy(main, other)) {
       // A correction replaces only what it names: "Friday at 3, no wait, Monday" is Monday at 3.
       said = { ...uncorrected(other.said, said), ...said }
       used.push({ ...other, end: main.start })
-    } else if (
-      main.role < ROLE.newTime &&
-      other.start > main.start &&
-      LIST_GAP.test(gapBetween(main, other))
-    ) {
+    } else if (isListedAfter(main, other)) {
       // A range or a choice is due at its start.
       used.push({ ...other, start: main.end })
     } else if (other.role === main.role && (!fits || namesADay(other.said))) {

@@ -11,6 +11,7 @@ table('several dates in one sentence', due(), {
   'move the viewing from Friday to Monday': '2027-03-15 09:00',
   "I told Noor on Monday I'd reply Friday": '2027-03-12 09:00',
   'ring Noor Friday at 3, no wait, Monday': '2027-03-15 15:00',
+  'hire a van by Sunday for the 9 May move': '2027-03-14 09:00',
   'ring Noor Friday or Saturday': '2027-03-12 09:00',
   'on Friday take the cat in at 4': '2027-03-12 16:00',
   'alert me 20 minutes before my 3pm viewing': '2027-03-10 14:40',

@@ -1,51 +1,7 @@
-import { anyOf, regex } from '../text/patterns.js'
+import { regex } from '../text/patterns.js'
 import { DAY_WORD, ENDS_PHRASE, MOVE_VERB } from '../text/vocabulary.js'
+import { DURATION, shiftOf } from './durations.js'
 import { parser } from './parser.js'
-
-const UNITS = [
-  ['(?:business|working|work) ?days?', 'workdays', 1],
-  ['months?|mos?', 'months', 1],
-  ['minutes?|min|m', 'minutes', 1],
-  ['seconds|secs', 'minutes', 1 / 60],
-  ['hours?|hr|h', 'minutes', 60],
-  ['days?|d', 'days', 1],
-  ['weeks?|w', 'days', 7],
-  ['fortnights?', 'days', 14],
-  ['years?|yrs?', 'months', 12],
-].map(([names, unit, size]) => ({ names, pattern: regex`^(?:${names})$`, unit, size }))
-
-const FRACTIONS = [
-  [/^(?:3 quarters|3\/4)/, 0.75],
-  [/quarter|1\/4/, 0.25],
-  [/^(?:a )?half|1\/2/, 0.5],
-  [/couple/, 2],
-  [/few/, 3],
-  [/^(?:an?|another|the)\b/, 1],
-]
-
-const AMOUNT =
-  anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?half[ -](?:an? )?, [13]/[24] (?:an )?,
-  (?:a )?couple (?:of )?, (?:a )?few , an? , another , \d{1,4}(?:\.\d+)?(?:(?:-| to | or )\d\d?)?(?: and a half)? ?`)
-const UNIT = `(?:${UNITS.map(({ names }) => names).join('|')})`
-const TERM = String.raw`(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])( and a half|[0-5]\d\b| [0-5]\d$)?`
-const EACH_TERM = new RegExp(TERM, 'g')
-const DIRECTION = anyOf(
-  'from now, later, hence, before(?:hand)?, prior(?: to)?, ahead(?: of time| of)?, in advance, early, earlier, after',
-)
-const DURATION = regex`\b(?<words>(?:${TERM}(?:,? (?:and )?)?){1,3}(?<![ ,]|and)(?:'?s?'? time)?)
-  (?<direction> ${DIRECTION}\b)?`
-
-function shiftOf(words, sign) {
-  const shift = {}
-  for (const [, amount, name, extra = ''] of words.matchAll(EACH_TERM)) {
-    const { unit, size } = UNITS.find(({ pattern }) => pattern.test(name))
-    const whole = FRACTIONS.find(([pattern]) => pattern.test(amount))?.[1] ?? Number.parseFloat(amount)
-    const half = (amount + extra).includes('and a half') ? 0.5 : 0
-    const looseMinutes = size === 60 ? Number(extra) || 0 : 0
-    shift[unit] = (shift[unit] ?? 0) + sign * ((whole + half) * size + looseMinutes)
-  }
-  return shift
-}
 
 const ROUGHLY = '(?:(?:about|around|like|roughly|approx|maybe|just|under|less than|exactly|the next|next) )?'
 const FROM_NOW_BEFORE = regex`(?:\b(?:in|within|after|(?:timer|alarm|reminder) for) |\+)${ROUGHLY}$`
@@ -58,8 +14,8 @@ const BRITISH_WEEK = regex`^ (?:on |this |next )?${DAY_WORD}\b`
 
 const MOVES_DUE = regex`\b(?:(?!snooze)${MOVE_VERB}|back|add|forward|out)\b(?: \w+){0,3} $`
 const MOVES_EARLIER = /\b(?:earlier|sooner|bring\b.*\bforward)\b/
-const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|needs?|snooze(?: it)?(?: for)?|wait|be|take|for)
-  \b ?)${ROUGHLY}(?:another |an extra )?$`
+const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|needs?|snooze(?: it)?(?: for)?|wait|be
+  |take|for)\b ?)${ROUGHLY}(?:another |an extra )?$`
 
 /** In a reply a duration needs no "in": "45m", "give me an hour", "push it back a day". */
 function replyDelay(words, { before, after, text }) {
@@ -89,8 +45,7 @@ function delay({ groups: { words, direction = '' } }, { before, after: rest, tex
   // "in 30 minute slots" describes the slots.
   const describesANoun =
     /\d (?:minute|hour|day|week)$/.test(words) && !/^1 /.test(words) && !ENDS_PHRASE.test(after)
-  if (isCued && direction) return { shift, origin: 'now' }
-  if (isCued) return describesANoun ? null : { shift, origin: 'now' }
+  if (isCued) return describesANoun && !direction ? null : { shift, origin: 'now' }
   if (words.endsWith('time')) return { shift, origin: 'now' }
   const isWeeks = /week|fortnight/.test(words) && !/\bfor $/.test(before)
   return isWeeks && BRITISH_WEEK.test(after) ? { shift, origin: 'date' } : null

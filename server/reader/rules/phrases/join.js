@@ -43,7 +43,7 @@ const GAP = regex`^[\s,.()@-]*(?:${FILLER}[\s,]+){0,3}$`
 function belongTogether(left, right, gap, now) {
   if (!GAP.test(gap) || !canCombine(left, right, now)) return false
   // In "for Friday by 5pm" and "at 5 for Friday", Friday is what the task is about.
-  return !(/\b(?:for|about)\b/.test(gap) && !namesADay(left) && !left.shift && namesADay(right))
+  return !(/\b(?:for|about)\b/.test(gap) && !left.shift && namesADay(right))
 }
 
 /** A refiner that joins neighbouring phrases into one: "next week", "on Tuesday" and "at 3:00". */

@@ -28,7 +28,7 @@ const AFTER_A_CLOCK = String.raw`(?<=(?:\d:\d\d(?:[ap]m)?|noon) )`
 /** A zone after a clock time: "3pm EST", "9:00 UTC+2", "10am Tokyo time". */
 export const namedZoneParsers = [
   parser(
-    regex`${AFTER_A_CLOCK}(${`${ABBREVIATION.join('|')}`})([+-]\d\d?(?::\d\d)?)?(?: time)?\b`,
+    regex`${AFTER_A_CLOCK}(${ABBREVIATION.join('|')})([+-]\d\d?(?::\d\d)?)?(?: time)?\b`,
     ([, name, offset], { after }) =>
       /^ (?:session|scan|appointment|appt)/.test(after)
         ? null

@@ -58,7 +58,8 @@ function partOfDay([, degree, cue, innerDegree, name], { before, after }) {
 /** "tonight", "in the morning", "after lunch", "EOD", "noon". */
 export const partOfDayParsers = [
   parser(
-    regex`\b(?:(early|late|later|mid)[ -])?(?:(this|last|in the|during the|at|the) )?(?:(early|late|mid)[ -])?(${PART_OF_DAY})\b`,
+    regex`\b(?:(early|late|later|mid)[ -])?(?:(this|last|in the|during the|at|the) )?(?:(early|late
+  |mid)[ -])?(${PART_OF_DAY})\b`,
     partOfDay,
   ),
   parser(/\b(late )?tonight\b/, ([, late]) => ({
@@ -68,7 +69,7 @@ export const partOfDayParsers = [
   parser(
     regex`\b(?:${EVERYDAY_MARKS.map(({ phrases }) => phrases).join('|')})\b`,
     ([words], { before, after }) =>
-      ENDS_PHRASE.test(after) && !/\b(?:on the|the|an?) $/.test(before + (words.startsWith('eo') ? '.' : ''))
+      ENDS_PHRASE.test(after) && (words === 'eod' || !/\b(?:the|an?) $/.test(before))
         ? { partOfDay: EVERYDAY_MARKS.find(({ pattern }) => pattern.test(words)).partOfDay }
         : null,
   ),

@@ -29,11 +29,11 @@ function period([, edge, which, unit, afterNext], { before, after }) {
   return { period: { unit, offset: afterNext ? 2 : (OFFSETS[which] ?? 0) }, ...edgeOf(edge) }
 }
 
+const MONTH_CUE = regex`\b(?:in|by|before|until|during|this|(?:reminder|calendar|it) (?:for|to)
+  |(?:push|move|postpone) to|(?:\w*day|week|weekend) of) $`
+
 function month([, edge, next, name, year], { before, after }) {
-  const isCued =
-    /\b(?:in|by|before|until|during|this|(?:reminder|calendar|it) (?:for|to)|(?:push|move|postpone) to|(?:\w*day|week|weekend) of) $/.test(
-      before,
-    )
+  const isCued = MONTH_CUE.test(before)
   if (!edge && !((isCued || next || year) && ENDS_PHRASE.test(after))) return null
   return { month: monthNumber(name), ...(year && { year: Number(year) }), ...edgeOf(edge) }
 }

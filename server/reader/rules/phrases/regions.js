@@ -1,7 +1,8 @@
 import { anyOf, regex } from '../text/patterns.js'
 
 const CANADA = anyOf(
-  `Canada/, America/${anyOf('Toronto, Montreal, Vancouver, Edmonton, Winnipeg, Halifax, Regina, St_Johns, Moncton, Whitehorse')}`,
+  `Canada/, America/${anyOf(`Toronto, Montreal, Vancouver, Edmonton, Winnipeg,
+  Halifax, Regina, St_Johns, Moncton, Whitehorse`)}`,
 )
 
 const UNITED_STATES = anyOf(`US/, Pacific/Honolulu, Pacific/Guam, [ECMP]ST\\d[ECMP]DT,

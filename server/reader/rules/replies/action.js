@@ -1,5 +1,5 @@
 import { TASK_VERB } from '../task/verbs.js'
-import { regex } from '../text/patterns.js'
+import { anyOf, regex } from '../text/patterns.js'
 import { DAY_WORD, LINKING_WORD } from '../text/vocabulary.js'
 import { signalOf } from './signals.js'
 import { plainWording } from './wording.js'
@@ -7,27 +7,33 @@ import { plainWording } from './wording.js'
 export const CLAUSE_BREAK =
   /[,;!?]|\.(?!\d)| - |\b(?:but|so|because|though|although|and(?= (?:i|it|will|then|she|he|they|now)\b))\b/
 
-const UNSURE = regex`\b(?:not (?:sure|certain|remember|recall|know)|unsure|no (?:idea|clue)|yes and no|depends|either\b.*\bor
-  |maybe\b.*\bmaybe|who knows|hard to say|let me (?:check|think|see)|we will see|yes right)\b`
-const GUESS =
-  /\b(?:maybe|perhaps|probably|possibly|might|(?<!did not )think|guess|believe|pretty sure|apparently|suppose)\b/
+const UNSURE = regex`\b(?:not (?:sure|certain|remember|recall|know)|unsure|no (?:idea|clue)|yes and no|depends
+  |either\b.*\bor|maybe\b.*\bmaybe|think so|to (?:double )?check$|who knows|hard to say|let me (?:check|think
+  |see)|we will see|yes right)\b`
+const GUESS = regex`\b(?:maybe|perhaps|probably|possibly|might|(?<!did not )think|guess|believe|pretty sure
+  |apparently|suppose)\b`
 const QUESTION = regex`^(?:(?:what|how)(?! about)|why|who|where|when(?! i )|which|whats
   |(?:is|was|are|has|does) (?:it|this|that|there|she|he|the|they)|(?:did|have|do|should|am) (?:i|we|you)
   |did (?:she|he|they))\b`
 const PROPOSAL = /\b(?:ok|okay|fine|alright|possible|work)\W*$/
 
-const PLEASANTRY = String.raw`(?:\W|\b(?:thanks|thank you|thx|ta|sir|mate|finally|sorry|lol|haha|oops|unfortunately|earlier|yesterday|last night|i am|it is|all good|just now)\b)*`
-const ONLY_YES = regex`^${PLEASANTRY}(?:(?:yes|sure did|sure have|i have|of course|absolutely|indeed|affirmative|check|correct)\b${PLEASANTRY})+$`
+const AFTERTHOUGHT = anyOf(`thanks, thank you, thx, ta, sir, mate, finally, sorry, lol, haha, oops, earlier,
+  yesterday, last night, i am, it is, all good, just now`)
+const PLEASANTRY = String.raw`(?:\W|\b${AFTERTHOUGHT}\b)*`
+const ONLY_YES = regex`^${PLEASANTRY}(?:(?:yes|sure did|sure have|i have|of course|absolutely|indeed
+  |affirmative|check|correct)\b${PLEASANTRY})+$`
 const STARTS_WITH_NO = /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?:problem|prob|worries|need|longer|point))/
 const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
-const DISMISSES_THE_REMINDER =
-  /^\W*(?:already )?done,|\bno need\W+(?:i )?already|\b(?:never mind|the reminder|stop|off (?:my|the) list)\b/
-const MY_PLAN =
-  /\b(?:(?<!she |he |they |it )will|going to|rest|instead|remind me|try|do it|finish|let's|make it|how about|can (?:we|i)|ask me|until|expect|hoping|hopefully|wants it|needs it|give (?:me|it)|should be)\b/
+const DISMISSES_THE_REMINDER = regex`^\W*(?:already )?done,|\bno need\W+(?:i )?already|\b(?:never mind
+  |the reminder|stop|off (?:my|the) list)\b`
+const MY_PLAN = regex`\b(?:(?<!she |he |they |it )will|going to|rest|instead|remind me|try|do it|finish|let's
+  |make it|how about|can (?:we|i)|ask me|until|expect|hoping|hopefully|wants it|needs it|give (?:me|it)
+  |should be)\b`
 
-const FILLER = regex`^(?:${LINKING_WORD}|${TASK_VERB}|${DAY_WORD}|yes|same|time|better|best|good|fine|say|how|what|can|could|me|us|now
-  |need|more|another|gimme|perhaps|aim\w*|just|about|like|sounds?|suits?|um+|hmm|ugh|oops|actually|rather|then|be|am|s|m|d
-  |free|back|later|earlier|ready|due|deadline|new|date|possible|alright|realistic|likely|think|reckon|first|thing|\w+ing)$`
+const FILLER = regex`^(?:${LINKING_WORD}|${TASK_VERB}|${DAY_WORD}|yes|same|time|better|best|good|fine|say|how
+  |what|can|could|me|us|now|need|more|another|gimme|perhaps|aim\w*|just|about|like|sounds?|suits?|um+|hmm|ugh
+  |oops|actually|rather|then|be|am|s|m|d|free|back|later|earlier|ready|due|deadline|new|date|possible|alright
+  |realistic|likely|think|reckon|first|thing|\w+ing)$`
 
 /** A reply that names a time and signals nothing: "Friday then" is a new time, "nice weather today" is not. */
 function onlyATime(wording, rest) {
@@ -39,8 +45,8 @@ function onlyATime(wording, rest) {
 
 function withNewTime(signals, wording, rest) {
   const isPlanned = signals.has('move') || signals.has('keep') || MY_PLAN.test(wording)
-  // "Booked it for Friday" and "cancel, she is away next week" name a time without asking for it.
   if (signals.has('doubt') && !isPlanned) return 'unknown'
+  // "Booked it for Friday" and "cancel, she is away next week" name a time without asking for it.
   if (signals.has('cancel')) return isPlanned ? 'reschedule' : 'cancel'
   if (signals.size === 0 && !isPlanned) return onlyATime(wording, rest)
   if (!signals.has('done') || signals.has('not_yet')) return 'reschedule'

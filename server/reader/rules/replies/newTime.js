@@ -7,11 +7,15 @@ import { MOVE_VERB } from '../text/vocabulary.js'
 import { CLAUSE_BREAK } from './action.js'
 import { plainWording } from './wording.js'
 
-const LOOKS_AHEAD = regex`\b(?:will(?! not)|should be|expect|(?:done|finished|sorted|sent|paid) by|going to|until|not before|${MOVE_VERB}(?: \w+){0,2} (?:to|by|for)|remind|try|ask me|rest)\b`
-const LOOKS_BACK = regex`\b(?:was|were|did|had|meant|supposed|forgot|sent|paid|rang|spoke|went|took|got|been|saw|met|already
-  |(?!need|speed|${MOVE_VERB})\w{3,}ed)\b`
-const IS_IMPOSSIBLE =
-  /\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|packed|bad|is out|(?:is|'s|'m|am|day) off|travell?ing|too (?:soon|early|late))\b/
+const LOOKS_AHEAD = regex`\b(?:will(?! not)|should be|expect|(?:done|finished|sorted|sent|paid) by|going to
+  |until|not before|${MOVE_VERB}(?: \w+){0,2} (?:to|by|for)|remind|try|ask me|rest)\b`
+const LOOKS_BACK = regex`\b(?:was|were|did|had|meant|supposed|forgot|sent|paid|rang|spoke|went|took|got|been
+  |saw|met|already|(?!need|speed|${MOVE_VERB})\w{3,}ed)\b`
+const IS_IMPOSSIBLE = regex`\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|packed|bad|is out
+  |(?:is|'s|'m|am|day) off|travell?ing|too (?:soon|early|late))\b`
+
+const OPENING_NO = /^(?:no|not yet|not done|not now)\b/
+const ABOUT_ANOTHER_TIME = /\b(?:not|if|as|when)\b.*\d.*|\bnot (?:\w+day|tomorrow)\b/
 
 const clauseAround = ({ before, after }) =>
   [before.split(CLAUSE_BREAK).at(-1), after.split(CLAUSE_BREAK)[0]].map(plainWording)
@@ -22,7 +26,7 @@ function isOffered(mention) {
   if (/^instead\b(?! of)/.test(rest)) return true
   if (LOOKS_AHEAD.test(lead) && !/\b(?:not|no)\b(?!.*\b(?:until|before|will|move|push)\b)/.test(lead))
     return true
-  const clause = `${lead.replace(/^(?:no|not yet|not done|not now)\b/, '')} ${rest.replace(/\b(?:not|if|as|when)\b.*\d.*|\bnot \w+day\b|\bnot tomorrow\b/, '')}`
+  const clause = `${lead.replace(OPENING_NO, '')} ${rest.replace(ABOUT_ANOTHER_TIME, '')}`
   return !LOOKS_BACK.test(clause) && !IS_IMPOSSIBLE.test(clause)
 }
 
@@ -46,7 +50,7 @@ function resolveAsAChange(said, setting) {
 }
 
 /**
- * The new time that a normalized reply offers: null if it offers none, else `{ due, rest }`, with the other words of its clause.
+ * The new time that a normalized reply offers, as `{ due, rest }`, or null. `rest` is the rest of its clause.
  * `due` is null where the time is unclear, or needs a zone and there is none.
  */
 export function findNewTime(text, { dueAt, instant, timezone }) {

@@ -20,6 +20,8 @@ table('what a reply asks for', action, {
     'did I?',
     'I think I sent it',
     'might cancel',
+    "I don't want it cancelled",
+    'no longer sure',
     'nice weather today',
     'done. oh wait no',
   ]),
@@ -38,6 +40,8 @@ table(
     'dont cancel it',
     'never did it',
     'first part done',
+    'not done after all',
+    'do not cancel it after all',
     'rang but nobody picked up',
   ]),
 )

@@ -3,7 +3,7 @@ import { intendedWord } from '../text/typos.js'
 
 const SHORT_FORMS = new Map(
   Object.entries({
-    done: 'doen dne dun donee doone odne donw dine donr',
+    done: 'doen dnoe dne dun donee doone odne donw dine donr',
     sent: 'snet',
     paid: 'payed piad',
     push: 'psuh puhs',

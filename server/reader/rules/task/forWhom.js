@@ -7,27 +7,30 @@ import { TASK_VERB, TASK_VERBS } from './verbs.js'
 const MAX_LENGTH = 80
 
 const CONTACT =
-  anyOf(`(?:call|ring|text)(?: back)?, phone, text, txt, e-?mail, message, msg, dm, ping, whatsapp, facetime, slack,
-  contact, tell, ask, thank, remind, chase(?: up)?, nudge, invite, congratulate, wish, meet, brief, owe, venmo, repay,
-  notify, answer, radio, page, skype, warn, consult, (?:reply|respond|back|talk|speak|write|apologi[sz]e|out|report) to, (?:up|in|base|meet|meeting|chat|call) with`)
-const GIVE = anyOf(
-  'send, forward, mail, post, hand, pass, offer, give, pay, lend, wire, bring, buy, get, show, make, write, cook, bake, book, teach, order',
-)
+  anyOf(`(?:call|ring|text)(?: back)?, phone, text, txt, e-?mail, message, msg, dm, ping, whatsapp, facetime,
+  slack, contact, tell, ask, thank, remind, chase(?: up)?, nudge, invite, congratulate, wish, meet, brief, owe,
+  venmo, repay, notify, answer, radio, page, skype, warn, consult,
+  (?:reply|respond|back|talk|speak|write|apologi[sz]e|out|report) to,
+  (?:up|in|base|meet|meeting|chat|call) with`)
+const GIVE =
+  anyOf(`send, forward, mail, post, hand, pass, offer, give, pay, lend, wire, bring, buy, get, show,
+  make, write, cook, bake, book, teach, order`)
 const LOOK_AFTER =
   anyOf(`${GIVE}, see, visit, help, pick up, collect, fetch, drop, drop off, take, drive, let, update,
   invoice, babysit, treat, wake, introduce, interview, pay back, check on`)
 
 const HANDS_OVER = regex`\b(?:send|give|get|hand|handover|return|ship|deliver|submit|forward|transfer|pay|lend|post
   |mail|email|have|present|invoice|report|back|over|text|bring|owe|\w+s)\b`
-const NO_RECIPIENT = regex`\b(?:go|going|drive|fly|flight|train|trip|travel|walk|move|switch|upgrade|upload|add|take
-  |tickets?|head|introduce)\b|\b(?:need|have|me|you|got|want|reminder|remind|remember|forget|time|how|try|promised?) \S+ $
-  |\b(?:for|${TASK_VERB}) 2 $`
-const FOR_AFTER_AN_OBJECT =
-  /^(?!.*\b(?:reminder|alarm|timer|calendar|event|notification|alert)\b)(?:\S+ ){2,}for $/
-const TAKES_A_THING = regex`^(?:watch|read|buy|cancel|renew|order|book|install|play|fix|finish|submit|use|open|check|add
-  |please|${LINKING_WORD}) $`
+const NO_RECIPIENT = regex`\b(?:go|going|drive|fly|flight|train|trip|travel|walk|move|switch|upgrade|upload|add
+  |take|tickets?|head|introduce|migrate|convert)\b|\b(?:need|have|me|you|got|want|reminder|remind|remember
+  |forget|time|how|try|promised?) \S+ $|\b(?:for|${TASK_VERB}) 2 $`
+const FOR_AFTER_AN_OBJECT = regex`^(?!.*\b(?:reminder|alarm|timer|calendar|event|notification
+  |alert)\b)(?:(?:\S+ ){2,}for|(?!${TASK_VERB} )\S+ 4) $`
+const TAKES_A_THING = regex`^(?:watch|read|buy|cancel|renew|order|book|install|play|fix|finish|submit|use|open
+  |check|add|please|${LINKING_WORD}) $`
 
 const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
+const NUMBERED_THING = /^\S+ \d[\d ]*$/
 const LAST_WORD_SINGULAR = /^\S*[^s\s]$/
 const A_REQUEST = /^(?:\S+ ){1,2}(?:asked|wants|needs|expects) (?!to\b)/
 
@@ -38,7 +41,7 @@ const isGiven = ({ before, after }) =>
 // Where the other party stands, the most telling place first. `cue` tests the two words before it, and `fits`
 // the wider sentence. Where `sure` holds, any unknown word is a name; elsewhere it needs a capital or must be known.
 const PLACES = [
-  { cue: /\b(?:promised|told|assured) $/, sure: always },
+  { cue: /\b(?:promised|told|assured) $/, sure: always, isContacted: true },
   { cue: /^$/, fits: ({ after }) => A_REQUEST.test(after), sure: always },
   {
     cue: regex`\b${CONTACT} $`,
@@ -49,7 +52,8 @@ const PLACES = [
   { cue: regex`\b${GIVE} $`, fits: isGiven, sure: always },
   {
     cue: /\b(?:to|2) $/,
-    fits: ({ before, after }) => !NO_RECIPIENT.test(before) && !AN_OBJECT.test(after),
+    fits: ({ before, after }) =>
+      !NO_RECIPIENT.test(before) && !AN_OBJECT.test(after) && !NUMBERED_THING.test(after),
     sure: ({ before, after }) =>
       (before.endsWith('to ') && HANDS_OVER.test(before)) || LAST_WORD_SINGULAR.test(after),
   },

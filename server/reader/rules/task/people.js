@@ -6,17 +6,18 @@ export const HONORIFICS =
 
 /** People and parties named by what they are to the writer. */
 export const ROLES =
-  wordSet(`mum mom mommy mummy mam mama mother dad daddy papa father parents folks nan nana nanna gran
-  granny pops pop nonna oma opa grandma grandmother grandad granddad grandpa grandfather grandparents sister sis brother bro son daughter
-  kid kids children wife husband hubby partner girlfriend boyfriend gf bf fiance fiancee aunt auntie aunty uncle
-  cousin niece nephew family in-laws mother-in-law father-in-law sister-in-law brother-in-law friend friends mate
-  neighbour neighbours neighbor neighbors roommate flatmate housemate boss manager supervisor colleague colleagues
-  coworker co-worker team crew staff board committee client clients customer customers supplier vendor contractor
-  investor investors recruiter intern assistant editor publisher designer developer director ceo cfo cto vp hr qa
-  legal finance marketing sales accounts accounting payroll support ops landlord landlady tenant tenants agent
-  plumber electrician builder gardener cleaner mechanic painter roofer babysitter sitter nanny doctor doc gp dentist
-  vet physio therapist optician pharmacist lawyer solicitor attorney accountant adviser advisor broker teacher tutor
-  professor coach trainer students caterer florist photographer bank council insurer company`)
+  wordSet(`mum mom mommy mummy mam mama mother dad daddy papa father parents folks nan nana nanna gran granny
+  pops pop nonna oma opa grandma grandmother grandad granddad grandpa grandfather grandparents sister sis
+  brother bro son daughter kid kids twins children wife husband hubby partner girlfriend boyfriend gf bf fiance
+  fiancee aunt auntie aunty uncle cousin niece nephew family in-laws mother-in-law father-in-law sister-in-law
+  brother-in-law friend friends mate neighbour neighbours neighbor neighbors roommate flatmate housemate boss
+  manager supervisor colleague colleagues coworker co-worker team crew staff board committee client clients
+  customer customers supplier vendor contractor investor investors recruiter intern assistant editor publisher
+  designer developer director ceo cfo cto vp hr qa legal finance marketing sales accounts accounting payroll
+  support ops landlord landlady tenant tenants agent plumber electrician builder gardener cleaner mechanic
+  painter roofer babysitter sitter nanny doctor doc gp dentist vet physio therapist optician pharmacist lawyer
+  solicitor attorney accountant adviser advisor broker teacher tutor professor coach trainer students caterer
+  florist photographer bank council insurer company`)
 
 /** Parties only when they are contacted: "call the garage", but not "clean the garage". */
 export const BUSINESSES =
@@ -25,39 +26,43 @@ export const BUSINESSES =
 
 /** Lets a name be found without its capital, where the sentence alone cannot tell "fetch ella" from "fetch milk". */
 export const FIRST_NAMES =
-  wordSet(`aaron abby adam ahmed aisha alan alex ali alice amanda amir amy ana andrew andy anna
-  anne arjun ava barbara bea ben beth bob brad brian carl carla carlos carol charlie chen chloe chris claire dan dana
-  daniel danny dave david debbie diana diego ed elena eli ella ellie emily emma eric erin ethan eva fatima finn fiona
-  frank fred gary gemma george greg hana hannah harry hassan helen henry hugo ian isla ivan jack jake james jamie jane
-  jason jeff jen jenny jess jessica jill jim jo joe john jon jorge jose josh juan julia julie kai karen kat kate katie
-  kelly ken kevin kim kyle lara laura lauren leah lee lena leo liam lily linda lisa liz lou lucas lucy luis luke marco
-  marcus maria mark marta martin mary matt max maya meg megan mei mia michael michelle mike mo molly nadia nat neil nick
-  nina noah nora olga oliver olivia omar oscar owen pam paul pedro pete peter phil priya rachel rahul raj ravi rebecca
-  richard rick rita rob robert rosa ruth ryan sam sara sarah scott sean simon sofia sophie stan steph steve sue susan
-  tara ted tess theo tim tina toby tom tony vera vic wei yuki zach zara zoe abdul adrian aiden alison amber amelia andre angela anita ann annie anthony arthur ashley
-  barry becky betty billy bobby brenda bruno caleb callum cam cameron carmen caroline cathy charles charlotte
-  cindy clara colin connor craig daisy darren dean deepak denise derek dom donna doug dylan eddie edward elizabeth
-  ellen erica evan evie felix freya gabe gabriel gail gavin gina glen gordon grace graham gus heather holly imran
-  ines irene isaac isabel jacob jan janet jay jean jennifer jeremy jerry jesse jimmy joan joanna joel johnny jonathan
-  jordan joseph judy julian justin kathy keith kirsty kofi larry lars laurie leila lewis lila logan lola louis
-  louise lynn maggie mandy margaret marie mario mason matthew mel melissa miguel mila mohammed nancy naomi natalie
-  nathan neha nico nicole nikhil ollie pablo pat patrick paula penny pierre polly ray rex robin roger ron rose
-  rosie ross roy ruby sally samantha samir sandra sandy sanjay sasha seb shane sharon sonia stacy stella stephanie
-  steven stuart suzy tanya terry thomas todd tommy tracy trevor tyler val vanessa vicky victor vikram vince walter
-  wendy william yasmin yusuf`)
+  wordSet(`aaron abby adam ahmed aisha alan alex ali alice amanda amir amy ana andrew andy anna anne arjun ava
+  barbara bea ben beth bob brad brian carl carla carlos carol charlie chen chloe chris claire dan dana daniel
+  danny dave david debbie diana diego ed elena eli ella ellie emily emma eric erin ethan eva fatima finn fiona
+  frank fred gary gemma george greg hana hannah harry hassan helen henry hugo ian isla ivan jack jake james
+  jamie jane jason jeff jen jenny jess jessica jill jim jo joe john jon jorge jose josh juan julia julie kai
+  karen kat kate katie kelly ken kevin kim kyle lara laura lauren leah lee lena leo liam lily linda lisa liz
+  lou lucas lucy luis luke marco marcus maria mark marta martin mary matt max maya meg megan mei mia michael
+  michelle mike mo molly nadia nat neil nick nina noah nora olga oliver olivia omar oscar owen pam paul pedro
+  pete peter phil priya rachel rahul raj ravi rebecca richard rick rita rob robert rosa ruth ryan sam sara
+  sarah scott sean simon sofia sophie stan steph steve sue susan tara ted tess theo tim tina toby tom tony vera
+  vic wei yuki zach zara zoe abdul adrian aiden alison amber amelia andre angela anita ann annie anthony arthur
+  ashley barry becky betty billy bobby brenda bruno caleb callum cam cameron carmen caroline cathy charles
+  charlotte cindy clara colin connor craig daisy darren dean deepak denise derek dom donna doug dylan eddie
+  edward elizabeth ellen erica evan evie felix freya gabe gabriel gail gavin gina glen gordon grace graham gus
+  heather holly imran ines irene isaac isabel jacob jan janet jay jean jennifer jeremy jerry jesse jimmy joan
+  joanna joel johnny jonathan jordan joseph judy julian justin kathy keith kirsty kofi larry lars laurie leila
+  lewis lila logan lola louis louise lynn maggie mandy margaret marie mario mason matthew mel melissa miguel
+  mila mohammed nancy naomi natalie nathan neha nico nicole nikhil ollie pablo pat patrick paula penny pierre
+  polly ray rex robin roger ron rose rosie ross roy ruby sally samantha samir sandra sandy sanjay sasha seb
+  shane sharon sonia stacy stella stephanie steven stuart suzy tanya terry thomas todd tommy tracy trevor tyler
+  val vanessa vicky victor vikram vince walter wendy william yasmin yusuf`)
 
 /** Words that stand where a name could, and are none. */
 export const NOT_NAMES =
-  wordSet(`a an the my our your his her their its this that these those some any all both each
-  every i i'd i'll me you him it it's us them we we'd he she they myself everyone everybody someone somebody anyone
-  people to for with w about re at on in by of from off out up down over back into and or but so if when once as
+  wordSet(`a an the my our your his her their its this that these those some any all both each every i i'd
+  i'll me you him it it's us them we we'd he she they myself everyone everybody someone somebody anyone people
+  to for with w about re at on in by of from off out up down over back into and or but so if when once as
   before after again now later soon asap not no is are was be please more new old next last first one two three
-  home work school bed lunch dinner breakfast brunch coffee drinks class church town sleep rent bills bill tax taxes
-  money cash card cards fees invoice invoices report reports notes minutes slides deck photos docs files papers
-  draft email emails message messages reply feedback quote contract form forms link details results update updates
-  reminder calendar meeting meetings appointment event party birthday wedding trip holiday vacation practice review
-  approval prod production staging main master server website site app project deadline sick free good sure ready
-  homework laundry dishes groceries shopping milk food water gas car dog dogs cat cats taxi cab uber resume cv time
-  let let's today tomorrow tonight yesterday week month year monday tuesday wednesday thursday friday saturday sunday
-  mon tue tues wed thu thurs fri sat sun morning night christmas easter halloween valentine new there what who how here standup demo launch exam test interview conference audit release sprint retro gym yoga football
-  kitchen garden house office bathroom business insurance budget everything something anything sale fun real dessert tea date college uni print repair service`)
+  home work school bed lunch dinner breakfast brunch coffee drinks class church town sleep rent bills bill tax
+  taxes money cash card cards fees invoice invoices report reports notes minutes slides deck photos docs files
+  papers draft email emails message messages reply feedback quote contract form forms link details results
+  update updates reminder calendar meeting meetings appointment event party birthday wedding trip holiday
+  vacation practice review approval prod production staging main master server website site app project
+  deadline sick free good sure ready homework laundry dishes groceries shopping milk food water gas car dog
+  dogs cat cats taxi cab uber resume cv time let let's today tomorrow tonight yesterday week month year monday
+  tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thurs fri sat sun morning night
+  christmas easter halloween valentine there what who how here standup demo launch exam test interview
+  conference audit release sprint retro gym yoga football kitchen garden house office bathroom business
+  insurance budget everything something anything sale fun real dessert tea date college uni print repair
+  service`)

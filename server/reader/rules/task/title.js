@@ -19,7 +19,8 @@ const VERB_FOR_A_THING = [
   [regex`^${DETERMINER} (?:\S+ ){0,2}${OUTING}\b`, 'go to'],
   [regex`^${OUTING}(?! (?!with|at|in|about|for|on|appointment|appt)\w)\b`, 'go to the'],
   [
-    regex`^(?:(?:${DETERMINER}|i|i'm|we|we're|it's|when|\S+'s|\S+ (?:is|needs|wants|has)) |(?:(?!${DETERMINER} )\S+ ){0,2}${OCCASION}\b)`,
+    regex`^(?:(?:${DETERMINER}|i|i'm|we|we're|it's|when|\S+'s|\S+ (?:is|needs|wants
+  |has)) |(?:(?!${DETERMINER} )\S+ ){0,2}${OCCASION}\b)`,
     'remember',
   ],
 ]

@@ -1,8 +1,8 @@
 import { anyOf, regex } from '../text/patterns.js'
 
 const LEAD_WORD =
-  anyOf(`on, at, by, for, in, within, before, b4, after, until, till, til, from, around, about, over,
-  during, due, no later than, not later than, sometime, some time, every, each, the, this, next, early, later, like,
+  anyOf(`on, at, by, for, in, within, before, b4, after, until, till, til, from, around, about, over, during,
+  due, no later than, not later than, sometime, some time, every, each, the, this, next, early, later, like,
   starting, approx, either`)
 
 const LEADS_IN = new RegExp(regex`(?:(?:^|[ (])${LEAD_WORD}){1,4} $|[@~+] ?$`, 'i')

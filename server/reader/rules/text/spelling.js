@@ -6,7 +6,7 @@ import { DAY_WORD, DETERMINER, WEEKDAYS } from './vocabulary.js'
 const SHORT_FORMS = {
   today: '2day tdy tday todya tody toady toda todat',
   tomorrow: `tmrw tmr tmw tmrow tmro tmoro tmrrw tmmrw tmorow tomo tomoz tomm tomor tomoro tomorro tomrw tomrow
-    tommo tomoz tmz 2moro 2morrow 2morro 2morow 2mrw 2mro 2moz 2mor 2mr`,
+    tommo tmz 2moro 2morrow 2morro 2morow 2mrw 2mro 2moz 2mor 2mr`,
   tonight: '2nite 2night 2nyt tonite tnite tonyt tonght tngt',
   yesterday: 'yday yest',
   monday: 'mon mond',

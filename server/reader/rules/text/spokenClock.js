@@ -32,7 +32,8 @@ function pastOrTo([, named, count, unit, direction, namedHour, digits, half], { 
 }
 
 const TIME = String.raw`(\d\d?)(?:[:.](\d\d))?([ap]m)?`
-const RANGE = regex`(?<![\d:/.-])\b(between |from )?${TIME}(?: ?- ?| to | until | and | or )${TIME}\b(?![/:-]| ${MONTH}\b)`
+const RANGE = regex`(?<![\d:/.-])\b(between |from )?${TIME}(?: ?- ?| to | until | and | or )${TIME}\b(?![/:-]
+  | ${MONTH}\b)`
 const BEFORE_A_DAY = regex`^ (?:on )?${DAY_WORD}\b`
 
 function rangeStart(

@@ -32,11 +32,10 @@ export const ENDS_PHRASE = regex`^(?:$|[.,:](?!\d)| ?[^\w\s.,:%/'$£€°+-]| -
   | (?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}|${TASK_VERB}|noon|midnight|\d\d?:\d\d[apm]*)\b)`
 
 /** Tests the text after a number: it counts something, or is part of an address. */
-export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:
-  (?!(?:this|his|is|was|as|pls|thanks|works|tops|plus|unless|class|sounds|suits|lets)\b)[a-z]+s(?!')
-  |percent|per|people|children|each|more|of|k|kg|km|mph|ft|feet|quid|grand|cent|star|minute|hour|day|week|month|year
-  |(?:(?!${LINKING_WORD} )[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|drive|way|close|place|square|court|blvd)
-  )\b)`
+export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:(?!(?:this|his|is|was|as|pls|thanks|works
+  |tops|plus|unless|class|sounds|suits|lets)\b)[a-z]+s(?!')|percent|per|people|children|each|more|of|k|kg|km|mph
+  |ft|feet|quid|grand|cent|star|minute|hour|day|week|month|year|(?:(?!${LINKING_WORD} )[a-z]+ ){1,2}(?:street|st
+  |road|rd|avenue|ave|lane|drive|way|close|place|square|court|blvd))\b)`
 
 export const AFTER_MONTH = regex`\b${MONTH}\.? $`
 export const AFTER_WEEKDAY = regex`\b${WEEKDAY},? $`

@@ -1,0 +1,48 @@
+import { anyOf, regex } from '../text/patterns.js'
+
+const UNITS = [
+  ['(?:business|working|work) ?days?', 'workdays', 1],
+  ['months?|mos?', 'months', 1],
+  ['minutes?|min|m', 'minutes', 1],
+  ['seconds|secs', 'minutes', 1 / 60],
+  ['hours?|hr|h', 'minutes', 60],
+  ['days?|d', 'days', 1],
+  ['weeks?|w', 'days', 7],
+  ['fortnights?', 'days', 14],
+  ['years?|yrs?', 'months', 12],
+].map(([names, unit, size]) => ({ names, pattern: regex`^(?:${names})$`, unit, size }))
+
+const FRACTIONS = [
+  [/^(?:3 quarters|3\/4)/, 0.75],
+  [/quarter|1\/4/, 0.25],
+  [/^(?:a )?half|1\/2/, 0.5],
+  [/couple/, 2],
+  [/few/, 3],
+  [/^(?:an?|another)\b/, 1],
+]
+
+const AMOUNT =
+  anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?half[ -](?:an? )?, [13]/[24] (?:an )?,
+  (?:a )?couple (?:of )?, (?:a )?few , an? , another , \d{1,4}(?:\.\d+)?(?:(?:-| to | or )\d\d?)?(?: and a half)? ?`)
+const UNIT = `(?:${UNITS.map(({ names }) => names).join('|')})`
+const TERM = String.raw`(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])( and a half|[0-5]\d\b| [0-5]\d$)?`
+const EACH_TERM = new RegExp(TERM, 'g')
+const DIRECTION = anyOf(
+  'from now, later, hence, before(?:hand)?, prior(?: to)?, ahead(?: of time| of)?, in advance, early, earlier, after',
+)
+/** A length of time in `words`, and the `direction` that may follow it. */
+export const DURATION = regex`\b(?<words>(?:${TERM}(?:,? (?:and )?)?){1,3}(?<![ ,]|and)(?:'?s?'? time)?)
+  (?<direction> ${DIRECTION}\b)?`
+
+/** The `shift` component for the words of a duration; `sign` is -1 to count back. */
+export function shiftOf(words, sign) {
+  const shift = {}
+  for (const [, amount, name, extra = ''] of words.matchAll(EACH_TERM)) {
+    const { unit, size } = UNITS.find(({ pattern }) => pattern.test(name))
+    const whole = FRACTIONS.find(([pattern]) => pattern.test(amount))?.[1] ?? Number.parseFloat(amount)
+    const half = (amount + extra).includes('and a half') ? 0.5 : 0
+    const looseMinutes = size === 60 ? Number(extra) || 0 : 0
+    shift[unit] = (shift[unit] ?? 0) + sign * ((whole + half) * size + looseMinutes)
+  }
+  return shift
+}
