@@ -48,6 +48,7 @@ table(
     'Update the Tuesday rota',
     'Ask Noor about Friday',
     'Call Frida',
+    'Unpack the Tuesday after my holiday',
   ]),
 )
 

@@ -9,7 +9,7 @@ const EVENT =
   anyOf(`meeting, party, appointment, appt, class, flight, train, deadline, call, dinner, lunch, game, match,
   exam, test, session, interview, event, demo, presentation, standup, trip, lesson, practice, shift, wedding`)
 
-const RULED_OUT_BEFORE = regex`\b(?:not(?: on| at| by| for)?|instead of|rather than|except|since
+const RULED_OUT_BEFORE = regex`\b(?:not(?: on| at| by| for)?|instead of|rather than|except|any day but|since
   |was(?: due)?(?: on| at)?|(?:can't|cannot|cant|won't) (?:do|make)(?: it)?(?: on| at| by)?) $`
 const SAID_EARLIER = regex`\b(?:said|told \w+|promised(?: \w+)?|agreed|met|asked(?: me)?|borrowed|spoke
   |discussed|bought|sent|got|missed)(?: on)? $`
@@ -60,11 +60,7 @@ function isNoDueTime({ said, words, before, after }) {
   const isBareWeekday = /^[a-z]+day(?: [a-z]+)?$/.test(words) && 'weekday' in said
   if (!isBareWeekday) return false
   if ((FIXED_NAME_AFTER.test(after) && !/\bon $/.test(before)) || RECORD_AFTER.test(after)) return true
-  return (
-    LABEL_BEFORE.test(before) &&
-    !/^$|^\W(?!\w)|^ (?:at|after|before)\b/.test(after) &&
-    !EVENT_AFTER.test(after)
-  )
+  return LABEL_BEFORE.test(before) && !/^$|^\W(?!\w)|^ at\b/.test(after) && !EVENT_AFTER.test(after)
 }
 
 export function roleOf(mention) {

@@ -6,6 +6,7 @@ import { parser } from './parser.js'
 const ROUGHLY = '(?:(?:about|around|like|roughly|approx|maybe|just|under|less than|exactly|the next|next) )?'
 const FROM_NOW_BEFORE = regex`(?:\b(?:in|within|after|(?:timer|alarm|reminder) for) |\+)${ROUGHLY}$`
 const FROM_NOW_AFTER = /^ (?:from now|later|hence|timer)\b/
+// "Have not spoken in six months" and "the first time in a year" look back.
 const LOOKS_BACK = /(?:\b(?:not|never|1th time)|n't) (?:\w+ (?:\w+ ){0,3})?in $/
 const PERFECT_TENSE = /\b(?:have|has|had|haven't|hasn't|i've|we've|1th time)\b/
 const BEFORE_A_DATE = /^ (?:before(?:hand)?|prior|ahead|in advance|early|earlier)\b/

@@ -46,6 +46,12 @@ function belongTogether(left, right, gap, now) {
   return !(/\b(?:for|about)\b/.test(gap) && !left.shift && namesADay(right))
 }
 
+/** "The Friday after Easter" is a weekday on one side of a date, and not that date. */
+function weekdayBeside(left, right, gap) {
+  const [side] = /before|after/.exec(gap) ?? []
+  return side && 'weekday' in left && !left.shift && namesADay(right) ? { beside: side } : {}
+}
+
 /** A refiner that joins neighbouring phrases into one: "next week", "on Tuesday" and "at 3:00". */
 export const joinNeighbours = {
   refine({ text, option }, results) {
@@ -55,7 +61,8 @@ export const joinNeighbours = {
       const gap = last && text.slice(last.index + last.text.length, result.index)
       const said = statedBy(result)
       if (last && belongTogether(statedBy(last), said, gap, option.now)) {
-        for (const [part, value] of Object.entries(said)) last.start.assign(part, value)
+        const parts = { ...said, ...weekdayBeside(statedBy(last), said, gap) }
+        for (const [part, value] of Object.entries(parts)) last.start.assign(part, value)
         last.text += gap + result.text
       } else {
         joined.push(result)

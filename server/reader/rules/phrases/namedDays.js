@@ -31,6 +31,7 @@ function dayOfMonth([, the, digits, suffix], { before, after }) {
 /** "tomorrow", "the day after", "Tuesday week", "the 18th". */
 export const namedDayParsers = [
   parser(/\b(?:yesterday|today|tomorrow|overmorrow)\b/, ([name]) => ({ fromToday: FROM_TODAY[name] })),
+  parser(/\b(today|tomorrow) week\b/, ([, name]) => ({ fromToday: FROM_TODAY[name] + 7 })),
   parser(/\b(?:the )?day after tomorrow\b/, () => ({ fromToday: 2 })),
   parser(/\b(?:(?:the )?(?:next|following) day|the day after(?=\W*$))\b/, () => ({ fromToday: 1 })),
   parser(/\b(?:(?:for|during) the day|this day)\b/, (match, { after }) =>

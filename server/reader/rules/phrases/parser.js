@@ -8,6 +8,7 @@ export const OWN_PHRASE = 'parser/rules'
  *
  *   fromToday   0 for "today", 1 for "tomorrow"
  *   which       "this", "next" or "last", of a weekday
+ *   beside      "before" or "after", of a weekday next to the date
  *   period      { unit, offset }: "next week" is { unit: 'week', offset: 1 }
  *   edge        "start", "middle" or "end" of the period or month
  *   nth         which such weekday, or `nthWeek`, which week, of the month; -1 is the last

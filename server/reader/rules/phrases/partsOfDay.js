@@ -32,13 +32,13 @@ const EVERYDAY_MARKS = [
   ['after lunch(?: ?time)?', 'early afternoon'],
   ['after school', 'late afternoon'],
   [
-    'eod|cob|eob|eop|(?:the )?(?:end|close)[ -]of[ -](?:the )?(?:work |working |business )?(?:day|business|play|work)',
+    'eod|last thing(?! at night)|cob|eob|eop|(?:the )?(?:end|close)[ -]of[ -](?:the )?(?:work |working |business )?(?:day|business|play|work)',
     'end of day',
   ],
   ['after work|before (?:dinner|supper)|tea ?time', 'early evening'],
   ['(?:at|by|over|during) (?:dinner|supper)|(?:dinner|supper) ?time', 'evening'],
   ['after (?:dinner|supper)', 'night'],
-  ['before (?:i go to )?(?:bed|sleep)|bed ?time|last thing(?: at night)?', 'late night'],
+  ['before (?:i go to )?(?:bed|sleep)|bed ?time|last thing at night', 'late night'],
 ].map(([phrases, name]) => ({ phrases, pattern: regex`^(?:${phrases})$`, partOfDay: PARTS_OF_DAY[name] }))
 
 const AFTER_A_CLOCK = /(?:\d:\d\d(?:[ap]m)?|\bevery|\beach|\bby|\b(?:to|until)(?= $)),? $|^$/

@@ -92,6 +92,8 @@ table('periods', due(), {
 
 table('holidays', due(), {
   'on Good Friday': '2027-03-26 09:00',
+  'the Friday after Easter': '2027-04-02 09:00',
+  'the Monday before Christmas': '2027-12-20 09:00',
   'Easter 2038': '2038-04-25 09:00',
   "on New Year's Eve": '2027-12-31 09:00',
   "on Mother's Day": '2028-03-26 09:00',
