@@ -1,14 +1,11 @@
 import { afterQuietHours } from './quietHours'
-import { upcomingAsks } from './schedule'
-import { DAY, HOUR, toIso, toMs } from './time'
+import { DRIFT, earliestAsk, upcomingAsks } from './schedule'
+import { DAY, HOUR, toIso } from './time'
 
 // iOS keeps 64 pending notifications and drops the rest without a word.
 export const MAX_PENDING = 60
 const MAX_EACH = 8
 const HORIZON = 30 * DAY
-
-// How far clock changes can move "the same local time" from a whole number of 24 hours.
-const DRIFT = 2 * HOUR
 
 /** One id for each commitment and instant: scheduling it again replaces it, and no other does. */
 export const notificationId = (commitmentId, fireAt) => `${commitmentId}@${fireAt}`
@@ -21,35 +18,31 @@ const soonestFirst = (a, b) =>
   compareText(b.commitment.nextCheckinAt, a.commitment.nextCheckinAt) ||
   compareText(a.commitment.id, b.commitment.id)
 
-// No later than the first of `upcomingAsks` after `since`, by plain arithmetic on its 1, 2, 3, 10, 17… days.
-function earliestAsk({ nextCheckinAt, dueAt }, since) {
-  const first = toMs(nextCheckinAt)
-  if (first > since) return first
-  const last = Math.max(first, toMs(dueAt))
-  if (last > since) return last
-  const days = Math.max(1, Math.ceil((since - last) / DAY))
-  return last + (days <= 3 ? days : 3 + Math.ceil((days - 3) / 7) * 7) * DAY - DRIFT
-}
-
 // The next ask of each commitment that can make the plan. Only these cost any work in a named zone.
 function soonestAsks(commitments, settings, now) {
   let heldSince = now
   while (afterQuietHours(heldSince, settings) > now) heldSince -= HOUR
   const notBefore = afterQuietHours(now, settings)
-  const estimates = commitments
-    .map(commitment => ({
-      commitment,
-      fireAt: Math.max(notBefore, earliestAsk(commitment, heldSince - DRIFT)),
-    }))
-    .sort(soonestFirst)
+  const earliest = commitments.map(one => Math.max(notBefore, earliestAsk(one, heldSince - DRIFT)))
 
   const soonest = []
-  for (const estimate of estimates) {
-    if (soonest.length === MAX_PENDING && soonestFirst(estimate, soonest.at(-1)) > 0) break
-    const { commitment } = estimate
-    soonest.push(askAfter({ commitment, rest: upcomingAsks(commitment, settings, now), nth: 0 }))
-    soonest.sort(soonestFirst).splice(MAX_PENDING)
+  function considerBetween(from, to) {
+    const estimates = []
+    earliest.forEach((fireAt, index) => {
+      if (fireAt > from && fireAt <= to) estimates.push({ commitment: commitments[index], fireAt })
+    })
+    for (const estimate of estimates.sort(soonestFirst)) {
+      if (soonest.length === MAX_PENDING && soonestFirst(estimate, soonest.at(-1)) > 0) break
+      const { commitment } = estimate
+      soonest.push(askAfter({ commitment, rest: upcomingAsks(commitment, settings, now), nth: 0 }))
+      soonest.sort(soonestFirst).splice(MAX_PENDING)
+    }
   }
+
+  // The earliest estimates fill the places, and then only those that could still win one are sorted.
+  const filling = Float64Array.from(earliest).sort()[MAX_PENDING - 1] ?? Infinity
+  considerBetween(-Infinity, filling)
+  considerBetween(filling, soonest.at(-1)?.fireAt)
   return soonest
 }
 

@@ -1,7 +1,11 @@
 import { afterQuietHours } from './quietHours'
-import { DAY, inZone, MINUTE, toMs } from './time'
+import { DAY, HOUR, inZone, MINUTE, toMs } from './time'
 
 const DAILY_REPEATS = 3
+const WEEK = 7
+
+/** How far clock changes can move "the same local time" from a whole number of 24 hours. */
+export const DRIFT = 2 * HOUR
 
 /** When to ask first. A lead that reaches into the past gives the due time, or saving would ask at once. */
 export function firstCheckinAt({ dueAt, leadMin }, now) {
@@ -18,8 +22,28 @@ function* askingTimes({ nextCheckinAt, dueAt }, timezone, now) {
   const start = inZone(last, timezone)
   // Quiet hours hold a notification for under two days, so older repeats need no calendar arithmetic.
   const firstRelevantDay = (now - last) / DAY - 3
-  for (let days = 1; ; days += days < DAILY_REPEATS ? 1 : 7) {
+  for (let days = 1; ; days += days < DAILY_REPEATS ? 1 : WEEK) {
     if (days >= firstRelevantDay) yield { at: start.plus({ days }).toMillis(), kind: 'again' }
+  }
+}
+
+/** The event of an unanswered check-in whose notification quiet hours still hold, if there is one. */
+export function heldCheckin({ state, events }, now) {
+  const event = state === 'needs_checkin' && events.findLast(({ changes }) => changes?.state)
+  return event?.changes?.fireAt && toMs(event.changes.fireAt.to) > now ? event : null
+}
+
+// A held notification comes when it was said to, even if the quiet hours that held it have been lifted since.
+function* firingTimes(commitment, settings, now) {
+  const hold = heldCheckin(commitment, now)?.changes.fireAt
+  let held = hold && { at: toMs(hold.from), fireAt: afterQuietHours(toMs(hold.to), settings), kind: 'first' }
+  for (const ask of askingTimes(commitment, settings.timezone, now)) {
+    const fireAt = afterQuietHours(ask.at, settings)
+    if (held?.fireAt <= fireAt) {
+      yield held
+      held = null
+    }
+    yield { ...ask, fireAt }
   }
 }
 
@@ -29,12 +53,24 @@ function* askingTimes({ nextCheckinAt, dueAt }, timezone, now) {
  */
 export function* upcomingAsks(commitment, settings, now) {
   let latest = now
-  for (const ask of askingTimes(commitment, settings.timezone, now)) {
-    const fireAt = afterQuietHours(ask.at, settings)
-    if (fireAt <= latest) continue
-    latest = fireAt
-    yield { ...ask, fireAt }
+  for (const ask of firingTimes(commitment, settings, now)) {
+    if (ask.fireAt <= latest) continue
+    latest = ask.fireAt
+    yield ask
   }
+}
+
+/** No later than the first of `upcomingAsks` after `since`, by plain arithmetic and so without a zone. */
+export function earliestAsk(commitment, since) {
+  const first = toMs(commitment.nextCheckinAt)
+  if (first > since) return first
+  if (heldCheckin(commitment, since)) return since
+  const last = Math.max(first, toMs(commitment.dueAt))
+  if (last > since) return last
+  const days = Math.max(1, Math.ceil((since - last) / DAY))
+  const repeatDay =
+    days <= DAILY_REPEATS ? days : DAILY_REPEATS + Math.ceil((days - DAILY_REPEATS) / WEEK) * WEEK
+  return last + repeatDay * DAY - DRIFT
 }
 
 /** The first check-in of a commitment not yet saved, if quiet hours would hold it past its due time. */

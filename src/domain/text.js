@@ -26,12 +26,19 @@ export function shorten(text, max) {
   return `${cut.replace(/[\s,;:.]+$/, '')}…`
 }
 
-const PREAMBLE =
-  /^(?:(?:I['’]ll|I will|I must|I should|I['’]m going to|(?:I |I['’]ve )?(?:need|have|got|want|promised?) to|remember to|remind me to|don['’]t forget to|please) )+/i
+const PREAMBLES = [
+  "I(?:'ll| will| must| should)",
+  "(?:I'm |I am )?(?:going to|gonna)",
+  "(?:I |I've )?(?:(?:need|have|got|want|promised?) to|gotta)",
+  "(?:I )?(?:said|(?:promised|told)(?: \\S+){0,3}?)(?: that)? I(?:'d|'ll| would| will)",
+  "(?:remember|remind me|don't forget) to",
+  'please',
+]
+const PREAMBLE = new RegExp(`^(?:(?:${PREAMBLES.join('|').replaceAll("'", "['’]")}) )+`, 'i')
 
 /** The title as it completes "Did you …?". */
 export function asTask(title) {
-  const task = title.replace(PREAMBLE, '').replace(/[\s.,;:!?]+$/, '') || title
-  // "Call" loses its capital; "QA", "I" and "WhatsApp" keep theirs.
-  return task.replace(/^\p{Lu}(?=[\p{Ll}'’-]+(?![\p{L}\p{N}]))/u, letter => letter.toLowerCase())
+  const task = title.replace(PREAMBLE, '').replace(/[\s.,;:!?]+(["”’)]*)[\s.!?]*$/, '$1') || title
+  // "Call" loses its capital; "QA", "I", "WhatsApp" and "John's" keep theirs.
+  return task.replace(/^\p{Lu}(?=[\p{Ll}-]+(?![\p{L}\p{N}'’]))/u, letter => letter.toLowerCase())
 }

@@ -20,6 +20,7 @@ function nextRow(commitment, { settings, notifies, now }) {
     isRepeat: ask.kind !== 'first',
     afterNotYet,
     leadMin: ask.kind === 'first' && !afterNotYet && ask.at < toMs(dueAt) ? leadMin : 0,
+    hasLeadPassed: leadMin > 0 && !isWaiting && !afterNotYet && nextCheckinAt === dueAt,
     heldFrom: isHeld ? ask.at : null,
     isHeldPastDue: isHeld && ask.at <= toMs(dueAt) && ask.fireAt > toMs(dueAt),
     inAppOnly: !notifies,

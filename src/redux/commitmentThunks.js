@@ -66,8 +66,9 @@ export const writeNote = (id, eventId, text) => (dispatch, getState) => {
   if (after !== before) dispatch(commitmentAnnotated(after))
 }
 
-/** What came due under the old settings is logged before the new ones apply. */
+/** What came due under the old settings is logged first, and what they held is moved afterwards. */
 export const chooseSettings = changes => dispatch => {
   dispatch(readClock())
   dispatch(settingsChosen(changes))
+  dispatch(readClock())
 }

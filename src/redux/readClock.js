@@ -1,4 +1,5 @@
 import { catchUp } from '../domain/lifecycle'
+import { heldCheckin } from '../domain/schedule'
 import { toIso } from '../domain/time'
 import { timePassed } from './ClockSlice'
 import { selectOpenCommitments } from './CommitmentsSlice'
@@ -24,7 +25,8 @@ export const readClock =
     }
     const fired = selectScheduled(state).filter(record => record.isRepeat && record.fireAt <= nowIso)
     const repeated = new Set(fired.map(record => record.commitmentId))
-    const isAsked = one => (one.state === 'active' ? one.nextCheckinAt <= nowIso : repeated.has(one.id))
+    const isAsked = one =>
+      one.state === 'active' ? one.nextCheckinAt <= nowIso : repeated.has(one.id) || heldCheckin(one, now)
 
     const asked = selectOpenCommitments(state)
       .filter(isAsked)

@@ -39,7 +39,7 @@ export function isQuietAt(ms, { quietStart, quietEnd, timezone }) {
   return sinceStart(ms + offsetAt(ms, timezone)) < sinceStart(onClock(quietEnd))
 }
 
-function timesOf({ nextCheckinAt, dueAt }, settings, now) {
+function timesOf({ nextCheckinAt, dueAt, events = [] }, settings, now) {
   const first = Date.parse(nextCheckinAt)
   const last = Math.max(first, Date.parse(dueAt))
   const times = new Set()
@@ -52,14 +52,16 @@ function timesOf({ nextCheckinAt, dueAt }, settings, now) {
   add(last)
   for (const days of [1, 2, 3]) add(sameWallTime(last, days, settings.timezone))
   for (let days = 10; times.size < 8; days += 7) add(sameWallTime(last, days, settings.timezone))
-  return [...times]
+  const hold = events.findLast(event => event.changes?.state)?.changes.fireAt
+  if (hold && Date.parse(hold.to) > now) add(Date.parse(hold.to))
+  return [...times].sort((a, b) => a - b).slice(0, 8)
 }
 
 /** `[commitmentId, ISO time]` for each notification that these open commitments should have pending. */
 export function expectedNotifications(commitments, settings, now) {
   return commitments
-    .flatMap(({ id, nextCheckinAt, dueAt }) =>
-      timesOf({ nextCheckinAt, dueAt }, settings, now).map((at, index) => ({
+    .flatMap(({ id, nextCheckinAt, dueAt, events }) =>
+      timesOf({ nextCheckinAt, dueAt, events }, settings, now).map((at, index) => ({
         id,
         at,
         age: now - Date.parse(nextCheckinAt),

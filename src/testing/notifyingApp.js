@@ -1,7 +1,6 @@
 import { toIso } from '../domain/time'
-import { act, capture } from '../redux/commitmentThunks'
+import { act, capture, chooseSettings } from '../redux/commitmentThunks'
 import { openAccount } from '../redux/openAccount'
-import { settingsChosen } from '../redux/SettingsSlice'
 import { createNotifier } from '../services/notifier'
 import { iso, newId } from './builders'
 import { createExpoNotifications } from './fakeExpoNotifications'
@@ -34,7 +33,7 @@ export async function launchApp(platform, { permission = 'granted', ...settings 
     state: () => app.account.store.getState(),
     commitment: id => app.state().commitments.entities[id],
     dispatch: action => settle(app.account.store.dispatch(action)),
-    choose: chosen => app.dispatch(settingsChosen(chosen)),
+    choose: chosen => app.dispatch(chooseSettings(chosen)),
     act: (id, action) => app.dispatch(act(id, action)),
     foreground: () => services.appState.emit(true).then(settle),
 
