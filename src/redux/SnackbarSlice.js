@@ -32,7 +32,8 @@ const slice = createSlice({
     builder
       .addCase(commitmentCaptured, (state, { payload }) => reportOn(payload, null))
       .addCase(commitmentAdvanced, (state, { payload }) => reportOn(payload.after, payload.before))
-      .addMatcher(isAnyOf(commitmentAnnotated, commitmentRestored, commitmentDeleted), () => null),
+      .addCase(commitmentRestored, () => ({ kind: 'undone' }))
+      .addMatcher(isAnyOf(commitmentAnnotated, commitmentDeleted), () => null),
 })
 
 export const { announced, snackbarExpired } = slice.actions

@@ -1,7 +1,7 @@
 export const signOut =
   () =>
-  (dispatch, getState, { session }) =>
-    session.signOut()
+  (dispatch, getState, { session, account }) =>
+    session.signOut(account)
 
 export const expireSession =
   () =>
@@ -10,8 +10,8 @@ export const expireSession =
 
 export const eraseLocalData =
   () =>
-  (dispatch, getState, { session }) =>
-    session.eraseLocalData()
+  (dispatch, getState, { session, account }) =>
+    session.erase(account)
 
 /** The phone's data goes only once the server has confirmed. */
 export const deleteAccount =

@@ -1,8 +1,8 @@
 import { MAX_PENDING, planNotifications } from '../domain/notificationPlan'
 import { afterQuietHours } from '../domain/quietHours'
-import { asTask } from '../domain/text'
 import { HOUR, toIso, toMs } from '../domain/time'
 import i18n from '../i18n'
+import { questionFor } from '../i18n/phrases'
 import { selectCommitment, selectOpenCommitments } from './CommitmentsSlice'
 import { notificationsScheduled, selectScheduled } from './NotificationsSlice'
 import { selectSettings } from './SettingsSlice'
@@ -14,7 +14,7 @@ const hiddenBody = () => i18n.t('notification.hidden')
 
 const bodyFor = (state, commitmentId) =>
   selectSettings(state).lockPreview === 'full'
-    ? i18n.t('question', { task: asTask(selectCommitment(state, commitmentId).title) })
+    ? questionFor(selectCommitment(state, commitmentId).title)
     : hiddenBody()
 
 // Whether a notification whose time has come still asks an open question, in words that may be shown.

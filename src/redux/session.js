@@ -1,3 +1,4 @@
+import { drafted, selectDraft } from './DraftSlice'
 import { openAccount } from './openAccount'
 
 const ignore = () => {}
@@ -13,7 +14,8 @@ export function createSession(services) {
   const { accounts, api, notifier, otherWindows, platformSignIn, token } = services
   const listeners = new Set()
   let state = { status: 'starting' }
-  let current = null
+  // What was being typed when the server ended the sign-in.
+  let interrupted = null
   let starting = null
 
   function show(next) {
@@ -25,9 +27,15 @@ export function createSession(services) {
     show({ status: 'stopped', reason: error.kind === 'newer' ? 'newer' : 'unreadable' })
 
   async function open(entry, isNewSignIn) {
-    current = entry
-    const opening = { user: entry.user, keyPrefix: accounts.keyPrefixOf(entry.home), isNewSignIn }
-    show({ status: 'open', account: await openAccount(opening, { ...services, session }) })
+    const { user, home } = entry
+    const account = await openAccount(
+      { user, keyPrefix: accounts.keyPrefixOf(home), isNewSignIn },
+      { ...services, session },
+    )
+    account.entry = entry
+    if (interrupted?.home === home) account.store.dispatch(drafted(interrupted.draft))
+    interrupted = null
+    show({ status: 'open', account })
   }
 
   async function resume() {
@@ -50,16 +58,13 @@ export function createSession(services) {
     const granted = await api.authenticate(how, body)
     const previous = await accounts.last()
     await token.save(granted.token)
-    const entry = await accounts.enter(granted.user)
+    const entry = await accounts.enter(granted.user, how)
     const isNewSignIn = previous?.home !== entry.home
     if (isNewSignIn) await notifier.clear().catch(ignore)
     await open(entry, isNewSignIn).catch(showUnreadable)
   }
 
-  // `record` notes the change on the phone; the account stays open if that fails.
-  async function end(record, expiredUser) {
-    const { account } = state
-    await record()
+  async function end(account, expiredUser) {
     await account.close()
     if (!expiredUser) await notifier.clear().catch(ignore)
     await token.discard().catch(ignore)
@@ -69,6 +74,8 @@ export function createSession(services) {
   otherWindows.onClaimed(async () => {
     await starting
     const { account } = state
+    // Changes that cannot be saved exist only here.
+    if (account && !(await account.flush())) return
     show({ status: 'stopped', reason: 'elsewhere' })
     await account?.close()
     await notifier.clear()
@@ -99,27 +106,30 @@ export function createSession(services) {
 
     /** After a 401. Data and notifications stay, and so does the account if it holds unsaved changes. */
     async expire(account) {
-      if (account === state.account && (await account.flush()))
-        await end(() => accounts.expire(current), current.user)
+      if (account !== state.account || !(await account.flush())) return
+      const { entry, store } = account
+      await accounts.expire(entry)
+      interrupted = { home: entry.home, draft: selectDraft(store.getState()) }
+      await end(account, entry.user)
     },
 
-    async signOut() {
-      if (!(await state.account.flush()))
-        throw Object.assign(new Error('Unsaved changes'), { kind: 'unsaved' })
-      const leaving = current
+    async signOut(account) {
+      if (!(await account.flush())) throw Object.assign(new Error('Unsaved changes'), { kind: 'unsaved' })
+      await accounts.leave(account.entry)
       // Not awaited: signing out works offline.
-      token
-        .read()
-        .then(api.logOut)
-        .catch(error => error.kind === 'unauthorized' && accounts.markLockedOut(leaving))
-        .catch(ignore)
-      await end(accounts.leave)
+      token.read().then(api.logOut).catch(ignore)
+      await end(account)
     },
 
-    async eraseLocalData() {
+    /** Erases this account's data, also if another has signed in while the server was answering. */
+    async erase({ entry }) {
+      const stillOpen = state.account?.entry.home === entry.home && state.account
       // Closed first, or a pending write would bring rows back.
-      await state.account.close()
-      await end(() => accounts.erase(current)).catch(showUnreadable)
+      if (stillOpen) await stillOpen.close()
+      await accounts.erase(entry).then(
+        () => stillOpen && end(stillOpen),
+        error => stillOpen && showUnreadable(error),
+      )
     },
   }
   return session

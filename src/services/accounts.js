@@ -2,17 +2,21 @@
 Which account is signed in, and where each keeps its data. An account's "home" is the user id under which
 its data was first stored, which differs from its own id only after it took over locked-out data.
 
-  session             { user, home, isExpired }
+  session             { user, home, hasPassword, isExpired }
   home:<user id>      the home of an account that took data over
-  lockedOut:<e-mail>  the home of an account that the server stopped recognising
+  lockedOut:<e-mail>  the home of an account whose sign-in the server ended; any sign-in with that e-mail gets it
+  signedOut:<e-mail>  the home of a password account that signed out; a sign-up with that e-mail gets it,
+                      since the server allows one only if it has lost the old account
   user:<home>:…       everything else
 */
 
-const keyPrefixOf = home => `user:${home}:`
-
 const SESSION = 'session'
+const POINTERS = ['home:', 'lockedOut:', 'signedOut:']
+
+const keyPrefixOf = home => `user:${home}:`
 const homeKey = user => `home:${user.id}`
 const lockedOutKey = user => `lockedOut:${user.email ?? user.id}`
+const signedOutKey = user => `signedOut:${user.email}`
 
 function parseSession(text) {
   try {
@@ -25,44 +29,62 @@ function parseSession(text) {
 }
 
 export function createAccounts(keyValue) {
+  const last = async () => parseSession(await keyValue.getItem(SESSION))
   const save = session => keyValue.setItem(SESSION, JSON.stringify(session))
   const keysStarting = async (...prefixes) =>
     (await keyValue.getAllKeys()).filter(key => prefixes.some(prefix => key.startsWith(prefix)))
-  const markLockedOut = ({ user, home }) => keyValue.setItem(lockedOutKey(user), home)
+  async function pointersTo(home, keys) {
+    const homes = await Promise.all(keys.map(key => keyValue.getItem(key)))
+    return keys.filter((key, index) => homes[index] === home)
+  }
 
-  async function homeOf(user) {
+  async function homeOf(user, how) {
     const known = await keyValue.getItem(homeKey(user))
     if (known) return known
-    const lockedOut = await keyValue.getItem(lockedOutKey(user))
-    if (!lockedOut || (await keysStarting(keyPrefixOf(user.id))).length > 0) return user.id
-    await keyValue.setItem(homeKey(user), lockedOut)
-    return lockedOut
+    const left =
+      (await keyValue.getItem(lockedOutKey(user))) ??
+      (how === 'signup' && (await keyValue.getItem(signedOutKey(user))))
+    if (!left || (await keysStarting(keyPrefixOf(user.id))).length > 0) return user.id
+    await keyValue.setItem(homeKey(user), left)
+    return left
   }
 
   return {
-    last: async () => parseSession(await keyValue.getItem(SESSION)),
+    last,
     keyPrefixOf,
-    markLockedOut,
 
-    async enter(user) {
-      const session = { user, home: await homeOf(user), isExpired: false }
+    /** `how` is 'signup', 'login' or 'platform'. */
+    async enter(user, how) {
+      const session = {
+        user,
+        home: await homeOf(user, how),
+        hasPassword: how !== 'platform',
+        isExpired: false,
+      }
       await save(session)
-      if ((await keyValue.getItem(lockedOutKey(user))) === session.home)
-        await keyValue.removeItem(lockedOutKey(user))
+      for (const key of await pointersTo(session.home, [lockedOutKey(user), signedOutKey(user)])) {
+        await keyValue.removeItem(key)
+      }
       return session
     },
 
     async expire(session) {
-      await markLockedOut(session)
+      await keyValue.setItem(lockedOutKey(session.user), session.home)
       await save({ ...session, isExpired: true })
     },
 
-    leave: () => keyValue.removeItem(SESSION),
+    async leave({ user, home, hasPassword }) {
+      if (hasPassword) await keyValue.setItem(signedOutKey(user), home)
+      await keyValue.removeItem(SESSION)
+    },
 
     async erase({ home }) {
-      const pointers = await keyValue.multiGet(await keysStarting('home:', 'lockedOut:'))
-      const own = pointers.filter(([, value]) => value === home).map(([key]) => key)
-      await keyValue.multiRemove([...(await keysStarting(keyPrefixOf(home))), ...own, SESSION])
+      const keys = [
+        ...(await keysStarting(keyPrefixOf(home))),
+        ...(await pointersTo(home, await keysStarting(...POINTERS))),
+        ...((await last())?.home === home ? [SESSION] : []),
+      ]
+      await keyValue.multiRemove(keys)
     },
   }
 }

@@ -7,7 +7,7 @@ function usableZone(name) {
   return zone?.isValid ? zone.name : 'system'
 }
 
-const localeUses24h = () => !/[ap]\.?\s?m/i.test(new Date(0).toLocaleTimeString())
+const localeUses24h = () => !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12
 
 export const clock = {
   now: () => Date.now(),
