@@ -54,6 +54,8 @@ module.exports = defineConfig([
   {
     files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.config.js', ...TESTS],
     languageOptions: { globals: globals.node },
+    // Only code that Metro bundles has to name each variable in full.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['src/**/*.test.js', 'src/testing/**'], languageOptions: { globals: globals.jest } },
 ])

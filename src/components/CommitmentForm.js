@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { isBlank, MAX_LENGTH } from '../domain/text'
 import Button from './Button'
@@ -15,13 +15,16 @@ export default function CommitmentForm(props) {
   const { t } = useTranslation()
   const { title, forWhom, dueAt, leadMin } = fields
   const [hasTried, setHasTried] = useState(false)
+  const titleInput = useRef(null)
+  const whomInput = useRef(null)
   const set = name => value => onChange({ ...fields, [name]: value })
 
   const { problem, submit } = useDueProblem(dueAt, chosen => {
     setHasTried(true)
     onChange({ ...fields, dueAt: chosen })
-    if (isBlank(title) || isTooLong(title, MAX_LENGTH.title) || isTooLong(forWhom, MAX_LENGTH.forWhom))
-      return null
+    // Focusing brings the field and its error into view.
+    if (isBlank(title) || isTooLong(title, MAX_LENGTH.title)) return titleInput.current.focus()
+    if (isTooLong(forWhom, MAX_LENGTH.forWhom)) return whomInput.current.focus()
     return onSave({ ...fields, dueAt: chosen })
   })
 
@@ -29,6 +32,7 @@ export default function CommitmentForm(props) {
     <FormScroll>
       {header}
       <Field
+        ref={titleInput}
         label={t('form.title')}
         value={title}
         limit={MAX_LENGTH.title}
@@ -37,6 +41,7 @@ export default function CommitmentForm(props) {
         ground='page'
       />
       <Field
+        ref={whomInput}
         label={t('form.forWhom')}
         value={forWhom}
         limit={MAX_LENGTH.forWhom}

@@ -29,7 +29,7 @@ const Row = memo(function Row({ commitment, format, onOpen }) {
             {dotted(format.stamp(resolvedAt ?? dueAt), forWhom && t('common.forWhom', { name: forWhom }))}
           </Hint>
         </View>
-        <StatusChips commitment={commitment} now={format.now} />
+        <StatusChips commitment={commitment} format={format} />
       </View>
     </TouchableRipple>
   )

@@ -4,6 +4,7 @@ import { radius, space } from '../theme/tokens'
 import Button from './Button'
 import Heading from './Heading'
 import Hint from './Hint'
+import TapShield from './TapShield'
 
 // Importing react-native-dialog crashes a browser page.
 export default function ConfirmDialog({ title, body, confirm, decline, onConfirm, onDecline }) {
@@ -22,6 +23,7 @@ export default function ConfirmDialog({ title, body, confirm, decline, onConfirm
           </View>
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onDecline} style={StyleSheet.absoluteFill} />
+        <TapShield />
       </View>
     </Modal>
   )

@@ -11,6 +11,7 @@ import Choice from './Choice'
 import Hint from './Hint'
 import MomentField from './MomentField'
 import TintedCard from './TintedCard'
+import { useAnnouncement } from './useAnnouncement'
 
 /**
  * The quick options and the date-time picker, with what can be wrong about the chosen time.
@@ -29,6 +30,7 @@ export default function DuePicker(props) {
   } = props
   const { t } = useTranslation()
   const { now, zone } = format
+  useAnnouncement(problem === 'past' && t('due.past'))
   const isAhead = value && toMs(value) > now
   const held = isAhead && quiet && heldPastDue({ dueAt: value, leadMin: quiet.leadMin }, quiet.settings, now)
 
@@ -55,7 +57,7 @@ export default function DuePicker(props) {
       <Hint>{held && t('due.held', { when: format.when(held.fireAt) })}</Hint>
       {problem === 'past' && (
         <TintedCard tint='cautionContainer'>
-          <Text variant='bodyLarge' role='alert' aria-live='polite'>
+          <Text variant='bodyLarge' role='alert'>
             {t('due.past')}
           </Text>
           <Button mode='contained' onPress={() => onUseTomorrow(tomorrowMorning(now, zone))}>

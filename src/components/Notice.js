@@ -3,10 +3,12 @@ import { Text, useTheme } from 'react-native-paper'
 import { iconSize, space } from '../theme/tokens'
 import Button from './Button'
 import Icon from './Icon'
+import { useAnnouncement } from './useAnnouncement'
 
 /** A strip under the app bar. */
 export default function Notice({ icon, text, isWarning, action, onAction }) {
   const { colors } = useTheme()
+  useAnnouncement(isWarning && text)
   const color = isWarning ? colors.caution : colors.onSurfaceVariant
   return (
     <View style={[styles.strip, { backgroundColor: isWarning ? colors.cautionContainer : colors.surface }]}>

@@ -33,7 +33,13 @@ function SwitchLine({ isOn, onToggle, ...words }) {
       <Pressable accessible={false} tabIndex={-1} onPress={() => onToggle(!isOn)} style={styles.fill}>
         <Words {...words} />
       </Pressable>
-      <Switch aria-label={words.title} value={isOn} onValueChange={onToggle} color={colors.accent} />
+      <Switch
+        accessibilityLabel={words.title}
+        style={styles.switch}
+        value={isOn}
+        onValueChange={onToggle}
+        color={colors.accent}
+      />
     </View>
   )
 }
@@ -60,6 +66,7 @@ export default function SettingRow({ onPress, isExpanded, children, ...line }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: space.l, gap: space.l },
   switchLine: { flexDirection: 'row', alignItems: 'center', paddingRight: space.l },
+  switch: { alignSelf: 'center' },
   fill: { flex: 1 },
   value: { maxWidth: '40%', textAlign: 'right' },
   below: { paddingHorizontal: space.l, paddingBottom: space.l, gap: space.s },

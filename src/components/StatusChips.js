@@ -30,9 +30,9 @@ function Chip({ look: { fill, ink, icon }, children }) {
 }
 
 /** The state in words and, while open, how far off or overdue the commitment is. */
-export default function StatusChips({ commitment, now }) {
+export default function StatusChips({ commitment, format }) {
   const { t } = useTranslation()
-  const standing = isOpen(commitment) && standingOf(commitment, now)
+  const standing = isOpen(commitment) && standingOf(commitment, format)
   return (
     <View style={styles.row}>
       <Chip look={LOOKS[commitment.state]}>{t(`state.${commitment.state}`)}</Chip>

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { Keyboard } from 'react-native'
 
 /**
  * Saving with a due time. `save(dueAt)` answers as the thunks do; a missing or past time becomes the
@@ -9,6 +10,8 @@ export function useDueProblem(dueAt, save) {
 
   function submit(chosen) {
     const outcome = chosen ? save(chosen) : 'missing'
+    // On a small phone the keyboard would hide the problem.
+    if (outcome === 'missing' || outcome === 'past') Keyboard.dismiss()
     setRefusal({ dueAt: chosen, outcome })
   }
 

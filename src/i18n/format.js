@@ -42,6 +42,7 @@ export function createFormat({ now, zone, uses24h, isLasting = false }) {
       daysAway(at) > 0 && daysAway(at) < 7
         ? `${at.toFormat(t('pattern.weekday'))} ${time(at)}`
         : wordings.when(at),
+    daysAway,
     isToday: at => daysAway(at) === 0,
   }
   const forInstants = Object.entries(wordings).map(([name, word]) => [name, instant => word(local(instant))])

@@ -9,7 +9,10 @@ export const capitalised = text => text.charAt(0).toUpperCase() + text.slice(1)
 /** The parts that are there, on one line. */
 export const dotted = (...parts) => capitalised(parts.filter(Boolean).join(' · '))
 
-export const questionFor = title => t('question', { task: asTask(title) })
+// Right-to-left words are set apart, or they would pull the words and marks around them out of order.
+const isolated = text => (/[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text)
+
+export const questionFor = title => t('question', { task: isolated(asTask(title)) })
 
 /** A length of time in the one unit that people would say it in. */
 export function spanOf(ms) {
@@ -25,10 +28,11 @@ export function spanOf(ms) {
 export const leadOf = minutes =>
   minutes ? t('lead.before', { span: spanOf(minutes * MINUTE) }) : t('lead.none')
 
-/** How far off or overdue an open commitment is. */
-export function standingOf({ dueAt }, now) {
+/** How far off or overdue an open commitment is. Days are counted on the calendar, to agree with its date. */
+export function standingOf({ dueAt }, { now, daysAway }) {
   const left = toMs(dueAt) - now
-  if (left > 0) return { text: t('due.in', { span: spanOf(left) }), isOverdue: false }
+  const span = spanOf(Math.abs(left) < DAY ? left : Math.max(1, Math.abs(daysAway(dueAt))) * DAY)
+  if (left > 0) return { text: t('due.in', { span }), isOverdue: false }
   if (left > -MINUTE) return { text: t('due.now'), isOverdue: false }
-  return { text: t('due.overdue', { span: spanOf(left) }), isOverdue: true }
+  return { text: t('due.overdue', { span }), isOverdue: true }
 }

@@ -1,14 +1,16 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
-import { createStackNavigator } from '@react-navigation/stack'
+import { createStackNavigator, TransitionPresets } from '@react-navigation/stack'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSelector, useStore } from 'react-redux'
+import TapShield from '../components/TapShield'
 import { isOpen } from '../domain/lifecycle'
 import { selectCommitment } from '../redux/CommitmentsSlice'
 import { readClock } from '../redux/readClock'
 import { selectSettings } from '../redux/SettingsSlice'
+import { selectSnackbar } from '../redux/SnackbarSlice'
 import { followTaps } from '../redux/systemThunks'
 import CaptureScreen from '../screens/CaptureScreen'
 import CheckInScreen from '../screens/CheckInScreen'
@@ -20,6 +22,7 @@ import OnboardingScreen from '../screens/OnboardingScreen'
 import PaywallScreen from '../screens/PaywallScreen'
 import RescheduleScreen from '../screens/RescheduleScreen'
 import { linking } from './links'
+import { screenLayout } from './screenLayout'
 import Tabs from './Tabs'
 
 const Stack = createStackNavigator()
@@ -33,6 +36,9 @@ function openFromNotification(id, store, navigation) {
   else navigation.navigate('Tabs', { screen: 'Active' }, { pop: true })
 }
 
+// Each change, and its Undo, comes with a new snackbar and can move buttons.
+const ShieldAfterChanges = () => <TapShield after={useSelector(selectSnackbar)} />
+
 /** The root stack over the three tabs. With `startsAtHome`, the link that opened the app is not followed. */
 export default function AccountNavigator({ startsAtHome }) {
   const { t } = useTranslation()
@@ -41,6 +47,7 @@ export default function AccountNavigator({ startsAtHome }) {
   const isOnboarded = useSelector(state => selectSettings(state).onboarded)
   const navigation = useNavigationContainerRef()
   const [links] = useState(linking)
+  const [topScreen, setTopScreen] = useState('tabs')
   const [isReady, setIsReady] = useState(false)
 
   useEffect(() => {
@@ -60,17 +67,24 @@ export default function AccountNavigator({ startsAtHome }) {
         colors: { ...DefaultTheme.colors, primary, background, card, text, border },
       }}
       documentTitle={{ formatter: () => t('appName') }}
+      onStateChange={({ routes }) => setTopScreen(routes.length > 1 ? routes.at(-1).key : 'tabs')}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      >
         {isOnboarded ? (
           <>
-            <Stack.Screen name='Tabs' component={Tabs} />
-            <Stack.Screen name='Detail' component={DetailScreen} getId={byCommitment} />
-            <Stack.Screen name='CheckIn' component={CheckInScreen} getId={byCommitment} />
-            <Stack.Screen name='Edit' component={EditScreen} getId={byCommitment} />
-            <Stack.Screen name='Confirm' component={ConfirmScreen} />
-            <Stack.Screen name='Paywall' component={PaywallScreen} />
+            {/* Without the preset, iOS would draw whatever opens over a sheet as a modal card. */}
+            <Stack.Group screenOptions={TransitionPresets.DefaultTransition}>
+              <Stack.Screen name='Tabs' component={Tabs} />
+              <Stack.Screen name='Detail' component={DetailScreen} getId={byCommitment} />
+              <Stack.Screen name='CheckIn' component={CheckInScreen} getId={byCommitment} />
+              <Stack.Screen name='Edit' component={EditScreen} getId={byCommitment} />
+              <Stack.Screen name='Confirm' component={ConfirmScreen} />
+              <Stack.Screen name='Paywall' component={PaywallScreen} />
+            </Stack.Group>
             <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
               <Stack.Screen name='Capture' component={CaptureScreen} />
               <Stack.Screen name='Reschedule' component={RescheduleScreen} getId={byCommitment} />
@@ -81,6 +95,8 @@ export default function AccountNavigator({ startsAtHome }) {
           <Stack.Screen name='Onboarding' component={OnboardingScreen} />
         )}
       </Stack.Navigator>
+      <TapShield after={topScreen} />
+      <ShieldAfterChanges />
     </NavigationContainer>
   )
 }

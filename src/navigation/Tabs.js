@@ -1,11 +1,13 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Icon from '../components/Icon'
 import ActiveScreen from '../screens/ActiveScreen'
 import ResolvedScreen from '../screens/ResolvedScreen'
 import SettingsScreen from '../screens/SettingsScreen/SettingsScreen'
+import { screenLayout } from './screenLayout'
 
 const Tab = createBottomTabNavigator()
 
@@ -23,6 +25,12 @@ export default function Tabs() {
   const { bottom } = useSafeAreaInsets()
   return (
     <Tab.Navigator
+      screenLayout={screenLayout}
+      tabBar={props => (
+        <View role='navigation'>
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,

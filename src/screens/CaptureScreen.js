@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import Button from '../components/Button'
 import DuePicker from '../components/DuePicker'
@@ -26,11 +27,11 @@ export default function CaptureScreen({ navigation }) {
   const capture = useCapture()
   const { isWaiting, send, drop } = useLatestRequest()
   const [byHand, setByHand] = useState(null) // why: 'chosen' or 'failed'
-  const [hasTried, setHasTried] = useState(false)
+  const [isTextMissing, setIsTextMissing] = useState(false)
   const isManual = aiStatus !== 'ready' || Boolean(byHand)
 
   function checkText() {
-    setHasTried(true)
+    setIsTextMissing(isBlank(text))
     return !isBlank(text) && !isTooLong(text, MAX_LENGTH.words)
   }
 
@@ -41,6 +42,7 @@ export default function CaptureScreen({ navigation }) {
 
   function showReading(interpretation) {
     if (!navigation.isFocused()) return
+    Keyboard.dismiss()
     setByHand(interpretation ? null : 'failed')
     dispatch(drafted({ interpretation }))
     if (interpretation) navigation.navigate('Confirm')
@@ -49,11 +51,13 @@ export default function CaptureScreen({ navigation }) {
 
   function type(next) {
     drop()
+    setIsTextMissing(false)
     dispatch(drafted({ text: next }))
   }
 
   function pickByHand() {
     drop()
+    Keyboard.dismiss()
     setByHand('chosen')
   }
 
@@ -80,7 +84,7 @@ export default function CaptureScreen({ navigation }) {
         placeholder={t(isManual ? 'capture.manualExample' : 'capture.example')}
         value={text}
         limit={MAX_LENGTH.words}
-        error={hasTried && isBlank(text) && t('capture.missing')}
+        error={isTextMissing && t('capture.missing')}
         onChangeText={type}
         multiline
         autoFocus

@@ -49,7 +49,7 @@ function CheckInScreen({ commitment, navigation }) {
               forWhom && t('common.forWhom', { name: forWhom }),
             )}
           </Hint>
-          <StatusChips commitment={commitment} now={format.now} />
+          <StatusChips commitment={commitment} format={format} />
         </View>
         <View style={styles.answers}>
           {ANSWERS.map(({ type, icon }) => (

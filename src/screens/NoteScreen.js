@@ -1,24 +1,31 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch } from 'react-redux'
 import Button from '../components/Button'
 import Field, { isTooLong } from '../components/Field'
 import Sheet from '../components/Sheet'
+import { takesNote } from '../domain/lifecycle'
 import { MAX_LENGTH } from '../domain/text'
 import { writeNote } from '../redux/commitmentThunks'
 import { useDiscardGuard } from './shared/useDiscardGuard'
 import { useLeave } from './shared/useLeave'
 import { withCommitment } from './shared/withCommitment'
 
-function NoteScreen({ commitment, route }) {
+function NoteScreen({ commitment, navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { eventId } = route.params
-  const event = commitment.events.find(({ id }) => id === eventId)
+  const event = commitment.events.find(one => one.id === eventId && takesNote(one))
   const note = event?.note ?? ''
   const [text, setText] = useState(note)
   const leave = useLeave()
   const { question, leaveSaved } = useDiscardGuard(text.trim() !== note)
+
+  // A link can name an entry that is gone.
+  useEffect(() => {
+    if (!event) navigation.popTo('Detail', { id: commitment.id })
+  }, [event, navigation, commitment.id])
+  if (!event) return null
 
   function save(next) {
     if (isTooLong(next, MAX_LENGTH.note)) return
@@ -34,7 +41,7 @@ function NoteScreen({ commitment, route }) {
       {note !== '' && <Button onPress={() => save('')}>{t('note.remove')}</Button>}
     </>
   )
-  const title = event ? t('note.title', { entry: t(`timeline.kind.${event.kind}`) }) : t('note.label')
+  const title = t('note.title', { entry: t(`timeline.kind.${event.kind}`) })
 
   return (
     <>

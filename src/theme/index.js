@@ -12,6 +12,8 @@ const fonts = Object.fromEntries(
       fontFamily: /^(label|title|headline)/.test(variant) ? font.medium : font.regular,
       fontWeight: 'normal',
       letterSpacing: 0,
+      // Paper would force the app's own direction on a user's right-to-left words.
+      writingDirection: 'auto',
     },
   ]),
 )

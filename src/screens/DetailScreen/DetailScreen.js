@@ -50,7 +50,7 @@ function DetailScreen({ commitment, navigation }) {
       title={t('detail.title')}
       onBack={leave}
       actions={actions}
-      footer={<AnswerBar isShown={isOpen(commitment)} onAnswer={answer} />}
+      footer={isOpen(commitment) && <AnswerBar onAnswer={answer} />}
     >
       <Timeline
         commitment={commitment}

@@ -50,7 +50,10 @@ function Words({ words: { look, title, time, changes, detail, link, note } }) {
 export default memo(function EntryRow({ row, format, isLast, onOpenNote, onToggleRun }) {
   const { t } = useTranslation()
   const words = describeRow(row, format)
-  const sentence = [sentenceOf(row, words, format), words.link].filter(Boolean).join(', ')
+  // It names its day, since a screen reader may come to it without the heading.
+  const sentence = [sentenceOf(words), words.link, row.type !== 'next' && format.day(row.at)]
+    .filter(Boolean)
+    .join(', ')
   const content = (
     <View style={styles.row}>
       <Rail look={words.look} line={isLast ? null : row.type === 'next' ? 'dashed' : 'solid'} />

@@ -26,7 +26,7 @@ export default function Overview({ commitment, summary, hasPro, format, onAnswer
       <View style={styles.overview}>
         <View style={styles.title}>
           <Heading variant={title.length > 60 ? 'titleLarge' : 'headlineSmall'}>{title}</Heading>
-          <StatusChips commitment={commitment} now={format.now} />
+          <StatusChips commitment={commitment} format={format} />
         </View>
         {!isOpen(commitment) && (
           <OutcomeCard
@@ -46,6 +46,7 @@ export default function Overview({ commitment, summary, hasPro, format, onAnswer
             <ReplyBox commitment={commitment} ground='primaryContainer' />
           </TintedCard>
         )}
+        {state === 'active' && <ReplyBox commitment={commitment} ground='page' />}
       </View>
       <Divider bold />
       <Heading style={styles.timeline}>{t('timeline.title')}</Heading>

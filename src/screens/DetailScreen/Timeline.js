@@ -41,6 +41,8 @@ export default function Timeline({ commitment, watch, format, header, onOpenNote
       renderScrollComponent={renderKeyboardScroll}
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={styles.list}
+      // Android would detach the reply box, and its focus, when it scrolls out of view.
+      removeClippedSubviews={false}
       initialNumToRender={8}
       windowSize={5}
       onEndReached={() => rows.length >= limit && setLimit(limit + ROWS_AT_A_TIME)}

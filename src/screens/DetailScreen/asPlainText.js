@@ -15,11 +15,11 @@ export function asPlainText(commitment, watch, { now, zone, uses24h }) {
   const summary = summarise(commitment)
   const due = dueFact(commitment, summary, format)
   const status = isOpen(commitment)
-    ? [dotted(t(`state.${commitment.state}`), standingOf(commitment, now).text)]
+    ? [dotted(t(`state.${commitment.state}`), standingOf(commitment, format).text)]
     : Object.values(outcomeOf(commitment, summary))
   const top = [commitment.title, ...status, due.text, due.detail, whomFact(commitment)?.text].filter(Boolean)
-  const history = timelineRows(commitment, watch)
-    .filter(row => row.type !== 'day')
-    .map(row => `- ${sentenceOf(row, describeRow(row, format), format)}`)
+  const history = timelineRows(commitment, watch).map(row =>
+    row.type === 'day' ? format.heading(row.at) : `- ${sentenceOf(describeRow(row, format))}`,
+  )
   return [...top, '', t('timeline.title'), ...history].join('\n')
 }

@@ -91,11 +91,15 @@ function describeRun({ at, since, count, isAnswered, isUnfolded }, format) {
   }
 }
 
-function describeNext({ at, isRepeat, afterNotYet, leadMin, heldFrom, isHeldPastDue, inAppOnly }, format) {
+function describeNext(
+  { at, isRepeat, afterNotYet, leadMin, hasLeadPassed, heldFrom, isHeldPastDue, inAppOnly },
+  format,
+) {
   const reasons = [
     isRepeat && t('timeline.next.unanswered'),
     afterNotYet && t('timeline.next.afterNotYet'),
     leadMin > 0 && t('timeline.next.lead', { span: spanOf(leadMin * MINUTE) }),
+    hasLeadPassed && t('timeline.next.leadPassed'),
     heldFrom &&
       t(isHeldPastDue ? 'timeline.next.heldPastDue' : 'timeline.next.held', { time: format.time(heldFrom) }),
     inAppOnly && t('timeline.next.inAppOnly'),
@@ -112,17 +116,11 @@ const TYPES = { event: describeEvent, run: describeRun, next: describeNext }
 
 export const describeRow = (row, format) => ({ changes: [], ...TYPES[row.type](row, format) })
 
-/** A described row as one sentence, which names its day since a heading may not be read with it. */
-export function sentenceOf(row, { title, time, changes, detail, note }, format) {
-  return [
-    title,
-    row.type === 'next' ? time : format.stamp(row.at),
-    ...changes.map(({ label, size, ...ends }) =>
-      [label, t('timeline.change', ends), size && `(${size})`].filter(Boolean).join(' '),
-    ),
-    detail.replaceAll(' · ', ', '),
-    note && t('timeline.note', { text: note }),
-  ]
-    .filter(Boolean)
-    .join(', ')
+/** A described row as one sentence, in the words and the order that the screen shows. */
+export function sentenceOf({ title, time, changes, detail, note }) {
+  const moves = changes.flatMap(({ label, from, to, size }) => [
+    `${label ? `${label}: ` : ''}${from} → ${to}`,
+    size,
+  ])
+  return [title, time, ...moves, detail.replaceAll(' · ', ', '), note].filter(Boolean).join(', ')
 }

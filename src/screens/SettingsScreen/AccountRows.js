@@ -17,17 +17,20 @@ export default function AccountRows() {
   const dispatch = useDispatch()
   const [asking, setAsking] = useState(null)
   const [failure, setFailure] = useState(null)
+  const [isDeleting, setIsDeleting] = useState(false)
   const question = QUESTIONS[asking]
 
   async function run(thunk) {
     setAsking(null)
     setFailure(null)
+    setIsDeleting(thunk === deleteAccount)
     try {
       if (thunk) await dispatch(thunk())
     } catch (error) {
       if (error.kind === 'unauthorized') setAsking('erase')
       else setFailure({ isSignOut: asking === 'signOut', message: t(`error.${error.kind ?? 'unknown'}`) })
     }
+    setIsDeleting(false)
   }
 
   const problem = failure && <Hint isError>{failure.message}</Hint>
@@ -45,9 +48,9 @@ export default function AccountRows() {
       <SettingRow
         icon='delete-outline'
         title={t('settings.deleteAccount')}
-        help={t('settings.deleteHelp')}
+        help={t(isDeleting ? 'settings.deleting' : 'settings.deleteHelp')}
         isDestructive
-        onPress={() => setAsking('delete')}
+        onPress={() => isDeleting || setAsking('delete')}
       >
         {!failure?.isSignOut && problem}
       </SettingRow>

@@ -7,8 +7,10 @@ import Button from '../../components/Button'
 import Field, { isTooLong } from '../../components/Field'
 import Hint from '../../components/Hint'
 import IconButton from '../../components/IconButton'
+import { useAnnouncement } from '../../components/useAnnouncement'
 import { isBlank, MAX_LENGTH } from '../../domain/text'
 import { readReply, selectAiStatus } from '../../redux/aiThunks'
+import { drafted, selectDraft } from '../../redux/DraftSlice'
 import { selectFormat } from '../../redux/selectors'
 import { space, TOUCH_TARGET } from '../../theme/tokens'
 import { useAnswer } from './useAnswer'
@@ -23,10 +25,12 @@ function Understood({ action, onApply }) {
     action.type === 'reschedule' && action.dueAt
       ? t('reply.meaning.rescheduleTo', { when: format.soon(action.dueAt) })
       : t(`reply.meaning.${action.type}`)
+  const question = t('reply.understood', { meaning })
+  useAnnouncement(question)
   return (
     <View style={styles.box}>
-      <Text variant='bodyLarge' role='status' aria-live='polite'>
-        {t('reply.understood', { meaning })}
+      <Text variant='bodyLarge' role='status'>
+        {question}
       </Text>
       <Button mode='contained-tonal' onPress={onApply}>
         {t('reply.apply')}
@@ -43,8 +47,12 @@ export default function ReplyBox({ commitment, ground }) {
   const status = useSelector(selectAiStatus)
   const answer = useAnswer(commitment.id)
   const { isWaiting, send, drop } = useLatestRequest()
-  const [text, setText] = useState('')
-  const [reading, setReading] = useState(null)
+  const { reply } = useSelector(selectDraft)
+  const text = reply?.id === commitment.id ? reply.text : ''
+  // A reading holds only for the words and the due time that it was made of.
+  const [latest, setLatest] = useState(null)
+  const reading = latest?.reply === reply && latest.dueAt === commitment.dueAt ? latest.reading : null
+  const setReading = next => setLatest({ reply, dueAt: commitment.dueAt, reading: next })
   if (status === 'off') return null
 
   const canSend = status === 'ready' && !isBlank(text) && !isTooLong(text, MAX_LENGTH.note)
@@ -52,8 +60,7 @@ export default function ReplyBox({ commitment, ground }) {
 
   function type(next) {
     drop()
-    setReading(null)
-    setText(next)
+    dispatch(drafted({ reply: { id: commitment.id, text: next } }))
   }
 
   const trailing = isWaiting ? (
@@ -82,9 +89,7 @@ export default function ReplyBox({ commitment, ground }) {
         ground={ground}
       />
       <Hint>{status === 'offline' && t('ai.offline')}</Hint>
-      {reading?.type && (
-        <Understood action={reading} onApply={() => answer(reading) === 'changed' && type('')} />
-      )}
+      {reading?.type && <Understood action={reading} onApply={() => answer(reading)} />}
     </View>
   )
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import MessageCard from '../../components/MessageCard'
@@ -9,7 +10,10 @@ export const withCommitment = Screen =>
   function ScreenWithCommitment({ navigation, route }) {
     const { t } = useTranslation()
     const commitment = useSelector(state => selectCommitment(state, route.params.id))
+    const isFocused = useIsFocused()
     if (commitment) return <Screen commitment={commitment} navigation={navigation} route={route} />
+    // A screen that slides away after Delete has nothing to report.
+    if (!isFocused) return <AccountPage title={t('detail.title')} />
     const goHome = () => navigation.popTo('Tabs', { screen: 'Active' })
     return (
       <AccountPage title={t('detail.title')} onBack={goHome}>

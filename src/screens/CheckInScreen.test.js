@@ -1,0 +1,118 @@
+import { screen } from '@testing-library/react-native'
+import { interpret, readReply } from '../redux/aiThunks'
+import { commitmentDeleted } from '../redux/CommitmentsSlice'
+import { act } from '../redux/commitmentThunks'
+import { iso } from '../testing/builders'
+import { add, doubleTap, field, happens, misses, openTab, reply, sees, tap, type } from '../testing/person'
+import { openSignedIn } from '../testing/renderApp'
+
+const QUESTION = 'Did you send the proposal?'
+const REPLY = 'Reply in your own words'
+
+async function beAsked(settings) {
+  const app = await openSignedIn(settings)
+  await app.has('Send the proposal')
+  await app.skipTo('2027-01-07T10:05Z')
+  return app
+}
+
+async function openCheckIn(replied) {
+  const app = await beAsked({ aiConsent: true })
+  app.ai.replied = replied
+  await tap(/Send the proposal/)
+  return app
+}
+
+test('"Needs you" is pinned above what is due sooner', async () => {
+  const app = await openSignedIn()
+  await app.has('Third', '2027-01-09T10:00Z')
+  await app.has('Second', '2027-01-07T09:00Z')
+  await app.has('First', '2027-01-07T12:00Z', { leadMin: 1440 })
+  await app.skipTo('2027-01-06T13:00Z')
+  expect(screen.getAllByText(/^(First|Second|Third)$/).map(title => title.props.children)).toEqual([
+    'First',
+    'Second',
+    'Third',
+  ])
+})
+
+test('a notification opens Check-in, which leads back to where the user was', async () => {
+  const app = await beAsked()
+  await openTab('Settings')
+  await happens(() => app.phone.tap(app.phone.tray()[0].identifier))
+  sees(QUESTION, 'Overdue by 5 minutes')
+  await doubleTap('Not yet')
+  sees('Quiet hours', 'Asking again tomorrow, 10:05')
+  expect(app.latest().snoozeCount).toBe(1)
+})
+
+test('a tap that starts the app opens Check-in once, and not at the next launch', async () => {
+  const app = await beAsked()
+  await app.restart(() => app.phone.tap(app.phone.tray()[0].identifier))
+  sees(QUESTION)
+  await app.restart()
+  misses(QUESTION)
+})
+
+test.each([
+  ['resolved', id => act(id, { type: 'done' }), 'Reopen'],
+  ['deleted', commitmentDeleted, '0 of 5 free commitments used'],
+])('an old notification of a %s commitment asks nothing', async (name, change, shown) => {
+  const app = await beAsked()
+  await openTab('Settings')
+  app.phone.fail('dismiss')
+  await app.dispatch(change(app.latest().id))
+  await happens(() => app.phone.tap(app.phone.tray()[0].identifier))
+  sees(shown)
+  misses(QUESTION)
+})
+
+test('a quick option applies at once, and an answer given on Detail also ends the check-in', async () => {
+  const app = await openCheckIn()
+  await tap('Reschedule')
+  await tap(/Tomorrow 9:00/)
+  sees('1 of 5 free commitments used', 'Rescheduled. Due tomorrow, 09:00')
+  await app.skipTo('2027-01-08T09:00Z')
+  await tap(/Send the proposal/)
+  await tap('Details')
+  await tap('Done')
+  await tap('Back')
+  sees('0 of 5 free commitments used')
+})
+
+test('an unclear or failed reply says so and keeps the text', async () => {
+  const app = await openCheckIn({ action: 'unknown', dueAt: null })
+  await reply('hmm')
+  sees(/Couldn't tell what you meant/)
+  app.ai.error = 'offline'
+  await tap('Send')
+  sees("Couldn't read that — set details yourself")
+  await tap('Back')
+  await tap(/Send the proposal/)
+  expect(field(REPLY)).toHaveDisplayValue('hmm')
+})
+
+test('a reading goes when its words change, and one without a time opens the picker', async () => {
+  const app = await openCheckIn({ action: 'reschedule', dueAt: null })
+  await reply('move it')
+  await type(REPLY, 'move it please')
+  misses('Apply')
+  await tap('Send')
+  await tap('Apply')
+  await tap(/Next week/)
+  expect(app.latest().dueAt).toBe(iso('2027-01-14T10:00Z'))
+  expect(app.latest().events.at(-1)).toMatchObject({ via: 'ai_reply', note: 'move it please' })
+})
+
+test("without consent no request carries the user's text", async () => {
+  const app = await openSignedIn()
+  await add('Secret surprise', '2027-01-07T10:00Z')
+  await app.skipTo('2027-01-07T10:05Z')
+  await tap(/Secret surprise/)
+  expect(screen.queryByLabelText(REPLY)).toBeNull()
+  await app.dispatch(interpret('Secret surprise'))
+  await app.dispatch(readReply(app.latest(), 'Secret reply'))
+  await tap('Done')
+  expect(app.ai.requests).toEqual([])
+  expect(app.server.requests.map(request => request.url)).toEqual(['https://server.test/auth/signup'])
+})

@@ -1,0 +1,163 @@
+import { screen } from '@testing-library/react-native'
+import { Linking } from 'react-native'
+import { MINUTE } from '../../domain/time'
+import {
+  confirm,
+  control,
+  doubleTap,
+  field,
+  happens,
+  misses,
+  pick,
+  sees,
+  tap,
+  type,
+  wait,
+} from '../../testing/person'
+import { openSignedIn } from '../../testing/renderApp'
+
+async function openDetail(dueAt, fields) {
+  const app = await openSignedIn()
+  await app.has('Send the proposal', dueAt, fields)
+  await tap(/Send the proposal/)
+  return app
+}
+
+test.each([['Done'], ['Cancel'], ['Not yet'], ['Reschedule', /Next week/]])(
+  'Undo after %s restores the commitment and its notifications exactly',
+  async (...buttons) => {
+    const app = await openDetail()
+    const before = [app.latest(), app.phone.pending()]
+    for (const button of buttons) await tap(button)
+    expect(app.kinds()).toHaveLength(2)
+    await tap('Undo')
+    expect([app.latest(), app.phone.pending()]).toEqual(before)
+  },
+)
+
+test('Undo covers Reopen, and goes after 8 seconds or the next change', async () => {
+  const app = await openDetail()
+  await tap('Done')
+  await tap('Reopen')
+  await tap('Undo')
+  expect(app.kinds()).toEqual(['created', 'done'])
+  await tap('Reopen')
+  await wait(7000)
+  sees('Undo')
+  await wait(400)
+  misses('Undo')
+  await tap('Not yet')
+  await app.has('Another')
+  misses('Undo')
+})
+
+test.each([
+  ['Done', 'done'],
+  ['Not yet', 'not_yet'],
+])('a double tap on %s logs one event', async (button, kind) => {
+  const app = await openDetail()
+  await doubleTap(button)
+  expect(app.kinds()).toEqual(['created', kind])
+})
+
+test('a double tap on +1 h moves the date once', async () => {
+  const app = await openDetail()
+  await tap('Reschedule')
+  await doubleTap(/\+1 h/)
+  sees('Due tomorrow, 11:00', 'First due tomorrow, 10:00 · moved once')
+  expect(app.kinds()).toEqual(['created', 'rescheduled'])
+})
+
+test('a resolved commitment is read-only, but takes notes', async () => {
+  const app = await openDetail()
+  await tap('Done')
+  sees('Done 1 day before it was due')
+  expect(screen.queryByRole('button', { name: /^(Edit|Not yet|Reschedule)$/ })).toBeNull()
+  await tap(/^Done, .*Add a note, today$/)
+  await type('Note', 'Sent <b>twice</b> {{count}} $t(appName)')
+  await tap('Save')
+  sees('Sent <b>twice</b> {{count}} $t(appName)')
+  misses('Add a note')
+  await tap(/early, Sent <b>twice<\/b> {{count}} \$t\(appName\), today$/)
+  await type('Note', 'x'.repeat(501))
+  await tap('Save')
+  sees('Too long: 501 of 500 characters')
+  await tap('Remove note')
+  expect(app.latest().events.at(-1).note).toBeNull()
+})
+
+test('it stays true while open: at midnight, when the check-in comes due, and in a new zone', async () => {
+  const app = await openDetail('2027-01-07T00:01Z')
+  await app.skipTo('2027-01-06T23:59Z')
+  sees('Due tomorrow, 00:01', 'Today')
+  await wait(MINUTE)
+  sees('Due today, 00:01', 'Yesterday')
+  await wait(MINUTE)
+  sees('Needs you', 'Did you send the proposal?', 'Next: asking again')
+  expect(screen.getAllByTestId('eased-in')).toHaveLength(1)
+  app.clock.timezone = 'Asia/Tokyo'
+  await happens(() => app.appState.emit(true))
+  sees('Due today, 09:01')
+})
+
+test('Edit refuses an empty title, asks before changes are dropped, and logs what it saves', async () => {
+  const app = await openDetail()
+  await tap('Edit')
+  await type('Title', ' ')
+  await tap('Save')
+  sees('The title cannot be empty')
+  await tap('Back')
+  await tap('Keep editing')
+  await type('Title', 'Send it')
+  await pick('Due', '2027-01-08T10:00Z')
+  await tap('Save')
+  expect(control(/^Edited, .*Title: Send the proposal → Send it, Due: .*1 day later/)).toBeOnTheScreen()
+  await tap('Edit')
+  await type('Who for', 'Priya')
+  await tap('Back')
+  await tap('Discard')
+  await tap('Edit')
+  expect(field('Who for')).toHaveDisplayValue('')
+  await tap('Save')
+  expect(app.kinds()).toEqual(['created', 'edited'])
+})
+
+test('long words fold, and the track is one sentence', async () => {
+  const rawText = `Send the proposal ${'and more '.repeat(30)}at last`
+  await openDetail(undefined, { rawText, title: 'Send the proposal' })
+  misses(rawText)
+  await tap(/Show more/)
+  sees(rawText)
+  expect(control('Created today, 10:00; Now today, 10:00; Due tomorrow, 10:00', 'img')).toBeOnTheScreen()
+})
+
+test('the menu shares the history, and deletes after asking', async () => {
+  const app = await openDetail()
+  await tap('More options')
+  await tap('Share', 'menuitem')
+  expect(app.system.share).toHaveBeenCalledWith(
+    expect.stringMatching(/^Send the proposal\nActive · Due in 1 day\n/),
+  )
+  await tap('More options')
+  await tap('Delete', 'menuitem')
+  expect(app.commitments()).toHaveLength(1)
+  await confirm('Delete')
+  sees('Nothing tracked yet — add your first commitment.')
+  expect(app.phone.pending()).toEqual([])
+  expect([...app.keyValue.rows.values()].join()).not.toContain('proposal')
+})
+
+test('a link opens it directly, and an unknown id gets a message and a way back', async () => {
+  const app = await openSignedIn()
+  await app.has('Send the proposal')
+  const follow = id =>
+    app.restart(() =>
+      jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`commitments://commitment/${id}`),
+    )
+  await follow(app.latest().id)
+  sees('Timeline')
+  await follow('constructor')
+  sees("This commitment isn't here")
+  await tap('Back to Active')
+  sees('1 of 5 free commitments used')
+})

@@ -1,0 +1,165 @@
+import { advance, catchUp } from '../../domain/lifecycle'
+import { timelineRows } from '../../domain/timeline'
+import { createFormat } from '../../i18n/format'
+import { aCommitment, contextAt, iso, NOW } from '../../testing/builders'
+import { asPlainText } from './asPlainText'
+import { describeRow, sentenceOf } from './describeRow'
+
+const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }
+
+/** Each step is [time, action], or [time, the repeats that fired]. */
+const lived = (steps, fields, settings) =>
+  steps.reduce((commitment, [time, action = []]) => {
+    const context = contextAt(time, settings)
+    if (Array.isArray(action)) return catchUp(commitment, action.map(iso), context)
+    return advance(catchUp(commitment, [], context), { ...commitment, ...action }, context)
+  }, aCommitment(fields))
+
+function read(commitment, time, { settings, ...options } = {}) {
+  const context = { ...contextAt(time, settings), ...options }
+  const format = createFormat({ now: context.now, zone: context.settings.timezone, uses24h: true })
+  return timelineRows(commitment, context).map(row =>
+    row.type === 'day' ? `# ${format.heading(row.at)}` : sentenceOf(describeRow(row, format)),
+  )
+}
+
+test('all eight kinds have words of their own, newest first under their days', () => {
+  const commitment = lived([
+    ['2027-01-07T10:06Z', { type: 'not_yet' }],
+    ['2027-01-07T17:00Z', { type: 'reschedule', dueAt: iso('2027-01-11T10:00Z'), reply: 'push to monday' }],
+    [
+      '2027-01-08T08:00Z',
+      { type: 'edit', title: 'Send it', forWhom: 'Priya', leadMin: 60, dueAt: iso('2027-01-10T10:00Z') },
+    ],
+    ['2027-01-10T07:00Z', { type: 'done' }],
+    ['2027-01-12T09:00Z', { type: 'reopen' }],
+    ['2027-01-12T09:30Z', { type: 'cancel' }],
+  ])
+  expect(read(commitment, '2027-01-13T12:00Z')).toEqual([
+    '# Yesterday',
+    'Cancelled, 09:30, 30 minutes before it was due',
+    'Reopened, 09:00, Sun 10 Jan, 10:00 → Tue 12 Jan, 10:00, 2 days later, moved by reopening, as it had passed',
+    '# Sun 10 Jan',
+    'Done, 07:00, 3 hours early',
+    '# Fri 8 Jan',
+    'Edited, 08:00, Title: Send the proposal → Send it, Who for: Nobody → Priya, ' +
+      'Due: Mon 11 Jan, 10:00 → Sun 10 Jan, 10:00, 1 day earlier, Check-in: At the due time → 1 hour before',
+    '# Thu 7 Jan',
+    'Rescheduled, 17:00, Thu 7 Jan, 10:00 → Mon 11 Jan, 10:00, 4 days later, from your reply, “push to monday”',
+    'Not yet, 10:06, Asking again Fri 8 Jan, 10:06, due date unchanged',
+    'Check-in, 10:00',
+    '# Wed 6 Jan',
+    'Created, 10:00, Due Thu 7 Jan, 10:00',
+  ])
+})
+
+describe('the next row', () => {
+  const next = (...args) => read(...args)[0]
+
+  test('gives no reason where it is obvious', () => {
+    expect(next(aCommitment(), NOW)).toBe('Next: check-in, Tomorrow 10:00')
+  })
+
+  test('names the lead, quiet hours and notifications being off', () => {
+    expect(next(aCommitment({ leadMin: 60 }), NOW)).toBe(
+      'Next: check-in, Tomorrow 09:00, 1 hour before it is due',
+    )
+    expect(next(aCommitment({ leadMin: 1440 }), NOW)).toContain('the lead time had already passed')
+    expect(next(aCommitment({ dueAt: '2027-01-06T23:30Z' }), NOW, { settings: NIGHT })).toBe(
+      'Next: check-in, Tomorrow 07:00, Held from 23:30 by quiet hours, so it comes after the due time',
+    )
+    expect(next(aCommitment({ dueAt: '2027-01-06T23:30Z' }), NOW, { settings: NIGHT, notifies: false })).toBe(
+      'Next: check-in, Today 23:30, In the app only, because notifications are off',
+    )
+  })
+
+  test('says why it asks again, and promises nothing that will not come', () => {
+    const time = '2027-01-07T11:00Z'
+    expect(next(lived([[time]]), time)).toBe(
+      'Next: asking again, Tomorrow 10:00, The last check-in has no answer',
+    )
+    expect(next(lived([[time, { type: 'not_yet' }]]), time)).toBe(
+      'Next: asking again, Tomorrow 11:00, You said not yet',
+    )
+    expect(next(lived([[time]]), time, { notifies: false })).toBe(
+      'Next: your answer, In the app only, because notifications are off',
+    )
+  })
+})
+
+describe('a run of check-ins', () => {
+  const time = '2027-01-09T12:00Z'
+  const ignored = [time, ['2027-01-08T10:00Z', '2027-01-09T10:00Z']]
+
+  test('folds into one row that opens in place', () => {
+    const commitment = lived([ignored])
+    const run = '3 check-ins, no answer yet, 10:00, Since Thu 7 Jan'
+    expect(read(commitment, time).slice(1, 4)).toEqual(['# Today', run, '# Wed 6 Jan'])
+    const unfolded = [timelineRows(commitment, contextAt(time))[2].key]
+    expect(read(commitment, time, { unfolded }).slice(2, 8)).toEqual([
+      run,
+      'Check-in, 10:00',
+      '# Yesterday',
+      'Check-in, 10:00',
+      '# Thu 7 Jan',
+      'Check-in, 10:00',
+    ])
+  })
+
+  test('is answered by Done but not by a new title', () => {
+    expect(read(lived([ignored, [time, { type: 'done' }]]), time).join()).toContain(
+      '3 check-ins before you answered',
+    )
+    expect(read(lived([ignored, [time, { type: 'edit', title: 'New' }]]), time).join()).toContain(
+      'no answer yet',
+    )
+  })
+})
+
+test('a held check-in says so', () => {
+  const time = '2027-01-07T08:00Z'
+  expect(read(lived([[time]], { dueAt: '2027-01-06T23:30Z' }, NIGHT), time)).toContain(
+    'Check-in, 23:30, Notification held until 07:00 by quiet hours',
+  )
+})
+
+test('events keep their order after the clock was set back', () => {
+  const commitment = lived([
+    ['2027-01-06T12:00Z', { type: 'done' }],
+    ['2027-01-05T12:00Z', { type: 'reopen' }],
+  ])
+  const titles = read(commitment, '2027-01-05T12:00Z').map(row => row.split(',')[0])
+  expect(titles).toEqual(['Next: check-in', '# Today', 'Reopened', '# Tomorrow', 'Done', 'Created'])
+})
+
+test('days and times follow the zone, and a move across a clock change keeps its size', () => {
+  const moved = lived([['2027-03-27T23:30Z', { type: 'reschedule', dueAt: iso('2027-03-29T09:00Z') }]], {
+    dueAt: '2027-03-27T23:45Z',
+  })
+  const time = '2027-03-28T23:30Z'
+  expect(read(moved, time).slice(1, 3)).toEqual([
+    '# Sat 27 Mar',
+    'Rescheduled, 23:30, Sat 27 Mar, 23:45 → Mon 29 Mar, 10:00, 1 day later, picked by hand',
+  ])
+  expect(read(moved, time, { settings: { timezone: 'Asia/Tokyo' } })[1]).toBe('# Yesterday')
+})
+
+test('shared text has dates that stay true when it is read later', () => {
+  const commitment = lived([['2027-01-07T09:00Z', { type: 'done' }]], { forWhom: 'Priya' })
+  const watch = contextAt('2027-01-07T12:00Z')
+  expect(
+    asPlainText(commitment, watch, { now: watch.now, zone: 'Europe/London', uses24h: false }).split('\n'),
+  ).toEqual([
+    'Send the proposal',
+    'Done 1 hour before it was due',
+    'Open for 23 hours',
+    'Due Thu 7 Jan 2027, 10:00 AM',
+    'For Priya',
+    '',
+    'Timeline',
+    'Thu 7 Jan 2027',
+    '- Done, 9:00 AM, 1 hour early',
+    'Wed 6 Jan 2027',
+    '- Created, 10:00 AM, Due Thu 7 Jan 2027, 10:00 AM',
+  ])
+})
