@@ -1,7 +1,7 @@
 import { MINUTE, toMs } from './time'
 
 // An answer given within minutes of the check-in at the due time is not late.
-const ON_TIME = 15 * MINUTE
+export const ON_TIME = 15 * MINUTE
 
 /** How an instant stands to a due time: `{ timing: 'early' | 'onTime' | 'late', by: ms }`. */
 export function punctuality(at, dueAt) {

@@ -27,6 +27,14 @@ test('a date moved earlier stands before the first due time', () => {
   )
 })
 
+test('an outcome on time draws no overdue stretch', () => {
+  const toneUntil = time => {
+    const done = advance(aCommitment(), { type: 'done' }, contextAt(time))
+    return trackStretches(trackMarks(done, done.dueAt, toMs(time))).at(-1).tone
+  }
+  expect(['2027-01-07T10:05Z', '2027-01-07T12:00Z'].map(toneUntil)).toEqual(['elapsed', 'overdue'])
+})
+
 test('marks with room stand in proportion to time', () => {
   const places = layOutTrack([{ at: 0 }, { at: 25 }, { at: 100 }], [40, 40, 40], 400)
   expect(places).toEqual([

@@ -36,7 +36,7 @@ export default function AnswerBar({ onAnswer }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', padding: space.s, borderTopWidth: 1 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, padding: space.s, borderTopWidth: 1 },
   button: { flexGrow: 1, minWidth: '22%', borderRadius: radius.card },
   content: { alignItems: 'center', paddingVertical: space.xs, paddingHorizontal: space.s, gap: space.xxs },
 })

@@ -32,16 +32,14 @@ export default function Track({ commitment, firstDueAt, format }) {
     labels.map(label => label.width),
     width,
   )
-  const laneHeight = Math.max(...labels.map(label => label.height))
+  const laneHeight = Math.max(...labels.map(label => label.height)) + space.xs
   const laneCount = Math.max(...places.map(place => place.lane)) + 1
   // Dots stay whole at both ends.
   const dotLeft = index => (places[index].x / width) * (width - DOT)
 
   const days = marks.map(({ at }) => calendarDay(format.local(at)))
   const isOneDay = days.every(day => day === days[0])
-  // A date that the mark before already gave would tell the two apart less well than the time.
-  const valueOf = index =>
-    format[isOneDay || days[index] === days[index - 1] ? 'time' : 'date'](marks[index].at)
+  const valueOf = index => format[isOneDay ? 'time' : 'date'](marks[index].at)
   const sentence = marks.map(({ kind, at }) => `${t(`track.${kind}`)} ${format.when(at)}`).join('; ')
 
   function dotLook({ kind }, index) {
