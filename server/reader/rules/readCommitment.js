@@ -11,6 +11,7 @@ import { normalize, tidy } from './text/normalize.js'
 const CONFIDENCE = { taskAndDate: 0.9, task: 0.7, date: 0.55, doubt: 0.3, nothing: 0.1 }
 
 const UNREAD_CLOCK = /\d:\d\d(?!\d)|\d ?[ap]m\b/
+const LOOSE_HOUR = /(?<!\b(?:for|of|to|buy|order|get|take|bring)) (?:[1-9]|1[0-2]) $/
 const NO_TASK =
   /^(?:\P{L}*|[b-df-hj-np-tv-xz]+|(?:hi|hello|hey|thanks|thank you|ok|okay|yes|no|test|asdf\w*|qwerty\w*)\W*)$/iu
 
@@ -27,6 +28,12 @@ function hasUnreadClock(text, mentions) {
   return starts.some((start, index) => UNREAD_CLOCK.test(text.slice(start, mentions[index]?.start)))
 }
 
+/** In "gym 7 Friday" the number may be the hour or part of the task, and 9:00 would be a guess. */
+const followsLooseHour = (text, { said, used }) =>
+  said.hour === undefined &&
+  !said.partOfDay &&
+  used.some(({ start }) => LOOSE_HOUR.test(text.slice(0, start)))
+
 function readDue(source, instant, zone) {
   const { text, sourceSpan } = normalize(source)
   const now = toWall(instant, zone)
@@ -35,7 +42,11 @@ function readDue(source, instant, zone) {
   if (!choice) return { due: null, spans: [], inDoubt: false }
 
   const spanOf = mention => ({ ...sourceSpan(mention), isLabel: mention.role === ROLE.label })
-  const isClear = !choice.hasRival && !choice.said.doubt && !hasUnreadClock(text, mentions)
+  const isClear =
+    !choice.hasRival &&
+    !choice.said.doubt &&
+    !hasUnreadClock(text, mentions) &&
+    !followsLooseHour(text, choice)
   const due = isClear ? resolve(choice.said, { instant, zone, now, text }) : null
   return { due, spans: due ? choice.used.map(spanOf) : [], inDoubt: !due }
 }

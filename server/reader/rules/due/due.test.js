@@ -17,6 +17,12 @@ table('several dates in one sentence', due(), {
   'alert me 20 minutes before my 3pm viewing': '2027-03-10 14:40',
 })
 
+table('a loose number before a day', due(), {
+  ...all(null, ['gym 7 tomorrow', 'ring Noor 6 fri']),
+  ...all('2027-03-12 09:00', ['read chapter 7 Friday', 'book a room for 6 Friday', 'order 12 chairs Friday']),
+  'book a table for 4 at 7 on Friday': '2027-03-12 19:00',
+})
+
 table('a time that has passed today', due({ now: '2027-03-10 19:30' }), {
   'stretch at 8': '2027-03-10 20:00',
   'stretch at 7pm': '2027-03-11 19:00',

@@ -4,7 +4,7 @@ const SMALL_HOURS = 5 * 60
 
 const MORNING_HINT = /\b(?:wake|alarm|get up|breakfast|sunrise|morning|school run)\b/
 const EVENING_HINT =
-  /\b(?:dinner|supper|drinks|party|pub|movie|film|cinema|concert|gig|bed|sleep|evening|night|babysit)\b/
+  /\b(?:dinner|supper|table for|restaurant|drinks|party|pub|movie|film|cinema|concert|gig|bed|sleep|evening|night|babysit)\b/
 
 function hintedHalf(text) {
   if (MORNING_HINT.test(text)) return 'am'
