@@ -13,10 +13,25 @@ export function firstCheckinAt({ dueAt, leadMin }, now) {
   return early > now ? early : toMs(dueAt)
 }
 
+// Each change plans for every open commitment, and a commitment never changes in place, so this is worked out once.
+const knownInstants = new WeakMap()
+
+function instantsOf(commitment) {
+  let instants = knownInstants.get(commitment)
+  if (!instants) {
+    const { state, events, nextCheckinAt, dueAt } = commitment
+    const first = toMs(nextCheckinAt)
+    const checkin = state === 'needs_checkin' ? events.findLast(({ changes }) => changes?.state) : null
+    const hold = checkin?.changes.fireAt
+    instants = { first, last: Math.max(first, toMs(dueAt)), checkin, heldUntil: hold ? toMs(hold.to) : 0 }
+    knownInstants.set(commitment, instants)
+  }
+  return instants
+}
+
 // The first check-in, the due time if that is later, then 1, 2, 3, 10, 17… days on.
-function* askingTimes({ nextCheckinAt, dueAt }, timezone, now) {
-  const first = toMs(nextCheckinAt)
-  const last = Math.max(first, toMs(dueAt))
+function* askingTimes(commitment, timezone, now) {
+  const { first, last } = instantsOf(commitment)
   yield { at: first, kind: 'first' }
   if (last > first) yield { at: last, kind: 'due' }
   const start = inZone(last, timezone)
@@ -28,9 +43,9 @@ function* askingTimes({ nextCheckinAt, dueAt }, timezone, now) {
 }
 
 /** The event of an unanswered check-in whose notification quiet hours still hold, if there is one. */
-export function heldCheckin({ state, events }, now) {
-  const event = state === 'needs_checkin' && events.findLast(({ changes }) => changes?.state)
-  return event?.changes?.fireAt && toMs(event.changes.fireAt.to) > now ? event : null
+export function heldCheckin(commitment, now) {
+  const { checkin, heldUntil } = instantsOf(commitment)
+  return heldUntil > now ? checkin : null
 }
 
 // A held notification comes when it was said to, even if the quiet hours that held it have been lifted since.
@@ -62,10 +77,9 @@ export function* upcomingAsks(commitment, settings, now) {
 
 /** No later than the first of `upcomingAsks` after `since`, by plain arithmetic and so without a zone. */
 export function earliestAsk(commitment, since) {
-  const first = toMs(commitment.nextCheckinAt)
+  const { first, last, heldUntil } = instantsOf(commitment)
   if (first > since) return first
-  if (heldCheckin(commitment, since)) return since
-  const last = Math.max(first, toMs(commitment.dueAt))
+  if (heldUntil > since) return since
   if (last > since) return last
   const days = Math.max(1, Math.ceil((since - last) / DAY))
   const repeatDay =

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon'
+import { zoneNamed } from './zone'
 
 // Stored instants are ISO strings in UTC, which sort as text. Arithmetic is done on milliseconds.
 export const MINUTE = 60_000
@@ -7,7 +8,7 @@ export const DAY = 24 * HOUR
 
 export const toIso = ms => new Date(ms).toISOString()
 export const toMs = iso => Date.parse(iso)
-export const inZone = (ms, zone) => DateTime.fromMillis(ms, { zone, locale: 'en-US' })
+export const inZone = (ms, zone) => DateTime.fromMillis(ms, { zone: zoneNamed(zone), locale: 'en-US' })
 
 /** The same day as `local`, at a time of day written "HH:mm". */
 export function atTimeOfDay(local, timeOfDay) {
