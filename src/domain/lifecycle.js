@@ -1,5 +1,5 @@
 import { afterQuietHours } from './quietHours'
-import { firstCheckinAt, heldCheckin } from './schedule'
+import { firstCheckinAt } from './schedule'
 import { isBlank, MAX_LENGTH, oneLine, shorten } from './text'
 import { DAY, HOUR, toIso, toMs } from './time'
 
@@ -119,18 +119,6 @@ function comeDue(commitment, context) {
   )
 }
 
-// New quiet hours or a new zone move a held notification, as long as that leaves it ahead.
-function followHold(commitment, { now, settings }) {
-  const event = heldCheckin(commitment, now)
-  if (!event) return commitment
-  const { from, to: promised } = event.changes.fireAt
-  const released = afterQuietHours(toMs(from), settings)
-  const to = toIso(released > now ? released : afterQuietHours(toMs(promised), settings))
-  if (to === promised) return commitment
-  const moved = { ...event, changes: { ...event.changes, fireAt: { from, to } } }
-  return { ...commitment, events: commitment.events.map(one => (one === event ? moved : one)) }
-}
-
 function askedAgain(commitment, at, context) {
   const isNew =
     commitment.state === 'needs_checkin' &&
@@ -148,7 +136,7 @@ function askedAgain(commitment, at, context) {
 export function catchUp(commitment, repeatsFiredAt, context) {
   return [...repeatsFiredAt]
     .sort()
-    .reduce((next, at) => askedAgain(next, at, context), followHold(comeDue(commitment, context), context))
+    .reduce((next, at) => askedAgain(next, at, context), comeDue(commitment, context))
 }
 
 /** Check-ins are the app's entries, and a reply's words are a record, so neither takes a note. */

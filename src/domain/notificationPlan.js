@@ -23,7 +23,7 @@ function soonestAsks(commitments, settings, now) {
   let heldSince = now
   while (afterQuietHours(heldSince, settings) > now) heldSince -= HOUR
   const notBefore = afterQuietHours(now, settings)
-  const earliest = commitments.map(one => Math.max(notBefore, earliestAsk(one, heldSince - DRIFT)))
+  const earliest = commitments.map(one => Math.max(notBefore, earliestAsk(one, settings, heldSince - DRIFT)))
 
   const soonest = []
   function considerBetween(from, to) {

@@ -1,5 +1,5 @@
 import { afterQuietHours } from './quietHours'
-import { DAY, HOUR, inZone, MINUTE, toMs } from './time'
+import { DAY, HOUR, inZone, MINUTE, toIso, toMs } from './time'
 
 const DAILY_REPEATS = 3
 const WEEK = 7
@@ -13,17 +13,14 @@ export function firstCheckinAt({ dueAt, leadMin }, now) {
   return early > now ? early : toMs(dueAt)
 }
 
-// Each change plans for every open commitment, and a commitment never changes in place, so this is worked out once.
+// Each change plans for every open commitment, and a commitment never changes in place, so it is parsed once.
 const knownInstants = new WeakMap()
 
 function instantsOf(commitment) {
   let instants = knownInstants.get(commitment)
   if (!instants) {
-    const { state, events, nextCheckinAt, dueAt } = commitment
-    const first = toMs(nextCheckinAt)
-    const checkin = state === 'needs_checkin' ? events.findLast(({ changes }) => changes?.state) : null
-    const hold = checkin?.changes.fireAt
-    instants = { first, last: Math.max(first, toMs(dueAt)), checkin, heldUntil: hold ? toMs(hold.to) : 0 }
+    const first = toMs(commitment.nextCheckinAt)
+    instants = { first, last: Math.max(first, toMs(commitment.dueAt)) }
     knownInstants.set(commitment, instants)
   }
   return instants
@@ -42,17 +39,25 @@ function* askingTimes(commitment, timezone, now) {
   }
 }
 
-/** The event of an unanswered check-in whose notification quiet hours still hold, if there is one. */
-export function heldCheckin(commitment, now) {
-  const { checkin, heldUntil } = instantsOf(commitment)
-  return heldUntil > now ? checkin : null
+// The ask that was being held when quiet hours or the zone last changed, unless it has been answered since.
+function carriedAsk({ id, nextCheckinAt }, { carriedOver }) {
+  return carriedOver?.asks.find(ask => ask.commitmentId === id && ask.at >= nextCheckinAt)
 }
 
-// A held notification comes when it was said to, even if the quiet hours that held it have been lifted since.
+// It follows the new quiet hours, but if those would have released it already, it comes when it was going to.
+function releaseOf({ at, fireAt, kind }, settings) {
+  const released = afterQuietHours(toMs(at), settings)
+  const isAhead = released > toMs(settings.carriedOver.since)
+  return { at: toMs(at), fireAt: isAhead ? released : afterQuietHours(toMs(fireAt), settings), kind }
+}
+
 function* firingTimes(commitment, settings, now) {
-  const hold = heldCheckin(commitment, now)?.changes.fireAt
-  let held = hold && { at: toMs(hold.from), fireAt: afterQuietHours(toMs(hold.to), settings), kind: 'first' }
+  const since = settings.carriedOver ? toMs(settings.carriedOver.since) : -Infinity
+  const carried = carriedAsk(commitment, settings)
+  let held = carried && releaseOf(carried, settings)
   for (const ask of askingTimes(commitment, settings.timezone, now)) {
+    // An ask from before the change was either delivered or carried over.
+    if (ask.at <= since) continue
     const fireAt = afterQuietHours(ask.at, settings)
     if (held?.fireAt <= fireAt) {
       yield held
@@ -75,11 +80,27 @@ export function* upcomingAsks(commitment, settings, now) {
   }
 }
 
+/**
+ * The settings' next `carriedOver`, for quiet hours or a zone that change now: the asks that the old ones
+ * are holding. Without it the new ones would drop those, or hold again what has been delivered.
+ */
+export function carryOver(commitments, oldSettings, now) {
+  const asks = commitments.flatMap(commitment => {
+    const { at, fireAt, kind } = upcomingAsks(commitment, oldSettings, now).next().value
+    if (at > now) return []
+    // The time first promised stands, whatever a picker passed through on its way.
+    const earlier = carriedAsk(commitment, oldSettings)
+    const promised = earlier?.at === toIso(at) && toMs(earlier.fireAt) > now ? earlier.fireAt : toIso(fireAt)
+    return { commitmentId: commitment.id, at: toIso(at), fireAt: promised, kind }
+  })
+  return { since: toIso(now), asks }
+}
+
 /** No later than the first of `upcomingAsks` after `since`, by plain arithmetic and so without a zone. */
-export function earliestAsk(commitment, since) {
-  const { first, last, heldUntil } = instantsOf(commitment)
+export function earliestAsk(commitment, settings, since) {
+  const { first, last } = instantsOf(commitment)
   if (first > since) return first
-  if (heldUntil > since) return since
+  if (carriedAsk(commitment, settings)) return since
   if (last > since) return last
   const days = Math.max(1, Math.ceil((since - last) / DAY))
   const repeatDay =

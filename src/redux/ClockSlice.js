@@ -9,7 +9,7 @@ const slice = createSlice({
   name: 'clock',
   initialState: { now: 0, uses24h: true },
   reducers: {
-    // The payload also has `timezone`, and `asked`: the commitments whose check-ins came due.
+    // The payload also has the settings' `timezone` and `carriedOver`, and `asked`: the commitments whose check-ins came due.
     timePassed: (state, { payload: { now, uses24h } }) => ({ now, uses24h }),
   },
 })

@@ -7,7 +7,9 @@ import { timePassed } from './ClockSlice'
   lockPreview: 'full' | 'hidden',
   quietStart, quietEnd: 'HH:mm' | null,
   defaultLeadMin: 0-1440,
-  timezone: the phone's zone when the clock was last read
+  timezone: the phone's zone when the clock was last read,
+  carriedOver: null, or { since, asks: [{ commitmentId, at, fireAt, kind }] }: when quiet hours or the zone
+    last changed, and the notifications that were being held then
 }
 */
 
@@ -22,6 +24,7 @@ const slice = createSlice({
     quietEnd: null,
     defaultLeadMin: 0,
     timezone: 'UTC',
+    carriedOver: null,
   },
   reducers: {
     settingsChosen: (state, { payload }) => ({ ...state, ...payload }),
@@ -29,6 +32,7 @@ const slice = createSlice({
   extraReducers: builder =>
     builder.addCase(timePassed, (state, { payload }) => {
       state.timezone = payload.timezone
+      if (payload.carriedOver) state.carriedOver = payload.carriedOver
     }),
 })
 

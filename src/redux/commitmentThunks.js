@@ -10,7 +10,7 @@ import {
   selectOpenCount,
 } from './CommitmentsSlice'
 import { selectHasPro } from './EntitlementSlice'
-import { readClock } from './readClock'
+import { heldNow, readClock } from './readClock'
 import { settingsChosen } from './SettingsSlice'
 import { selectSnackbar, SNACKBAR_MS } from './SnackbarSlice'
 
@@ -66,9 +66,9 @@ export const writeNote = (id, eventId, text) => (dispatch, getState) => {
   if (after !== before) dispatch(commitmentAnnotated(after))
 }
 
-/** What came due under the old settings is logged first, and what they held is moved afterwards. */
-export const chooseSettings = changes => dispatch => {
-  dispatch(readClock())
-  dispatch(settingsChosen(changes))
-  dispatch(readClock())
+/** What came due under the old settings is logged first, and what their quiet hours hold is carried over. */
+export const chooseSettings = changes => (dispatch, getState) => {
+  const { now } = dispatch(readClock())
+  const movesQuietHours = 'quietStart' in changes || 'quietEnd' in changes
+  dispatch(settingsChosen(movesQuietHours ? { ...changes, carriedOver: heldNow(getState(), now) } : changes))
 }

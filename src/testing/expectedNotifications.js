@@ -39,29 +39,34 @@ export function isQuietAt(ms, { quietStart, quietEnd, timezone }) {
   return sinceStart(ms + offsetAt(ms, timezone)) < sinceStart(onClock(quietEnd))
 }
 
-function timesOf({ nextCheckinAt, dueAt, events = [] }, settings, now) {
+function timesOf({ id, nextCheckinAt, dueAt }, settings, now) {
   const first = Date.parse(nextCheckinAt)
   const last = Math.max(first, Date.parse(dueAt))
+  const since = Date.parse(settings.carriedOver?.since ?? '1970')
   const times = new Set()
-  function add(at) {
-    if (at < now - 2 * DAY) return
+  function release(at) {
     while (isQuietAt(at, settings)) at += QUARTER - (at % QUARTER)
-    if (at > now) times.add(at)
+    return at
   }
+  const keep = at => at > now && times.add(at)
+  const add = at => at > since && at >= now - 2 * DAY && keep(release(at))
   add(first)
   add(last)
   for (const days of [1, 2, 3]) add(sameWallTime(last, days, settings.timezone))
   for (let days = 10; times.size < 8; days += 7) add(sameWallTime(last, days, settings.timezone))
-  const hold = events.findLast(event => event.changes?.state)?.changes.fireAt
-  if (hold && Date.parse(hold.to) > now) add(Date.parse(hold.to))
+  for (const held of settings.carriedOver?.asks ?? []) {
+    if (held.commitmentId !== id || Date.parse(held.at) < first) continue
+    const anew = release(Date.parse(held.at))
+    keep(anew > since ? anew : release(Date.parse(held.fireAt)))
+  }
   return [...times].sort((a, b) => a - b).slice(0, 8)
 }
 
 /** `[commitmentId, ISO time]` for each notification that these open commitments should have pending. */
 export function expectedNotifications(commitments, settings, now) {
   return commitments
-    .flatMap(({ id, nextCheckinAt, dueAt, events }) =>
-      timesOf({ nextCheckinAt, dueAt, events }, settings, now).map((at, index) => ({
+    .flatMap(({ id, nextCheckinAt, dueAt }) =>
+      timesOf({ id, nextCheckinAt, dueAt }, settings, now).map((at, index) => ({
         id,
         at,
         age: now - Date.parse(nextCheckinAt),

@@ -103,6 +103,12 @@ const SETTINGS = new Map(
     quietEnd: isQuietTime,
     defaultLeadMin: value => isAmount(value) && value <= MAX_LEAD_MIN,
     timezone: isText,
+    carriedOver: orNull(
+      shape({
+        since: isInstant,
+        asks: listOf(shape({ commitmentId: isText, at: isInstant, fireAt: isInstant, kind: isText })),
+      }),
+    ),
   }),
 )
 
