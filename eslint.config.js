@@ -43,6 +43,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@*', 'redux*', 'i18next'] }],
+      'no-restricted-syntax': ['error', "NewExpression[callee.name='Date'][arguments.length=0]"],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now' },

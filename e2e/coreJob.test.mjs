@@ -73,6 +73,20 @@ story('a second tab takes the data over, so that neither writes over the other',
   await second.getByText('The app is open in another tab').waitFor()
 })
 
+story('a tab with changes that it cannot save keeps the data from a second tab', async (person, site) => {
+  await person.signUp()
+  await person.page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError')
+    }
+  })
+  await person.add('Call mum', '2027-01-07T10:00')
+  const second = await person.context.newPage()
+  await second.goto(site.url)
+  await second.getByText('The app is open in another tab').waitFor()
+  await person.sees('Call mum', "Couldn't save your latest changes. They are kept while the app is open.")
+})
+
 story('the second half of a double tap answers nothing', async person => {
   const doubleTap = name => person.control('button', name).dblclick({ delay: 60 })
   await person.signUp()

@@ -43,7 +43,7 @@ export default function CommitmentList({ commitments, format, onOpen, empty }) {
       ListEmptyComponent={empty}
       contentContainerStyle={styles.list}
       initialNumToRender={7}
-      windowSize={3}
+      windowSize={7}
     />
   )
 }

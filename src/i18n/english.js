@@ -148,6 +148,7 @@ export default {
     send: 'Send',
     apply: 'Apply',
     unclear: "Couldn't tell what you meant. Try other words, or use the buttons.",
+    unchanged: 'It is already due then.',
     understood: 'Understood: {{meaning}} — Apply?',
     meaning: {
       done: 'done',
@@ -173,7 +174,7 @@ export default {
     share: 'Share',
     delete: 'Delete',
     deleteTitle: 'Delete this commitment?',
-    deleteBody: 'Its timeline and notes go too. This cannot be undone.',
+    deleteBody: '“{{title}}” goes for good, with its timeline and notes.',
     keep: 'Keep',
     firstDue: 'First due {{when}}',
     moved_one: 'moved once',
@@ -244,7 +245,7 @@ export default {
     stillDue: 'Still due {{when}}',
     askingAgain: 'Asking again {{when}}',
     dueUnchanged: 'due date unchanged',
-    held: 'Notification held until {{time}} by quiet hours',
+    held: 'Notification held by quiet hours',
     done: { early: '{{span}} early', late: '{{span}} late', onTime: 'On time' },
     cancelled: {
       early: '{{span}} before it was due',

@@ -15,16 +15,16 @@ const PAPER_SETTINGS = { icon: props => <Icon {...props} /> }
 
 function Stage({ session, hasCrashed }) {
   const { status, account, expiredUser, reason } = useSyncExternalStore(session.subscribe, session.getState)
-  // A link is for the first account that opens, not for whoever signs in after it.
-  const [firstAccount, setFirstAccount] = useState(account)
-  if (account && !firstAccount) setFirstAccount(account)
+  // A link is for the account that was signed in, not for whoever signs in next.
+  const [wasSignedOut, setWasSignedOut] = useState(false)
+  if (status === 'signedOut' && !wasSignedOut) setWasSignedOut(true)
 
   if (status === 'starting') return null
   if (status === 'stopped') return <StoppedScreen reason={reason} onRetry={session.start} />
   if (status === 'signedOut') return <WelcomeScreen session={session} expiredUser={expiredUser} />
   return (
     <StoreProvider store={account.store}>
-      <AccountNavigator startsAtHome={hasCrashed || account !== (firstAccount ?? account)} />
+      <AccountNavigator startsAtHome={hasCrashed || wasSignedOut} />
     </StoreProvider>
   )
 }

@@ -41,9 +41,11 @@ export const interpret = text => async dispatch => {
 /** An action for `act`, which nothing applies yet; or 'unclear' or 'failed'. */
 export const readReply =
   ({ title, dueAt }, text) =>
-  async dispatch => {
+  async (dispatch, getState, { clock }) => {
     const reading = await dispatch(ask('reply', { text, commitment: { title, dueAt } }))
     if (!reading) return 'failed'
     if (!ANSWERS.includes(reading.action)) return 'unclear'
-    return { type: reading.action, dueAt: instantOf(reading.dueAt), reply: text }
+    // A time that has passed is no time, so Apply opens the picker.
+    const movedTo = toMs(reading.dueAt) > clock.now() ? instantOf(reading.dueAt) : null
+    return { type: reading.action, dueAt: movedTo, reply: text }
   }

@@ -14,7 +14,7 @@ export function createSession(services) {
   const { accounts, api, notifier, otherWindows, platformSignIn, token } = services
   const listeners = new Set()
   let state = { status: 'starting' }
-  // What was being typed when the server ended the sign-in.
+  // What was being typed when the server ended the sign-in, or another tab took over.
   let interrupted = null
   let starting = null
 
@@ -56,6 +56,7 @@ export function createSession(services) {
 
   async function signIn(how, body) {
     const granted = await api.authenticate(how, body)
+    otherWindows.claim()
     const previous = await accounts.last()
     await token.save(granted.token)
     const entry = await accounts.enter(granted.user, how)
@@ -71,11 +72,15 @@ export function createSession(services) {
     show({ status: 'signedOut', expiredUser })
   }
 
-  otherWindows.onClaimed(async () => {
+  const keepDraft = ({ entry, store }) =>
+    (interrupted = { home: entry.home, draft: selectDraft(store.getState()) })
+
+  otherWindows.onClaimed(async insists => {
     await starting
     const { account } = state
-    // Changes that cannot be saved exist only here.
-    if (account && !(await account.flush())) return
+    // Changes that cannot be saved exist only here, so the other tab has to give way.
+    if (account && !insists && !(await account.flush())) return otherWindows.claim(true)
+    if (account) keepDraft(account)
     show({ status: 'stopped', reason: 'elsewhere' })
     await account?.close()
     await notifier.clear()
@@ -107,10 +112,9 @@ export function createSession(services) {
     /** After a 401. Data and notifications stay, and so does the account if it holds unsaved changes. */
     async expire(account) {
       if (account !== state.account || !(await account.flush())) return
-      const { entry, store } = account
-      await accounts.expire(entry)
-      interrupted = { home: entry.home, draft: selectDraft(store.getState()) }
-      await end(account, entry.user)
+      await accounts.expire(account.entry)
+      keepDraft(account)
+      await end(account, account.entry.user)
     },
 
     async signOut(account) {
@@ -123,6 +127,7 @@ export function createSession(services) {
 
     /** Erases this account's data, also if another has signed in while the server was answering. */
     async erase({ entry }) {
+      otherWindows.claim(true)
       const stillOpen = state.account?.entry.home === entry.home && state.account
       // Closed first, or a pending write would bring rows back.
       if (stillOpen) await stillOpen.close()

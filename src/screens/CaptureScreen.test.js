@@ -70,6 +70,8 @@ test('with no date the picker is required, and Edit text leads back to the words
   await tap('Interpret')
   await pick('Due', '2027-01-08T12:00Z')
   await tap('1 hour before', 'radio')
+  await tap('Edit text')
+  await tap('Keep editing')
   await doubleTap('Confirm')
   expect(app.commitments()).toMatchObject([{ source: 'ai', nextCheckinAt: iso('2027-01-08T11:00Z') }])
 })

@@ -104,6 +104,31 @@ test('a reading goes when its words change, and one without a time opens the pic
   expect(app.latest().events.at(-1)).toMatchObject({ via: 'ai_reply', note: 'move it please' })
 })
 
+test('a reading that changes nothing says so, and one whose time has passed is withdrawn', async () => {
+  const app = await openSignedIn({ aiConsent: true })
+  await app.has('Send the proposal')
+  await tap(/Send the proposal/)
+  app.ai.replied = { action: 'reschedule', dueAt: '2027-01-07T10:00:00Z' }
+  await reply('tomorrow at 10')
+  await tap('Apply')
+  sees('It is already due then.')
+  app.ai.replied = { action: 'reschedule', dueAt: '2027-01-06T10:20:00Z' }
+  await reply('give me 20 mins')
+  sees('Apply')
+  await app.skipTo('2027-01-06T12:00Z')
+  misses('Apply')
+})
+
+test("another commitment's menu and dialog do not stay over a check-in", async () => {
+  const app = await beAsked()
+  await app.has('Keep me', '2027-01-09T10:00Z')
+  await tap(/Keep me/)
+  await tap('More options')
+  await happens(() => app.phone.tap(app.phone.tray()[0].identifier))
+  sees(QUESTION)
+  misses('Delete')
+})
+
 test("without consent no request carries the user's text", async () => {
   const app = await openSignedIn()
   await add('Secret surprise', '2027-01-07T10:00Z')

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { useSelector } from 'react-redux'
+import { shallowEqual, useSelector } from 'react-redux'
 import Button from '../components/Button'
 import CommitmentForm from '../components/CommitmentForm'
 import Hint from '../components/Hint'
@@ -11,6 +11,7 @@ import { selectSettings } from '../redux/SettingsSlice'
 import { font } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
 import { useCapture } from './shared/useCapture'
+import { useDiscardGuard } from './shared/useDiscardGuard'
 import { useLeave } from './shared/useLeave'
 
 export default function ConfirmScreen({ navigation }) {
@@ -22,11 +23,9 @@ export default function ConfirmScreen({ navigation }) {
   const capture = useCapture()
   // Kept as it was on arrival, since saving empties the draft while this screen slides away.
   const [{ text, interpretation }] = useState(useSelector(selectDraft))
-  const [fields, setFields] = useState({
-    ...interpretation,
-    forWhom: interpretation?.forWhom ?? '',
-    leadMin: defaultLeadMin,
-  })
+  const asRead = { ...interpretation, forWhom: interpretation?.forWhom ?? '', leadMin: defaultLeadMin }
+  const [fields, setFields] = useState(asRead)
+  const { question, unasked } = useDiscardGuard(!shallowEqual(fields, asRead))
 
   // A reloaded page or a link has nothing to confirm.
   useEffect(() => {
@@ -42,7 +41,7 @@ export default function ConfirmScreen({ navigation }) {
         format={format}
         saveLabel={t('confirm.confirm')}
         onChange={setFields}
-        onSave={chosen => capture({ ...chosen, rawText: text, source: 'ai' })}
+        onSave={chosen => unasked(() => capture({ ...chosen, rawText: text, source: 'ai' }))}
         header={
           <Hint variant='bodyLarge' numberOfLines={3} style={styles.words}>
             {t('timeline.quoted', { text: text.trim() })}
@@ -51,6 +50,7 @@ export default function ConfirmScreen({ navigation }) {
       >
         <Button onPress={leave}>{t('confirm.editText')}</Button>
       </CommitmentForm>
+      {question}
     </AccountPage>
   )
 }

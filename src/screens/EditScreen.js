@@ -22,12 +22,12 @@ function EditScreen({ commitment }) {
   const [edits, setEdits] = useState({})
   const fields = { ...saved, ...edits }
   const leave = useLeave()
-  const { question, leaveSaved } = useDiscardGuard(isOpen(commitment) && !shallowEqual(fields, saved))
+  const { question, unasked } = useDiscardGuard(isOpen(commitment) && !shallowEqual(fields, saved))
   useOnlyWhileOpen(commitment)
 
   function save(chosen) {
     const outcome = dispatch(act(id, { type: 'edit', ...chosen }))
-    if (outcome !== 'past') leaveSaved()
+    if (outcome !== 'past') unasked(leave)
     return outcome
   }
 

@@ -19,7 +19,7 @@ function NoteScreen({ commitment, navigation, route }) {
   const note = event?.note ?? ''
   const [text, setText] = useState(note)
   const leave = useLeave()
-  const { question, leaveSaved } = useDiscardGuard(text.trim() !== note)
+  const { question, unasked } = useDiscardGuard(text.trim() !== note)
 
   // A link can name an entry that is gone.
   useEffect(() => {
@@ -30,7 +30,7 @@ function NoteScreen({ commitment, navigation, route }) {
   function save(next) {
     if (isTooLong(next, MAX_LENGTH.note)) return
     dispatch(writeNote(commitment.id, eventId, next))
-    leaveSaved()
+    unasked(leave)
   }
 
   const footer = (

@@ -35,6 +35,7 @@ export default function ResolvedScreen({ navigation }) {
         />
       )}
       <CommitmentList
+        key={filter}
         commitments={shown}
         format={format}
         onOpen={open}

@@ -5,8 +5,8 @@ its data was first stored, which differs from its own id only after it took over
   session             { user, home, hasPassword, isExpired }
   home:<user id>      the home of an account that took data over
   lockedOut:<e-mail>  the home of an account whose sign-in the server ended; any sign-in with that e-mail gets it
-  signedOut:<e-mail>  the home of a password account that signed out; a sign-up with that e-mail gets it,
-                      since the server allows one only if it has lost the old account
+  signedOut:<e-mail>  the home of a password account that signed out; a password account with that e-mail
+                      gets it, since a new id there means that the server has lost the old account
   user:<home>:…       everything else
 */
 
@@ -43,7 +43,7 @@ export function createAccounts(keyValue) {
     if (known) return known
     const left =
       (await keyValue.getItem(lockedOutKey(user))) ??
-      (how === 'signup' && (await keyValue.getItem(signedOutKey(user))))
+      (how !== 'platform' && (await keyValue.getItem(signedOutKey(user))))
     if (!left || (await keysStarting(keyPrefixOf(user.id))).length > 0) return user.id
     await keyValue.setItem(homeKey(user), left)
     return left

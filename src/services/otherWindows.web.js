@@ -1,7 +1,8 @@
 const channel = new BroadcastChannel('commitment-tracker')
 
-/** Tabs share one storage and would write over each other, so the newest one takes it over. */
+/** Tabs share one storage and would write over each other, so one at a time has it. */
 export const otherWindows = {
-  claim: () => channel.postMessage('claimed'),
-  onClaimed: listener => channel.addEventListener('message', listener),
+  /** A claim that insists is obeyed even by a tab with unsaved changes. */
+  claim: (insists = false) => channel.postMessage(insists),
+  onClaimed: listener => channel.addEventListener('message', ({ data: insists }) => listener(insists)),
 }

@@ -1,13 +1,13 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
 import IconButton from '../../components/IconButton'
+import { useOverlayState } from '../shared/useOverlayState'
 import DetailMenu from './DetailMenu'
 
 export default function DetailActions({ onEdit, ...menu }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const [isMenuOpen, setIsMenuOpen] = useState(false)
+  const [isMenuOpen, setIsMenuOpen] = useOverlayState()
   return (
     <>
       {onEdit && (

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import ConfirmDialog from '../../components/ConfirmDialog'
@@ -11,6 +11,7 @@ import { shareText } from '../../redux/systemThunks'
 import AccountPage from '../shared/AccountPage'
 import { useAnswer } from '../shared/useAnswer'
 import { useLeave } from '../shared/useLeave'
+import { useOverlayState } from '../shared/useOverlayState'
 import { withCommitment } from '../shared/withCommitment'
 import AnswerBar from './AnswerBar'
 import { asPlainText } from './asPlainText'
@@ -28,7 +29,7 @@ function DetailScreen({ commitment, navigation }) {
   const answer = useAnswer(id)
   const leave = useLeave()
   const summary = useMemo(() => summarise(commitment), [commitment])
-  const [isDeleting, setIsDeleting] = useState(false)
+  const [isDeleting, setIsDeleting] = useOverlayState()
   const openNote = useCallback(eventId => navigation.navigate('Note', { id, eventId }), [navigation, id])
 
   function remove() {
@@ -70,7 +71,7 @@ function DetailScreen({ commitment, navigation }) {
       {isDeleting && (
         <ConfirmDialog
           title={t('detail.deleteTitle')}
-          body={t('detail.deleteBody')}
+          body={t('detail.deleteBody', { title: commitment.title })}
           confirm={t('detail.delete')}
           decline={t('detail.keep')}
           onConfirm={remove}

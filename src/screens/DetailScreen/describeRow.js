@@ -49,9 +49,7 @@ function outcome({ kind, at }, { dueThen }) {
 
 const KINDS = {
   created: ({ changes }, { when }) => ({ details: [t('due.at', { when: when(changes.dueAt.to) })] }),
-  checkin_sent: ({ changes }, { format }) => ({
-    details: [changes?.fireAt && t('timeline.held', { time: format.time(changes.fireAt.to) })],
-  }),
+  checkin_sent: ({ changes }) => ({ details: [changes?.fireAt && t('timeline.held')] }),
   not_yet: ({ changes }, { when }) => ({
     details: [
       t('timeline.askingAgain', { when: when(changes.nextCheckinAt.to) }),
@@ -68,7 +66,7 @@ const KINDS = {
 function describeEvent({ event, at, offersNote, dueThen }, format) {
   // Under an earlier day's heading, "tomorrow" would be read from that day.
   const when = format.isToday(at) ? format.when : format.exact
-  const { changes = [], details } = KINDS[event.kind](event, { dueThen, when, format })
+  const { changes = [], details } = KINDS[event.kind](event, { dueThen, when })
   const isReply = event.via === 'ai_reply'
   return {
     look: event.kind,

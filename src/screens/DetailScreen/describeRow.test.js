@@ -119,7 +119,7 @@ describe('a run of check-ins', () => {
 test('a held check-in says so', () => {
   const time = '2027-01-07T08:00Z'
   expect(read(lived([[time]], { dueAt: '2027-01-06T23:30Z' }, NIGHT), time)).toContain(
-    'Check-in, 23:30, Notification held until 07:00 by quiet hours',
+    'Check-in, 23:30, Notification held by quiet hours',
   )
 })
 

@@ -5,6 +5,7 @@ import ConfirmDialog from '../../components/ConfirmDialog'
 import Hint from '../../components/Hint'
 import SettingRow from '../../components/SettingRow'
 import { deleteAccount, eraseLocalData, expireSession, getUser, signOut } from '../../redux/accountThunks'
+import { useOverlayState } from '../shared/useOverlayState'
 
 const QUESTIONS = {
   signOut: { confirm: 'signOut', decline: 'stay', onConfirm: signOut },
@@ -15,7 +16,7 @@ const QUESTIONS = {
 export default function AccountRows() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const [asking, setAsking] = useState(null)
+  const [asking, setAsking] = useOverlayState()
   const [failure, setFailure] = useState(null)
   const [isDeleting, setIsDeleting] = useState(false)
   const question = QUESTIONS[asking]

@@ -9,14 +9,16 @@ import Hint from '../../components/Hint'
 import IconButton from '../../components/IconButton'
 import { useAnnouncement } from '../../components/useAnnouncement'
 import { isBlank, MAX_LENGTH } from '../../domain/text'
+import { toMs } from '../../domain/time'
 import { readReply, selectAiStatus } from '../../redux/aiThunks'
-import { drafted, selectDraft } from '../../redux/DraftSlice'
+import { selectNow } from '../../redux/ClockSlice'
+import { replyTyped, selectDraft } from '../../redux/DraftSlice'
 import { selectFormat } from '../../redux/selectors'
 import { space, TOUCH_TARGET } from '../../theme/tokens'
 import { useAnswer } from './useAnswer'
 import { useLatestRequest } from './useLatestRequest'
 
-const PROBLEMS = { failed: 'ai.failed', unclear: 'reply.unclear' }
+const PROBLEMS = { failed: 'ai.failed', unclear: 'reply.unclear', unchanged: 'reply.unchanged' }
 
 function Understood({ action, onApply }) {
   const { t } = useTranslation()
@@ -47,12 +49,14 @@ export default function ReplyBox({ commitment, ground }) {
   const status = useSelector(selectAiStatus)
   const answer = useAnswer(commitment.id)
   const { isWaiting, send, drop } = useLatestRequest()
-  const { reply } = useSelector(selectDraft)
-  const text = reply?.id === commitment.id ? reply.text : ''
-  // A reading holds only for the words and the due time that it was made of.
+  const text = useSelector(state => selectDraft(state).replies[commitment.id] ?? '')
+  const now = useSelector(selectNow)
+  // A reading holds only for the words and the due time that it was made of, and while its own time is ahead.
   const [latest, setLatest] = useState(null)
-  const reading = latest?.reply === reply && latest.dueAt === commitment.dueAt ? latest.reading : null
-  const setReading = next => setLatest({ reply, dueAt: commitment.dueAt, reading: next })
+  const holds =
+    latest?.text === text && latest.dueAt === commitment.dueAt && !(toMs(latest.reading.dueAt) <= now)
+  const reading = holds ? latest.reading : null
+  const setReading = next => setLatest({ text, dueAt: commitment.dueAt, reading: next })
   if (status === 'off') return null
 
   const canSend = status === 'ready' && !isBlank(text) && !isTooLong(text, MAX_LENGTH.note)
@@ -60,7 +64,7 @@ export default function ReplyBox({ commitment, ground }) {
 
   function type(next) {
     drop()
-    dispatch(drafted({ reply: { id: commitment.id, text: next } }))
+    dispatch(replyTyped({ id: commitment.id, text: next }))
   }
 
   const trailing = isWaiting ? (
@@ -89,7 +93,12 @@ export default function ReplyBox({ commitment, ground }) {
         ground={ground}
       />
       <Hint>{status === 'offline' && t('ai.offline')}</Hint>
-      {reading?.type && <Understood action={reading} onApply={() => answer(reading)} />}
+      {reading?.type && (
+        <Understood
+          action={reading}
+          onApply={() => answer(reading) === 'unchanged' && reading.dueAt && setReading('unchanged')}
+        />
+      )}
     </View>
   )
 }

@@ -1,24 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useRef, useState } from 'react'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import ConfirmDialog from '../../components/ConfirmDialog'
-import { useLeave } from './useLeave'
+import { useOverlayState } from './useOverlayState'
 
-/** Asks before a screen with unsaved changes is left. Draw `question`; call `leaveSaved` after saving. */
+/** Asks before a screen with unsaved changes is left. Draw `question`; leave inside `unasked` after saving. */
 export function useDiscardGuard(hasChanges) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const leave = useLeave()
   const isSaved = useRef(false)
-  const [leaving, setLeaving] = useState(null)
+  const [leaving, setLeaving] = useOverlayState()
 
   usePreventRemove(hasChanges, ({ data: { action } }) =>
     isSaved.current ? navigation.dispatch(action) : setLeaving(action),
   )
 
-  function leaveSaved() {
+  function unasked(leave) {
     isSaved.current = true
-    leave()
+    const outcome = leave()
+    isSaved.current = false
+    return outcome
   }
 
   const question = leaving && (
@@ -34,5 +35,5 @@ export function useDiscardGuard(hasChanges) {
       onDecline={() => setLeaving(null)}
     />
   )
-  return { question, leaveSaved }
+  return { question, unasked }
 }
