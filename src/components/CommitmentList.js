@@ -2,12 +2,18 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { MINUTE } from '../domain/time'
 import { dotted } from '../i18n/phrases'
 import { radius, space } from '../theme/tokens'
 import Hint from './Hint'
 import StatusChips from './StatusChips'
 
 const CLEAR_OF_ADD_BUTTON = 88
+
+// The clock is read at each change, but a row's words can differ only from one minute to the next.
+const clockFace = ({ now, zone, uses24h }) => `${Math.floor(now / MINUTE)} ${zone} ${uses24h}`
+const looksTheSame = (a, b) =>
+  a.commitment === b.commitment && a.onOpen === b.onOpen && clockFace(a.format) === clockFace(b.format)
 
 const Row = memo(function Row({ commitment, format, onOpen }) {
   const { t } = useTranslation()
@@ -33,7 +39,7 @@ const Row = memo(function Row({ commitment, format, onOpen }) {
       </View>
     </TouchableRipple>
   )
-})
+}, looksTheSame)
 
 export default function CommitmentList({ commitments, format, onOpen, empty }) {
   return (
@@ -43,7 +49,7 @@ export default function CommitmentList({ commitments, format, onOpen, empty }) {
       ListEmptyComponent={empty}
       contentContainerStyle={styles.list}
       initialNumToRender={7}
-      windowSize={7}
+      windowSize={5}
     />
   )
 }
