@@ -5,7 +5,7 @@ import { canonicalZone } from './zones.js'
 const text = withLength(string.trim(), 1, 500)
 
 const instant = z.iso
-  .datetime({ offset: true, error: 'must be an ISO date-time with Z or an offset', abort: true })
+  .datetime({ offset: true, error: 'must be a time like 2027-01-06T12:00:00Z', abort: true })
   .refine(iso => iso >= '1900' && iso < '3000', 'must be in the years 1900 to 2999')
 
 const now = instant.transform(iso => new Date(iso))
