@@ -53,7 +53,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.config.js', ...TESTS],
+    files: ['reader/**/*.test.js', 'server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.config.js', ...TESTS],
     languageOptions: { globals: globals.node },
     // Only code that Metro bundles has to name each variable in full.
     rules: { 'expo/no-env-var-destructuring': 'off' },

@@ -4,7 +4,7 @@ import { accountRoutes } from './accounts/routes.js'
 import { sweepCounters } from './database/counters.js'
 import { answerError, ApiError } from './http/errors.js'
 import { loggerOptions } from './http/log.js'
-import { readerRoutes } from './reader/routes.js'
+import { readerRoutes } from './reading/routes.js'
 
 const SWEEP_EVERY_MS = 60_000
 

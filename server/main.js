@@ -1,7 +1,7 @@
 import { buildApp } from './app.js'
 import { openDatabase } from './database/open.js'
-import { createModelReader } from './reader/model/index.js'
-import { rulesReader } from './reader/rules/index.js'
+import { createModelReader } from './reading/model/index.js'
+import { rulesReader } from 'commitment-reader'
 import { readSettings } from './settings.js'
 
 try {

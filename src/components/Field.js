@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TextInput, useTheme } from 'react-native-paper'
-import { lengthOf } from '../domain/text'
+import { lengthOf } from 'commitment-reader/wording'
 import { radius, space, TOUCH_TARGET } from '../theme/tokens'
 import Hint from './Hint'
 

@@ -1,4 +1,4 @@
-import { lengthOf } from './text'
+import { lengthOf } from 'commitment-reader/wording'
 
 export const PASSWORD_LENGTH = { min: 8, max: 256 }
 

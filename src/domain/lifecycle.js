@@ -1,6 +1,7 @@
+import { oneLine, shorten } from 'commitment-reader/wording'
 import { afterQuietHours } from './quietHours'
 import { firstCheckinAt } from './schedule'
-import { isBlank, MAX_LENGTH, oneLine, shorten } from './text'
+import { isBlank, MAX_LENGTH } from './text'
 import { DAY, HOUR, toIso, toMs } from './time'
 
 /*

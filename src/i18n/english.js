@@ -1,6 +1,6 @@
 export default {
   appName: 'Commitment Tracker',
-  question: 'Did you {{task}}?',
+  question: { plain: 'Did you {{task}}?', quoted: 'Did you take care of “{{task}}”?' },
   notification: { hidden: 'Commitment check-in', channel: 'Check-ins' },
   common: {
     back: 'Back',

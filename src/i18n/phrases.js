@@ -1,4 +1,4 @@
-import { asTask } from '../domain/text'
+import { taskOf } from 'commitment-reader/wording'
 import { DAY, HOUR, MINUTE, toMs } from '../domain/time'
 import i18n from '.'
 
@@ -12,7 +12,10 @@ export const dotted = (...parts) => capitalised(parts.filter(Boolean).join(' · 
 // Right-to-left words are set apart, or they would pull the words and marks around them out of order.
 const isolated = text => (/[\u0590-\u08ff]/.test(text) ? `\u2068${text}\u2069` : text)
 
-export const questionFor = title => t('question', { task: isolated(asTask(title)) })
+export function questionFor(title) {
+  const { task, opensWithVerb } = taskOf(title)
+  return t(opensWithVerb ? 'question.plain' : 'question.quoted', { task: isolated(task) })
+}
 
 /** A length of time in the one unit that people would say it in. */
 export function spanOf(ms) {

@@ -23,5 +23,5 @@ test.each([
 })
 
 test('right-to-left words are set apart inside the question', () => {
-  expect(questionFor('להתקשר')).toBe('Did you \u2068להתקשר\u2069?')
+  expect(questionFor('להתקשר')).toBe('Did you take care of “\u2068להתקשר\u2069”?')
 })

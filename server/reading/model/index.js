@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon'
-import { dayWithoutTime } from '../rules/dayWithoutTime.js'
+import { dayWithoutTime } from 'commitment-reader/dayWithoutTime'
 import { createChat } from './chat.js'
 import { parseQuestion, replyQuestion } from './questions.js'
 

@@ -10,6 +10,7 @@ export const TASK_VERBS =
   plan play post practise prep prepare present print publish put read record refill register remember remind
   renew repair reply reschedule reserve respond return review ring run schedule see sell send set share ship
   show sign sleep sort speak start stop study submit switch take talk teach tell text thank tidy transfer treat
-  try turn txt update upload visit wake walk wash watch water wish wrap write`)
+  try turn txt update upload visit wake walk wash watch water wish wrap write
+  e-mail qa whatsapp`)
 
 export const TASK_VERB = anyOf([...TASK_VERBS].join(', '))
