@@ -1,37 +1,16 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
-import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose'
+import { generateKeyPair, UnsecuredJWT } from 'jose'
 import { sweepCounters } from '../database/counters.js'
-import { sendJson, startApp, startStandIn } from '../testing/app.js'
 import { assertError, statusesOf, times } from '../testing/client.js'
+import { signedBy, startWithPlatforms } from '../testing/platforms.js'
 
-const BOTH = { APPLE_BUNDLE_ID: 'com.example.tracker', GOOGLE_WEB_CLIENT_ID: 'web-client' }
-const CLAIMS = {
-  apple: { iss: 'https://appleid.apple.com', aud: BOTH.APPLE_BUNDLE_ID, sub: 'person-1' },
-  google: { iss: 'https://accounts.google.com', aud: BOTH.GOOGLE_WEB_CLIENT_ID, sub: 'person-1' },
-}
-const [providerKeys, otherKeys] = await Promise.all(times(2, () => generateKeyPair('RS256')))
-const keySet = { keys: [{ ...(await exportJWK(providerKeys.publicKey)), kid: 'current' }] }
-
-const signedBy = (keys, kid) => claims =>
-  new SignJWT(claims).setProtectedHeader({ alg: 'RS256', kid }).sign(keys.privateKey)
-
-async function start(t, { env = BOTH, keysStatus } = {}) {
-  const keysUrl = await startStandIn(t, (request, response) => sendJson(response, keySet, keysStatus))
-  const api = await startApp(t, { env, keysUrl })
-  const send = body => api.call('POST', '/auth/platform', { body })
-  async function credential(provider, claims, sign = signedBy(providerKeys, 'current')) {
-    const nonce = randomUUID()
-    const exp = Math.floor(api.clock() / 1000) + 600
-    return { provider, nonce, identityToken: await sign({ ...CLAIMS[provider], exp, nonce, ...claims }) }
-  }
-  return { ...api, send, credential, signInWith: (...args) => credential(...args).then(send) }
-}
+const otherKeys = await generateKeyPair('RS256')
 
 for (const provider of ['apple', 'google']) {
   test(`${provider}: the first sign-in creates the account and the next finds it`, async t => {
-    const api = await start(t)
+    const api = await startWithPlatforms(t)
     const first = await api.signInWith(provider, { email: 'Ada@gmail.com', email_verified: 'true' })
     const second = await api.signInWith(provider)
     assert.equal(first.body.user.email, 'ada@gmail.com')
@@ -40,7 +19,7 @@ for (const provider of ['apple', 'google']) {
   })
 
   test(`${provider}: signature, issuer, audience, expiry, subject and nonce are checked`, async t => {
-    const api = await start(t)
+    const api = await startWithPlatforms(t)
     const badClaims = [
       { iss: 'https://example.com' },
       { aud: 'another-app' },
@@ -63,7 +42,7 @@ for (const provider of ['apple', 'google']) {
 }
 
 test('a nonce works once, for as long as its token is accepted', async t => {
-  const api = await start(t)
+  const api = await startWithPlatforms(t)
   const credential = await api.credential('apple')
   assert.deepEqual(await statusesOf(times(3, () => api.send(credential))), [200, 401, 401])
   api.passMinutes(10.5)
@@ -72,7 +51,7 @@ test('a nonce works once, for as long as its token is accepted', async t => {
 })
 
 test('accounts are never linked by e-mail', async t => {
-  const api = await start(t)
+  const api = await startWithPlatforms(t)
   const claims = { email: 'ada@gmail.com', email_verified: true }
   const sessions = [
     await api.signInWith('apple', claims),
@@ -83,7 +62,7 @@ test('accounts are never linked by e-mail', async t => {
 })
 
 test('an e-mail is kept only if the provider vouches for it', async t => {
-  const api = await start(t)
+  const api = await startWithPlatforms(t)
   const email = 'ada@example.com'
   for (const [provider, claims, expected] of [
     ['apple', {}, null],
@@ -97,12 +76,12 @@ test('an e-mail is kept only if the provider vouches for it', async t => {
 })
 
 test('a provider that is unknown or not set up is refused', async t => {
-  const api = await start(t, { env: {} })
+  const api = await startWithPlatforms(t, { env: {} })
   assertError(await api.signInWith('apple'), 400, 'invalid_input', /not set up/)
   assertError(await api.signInWith('other'), 400, 'invalid_input', /apple or google/)
 })
 
 test("keys that cannot be fetched are the provider's failure", async t => {
-  const api = await start(t, { keysStatus: 503 })
+  const api = await startWithPlatforms(t, { keysStatus: 503 })
   assertError(await api.signInWith('google'), 502, 'provider_failed')
 })

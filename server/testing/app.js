@@ -7,12 +7,13 @@ import { readSettings } from '../settings.js'
 import { clientFor } from './client.js'
 import { emptyDatabase } from './database.js'
 
-/** The API in this process, on an empty database, with a clock that moves only when told to. */
-export async function startApp(t, { env, reader = rulesReader, keysUrl = 'http://127.0.0.1/unused' } = {}) {
+/** The API in this process, on an empty database unless `env` names one, with a clock that moves only when told to. */
+export async function startApp(t, options = {}) {
+  const { env, reader = rulesReader, keysUrl = 'http://127.0.0.1/unused', startAt = Date.now() } = options
   const settings = readSettings({ PORT: '0', ...(await emptyDatabase()), ...env })
   for (const platform of Object.values(settings.platforms)) platform.keysUrl = keysUrl
 
-  let now = Date.now()
+  let now = startAt
   const clock = () => now
   const log = []
   const db = await openDatabase(settings.database)
@@ -20,7 +21,7 @@ export async function startApp(t, { env, reader = rulesReader, keysUrl = 'http:/
   t.after(() => app.close().then(() => db.destroy()))
 
   const passMinutes = minutes => (now += minutes * 60_000)
-  return { ...clientFor(await app.listen(settings.listen)), db, log, clock, passMinutes }
+  return { ...clientFor(await app.listen(settings.listen)), db, settings, log, clock, passMinutes }
 }
 
 /** Serves a stand-in for another party on loopback, and returns its address. */

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { assertError } from '../testing/client.js'
+import { BOTH, startWithPlatforms } from '../testing/platforms.js'
+import { releasedDatabase } from '../testing/releasedDatabase.js'
+
+async function startOnFormat1(t) {
+  const { env, writtenAt, ...contents } = await releasedDatabase(1)
+  return { api: await startWithPlatforms(t, { env: { ...BOTH, ...env }, startAt: writtenAt }), ...contents }
+}
+
+test('every account of 1.0.0 signs in as the same user', async t => {
+  const { api, accounts } = await startOnFormat1(t)
+  api.passMinutes(15)
+  for (const { user, password, provider, subject } of Object.values(accounts)) {
+    const { body } = await (provider
+      ? api.signInWith(provider, { sub: subject })
+      : api.signIn(user.email, password))
+    assert.deepEqual(body.user, user)
+  }
+  assertError(await api.signUp(accounts.password.user.email), 409, 'email_taken')
+})
+
+test('its tokens work, and what it ended stays ended', async t => {
+  const { api, accounts, signedOutToken } = await startOnFormat1(t)
+  for (const { token } of Object.values(accounts)) assert.equal((await api.parse(token)).status, 200)
+
+  assertError(await api.parse(signedOutToken), 401, 'unauthorized')
+  assertError(await api.signIn('reset@example.com', 'long forgotten'), 401, 'wrong_password')
+  assertError(await api.signIn('deleted-last@example.com', 'gone for good'), 401, 'wrong_password')
+})
+
+test('its counters go on from where they were', async t => {
+  const { api, accounts } = await startOnFormat1(t)
+  assert.equal((await api.parse(accounts.password.token)).status, 200)
+  assertError(await api.parse(accounts.password.token), 429, 'rate_limited')
+
+  const { nonce, subject } = accounts.apple
+  const replayed = { ...(await api.credential('apple', { sub: subject, nonce })), nonce }
+  assertError(await api.send(replayed), 401, 'unauthorized')
+
+  const failures = api.db.selectFrom('counters').select('count').where('key', 'like', 'failures:%')
+  assert.deepEqual(await failures.execute(), [{ count: 10 }])
+})
+
+test('its accounts can be deleted, with their tokens', async t => {
+  const { api, accounts } = await startOnFormat1(t)
+  for (const { token } of Object.values(accounts)) {
+    assert.equal((await api.call('DELETE', '/account', { token })).status, 204)
+  }
+  for (const table of ['users', 'tokens']) {
+    assert.deepEqual(await api.db.selectFrom(table).selectAll().execute(), [])
+  }
+})
