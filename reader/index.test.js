@@ -45,7 +45,7 @@ it('keeps its contract for any text, time and zone', () => {
   const keepsContract = request => {
     const { title, forWhom, dueAt } = rulesReader.parse(request)
     const moved = rulesReader.reply({ ...request, commitment: { title, dueAt: request.now.toISOString() } })
-    assert.ok(title.length >= 1 && title.length <= 120)
+    assert.ok(title.length >= 1 && [...title].length <= 120)
     assert.ok(forWhom === null || forWhom.length <= 80)
     for (const due of [dueAt, moved.dueAt]) assert.ok(due === null || new Date(due) > request.now)
   }

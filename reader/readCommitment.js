@@ -1,8 +1,10 @@
 import { toWall } from './due/calendar.js'
 import { chooseDue } from './due/choose.js'
+import { dueFields } from './due/dueFields.js'
 import { resolve } from './due/resolve.js'
 import { ROLE } from './due/roles.js'
 import { findMentions } from './phrases/findMentions.js'
+import { dateOrder } from './phrases/regions.js'
 import { findPerson } from './task/forWhom.js'
 import { titleOf } from './task/title.js'
 import { withoutDue } from './task/withoutDue.js'
@@ -34,10 +36,10 @@ const followsLooseHour = (text, { said, used }) =>
   !said.partOfDay &&
   used.some(({ start }) => LOOSE_HOUR.test(text.slice(0, start)))
 
-function readDue(source, instant, zone) {
+function readDue(source, instant, zone, locale) {
   const { text, sourceSpan } = normalize(source)
   const now = toWall(instant, zone)
-  const mentions = findMentions(text, { now, zone, isReply: false })
+  const mentions = findMentions(text, { now, order: dateOrder(locale, zone), isReply: false })
   const choice = chooseDue(mentions, now)
   if (!choice) return { due: null, spans: [], inDoubt: false }
 
@@ -57,15 +59,16 @@ function confidenceOf(hasTask, { due, inDoubt }) {
   return due ? CONFIDENCE.date : CONFIDENCE.nothing
 }
 
-export function readCommitment({ text, now, timezone }) {
+export function readCommitment({ text, now, timezone, locale }) {
   const source = tidy(text)
-  const reading = readDue(source, now, timezone)
+  const reading = readDue(source, now, timezone, locale)
   const words = withoutDue(isShouted(source) ? lowerInPlace(source) : source, reading.spans)
   const title = titleOf(words)
   return {
     title: title || 'Follow up',
     forWhom: findPerson(words),
-    dueAt: reading.due?.toISOString() ?? null,
+    ...dueFields(reading.due),
+    repeats: /\b(?:every|daily|weekly|monthly)\b/i.test(source),
     confidence: confidenceOf(!NO_TASK.test(title) && !QUESTION.test(source), reading),
   }
 }

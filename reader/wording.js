@@ -1,4 +1,4 @@
-import { TASK_VERBS } from './task/verbs.js'
+import { opensWithVerb } from './task/verbs.js'
 
 // What the app and the reader both do to a title. The app loads this at launch, so it imports no date parser.
 
@@ -47,6 +47,5 @@ function asTask(title) {
 /** How a title goes into the question: `{ task, opensWithVerb }`. Without a verb, `task` is quoted as typed. */
 export function taskOf(title) {
   const task = asTask(title)
-  const opensWithVerb = TASK_VERBS.has(task.split(' ', 1)[0].toLowerCase())
-  return { task: opensWithVerb ? task : title, opensWithVerb }
+  return opensWithVerb(task) ? { task, opensWithVerb: true } : { task: title, opensWithVerb: false }
 }

@@ -1,7 +1,7 @@
+import { rulesReader } from 'commitment-reader'
 import { buildApp } from './app.js'
 import { openDatabase } from './database/open.js'
 import { createModelReader } from './reading/model/index.js'
-import { rulesReader } from 'commitment-reader'
 import { readSettings } from './settings.js'
 
 try {
@@ -10,10 +10,15 @@ try {
   const db = await openDatabase(settings.database)
   const app = buildApp({ db, reader, settings })
   app.addHook('onClose', () => db.destroy())
+  const closing = new AbortController()
+  app.addHook('preClose', async () => closing.abort())
 
   const address = await app.listen(settings.listen)
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.close())
   console.log(`Server listening at ${address} (reader: ${reader.name})`)
+  reader.warmUp?.(closing.signal).catch(err => {
+    if (!closing.signal.aborted) app.log.error({ err }, 'the model did not warm up')
+  })
 } catch (error) {
   console.error(`The server could not start: ${error.message || error.code}`)
   process.exit(1)

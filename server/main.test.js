@@ -27,11 +27,16 @@ test('it prints one line, and accounts and tokens outlive a restart', async t =>
 
 test('SIGTERM lets a request in progress finish, and hangs up after it', async t => {
   let modelAsked
-  const held = new Promise(resolve => (modelAsked = resolve))
+  const nextQuestion = () => new Promise(resolve => (modelAsked = resolve))
+  const warmUp = nextQuestion()
   const AI_BASE_URL = await startStandIn(t, (request, response) => modelAsked(response))
   const server = await startServer(t, { ...(await emptyDatabase()), AI_BASE_URL, AI_MODEL: 'small' })
   assert.match(server.banner, /reader: model small/)
 
+  // It is never answered, and must not hold the server open.
+  await warmUp
+
+  const held = nextQuestion()
   const reading = server.parse(await server.newToken())
   const response = await held
   const stopped = server.stop('SIGTERM')

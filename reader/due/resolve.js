@@ -1,11 +1,12 @@
 import { dayWithoutTime } from '../dayWithoutTime.js'
-import { namesADay } from '../phrases/join.js'
+import { namesADay, namesATime } from '../phrases/join.js'
 import { toInstant, toWall } from './calendar.js'
 import { candidateDays, shifted } from './days.js'
 import { candidateTimes, timeInPart } from './times.js'
 
 const MINUTE = 60_000
-const plusMinutes = (instant, minutes) => new Date(instant.getTime() + Math.round(minutes * MINUTE))
+const plusMinutes = (instant, minutes) =>
+  new Date((Math.floor(instant.getTime() / MINUTE) + Math.ceil(minutes)) * MINUTE)
 
 /** Whether the phrase is an exact duration, which needs no zone. */
 export const isExactDelay = ({ shift, origin }) =>
@@ -44,7 +45,8 @@ function daysFor(said, { now, zone, firstDay }) {
 }
 
 /**
- * The instant that a phrase means, or null if that is past or does not exist.
+ * What a phrase means, as `{ instant, day }`, or null if that is past or does not exist. The instant is a whole
+ * minute, and `day` is the calendar date where the phrase names no time.
  *
  * `setting` has the `instant` of asking, the `zone`, `now` as wall time there and the normalized `text`. A reply
  * adds the commitment's `currentDue` instant, its `usualTime` of day and, if a bare time is on it, its `firstDay`.
@@ -53,7 +55,7 @@ export function resolve(said, setting) {
   const { instant } = setting
   if (isExactDelay(said)) {
     const due = exactDelay(said, setting)
-    return due > instant ? due : null
+    return due > instant ? { instant: due } : null
   }
   const zone = said.zone ?? ('timezoneOffset' in said ? said.timezoneOffset : setting.zone)
   const there = zone === setting.zone ? setting : { ...setting, now: toWall(instant, zone) }
@@ -61,9 +63,11 @@ export function resolve(said, setting) {
 
   // Minutes before or after a date need a clock time to count from.
   const minutes = said.origin !== 'date' || 'hour' in said ? (said.shift?.minutes ?? 0) : 0
+  const isWholeDay = !namesATime(said) && !said.shift?.minutes
   for (const wall of wallTimes(said, days, there)) {
     const due = plusMinutes(toInstant(wall, zone), minutes)
-    if (due > instant && due.getUTCFullYear() <= there.now.year + 50) return due
+    if (due > instant && due.getUTCFullYear() <= there.now.year + 50)
+      return { instant: due, day: isWholeDay ? wall.toISODate() : undefined }
   }
   return null
 }

@@ -1,7 +1,6 @@
 import { regex, surroundings } from '../text/patterns.js'
 import { COUNTS_SOMETHING, ENDS_PHRASE, MONTH, WEEKDAY } from '../text/vocabulary.js'
 import { OWN_PHRASE } from './parser.js'
-import { isIn } from './regions.js'
 
 const DATE_CUE = regex`\b(?:on|by|before|until|due|for|${WEEKDAY},?) $`
 const HAS_MONTH = regex`${MONTH}`
@@ -29,11 +28,10 @@ function checkClock(result, { before, after }) {
   return true
 }
 
-function checkNumericDate(result, { before, after }, { zone }) {
+function checkNumericDate(result, { before, after }, { order }) {
   const [first, second, year] = result.text.split(/\D/).map(Number)
   if (/[a-z]$|\d[.:]$/.test(before) || /^\.\d/.test(after)) return false
-  if (first <= 12 && second <= 12 && first !== second && isIn('unknown', zone))
-    result.start.assign('doubt', true)
+  if (first <= 12 && second <= 12 && first !== second && !order) result.start.assign('doubt', true)
   if (year !== undefined) return true
   const looksLikeAFraction = first < second && second <= 4
   if (DATE_CUE.test(before))

@@ -1,3 +1,4 @@
+import { IANAZone } from 'luxon'
 import { regex } from '../text/patterns.js'
 import { parser } from './parser.js'
 
@@ -15,12 +16,14 @@ const ZONES_BY_NAME = Object.entries({
   'Australia/Sydney': 'aest aedt',
 }).flatMap(([zone, names]) => names.split(' ').map(name => [name, zone]))
 
-const ZONES_BY_CITY = Intl.supportedValuesOf('timeZone').map(zone => [
-  zone.split('/').at(-1).replaceAll('_', ' ').toLowerCase(),
-  zone,
-])
+const ZONES = new Map(ZONES_BY_NAME)
+const AREAS = ['Europe', 'America', 'Asia', 'Australia', 'Africa', 'Pacific']
 
-const ZONES = new Map([...ZONES_BY_CITY, ...ZONES_BY_NAME])
+function zoneOfCity(city) {
+  const name = city.replace(/\b[a-z]/g, letter => letter.toUpperCase()).replace(' ', '_')
+  return AREAS.map(area => `${area}/${name}`).find(zone => IANAZone.isValidZone(zone))
+}
+
 const ABBREVIATION = ZONES_BY_NAME.map(([name]) => name).filter(name => /(?:t|c|ern)$/.test(name))
 
 const AFTER_A_CLOCK = String.raw`(?<=(?:\d:\d\d(?:[ap]m)?|noon) )`
@@ -35,7 +38,8 @@ export const namedZoneParsers = [
         : { zone: offset ? `UTC${offset}` : ZONES.get(name) },
   ),
   parser(regex`${AFTER_A_CLOCK}((?:[a-z]+ )?[a-z]+) time\b`, ([, place]) => {
-    if (ZONES.has(place)) return { zone: ZONES.get(place) }
-    return /^(?:their|his|her|your)$/.test(place) ? { doubt: true } : null
+    if (/\b(?:my|our|local|this|next|in|on|for|to|the|and|a)\b/.test(place)) return null
+    const zone = ZONES.get(place) ?? zoneOfCity(place)
+    return zone ? { zone } : { doubt: true }
   }),
 ]

@@ -1,6 +1,5 @@
-import { TASK_VERB } from '../task/verbs.js'
 import { anyOf, regex } from '../text/patterns.js'
-import { DAY_WORD, LINKING_WORD } from '../text/vocabulary.js'
+import { DAY_WORD, LINKING_WORD, TASK_VERB } from '../text/vocabulary.js'
 import { signalOf } from './signals.js'
 import { plainWording } from './wording.js'
 

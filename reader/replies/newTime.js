@@ -2,6 +2,7 @@ import { toWall } from '../due/calendar.js'
 import { chooseDue } from '../due/choose.js'
 import { isExactDelay, resolve } from '../due/resolve.js'
 import { findMentions } from '../phrases/findMentions.js'
+import { dateOrder } from '../phrases/regions.js'
 import { regex } from '../text/patterns.js'
 import { MOVE_VERB } from '../text/vocabulary.js'
 import { CLAUSE_BREAK } from './action.js'
@@ -32,19 +33,20 @@ function isOffered(mention) {
 
 const KEEPS_THE_DAY = regex`\b(?:${MOVE_VERB}|make (?:it|that)|instead|later|earlier|back|forward)\b`
 
-function commitmentSetting(dueAt, zone, text) {
+function commitmentSetting({ dueAt, dueDay }, zone, text) {
   const currentDue = new Date(dueAt ?? Number.NaN)
   if (Number.isNaN(currentDue.getTime())) return {}
   const wall = toWall(currentDue, zone)
   const firstDay = KEEPS_THE_DAY.test(text) ? wall.startOf('day') : undefined
-  return { currentDue, usualTime: { hour: wall.hour, minute: wall.minute }, firstDay }
+  const usualTime = dueDay ? undefined : { hour: wall.hour, minute: wall.minute }
+  return { currentDue, usualTime, firstDay }
 }
 
 /** "Later today" cannot mean the time that the commitment is already due at, so it is read from then on. */
 function resolveAsAChange(said, setting) {
   const { currentDue, zone, now } = setting
   const due = resolve(said, setting)
-  if (!due || 'hour' in said || due.getTime() !== currentDue?.getTime()) return due
+  if (!due || 'hour' in said || due.instant.getTime() !== currentDue?.getTime()) return due
   const dueWall = toWall(currentDue, zone)
   return dueWall.hasSame(now, 'day') ? resolve(said, { ...setting, instant: currentDue, now: dueWall }) : due
 }
@@ -53,15 +55,20 @@ function resolveAsAChange(said, setting) {
  * The new time that a normalized reply offers, as `{ due, rest }`, or null. `rest` is the rest of its clause.
  * `due` is null where the time is unclear, or needs a zone and there is none.
  */
-export function findNewTime(text, { dueAt, instant, timezone }) {
+export function findNewTime(text, { commitment, instant, timezone, locale }) {
   const zone = timezone ?? 'UTC'
   const now = toWall(instant, zone)
-  const choice = chooseDue(findMentions(text, { now, zone, isReply: true }).filter(isOffered), now)
+  const choice = chooseDue(
+    findMentions(text, { now, order: dateOrder(locale, zone), isReply: true }).filter(isOffered),
+    now,
+  )
   if (!choice) return null
 
   const { said, used, hasRival } = choice
   const isClear = !hasRival && !said.doubt && (timezone || isExactDelay(said))
-  const setting = { instant, zone, now, text, ...commitmentSetting(dueAt, zone, text) }
+  const setting = { instant, zone, now, text, ...commitmentSetting(commitment, zone, text) }
   const rest = clauseAround(used[0]).join(' ')
-  return { due: isClear ? resolveAsAChange(said, setting) : null, rest }
+  const due = isClear ? resolveAsAChange(said, setting) : null
+  // A commitment keeps its kind: one that is due at a time is never moved to a whole day.
+  return { due: due && !commitment.dueDay ? { instant: due.instant } : due, rest }
 }

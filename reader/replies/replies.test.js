@@ -78,6 +78,10 @@ it('gives only exact delays without a zone', () => {
   const now = new Date('2027-03-10T11:20:00Z')
   const read = text =>
     rulesReader.reply({ text, commitment: { title: 'Stretch', dueAt: now.toISOString() }, now })
-  assert.deepEqual(read('in 2 hours'), { action: 'reschedule', dueAt: '2027-03-10T13:20:00.000Z' })
-  assert.deepEqual(read('Friday 10am'), { action: 'reschedule', dueAt: null })
+  assert.deepEqual(read('in 2 hours'), {
+    action: 'reschedule',
+    dueAt: '2027-03-10T13:20:00.000Z',
+    dueDay: null,
+  })
+  assert.deepEqual(read('Friday 10am'), { action: 'reschedule', dueAt: null, dueDay: null })
 })

@@ -1,8 +1,8 @@
 import { anyOf, regex } from '../text/patterns.js'
-import { LINKING_WORD } from '../text/vocabulary.js'
+import { LINKING_WORD, TASK_VERB } from '../text/vocabulary.js'
 import { couldBeAName, personAt, splitIntoWords } from './names.js'
 import { FIRST_NAMES, ROLES } from './people.js'
-import { TASK_VERB, TASK_VERBS } from './verbs.js'
+import { TASK_VERBS } from './verbs.js'
 
 const MAX_LENGTH = 80
 

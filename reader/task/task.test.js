@@ -36,5 +36,5 @@ it('cuts a long title at a word', () => {
 })
 
 it('never cuts a title inside an emoji', () => {
-  assert.equal(parse('👩‍🚒'.repeat(40)).title, `${'👩‍🚒'.repeat(23)}…`)
+  assert.equal(parse('👩‍🚒'.repeat(50)).title, `${'👩‍🚒'.repeat(39)}…`)
 })

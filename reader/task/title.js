@@ -1,9 +1,8 @@
 import { anyOf, regex } from '../text/patterns.js'
 import { DETERMINER } from '../text/vocabulary.js'
+import { MAX_TITLE_LENGTH, shorten } from '../wording.js'
 import { withoutPreambles } from './preambles.js'
 import { TASK_VERBS } from './verbs.js'
-
-const MAX_LENGTH = 120
 
 const MEAL = anyOf('breakfast, brunch, lunch, dinner, supper, coffee, drinks')
 const OUTING =
@@ -38,18 +37,14 @@ function withVerb(task, words) {
   return verb ? `${verb} ${task.replace(COMMON_FIRST_WORD, word => word.toLowerCase())}` : task
 }
 
-function cutAtAWord(title) {
-  if (title.length <= MAX_LENGTH) return title
-  const lastSpace = title.lastIndexOf(' ', MAX_LENGTH - 1)
-  if (lastSpace > 0) return `${title.slice(0, lastSpace)}…`
-  const { index } = new Intl.Segmenter().segment(title).containing(MAX_LENGTH - 1)
-  return `${title.slice(0, index)}…`
-}
-
 /** The title for words that no longer hold the due time; empty if they name no task. */
 export function titleOf(words) {
   const task = withoutPreambles(words)
   return (
-    task && cutAtAWord(withVerb(task, words).replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase()))
+    task &&
+    shorten(
+      withVerb(task, words).replace(/^\p{Ll}(?!\p{Lu})/u, letter => letter.toUpperCase()),
+      MAX_TITLE_LENGTH,
+    )
   )
 }

@@ -22,7 +22,7 @@ function wordsBefore(text) {
 /** The user's words without the spans that gave the due time, or the words that lead into them. */
 export function withoutDue(text, spans) {
   let words = text
-  for (const { start, end, isLabel } of spans.toSorted((a, b) => b.start - a.start)) {
+  for (const { start, end, isLabel } of [...spans].sort((a, b) => b.start - a.start)) {
     const head = words.slice(0, start)
     const tail = words.slice(end).replace(TRAILS, '')
     // "Slides for Monday's meeting" becomes "slides for the meeting", and "my 3pm call" "my call".

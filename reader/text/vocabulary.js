@@ -1,4 +1,4 @@
-import { TASK_VERB } from '../task/verbs.js'
+import { TASK_VERBS } from '../task/verbs.js'
 import { anyOf, regex } from './patterns.js'
 
 // In chrono's order, where Sunday is 0.
@@ -14,6 +14,8 @@ export const ORDINAL = String.raw`\d{1,2}(?:st|nd|rd|th)`
 export const DAY_WORD = `(?:${WEEKDAY}|today|tomorrow|tonight)`
 export const PART_OF_DAY = anyOf('morning, afternoon, evening, night')
 export const DETERMINER = anyOf('the, a, an, my, our, your, his, her, their')
+
+export const TASK_VERB = `(?:${[...TASK_VERBS].join('|')})`
 
 export const MOVE_VERB = anyOf(`mov(?:e|ed|ing), push(?:ed|ing)?, reschedul(?:e|ed|ing), postpon(?:e|ed|ing),
   shift(?:ed)?, bump(?:ed)?, delay(?:ed)?, defer(?:red)?, chang(?:e|ed), rearranged?, extend(?:ed)?, snooze`)

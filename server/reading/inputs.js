@@ -14,11 +14,21 @@ const timezone = string
   .transform(canonicalZone)
   .refine(Boolean, 'must be an IANA zone name or an offset such as UTC+1')
 
-export const parseInput = object({ text, now, timezone })
+// It only settles 4/5, which the zone can do too, so an odd one is dropped and not refused.
+const locale = z
+  .string()
+  .regex(/^[a-z]{2,3}(?:[-_][a-z\d]{1,8}){0,10}$/i)
+  .optional()
+  .catch(undefined)
+
+const dueDay = z.iso.date('must be a day like 2027-01-06').nullish()
+
+export const parseInput = object({ text, now, timezone, locale })
 
 export const replyInput = object({
   text,
-  commitment: object({ title: text, dueAt: instant }),
+  commitment: object({ title: text, dueAt: instant, dueDay }),
   now: now.optional(),
   timezone: timezone.optional(),
+  locale,
 })

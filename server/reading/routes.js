@@ -6,10 +6,11 @@ import { parseInput, replyInput } from './inputs.js'
 
 /* A reader is { name, parse, reply }. Its functions may be async:
 
-  parse({ text, now, timezone }) -> { title, forWhom, dueAt, confidence }
-  reply({ text, commitment: { title, dueAt }, now, timezone }) -> { action, dueAt }
+  parse({ text, now, timezone, locale }) -> { title, forWhom, dueAt, dueDay, repeats, confidence }
+  reply({ text, commitment: { title, dueAt, dueDay }, now, timezone, locale }) -> { action, dueAt, dueDay }
 
-now is a Date, dueAt an ISO instant or null, and timezone a name that Luxon accepts. A reply may have no zone.
+now is a Date, dueAt an ISO instant or null, and timezone a name that Luxon accepts. dueDay is a date like
+2027-01-06 where a day is named with no time, else null. The locale may be missing, and so may a reply's zone.
 */
 
 export async function readerRoutes(app, { db, settings, clock, reader }) {

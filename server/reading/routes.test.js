@@ -12,11 +12,17 @@ test('the built-in reader answers a sentence and a reply', async t => {
   const token = await api.newToken()
 
   const { confidence, ...fields } = (await api.parse(token)).body
-  assert.deepEqual(fields, { title: 'Call mum', forWhom: 'mum', dueAt: '2027-01-10T18:00:00.000Z' })
+  assert.deepEqual(fields, {
+    title: 'Call mum',
+    forWhom: 'mum',
+    dueAt: '2027-01-10T18:00:00.000Z',
+    dueDay: null,
+    repeats: false,
+  })
   assert.ok(confidence >= 0.5)
 
   const reply = await api.reply(token, { ...SENTENCE, text: 'push to Friday 10am', commitment })
-  assert.deepEqual(reply.body, { action: 'reschedule', dueAt: '2027-01-08T10:00:00.000Z' })
+  assert.deepEqual(reply.body, { action: 'reschedule', dueAt: '2027-01-08T10:00:00.000Z', dueDay: null })
 })
 
 test("a two-field reply reaches the reader with the server's time, no zone and no extra field", async t => {
@@ -28,6 +34,26 @@ test("a two-field reply reaches the reader with the server's time, no zone and n
     extra: 1,
   })
   assert.deepEqual(reply.mock.calls[0].arguments, [{ text: 'done', commitment, now: new Date(api.clock()) }])
+})
+
+test('the locale decides 4/5, and an odd one leaves it to the zone', async t => {
+  const api = await startApp(t)
+  const token = await api.newToken()
+  const dayFor = async locale => (await api.parse(token, { text: 'Pay the levy by 4/5', locale })).body.dueDay
+  for (const locale of ['en-US', 'es_US', 'en-US-u-hc-h23']) assert.equal(await dayFor(locale), '2027-04-05')
+  for (const locale of [undefined, null, '', 'en', 'not a locale', 7, 'x'.repeat(900)])
+    assert.equal(await dayFor(locale), '2027-05-04')
+})
+
+test('a reply that names only a day keeps the kind of the commitment', async t => {
+  const api = await startApp(t)
+  const token = await api.newToken()
+  const move = dueDay =>
+    api.reply(token, { ...SENTENCE, text: 'Friday', commitment: { ...commitment, dueDay } })
+  const moved = (dueAt, dueDay) => ({ action: 'reschedule', dueAt, dueDay })
+  assert.deepEqual((await move(null)).body, moved('2027-01-08T18:00:00.000Z', null))
+  assert.deepEqual((await move('2027-01-06')).body, moved('2027-01-08T09:00:00.000Z', '2027-01-08'))
+  assertError(await move('2027-02-30'), 400, 'invalid_input', /^commitment.dueDay must/)
 })
 
 test('both endpoints need a token', async t => {

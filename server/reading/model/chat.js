@@ -17,14 +17,12 @@ export function createChat({ baseUrl, name, apiKey, timeoutMs = TIMEOUT_MS }) {
     maxRetries: 0,
   })
 
-  return async ({ instructions, answer }, data) => {
-    // The client's own timeout ends with the headers; a signal covers the body too.
-    const signal = AbortSignal.timeout(timeoutMs)
+  // The client's own timeout ends with the headers; a signal covers the body too.
+  return async ({ instructions, answer }, data, signal = AbortSignal.timeout(timeoutMs)) => {
     try {
       const completion = await client.chat.completions.create(
         {
           model: name,
-          temperature: 0,
           messages: [
             { role: 'system', content: instructions },
             { role: 'user', content: JSON.stringify(data) },

@@ -5,8 +5,6 @@ import { parseQuestion, replyQuestion } from './questions.js'
 
 const wallTime = local => local.toFormat('cccc yyyy-MM-dd HH:mm', { locale: 'en' })
 
-const instant = due => due?.toUTC().toISO() ?? null
-
 /** The model names wall time only. Zones, clock changes and defaults are settled here. */
 function dueTime({ date, time, inMinutes }, now, usualTime) {
   if (inMinutes) return now.plus({ minutes: inMinutes })
@@ -16,6 +14,15 @@ function dueTime({ date, time, inMinutes }, now, usualTime) {
   return [now, now.plus({ days: 1 })].map(day => read(`${day.toISODate()}T${time}`)).find(due => due > now)
 }
 
+const NO_DUE = { dueAt: null, dueDay: null }
+
+function dueFields(answer, now, usualTime) {
+  const due = dueTime(answer, now, usualTime)?.startOf('minute')
+  if (!(due > now)) return NO_DUE
+  const isWholeDay = !answer.time && !answer.inMinutes && !usualTime
+  return { dueAt: due.toUTC().toISO(), dueDay: isWholeDay ? answer.date : null }
+}
+
 /** A reader backed by the operator's chat-completions server. */
 export function createModelReader(model) {
   const ask = createChat(model)
@@ -23,24 +30,33 @@ export function createModelReader(model) {
   return {
     name: `model ${model.name}`,
 
-    async parse({ text, now, timezone }) {
+    /** Makes the model load. It waits until `signal` ends, since Ollama abandons a load when its client leaves. */
+    warmUp: signal => ask(parseQuestion, { text: 'Call mum at 6pm', now: 'Monday 2024-01-01 09:00' }, signal),
+
+    async parse({ text, now, timezone, locale }) {
       const local = DateTime.fromJSDate(now, { zone: timezone })
-      const answer = await ask(parseQuestion, { text, now: wallTime(local) })
-      const { title, forWhom, confidence } = answer
-      return { title, forWhom: forWhom || null, dueAt: instant(dueTime(answer, local)), confidence }
+      const answer = await ask(parseQuestion, { text, now: wallTime(local), locale })
+      const { title, forWhom, repeats, confidence } = answer
+      return { title, forWhom: forWhom || null, ...dueFields(answer, local), repeats, confidence }
     },
 
-    async reply({ text, commitment, now, timezone }) {
+    async reply({ text, commitment, now, timezone, locale }) {
       const zone = timezone ?? 'utc'
       const local = DateTime.fromJSDate(now, { zone })
       const due = DateTime.fromISO(commitment.dueAt, { zone })
       const { title } = commitment
-      const answer = await ask(replyQuestion, { text, title, due: wallTime(due), now: wallTime(local) })
-      if (answer.action !== 'reschedule') return { action: answer.action, dueAt: null }
+      const answer = await ask(replyQuestion, {
+        text,
+        title,
+        due: wallTime(due),
+        now: wallTime(local),
+        locale,
+      })
+      if (answer.action !== 'reschedule') return { action: answer.action, ...NO_DUE }
 
       const when = timezone ? answer : { inMinutes: answer.inMinutes }
-      const newDue = dueTime(when, local, { hour: due.hour, minute: due.minute })
-      return { action: 'reschedule', dueAt: newDue > local ? instant(newDue) : null }
+      const usualTime = commitment.dueDay ? undefined : { hour: due.hour, minute: due.minute }
+      return { action: 'reschedule', ...dueFields(when, local, usualTime) }
     },
   }
 }
