@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { signUpInput } from './accounts/inputs.js'
+import { resetInput } from './accounts/inputs.js'
 import { setPassword } from './accounts/users.js'
 import { openDatabase } from './database/open.js'
 import { readInput } from './http/input.js'
@@ -9,7 +9,7 @@ try {
   if (process.argv.length !== 3) throw new Error('Usage: npm run reset-password -- <e-mail>')
   // The password comes from the environment, since other users of a machine can list arguments.
   const chosen = process.env.NEW_PASSWORD
-  const credentials = readInput(signUpInput, {
+  const credentials = readInput(resetInput, {
     email: process.argv[2],
     password: chosen || randomBytes(12).toString('base64url'),
   })

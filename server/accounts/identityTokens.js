@@ -1,7 +1,7 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose'
 import { addToCounter, counterKeys } from '../database/counters.js'
 import { ApiError } from '../http/errors.js'
-import { email } from './inputs.js'
+import { existingEmail } from './inputs.js'
 
 const CLOCK_TOLERANCE_S = 60
 
@@ -57,7 +57,7 @@ export function createIdentityCheck({ db, clock, platforms }) {
     const uses = await addToCounter(db, counterKeys.nonce(nonce), now, acceptedUntil)
     if (uses.count > 1) throw refusal()
 
-    const trustedEmail = vouchesForEmail(claims) ? email.safeParse(claims.email).data : undefined
+    const trustedEmail = vouchesForEmail(claims) ? existingEmail.safeParse(claims.email).data : undefined
     return { provider, subject: claims.sub, email: trustedEmail ?? null }
   }
 }

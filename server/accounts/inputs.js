@@ -1,18 +1,23 @@
+import { isAddress } from 'commitment-reader/address'
 import { z } from 'zod'
 import { object, string, withLength } from '../http/input.js'
 
-const ADDRESS = /^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u
+// All that sign-up asked in 1.0.0. Accounts with such an address exist, and must still be found.
+const LOOSE_ADDRESS = /^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u
 
-export const email = string
-  .trim()
-  .toLowerCase()
-  .normalize()
-  .refine(text => text.length <= 254 && ADDRESS.test(text), 'must be an e-mail address')
+const emailThat = isValid =>
+  string.trim().toLowerCase().normalize().refine(isValid, 'must be an e-mail address')
 
-export const signUpInput = object({ email, password: withLength(string, 8, 256) })
+export const existingEmail = emailThat(text => text.length <= 254 && LOOSE_ADDRESS.test(text))
+
+const newPassword = withLength(string, 8, 256)
+
+export const signUpInput = object({ email: emailThat(isAddress), password: newPassword })
 
 // A password too short to exist is a wrong password, not a bad request.
-export const signInInput = object({ email, password: withLength(string, 1, 256) })
+export const signInInput = object({ email: existingEmail, password: withLength(string, 1, 256) })
+
+export const resetInput = object({ email: existingEmail, password: newPassword })
 
 export const platformInput = object({
   provider: z.enum(['apple', 'google'], 'must be apple or google'),

@@ -43,6 +43,8 @@ test('a bad e-mail or password is named', async t => {
     '',
     'ada',
     'ada@example',
+    'i@example.com,',
+    '<i@example.com>',
     'a b@example.com',
     'a\0@example.com',
     `${'a'.repeat(250)}@b.co`,

@@ -2,11 +2,16 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { assertError } from '../testing/client.js'
 import { BOTH, startWithPlatforms } from '../testing/platforms.js'
+import { run } from '../testing/process.js'
 import { releasedDatabase } from '../testing/releasedDatabase.js'
 
 async function startOnFormat1(t) {
   const { env, writtenAt, ...contents } = await releasedDatabase(1)
-  return { api: await startWithPlatforms(t, { env: { ...BOTH, ...env }, startAt: writtenAt }), ...contents }
+  return {
+    api: await startWithPlatforms(t, { env: { ...BOTH, ...env }, startAt: writtenAt }),
+    env,
+    ...contents,
+  }
 }
 
 test('every account of 1.0.0 signs in as the same user', async t => {
@@ -51,4 +56,13 @@ test('its accounts can be deleted, with their tokens', async t => {
   for (const table of ['users', 'tokens']) {
     assert.deepEqual(await api.db.selectFrom(table).selectAll().execute(), [])
   }
+})
+
+test('an address that sign-up now refuses can still have its password reset', async t => {
+  const { api, env, accounts } = await startOnFormat1(t)
+  const { user } = accounts.strayComma
+  assertError(await api.signUp(user.email), 400, 'invalid_input')
+
+  await run('resetPassword.js', { ...env, NEW_PASSWORD: 'my own choice' }, [user.email]).ended
+  assert.deepEqual((await api.signIn(user.email, 'my own choice')).body.user, user)
 })
