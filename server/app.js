@@ -1,12 +1,11 @@
 import cors from '@fastify/cors'
 import Fastify from 'fastify'
 import { accountRoutes } from './accounts/routes.js'
-import { sweepCounters } from './database/counters.js'
+import { checkDatabase } from './database/health.js'
 import { answerError, ApiError } from './http/errors.js'
 import { loggerOptions } from './http/log.js'
 import { readerRoutes } from './reading/routes.js'
-
-const SWEEP_EVERY_MS = 60_000
+import { scheduleUpkeep } from './upkeep.js'
 
 /** The whole API, not yet listening. The caller owns the database. */
 export function buildApp({ db, reader, settings, clock = Date.now, logStream = process.stderr }) {
@@ -27,13 +26,15 @@ export function buildApp({ db, reader, settings, clock = Date.now, logStream = p
     throw new ApiError('not_found', 'There is no such endpoint.')
   })
 
-  app.get('/health', () => ({ status: 'ok' }))
+  app.get('/health', async () => {
+    await checkDatabase(db, clock()).catch(cause => {
+      throw new ApiError('unavailable', 'The database is not working.', { cause })
+    })
+    return { status: 'ok' }
+  })
   app.register(accountRoutes, { db, settings, clock })
   app.register(readerRoutes, { db, settings, clock, reader })
-
-  const sweep = () => sweepCounters(db, clock()).catch(err => app.log.error({ err }, 'sweep failed'))
-  const sweeper = setInterval(sweep, SWEEP_EVERY_MS).unref()
-  app.addHook('preClose', async () => clearInterval(sweeper))
+  scheduleUpkeep(app, { db, clock })
 
   return app
 }

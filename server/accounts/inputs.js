@@ -11,11 +11,18 @@ const emailThat = isValid =>
 export const existingEmail = emailThat(text => text.length <= 254 && LOOSE_ADDRESS.test(text))
 
 const newPassword = withLength(string, 8, 256)
+const salt = withLength(string, 16, 128).nullish()
 
-export const signUpInput = object({ email: emailThat(isAddress), password: newPassword })
+export const signUpInput = object({ email: emailThat(isAddress), password: newPassword, salt })
 
-// A password too short to exist is a wrong password, not a bad request.
-export const signInInput = object({ email: existingEmail, password: withLength(string, 1, 256) })
+export const signInInput = object({
+  email: existingEmail,
+  // A password too short to exist is a wrong password, not a bad request.
+  password: withLength(string, 1, 256),
+  salt,
+  // Whatever a phone has kept here, its owner can still sign in.
+  deviceKey: string.optional().catch(undefined),
+})
 
 export const resetInput = object({ email: existingEmail, password: newPassword })
 

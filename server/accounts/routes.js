@@ -1,47 +1,38 @@
-import { counterKeys } from '../database/counters.js'
+import { QUICK_TO_REBUILD_BYTES, scrub } from '../database/scrub.js'
 import { ApiError } from '../http/errors.js'
 import { readInput } from '../http/input.js'
-import { createLimit } from '../http/limits.js'
 import { networkOf } from '../http/network.js'
+import { isKnownDevice } from './deviceKeys.js'
 import { createIdentityCheck } from './identityTokens.js'
 import { platformInput, signInInput, signUpInput } from './inputs.js'
-import { endSession, requireSession } from './tokens.js'
-import { deleteUser, findByPassword, signIn, signInWithIdentity, signUp } from './users.js'
+import { passwordProof } from './passwords.js'
+import { createSignInLimits } from './signInLimits.js'
+import { bearerToken, endSession, findSession, requireSession, unauthorized } from './tokens.js'
+import { deleteUser, findByPassword, hasDeletedAccount, signIn, signInWithIdentity, signUp } from './users.js'
+
+const withProof = async (session, { password, salt }) =>
+  salt ? { ...session, passwordProof: await passwordProof(password, salt) } : session
 
 export async function accountRoutes(app, { db, settings, clock }) {
   const checkIdentity = createIdentityCheck({ db, clock, platforms: settings.platforms })
-  const attempts = createLimit({
-    db,
-    clock,
-    max: settings.perMinute.auth,
-    message: 'Too many attempts from this address. Try again in a minute.',
-  })
-  const failures = createLimit({
-    db,
-    clock,
-    max: 10,
-    minutes: 15,
-    message: 'Too many failed sign-ins for this e-mail. Try again later.',
-  })
-  const limitedByAddress = {
-    onRequest: request => attempts.spend(counterKeys.address(networkOf(request.ip))),
-  }
+  const { guardSignIn, spendAttempt } = createSignInLimits({ db, clock, perMinute: settings.perMinute.auth })
+  const limitedByAddress = { onRequest: request => spendAttempt(networkOf(request.ip)) }
 
   app.post('/auth/signup', limitedByAddress, async (request, reply) => {
-    const session = await signUp(db, readInput(signUpInput, request.body), clock())
+    const input = readInput(signUpInput, request.body)
+    const session = await signUp(db, input, clock())
     if (!session) throw new ApiError('email_taken', 'This e-mail already has an account.')
-    return reply.code(201).send(session)
+    return reply.code(201).send(await withProof(session, input))
   })
 
-  app.post('/auth/login', limitedByAddress, async request => {
-    const credentials = readInput(signInInput, request.body)
-    const key = counterKeys.failedSignIns(credentials.email)
-    const user = await findByPassword(db, credentials)
-    // Judged after the slow hash, so that guesses sent all at once get no more answers than guesses in turn.
-    await (user ? failures.check(key) : failures.spend(key))
-    const session = user && (await signIn(db, user))
+  app.post('/auth/login', async request => {
+    const input = readInput(signInInput, request.body)
+    const knownDeviceKey = (await isKnownDevice(db, input)) ? input.deviceKey : undefined
+    const caller = { email: input.email, network: networkOf(request.ip), knownDeviceKey }
+    const user = await guardSignIn(caller, () => findByPassword(db, input))
+    const session = user && (await signIn(db, user, clock(), knownDeviceKey))
     if (!session) throw new ApiError('wrong_password', 'Wrong e-mail or password.')
-    return session
+    return withProof(session, input)
   })
 
   app.post('/auth/platform', limitedByAddress, async request => {
@@ -55,8 +46,15 @@ export async function accountRoutes(app, { db, settings, clock }) {
   })
 
   app.delete('/account', async (request, reply) => {
-    const session = await requireSession(db, request)
-    await deleteUser(db, session.user_id)
+    const token = bearerToken(request)
+    const session = await findSession(db, token)
+    if (session) await deleteUser(db, { id: session.user_id, token }, clock())
+    else if (!(await hasDeletedAccount(db, token, clock()))) throw unauthorized()
+
+    // The account is gone either way. The upkeep finishes what this leaves.
+    await scrub(db, { maxBytes: QUICK_TO_REBUILD_BYTES }).catch(err =>
+      request.log.error({ err }, 'scrub failed'),
+    )
     return reply.code(204).send()
   })
 }

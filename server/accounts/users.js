@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { counterKeys, deleteCounter } from '../database/counters.js'
+import {
+  addToCounter,
+  counterKeys,
+  deleteCounter,
+  deleteCountersUnder,
+  readCounter,
+} from '../database/counters.js'
+import { rememberDevice } from './deviceKeys.js'
 import { hashPassword, passwordMatches } from './passwords.js'
 import { endAllSessions, startSession } from './tokens.js'
 
@@ -12,6 +19,8 @@ Each change is one transaction that first writes the user's row, so that a sign-
 past a password reset or a deletion.
 */
 
+const DELETION_REPEATABLE_MS = 30 * 24 * 60 * 60_000
+
 const IDENTITY = ['provider', 'subject']
 const byEmail = email => where => where.and({ provider: 'password', subject: email })
 
@@ -21,17 +30,24 @@ const insertUser = (db, fields, now) =>
     .values({ id: randomUUID(), created_at: new Date(now).toISOString(), ...fields })
     .returningAll()
 
-const sessionForRow = (db, writeRow) =>
+const sessionForRow = (db, writeRow, start = startSession) =>
   db.transaction().execute(async trx => {
     const user = await writeRow(trx).executeTakeFirst()
-    return user && startSession(trx, user)
+    return user && start(trx, user)
   })
+
+const withDeviceKey = (now, knownKey) => async (trx, user) => ({
+  ...(await startSession(trx, user)),
+  deviceKey: await rememberDevice(trx, user.id, now, knownKey),
+})
 
 /** A session for the new user, or undefined if the e-mail is taken. */
 export async function signUp(db, { email, password }, now) {
   const fields = { provider: 'password', subject: email, email, password_hash: await hashPassword(password) }
-  return sessionForRow(db, trx =>
-    insertUser(trx, fields, now).onConflict(conflict => conflict.columns(IDENTITY).doNothing()),
+  return sessionForRow(
+    db,
+    trx => insertUser(trx, fields, now).onConflict(conflict => conflict.columns(IDENTITY).doNothing()),
+    withDeviceKey(now),
   )
 }
 
@@ -42,13 +58,16 @@ export async function findByPassword(db, { email, password }) {
 }
 
 /** A session, or undefined if the password changed or the user was deleted since `findByPassword`. */
-export const signIn = (db, { id, password_hash }) =>
-  sessionForRow(db, trx =>
-    trx
-      .updateTable('users')
-      .set({ password_hash })
-      .where(where => where.and({ id, password_hash }))
-      .returningAll(),
+export const signIn = (db, { id, password_hash }, now, knownDeviceKey) =>
+  sessionForRow(
+    db,
+    trx =>
+      trx
+        .updateTable('users')
+        .set({ password_hash })
+        .where(where => where.and({ id, password_hash }))
+        .returningAll(),
+    withDeviceKey(now, knownDeviceKey),
   )
 
 /** A session for a verified platform identity, whose account is created on first use. */
@@ -69,15 +88,20 @@ export async function setPassword(db, { email, password }) {
     const user = await update.returning('id').executeTakeFirst()
     if (!user) return false
     await endAllSessions(trx, user.id)
-    await deleteCounter(trx, counterKeys.failedSignIns(email))
+    await deleteCountersUnder(trx, counterKeys.failedSignIns(email))
     return true
   })
 }
 
-/** Tokens go with the row, by cascade. */
-export const deleteUser = (db, id) =>
+/** Tokens and device keys go with the row, by cascade. Only a digest of the `token` that asked is kept. */
+export const deleteUser = (db, { id, token }, now) =>
   db.transaction().execute(async trx => {
     const user = await trx.deleteFrom('users').where('id', '=', id).returningAll().executeTakeFirst()
     await deleteCounter(trx, counterKeys.reading(id))
-    if (user?.provider === 'password') await deleteCounter(trx, counterKeys.failedSignIns(user.email))
+    if (user?.provider === 'password') await deleteCountersUnder(trx, counterKeys.failedSignIns(user.email))
+    await addToCounter(trx, counterKeys.deletion(token), now, now + DELETION_REPEATABLE_MS)
   })
+
+/** Whether this token deleted its account lately. A phone that lost the answer asks again. */
+export const hasDeletedAccount = async (db, token, now) =>
+  Boolean(await readCounter(db, counterKeys.deletion(token), now))

@@ -1,14 +1,19 @@
 import { sql } from 'kysely'
 import { digest } from './digest.js'
 
-/* Counters that expire, shared by every instance: rate limits and used nonces.
+/* Counters that expire, shared by every instance: rate limits, used nonces and answered deletions.
 
 A row is { key, count, expires_at }, with expires_at in ms since the epoch.
 */
 
 export const counterKeys = {
   address: network => `address:${digest(network)}`,
+  knownDevicesAt: network => `devices:${digest(network)}`,
   failedSignIns: email => `failures:${digest(email)}`,
+  failedSignInsFrom: (email, source) => `${counterKeys.failedSignIns(email)}:${digest(source)}`,
+  // Not the token's own digest, which an older backup ties to the user.
+  deletion: token => `deletion:${digest(`deletion:${token}`)}`,
+  health: 'health',
   nonce: nonce => `nonce:${digest(nonce)}`,
   reading: userId => `reading:${userId}`,
 }
@@ -34,5 +39,12 @@ export const readCounter = (db, key, now) =>
     .executeTakeFirst()
 
 export const deleteCounter = (db, key) => db.deleteFrom('counters').where('key', '=', key).execute()
+
+/** Deletes every counter whose key starts with `prefix`. */
+export const deleteCountersUnder = (db, prefix) =>
+  db
+    .deleteFrom('counters')
+    .where(sql`substr(key, 1, ${prefix.length})`, '=', prefix)
+    .execute()
 
 export const sweepCounters = (db, now) => db.deleteFrom('counters').where('expires_at', '<=', now).execute()

@@ -66,3 +66,11 @@ test('an address that sign-up now refuses can still have its password reset', as
   await run('resetPassword.js', { ...env, NEW_PASSWORD: 'my own choice' }, [user.email]).ended
   assert.deepEqual((await api.signIn(user.email, 'my own choice')).body.user, user)
 })
+
+test('its accounts get device keys', async t => {
+  const { api, accounts } = await startOnFormat1(t)
+  const { user, password } = accounts.password
+  const { deviceKey } = (await api.signIn(user.email, password)).body
+  const again = await api.call('POST', '/auth/login', { body: { email: user.email, password, deviceKey } })
+  assert.deepEqual([typeof deviceKey, again.body.deviceKey], ['string', deviceKey])
+})

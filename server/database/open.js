@@ -1,18 +1,11 @@
-import { Kysely, Migrator, PostgresDialect } from 'kysely'
-import pg from 'pg'
+import { Kysely, Migrator } from 'kysely'
 import * as accounts from './migrations/001-accounts.js'
+import * as devicesAndErasure from './migrations/002-devices-and-erasure.js'
+import { postgresDialect } from './postgres.js'
 import { sqliteDialect } from './sqlite.js'
 
 // Applied in order of name. A released migration is never edited: add the next one.
-const migrations = { '001-accounts': accounts }
-
-function postgresDialect(connectionString) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 })
-  // A dropped connection fails its own query and is replaced. Unheard, these events would end the process.
-  const ignore = () => {}
-  pool.on('error', ignore).on('connect', client => client.on('error', ignore))
-  return new PostgresDialect({ pool })
-}
+const migrations = { '001-accounts': accounts, '002-devices-and-erasure': devicesAndErasure }
 
 /** Opens PostgreSQL at `url`, or else SQLite in `directory`, and brings its tables up to date. */
 export async function openDatabase({ url, directory }) {

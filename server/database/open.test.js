@@ -20,8 +20,9 @@ async function reopenAfter(statement) {
 test('a migration that was cut short before it was recorded runs again', async t => {
   const db = await reopenAfter(sql`delete from kysely_migration`)
   t.after(() => db.destroy())
-  assert.deepEqual(await db.selectFrom('kysely_migration').select('name').execute(), [
+  assert.deepEqual(await db.selectFrom('kysely_migration').select('name').orderBy('name').execute(), [
     { name: '001-accounts' },
+    { name: '002-devices-and-erasure' },
   ])
 })
 

@@ -1,24 +1,50 @@
 import { mkdirSync } from 'node:fs'
 import { join } from 'node:path'
-import { SqliteDialect } from 'kysely'
+import { SqliteAdapter, SqliteDialect } from 'kysely'
 import Database from 'libsql'
+
+export const BUSY_TIMEOUT_MS = 5000
+
+export const isSqlite = db => db.getExecutor().adapter instanceof SqliteAdapter
+
+// After some failures, such as a full disk, SQLite has rolled back already. Asking again would fail, and
+// that error would replace the cause.
+function rollBack(connection) {
+  if (connection.inTransaction) connection.exec('rollback')
+}
+
+const COMMANDS = new Map([
+  ['begin', connection => connection.exec('begin immediate')],
+  ['commit', connection => connection.exec('commit')],
+  ['rollback', rollBack],
+  ['vacuum', connection => connection.exec('vacuum')],
+])
+
+function whileLocked(connection, write) {
+  if (connection.inTransaction) return write()
+  connection.exec('begin immediate')
+  try {
+    const result = write()
+    connection.exec('commit')
+    return result
+  } catch (error) {
+    rollBack(connection)
+    throw error
+  }
+}
 
 /* libsql cannot reset a prepared statement that has met another process's lock. It stays in progress, and
 later writes then report success without committing. So the lock is always taken first, by exec(), which
 fails cleanly. */
 function prepareLockingFirst(connection, sql) {
-  if (sql === 'begin') return { run: () => connection.exec('begin immediate') ?? {} }
+  if (COMMANDS.has(sql)) return { run: () => COMMANDS.get(sql)(connection) ?? {} }
   const statement = connection.prepare(sql)
   if (sql.startsWith('select')) return statement
 
-  const locked = execute => {
-    const inOwnTransaction = connection.transaction(execute).immediate
-    return parameters => (connection.inTransaction ? execute(parameters) : inOwnTransaction(parameters))
-  }
   return {
     reader: statement.reader,
-    all: locked(parameters => statement.all(parameters)),
-    run: locked(parameters => statement.run(parameters)),
+    all: parameters => whileLocked(connection, () => statement.all(parameters)),
+    run: parameters => whileLocked(connection, () => statement.run(parameters)),
   }
 }
 
@@ -26,15 +52,18 @@ export function sqliteDialect(directory) {
   mkdirSync(directory, { recursive: true, mode: 0o700 })
   const connection = new Database(join(directory, 'server.db'))
   connection.exec(`
-    pragma busy_timeout = 5000;
+    pragma busy_timeout = ${BUSY_TIMEOUT_MS};
     pragma journal_mode = wal;
     pragma synchronous = normal;
     pragma foreign_keys = on;
+    pragma secure_delete = on;
   `)
 
   // Kysely prepares each query anew, which costs as much as running it. The server has a fixed set of them.
   const statements = new Map()
   function prepare(sql) {
+    // Some pragmas act as they are prepared, and some refuse a transaction.
+    if (sql.startsWith('pragma')) return connection.prepare(sql)
     if (!statements.has(sql)) statements.set(sql, prepareLockingFirst(connection, sql))
     return statements.get(sql)
   }

@@ -9,6 +9,7 @@ const STATUS = {
   internal: 500,
   model_failed: 502,
   provider_failed: 502,
+  unavailable: 503,
   model_timeout: 504,
 }
 
@@ -35,5 +36,5 @@ export function answerError(error, request, reply) {
   const status = STATUS[code]
   if (status >= 500) request.log.error({ route: request.routeOptions.url, code, err: cause }, message)
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds)
-  reply.code(status).send({ error: { code, message } })
+  reply.code(status).send({ error: { code, message, retryAfterSeconds } })
 }

@@ -13,11 +13,17 @@ export function createLimit({ db, clock, max, minutes = 1, message }) {
       const counter = await addToCounter(db, key, now, now + minutes * 60_000)
       if (counter.count > max) throw refusal(counter, now)
     },
-    /** Throws if the allowance is used up, and counts nothing. */
-    async check(key) {
+    /** The error that one more event would get, if any. Counts nothing. */
+    async refusalOf(key) {
       const now = clock()
       const counter = await readCounter(db, key, now)
-      if (counter?.count >= max) throw refusal(counter, now)
+      return counter?.count >= max ? refusal(counter, now) : undefined
     },
   }
+}
+
+/** Of the `[limit, key]` pairs that are used up, the error with the longest wait. */
+export async function longestRefusal(allowances) {
+  const refusals = await Promise.all(allowances.map(([limit, key]) => limit.refusalOf(key)))
+  return refusals.filter(Boolean).sort((a, b) => b.retryAfterSeconds - a.retryAfterSeconds)[0]
 }

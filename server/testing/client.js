@@ -40,10 +40,11 @@ export function clientFor(address) {
   }
 }
 
-export function assertError({ status, body }, expectedStatus, code, message = /./) {
+export function assertError({ status, headers, body }, expectedStatus, code, message = /./) {
+  const wait = expectedStatus === 429 && { retryAfterSeconds: Number(headers.get('retry-after')) }
   assert.deepEqual(
     { status, body },
-    { status: expectedStatus, body: { error: { code, message: body?.error?.message } } },
+    { status: expectedStatus, body: { error: { code, message: body?.error?.message, ...wait } } },
   )
   assert.match(body.error.message, message)
 }

@@ -1,0 +1,50 @@
+import { sql } from 'kysely'
+import { BUSY_TIMEOUT_MS, isSqlite } from './sqlite.js'
+
+/* Takes deleted e-mails and password hashes out of SQLite's files.
+
+secure_delete zeroes a deleted row. It misses the row's older versions in the log, and the copies left
+behind whenever the row moved between pages. So the log is emptied and the file rebuilt.
+
+Triggers add a row to pending_erasures with each such change, and it stays until that is done. A kill, a
+full disk or a backup in progress therefore only delays it.
+*/
+
+// The driver is synchronous: every request waits while the file is rebuilt, or the log's readers are awaited.
+export const QUICK_TO_REBUILD_BYTES = 4 * 1024 * 1024
+const WAIT_FOR_READERS_MS = 250
+
+const pragma = async (db, text) => (await sql.raw(`pragma ${text}`).execute(db)).rows[0]
+
+async function sizeOf(db) {
+  return (await pragma(db, 'page_count')).page_count * (await pragma(db, 'page_size')).page_size
+}
+
+/** False if another connection still needs the log. */
+async function emptyLog(db) {
+  await pragma(db, `busy_timeout = ${WAIT_FOR_READERS_MS}`)
+  try {
+    return !(await pragma(db, 'wal_checkpoint(truncate)')).busy
+  } finally {
+    await pragma(db, `busy_timeout = ${BUSY_TIMEOUT_MS}`)
+  }
+}
+
+/** False if it must be called again: the log is in use, or the file is larger than `maxBytes`. */
+export async function scrub(database, { maxBytes = Infinity } = {}) {
+  if (!isSqlite(database)) return true
+  return database.connection().execute(async db => {
+    const latest = await db
+      .selectFrom('pending_erasures')
+      .select('id')
+      .orderBy('id', 'desc')
+      .executeTakeFirst()
+    if (!latest) return true
+    // Rebuilding copies the whole database into the log, so first see that the log can be emptied.
+    if (!(await emptyLog(db)) || (await sizeOf(db)) > maxBytes) return false
+    await sql`vacuum`.execute(db)
+    if (!(await emptyLog(db))) return false
+    await db.deleteFrom('pending_erasures').where('id', '<=', latest.id).execute()
+    return true
+  })
+}
