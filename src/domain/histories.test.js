@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { isCommitment } from '../redux/storage/shapes'
+import { isCommitment } from '../storage/shapes'
 import { aCommitment, contextAt, NOW } from '../testing/builders'
 import { advance, catchUp, isOpen } from './lifecycle'
 import { upcomingAsks } from './schedule'

@@ -8,7 +8,7 @@ import { useSelector, useStore } from 'react-redux'
 import TapShield from '../components/TapShield'
 import { isOpen } from '../domain/lifecycle'
 import { selectCommitment } from '../redux/CommitmentsSlice'
-import { readClock } from '../redux/readClock'
+import { catchUpWithClock } from '../redux/catchUpWithClock'
 import { selectSettings } from '../redux/SettingsSlice'
 import { selectSnackbar } from '../redux/SnackbarSlice'
 import { followTaps } from '../redux/systemThunks'
@@ -30,7 +30,7 @@ const Stack = createStackNavigator()
 const byCommitment = ({ params }) => params.id
 
 function openFromNotification(id, store, navigation) {
-  store.dispatch(readClock())
+  store.dispatch(catchUpWithClock())
   const commitment = selectCommitment(store.getState(), id)
   if (commitment) navigation.navigate(isOpen(commitment) ? 'CheckIn' : 'Detail', { id })
   else navigation.navigate('Tabs', { screen: 'Active' }, { pop: true })

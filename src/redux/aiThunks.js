@@ -2,7 +2,7 @@ import { isBlank } from '../domain/text'
 import { inZone, toIso, toMs } from '../domain/time'
 import { expireSession } from './accountThunks'
 import { selectIsOnline } from './NetworkSlice'
-import { readClock } from './readClock'
+import { catchUpWithClock } from './catchUpWithClock'
 import { selectSettings } from './SettingsSlice'
 
 const MIN_CONFIDENCE = 0.5
@@ -19,7 +19,7 @@ const ask =
   (call, body) =>
   async (dispatch, getState, { ai, token }) => {
     if (selectAiStatus(getState()) !== 'ready') return null
-    const { now, settings } = dispatch(readClock())
+    const { now, settings } = dispatch(catchUpWithClock())
     const moment = { now: toIso(now), timezone: inZone(now, settings.timezone).zoneName }
     try {
       return await ai[call]({ ...body, ...moment }, await token.read())

@@ -10,7 +10,7 @@ import {
   selectOpenCount,
 } from './CommitmentsSlice'
 import { selectHasPro } from './EntitlementSlice'
-import { heldNow, readClock } from './readClock'
+import { heldNow, catchUpWithClock } from './catchUpWithClock'
 import { settingsChosen } from './SettingsSlice'
 import { selectSnackbar, SNACKBAR_MS } from './SnackbarSlice'
 
@@ -25,7 +25,7 @@ export const selectCanAdd = state => !isBlocked(state, 'add')
 export const capture =
   fields =>
   (dispatch, getState, { user }) => {
-    const context = dispatch(readClock())
+    const context = dispatch(catchUpWithClock())
     if (toMs(fields.dueAt) <= context.now) return 'past'
     if (!selectCanAdd(getState())) return 'needsPro'
     const commitment = create(
@@ -38,7 +38,7 @@ export const capture =
   }
 
 export const act = (id, action) => (dispatch, getState) => {
-  const context = dispatch(readClock())
+  const context = dispatch(catchUpWithClock())
   const before = selectCommitment(getState(), id)
   if (!before) return 'unchanged'
   const setsDueAt = action.type === 'reschedule' || (action.type === 'edit' && action.dueAt !== before.dueAt)
@@ -56,11 +56,11 @@ export const undo =
     const offer = selectSnackbar(getState())
     if (!offer?.before || clock.now() - offer.shownAt > SNACKBAR_MS) return
     dispatch(commitmentRestored(offer.before))
-    dispatch(readClock())
+    dispatch(catchUpWithClock())
   }
 
 export const writeNote = (id, eventId, text) => (dispatch, getState) => {
-  const context = dispatch(readClock())
+  const context = dispatch(catchUpWithClock())
   const before = selectCommitment(getState(), id)
   const after = before && annotate(before, eventId, text, context)
   if (after !== before) dispatch(commitmentAnnotated(after))
@@ -68,7 +68,7 @@ export const writeNote = (id, eventId, text) => (dispatch, getState) => {
 
 /** What came due under the old settings is logged first, and what their quiet hours hold is carried over. */
 export const chooseSettings = changes => (dispatch, getState) => {
-  const { now } = dispatch(readClock())
+  const { now } = dispatch(catchUpWithClock())
   const movesQuietHours = 'quietStart' in changes || 'quietEnd' in changes
   dispatch(settingsChosen(movesQuietHours ? { ...changes, carriedOver: heldNow(getState(), now) } : changes))
 }

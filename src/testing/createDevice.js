@@ -1,5 +1,5 @@
 import { Platform } from 'react-native'
-import { createAccounts } from '../services/accounts'
+import { createAccounts } from '../account/accountKeys'
 import { createApi } from '../services/api'
 import { createBilling } from '../services/billing'
 import { createNotifier } from '../services/notifier'

@@ -1,6 +1,6 @@
 import { toIso } from '../domain/time'
 import { act, capture, chooseSettings } from '../redux/commitmentThunks'
-import { openAccount } from '../redux/openAccount'
+import { openAccount } from '../account/openAccount'
 import { createNotifier } from '../services/notifier'
 import { iso, newId } from './builders'
 import { createExpoNotifications } from './fakeExpoNotifications'

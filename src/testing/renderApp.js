@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native'
 import Root from '../navigation/Root'
 import { capture, chooseSettings } from '../redux/commitmentThunks'
-import { createSession } from '../redux/session'
+import { createSession } from '../account/session'
 import { iso, NOW } from './builders'
 import { createDevice } from './createDevice'
 import { happens, wait } from './person'

@@ -1,6 +1,6 @@
 import { advance } from '../domain/lifecycle'
 import { commitmentCaptured, commitmentRestored } from '../redux/CommitmentsSlice'
-import { createPersistence } from '../redux/persistence'
+import { createPersistence } from '../storage/persistence'
 import { createStore, rootReducer } from '../redux/store'
 import { aCommitment, contextAt, newId, NOW } from './builders'
 import { createKeyValue } from './fakeKeyValue'

@@ -1,8 +1,8 @@
 import { HOUR, MINUTE } from '../domain/time'
 import { iso, NOW } from '../testing/builders'
 import { launchApp } from '../testing/notifyingApp'
-import { selectPermission, selectScheduled } from './NotificationsSlice'
-import { settingsChosen } from './SettingsSlice'
+import { selectPermission, selectScheduled } from '../redux/NotificationsSlice'
+import { settingsChosen } from '../redux/SettingsSlice'
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }))
 afterEach(() => jest.clearAllTimers())

@@ -35,7 +35,7 @@ function comeDue(state, context) {
  * Brings the state up to the phone's time and zone, logging the check-ins that came due meanwhile.
  * Every change starts here, so that events stay in order. Returns the context that the rules take.
  */
-export const readClock =
+export const catchUpWithClock =
   () =>
   (dispatch, getState, { clock, newId }) => {
     const state = getState()

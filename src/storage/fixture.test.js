@@ -1,5 +1,5 @@
-import { createKeyValue } from '../../testing/fakeKeyValue'
-import { launch, relaunch, withFakeTimers } from '../../testing/storedApp'
+import { createKeyValue } from '../testing/fakeKeyValue'
+import { launch, relaunch, withFakeTimers } from '../testing/storedApp'
 import format1 from './fixtures/format1.json'
 import { MIGRATIONS } from './migrations'
 

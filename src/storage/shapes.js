@@ -1,6 +1,6 @@
-import { isOpen } from '../../domain/lifecycle'
-import { MAX_LEAD_MIN } from '../../domain/limits'
-import { toMs } from '../../domain/time'
+import { isOpen } from '../domain/lifecycle'
+import { MAX_LEAD_MIN } from '../domain/limits'
+import { toMs } from '../domain/time'
 
 // What the rules and screens rely on. A check that is stricter than that would hide good data.
 // Fields that are not named here are kept as they are.

@@ -1,11 +1,11 @@
-import { checkEntitlement } from './EntitlementSlice'
+import { checkEntitlement } from '../redux/EntitlementSlice'
 import { keepTime } from './keepTime'
-import { connectionChanged } from './NetworkSlice'
-import { notificationsCleared } from './NotificationsSlice'
-import { createNotificationSync } from './notificationSync'
-import { createPersistence } from './persistence'
-import { readClock } from './readClock'
-import { createStore, rootReducer } from './store'
+import { connectionChanged } from '../redux/NetworkSlice'
+import { notificationsCleared } from '../redux/NotificationsSlice'
+import { createNotificationSync } from '../notifications/notificationSync'
+import { createPersistence } from '../storage/persistence'
+import { catchUpWithClock } from '../redux/catchUpWithClock'
+import { createStore, rootReducer } from '../redux/store'
 
 /**
  * Loads one account's data into a store of its own and keeps watch over it until `close`.
@@ -22,7 +22,7 @@ export async function openAccount({ user, keyPrefix, isNewSignIn }, services) {
   if (isNewSignIn) store.dispatch(notificationsCleared())
   const sync = createNotificationSync({ store, notifier, clock })
   await sync.readPermission()
-  store.dispatch(readClock())
+  store.dispatch(catchUpWithClock())
   sync.start()
   store.dispatch(checkEntitlement())
 
@@ -32,7 +32,7 @@ export async function openAccount({ user, keyPrefix, isNewSignIn }, services) {
     appState.subscribe(isInFront => {
       // Timers stop in the background, so the records of a notification run under way are saved too.
       if (!isInFront) return persistence.flush().then(sync.settled).then(persistence.flush)
-      store.dispatch(readClock())
+      store.dispatch(catchUpWithClock())
       store.dispatch(checkEntitlement())
       sync.refresh()
     }),

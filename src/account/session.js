@@ -1,4 +1,4 @@
-import { drafted, selectDraft } from './DraftSlice'
+import { drafted, selectDraft } from '../redux/DraftSlice'
 import { openAccount } from './openAccount'
 
 const ignore = () => {}

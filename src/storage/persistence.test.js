@@ -12,12 +12,12 @@ import {
   watchWrites,
   withFakeTimers,
 } from '../testing/storedApp'
-import { timePassed } from './ClockSlice'
-import { commitmentDeleted } from './CommitmentsSlice'
-import { connectionChanged } from './NetworkSlice'
-import { permissionRead } from './NotificationsSlice'
-import { settingsChosen } from './SettingsSlice'
-import { selectStorage } from './StorageSlice'
+import { timePassed } from '../redux/ClockSlice'
+import { commitmentDeleted } from '../redux/CommitmentsSlice'
+import { connectionChanged } from '../redux/NetworkSlice'
+import { permissionRead } from '../redux/NotificationsSlice'
+import { settingsChosen } from '../redux/SettingsSlice'
+import { selectStorage } from '../redux/StorageSlice'
 
 withFakeTimers()
 

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check'
-import { advance, catchUp, isOpen } from '../../domain/lifecycle'
-import { planNotifications } from '../../domain/notificationPlan'
-import { DAY } from '../../domain/time'
-import { timelineRows } from '../../domain/timeline'
-import { aCommitment, contextAt, NOW } from '../../testing/builders'
-import { createKeyValue } from '../../testing/fakeKeyValue'
+import { advance, catchUp, isOpen } from '../domain/lifecycle'
+import { planNotifications } from '../domain/notificationPlan'
+import { DAY } from '../domain/time'
+import { timelineRows } from '../domain/timeline'
+import { aCommitment, contextAt, NOW } from '../testing/builders'
+import { createKeyValue } from '../testing/fakeKeyValue'
 import {
   done,
   launch,
@@ -15,8 +15,8 @@ import {
   storedText,
   withNotes,
   withFakeTimers,
-} from '../../testing/storedApp'
-import { settingsChosen } from '../SettingsSlice'
+} from '../testing/storedApp'
+import { settingsChosen } from '../redux/SettingsSlice'
 
 withFakeTimers()
 

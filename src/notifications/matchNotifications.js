@@ -3,9 +3,9 @@ import { afterQuietHours } from '../domain/quietHours'
 import { HOUR, toIso, toMs } from '../domain/time'
 import i18n from '../i18n'
 import { questionFor } from '../i18n/phrases'
-import { selectCommitment, selectOpenCommitments } from './CommitmentsSlice'
-import { notificationsScheduled, selectScheduled } from './NotificationsSlice'
-import { selectSettings } from './SettingsSlice'
+import { selectCommitment, selectOpenCommitments } from '../redux/CommitmentsSlice'
+import { notificationsScheduled, selectScheduled } from '../redux/NotificationsSlice'
+import { selectSettings } from '../redux/SettingsSlice'
 
 // Android's inexact alarms come up to an hour late. One that is still listed long after that was lost.
 const MAX_LATENESS = 2 * HOUR

@@ -1,8 +1,8 @@
 import { MINUTE } from '../domain/time'
 import { iso, NOW } from '../testing/builders'
 import { launchApp } from '../testing/notifyingApp'
-import { commitmentDeleted } from './CommitmentsSlice'
-import { undo } from './commitmentThunks'
+import { commitmentDeleted } from '../redux/CommitmentsSlice'
+import { undo } from '../redux/commitmentThunks'
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }))
 afterEach(() => jest.clearAllTimers())

@@ -1,7 +1,7 @@
 import { MINUTE, toIso, toMs } from '../domain/time'
-import { selectOpenCommitments } from './CommitmentsSlice'
-import { readClock } from './readClock'
-import { selectSnackbar, snackbarExpired, SNACKBAR_MS } from './SnackbarSlice'
+import { selectOpenCommitments } from '../redux/CommitmentsSlice'
+import { catchUpWithClock } from '../redux/catchUpWithClock'
+import { selectSnackbar, snackbarExpired, SNACKBAR_MS } from '../redux/SnackbarSlice'
 
 function nextMoment(state, now) {
   let soonest = toIso((Math.floor(now / MINUTE) + 1) * MINUTE)
@@ -21,7 +21,7 @@ export function keepTime(store, clock) {
     if (state.clock !== seen.clock || state.commitments !== seen.commitments) {
       const now = clock.now()
       clearTimeout(clockTimer)
-      clockTimer = setTimeout(() => store.dispatch(readClock()), nextMoment(state, now) - now)
+      clockTimer = setTimeout(() => store.dispatch(catchUpWithClock()), nextMoment(state, now) - now)
     }
     if (selectSnackbar(state) !== selectSnackbar(seen)) {
       clearTimeout(snackbarTimer)

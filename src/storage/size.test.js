@@ -1,5 +1,5 @@
-import { aCommitment } from '../../testing/builders'
-import { bytesOf } from '../../testing/fakeKeyValue'
+import { aCommitment } from '../testing/builders'
+import { bytesOf } from '../testing/fakeKeyValue'
 import {
   done,
   launch,
@@ -11,9 +11,9 @@ import {
   watchWrites,
   withNotes,
   withFakeTimers,
-} from '../../testing/storedApp'
-import { timePassed } from '../ClockSlice'
-import { commitmentDeleted } from '../CommitmentsSlice'
+} from '../testing/storedApp'
+import { timePassed } from '../redux/ClockSlice'
+import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { MAX_LINE_LENGTH, PAGE_SIZE } from './pageFormat'
 import { MAX_ROW_LENGTH, splitIntoRows } from './rows'
 

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { aCommitment } from '../../testing/builders'
+import { aCommitment } from '../testing/builders'
 import {
   done,
   launch,
@@ -9,8 +9,8 @@ import {
   storedText,
   withNotes,
   withFakeTimers,
-} from '../../testing/storedApp'
-import { commitmentDeleted } from '../CommitmentsSlice'
+} from '../testing/storedApp'
+import { commitmentDeleted } from '../redux/CommitmentsSlice'
 
 withFakeTimers()
 

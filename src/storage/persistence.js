@@ -1,9 +1,9 @@
 import { persistReducer, persistStore } from 'redux-persist'
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2'
-import { createEngine, STORED_SLICES } from './storage/engine'
-import { MIGRATIONS } from './storage/migrations'
-import { createSaver } from './storage/saver'
-import { selectStorage, writeEnded } from './StorageSlice'
+import { createEngine, STORED_SLICES } from './engine'
+import { MIGRATIONS } from './migrations'
+import { createSaver } from './saver'
+import { selectStorage, writeEnded } from '../redux/StorageSlice'
 
 /**
  * Keeps one account's state in `keyValue`, under keys that start with `keyPrefix`. See docs/storage.md.

@@ -1,5 +1,5 @@
-import { aCommitment } from '../../testing/builders'
-import { createKeyValue } from '../../testing/fakeKeyValue'
+import { aCommitment } from '../testing/builders'
+import { createKeyValue } from '../testing/fakeKeyValue'
 import {
   createStoredApp,
   done,
@@ -10,7 +10,7 @@ import {
   someCommitments,
   watchWrites,
   withFakeTimers,
-} from '../../testing/storedApp'
+} from '../testing/storedApp'
 import { MIGRATIONS } from './migrations'
 
 withFakeTimers()

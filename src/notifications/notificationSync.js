@@ -1,6 +1,6 @@
 import { matchNotifications } from './matchNotifications'
-import { permissionRead, selectPermission } from './NotificationsSlice'
-import { selectSettings } from './SettingsSlice'
+import { permissionRead, selectPermission } from '../redux/NotificationsSlice'
+import { selectSettings } from '../redux/SettingsSlice'
 
 const INPUTS = [state => state.commitments, selectSettings, selectPermission]
 

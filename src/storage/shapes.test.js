@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
-import { advance, annotate, catchUp } from '../../domain/lifecycle'
-import { DAY, toIso } from '../../domain/time'
-import { aCommitment, contextAt, NOW } from '../../testing/builders'
+import { advance, annotate, catchUp } from '../domain/lifecycle'
+import { DAY, toIso } from '../domain/time'
+import { aCommitment, contextAt, NOW } from '../testing/builders'
 import { isCommitment } from './shapes'
 
 const step = fc.record({
