@@ -10,6 +10,7 @@ import { createAccounts } from './src/account/accountKeys'
 import { createApi } from './src/services/api'
 import { createBilling } from './src/services/billing'
 import { clock } from './src/services/clock'
+import { install } from './src/services/install'
 import { newId } from './src/services/newId'
 import { createNotifier } from './src/services/notifier'
 import { otherWindows } from './src/services/otherWindows'
@@ -32,6 +33,7 @@ const session = createSession({
   appState,
   billingFor: keyPrefix => createBilling({ keyValue: AsyncStorage, keyPrefix, clock }),
   clock,
+  install,
   keyValue: AsyncStorage,
   network,
   newId,

@@ -4,9 +4,12 @@ const globals = require('globals')
 
 // What each folder under src/ may import besides itself. Imports run downwards only.
 const LAYERS = {
-  navigation: ['screens', 'components', 'redux', 'domain', 'theme', 'i18n'],
-  screens: ['components', 'redux', 'domain', 'theme', 'i18n'],
+  navigation: ['screens', 'components', 'account', 'redux', 'domain', 'theme', 'i18n'],
+  screens: ['components', 'account', 'redux', 'domain', 'theme', 'i18n'],
   components: ['domain', 'theme', 'i18n'],
+  account: ['notifications', 'storage', 'redux', 'domain', 'i18n'],
+  notifications: ['redux', 'domain', 'i18n'],
+  storage: ['redux', 'domain'],
   redux: ['domain', 'i18n'],
   services: ['domain', 'i18n'],
   i18n: ['domain'],

@@ -97,7 +97,9 @@ test('7. Not yet', async () => {
   await tap('Not yet')
   expect(app.latest().snoozeCount).toBe(1)
   expect(toMs(app.latest().nextCheckinAt)).toBe(tappedAt + DAY)
-  expect(app.phone.pending()[0].fireAt).toBe(tappedAt + DAY)
+  // The reminder at the due time comes first.
+  const [reminder, checkin] = app.phone.pending()
+  expect([reminder.fireAt, checkin.fireAt]).toEqual([toMs('2027-01-06T15:00Z'), tappedAt + DAY])
 })
 
 test('8. AI reply', async () => {

@@ -36,17 +36,30 @@ export async function arrive(site, { time = '2027-01-06T10:00:00Z', ...options }
   const control = (role, name) => page.getByRole(role, { name, exact: true })
   const field = label => inFront(page.getByLabel(label, { exact: true })).and(page.locator('input, textarea'))
 
+  // A second tap at one place within 400 ms is a double tap, and nobody means two things by that.
+  let lastPlace
+  async function press(locator) {
+    await locator.click({ trial: true })
+    const { x, y, width, height } = await locator.boundingBox()
+    const place = { x: x + width / 2, y: y + height / 2 }
+    if (lastPlace && Math.hypot(place.x - lastPlace.x, place.y - lastPlace.y) < 40)
+      await page.waitForTimeout(420)
+    lastPlace = place
+    await locator.click()
+  }
+
   const person = {
+    press,
     context,
     page,
     errors,
     control,
     field,
     email: `${randomUUID()}@example.com`,
-    tap: (name, role = 'button') => control(role, name).click(),
+    tap: (name, role = 'button') => press(control(role, name)),
     type: (label, value) => field(label).fill(value),
-    tab: name => page.getByRole('tab', { name }).click(),
-    openRow: title => page.getByRole('button', { name: title }).click(),
+    tab: name => press(page.getByRole('tab', { name })),
+    openRow: title => press(page.getByRole('button', { name: title })),
     misses: words => text(words).waitFor({ state: 'hidden' }),
     notifications: () => page.evaluate(() => window.shownNotifications.map(one => one.body)),
     tapNotification: () => page.evaluate(() => window.shownNotifications.at(-1).onclick()),
@@ -94,10 +107,7 @@ export async function arrive(site, { time = '2027-01-06T10:00:00Z', ...options }
     },
 
     async writeNote(entry, note) {
-      await page
-        .getByRole('button', { name: new RegExp(`^${entry},`) })
-        .first()
-        .click()
+      await press(page.getByRole('button', { name: new RegExp(`^${entry},`) }).first())
       await person.type('Note', note)
       await person.tap('Save')
     },

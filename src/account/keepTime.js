@@ -1,6 +1,5 @@
 import { MINUTE, toIso, toMs } from '../domain/time'
 import { selectOpenCommitments } from '../redux/CommitmentsSlice'
-import { catchUpWithClock } from '../redux/catchUpWithClock'
 import { selectSnackbar, snackbarExpired, SNACKBAR_MS } from '../redux/SnackbarSlice'
 
 function nextMoment(state, now) {
@@ -11,8 +10,8 @@ function nextMoment(state, now) {
   return toMs(soonest)
 }
 
-/** Reads the clock each minute and when a check-in comes due, and ends the snackbar. Returns how to stop. */
-export function keepTime(store, clock) {
+/** Calls `tick` each minute and when a check-in comes due, and ends the snackbar. Returns how to stop. */
+export function keepTime(store, clock, tick) {
   let clockTimer, snackbarTimer
   let seen = {}
 
@@ -21,7 +20,7 @@ export function keepTime(store, clock) {
     if (state.clock !== seen.clock || state.commitments !== seen.commitments) {
       const now = clock.now()
       clearTimeout(clockTimer)
-      clockTimer = setTimeout(() => store.dispatch(catchUpWithClock()), nextMoment(state, now) - now)
+      clockTimer = setTimeout(tick, nextMoment(state, now) - now)
     }
     if (selectSnackbar(state) !== selectSnackbar(seen)) {
       clearTimeout(snackbarTimer)

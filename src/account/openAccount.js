@@ -1,40 +1,40 @@
-import { checkEntitlement } from '../redux/EntitlementSlice'
-import { keepTime } from './keepTime'
-import { connectionChanged } from '../redux/NetworkSlice'
-import { notificationsCleared } from '../redux/NotificationsSlice'
+import { claimInstall } from '../notifications/claimInstall'
 import { createNotificationSync } from '../notifications/notificationSync'
-import { createPersistence } from '../storage/persistence'
-import { catchUpWithClock } from '../redux/catchUpWithClock'
+import { followResponses } from '../notifications/responses'
+import { checkEntitlement } from '../redux/EntitlementSlice'
+import { connectionChanged } from '../redux/NetworkSlice'
 import { createStore, rootReducer } from '../redux/store'
+import { createPersistence } from '../storage/persistence'
+import { keepTime } from './keepTime'
 
 /**
  * Loads one account's data into a store of its own and keeps watch over it until `close`.
- * No state is shared between accounts. Rejects, having written nothing, if the data cannot be read.
+ * Rejects, having written nothing, if the data cannot be read.
+ * `isSignIn` tells a sign-in from a launch, and `wasCleared` that the phone's notifications were removed meanwhile.
  */
-export async function openAccount({ user, keyPrefix, isNewSignIn }, services) {
-  const { appState, clock, keyValue, network, notifier } = services
+export async function openAccount({ user, keyPrefix, isSignIn, wasCleared }, services) {
+  const { appState, clock, keyValue, network, newId, notifier } = services
+  const billing = services.billingFor(keyPrefix)
   const persistence = createPersistence({ keyValue, keyPrefix, userId: user.id })
-  const extra = { ...services, user, billing: services.billingFor(keyPrefix) }
-  const store = createStore(persistence.wrap(rootReducer), extra)
+  const store = createStore(persistence.wrap(rootReducer), { billing, clock, newId, userId: user.id })
   await persistence.load(store)
 
-  // The phone's notifications were cleared since these records were made, so none of them fired.
-  if (isNewSignIn) store.dispatch(notificationsCleared())
-  const sync = createNotificationSync({ store, notifier, clock })
+  const { flush } = persistence
+  const watch = { store, notifier, clock, owner: keyPrefix }
+  const sync = createNotificationSync(watch)
   await sync.readPermission()
-  store.dispatch(catchUpWithClock())
-  sync.start()
+  await claimInstall(store, services, { isSignIn, wasCleared })
+  await sync.start()
   store.dispatch(checkEntitlement())
 
   const stops = [
-    keepTime(store, clock),
+    keepTime(store, clock, sync.tick),
     network.subscribe(isOnline => store.dispatch(connectionChanged(isOnline))),
     appState.subscribe(isInFront => {
       // Timers stop in the background, so the records of a notification run under way are saved too.
-      if (!isInFront) return persistence.flush().then(sync.settled).then(persistence.flush)
-      store.dispatch(catchUpWithClock())
+      if (!isInFront) return flush().then(sync.settled).then(flush)
       store.dispatch(checkEntitlement())
-      sync.refresh()
+      return sync.refresh()
     }),
   ]
 
@@ -45,7 +45,15 @@ export async function openAccount({ user, keyPrefix, isNewSignIn }, services) {
     await persistence.close()
   }
 
-  const account = { store, sync, flush: persistence.flush, close: () => (closing ??= close()) }
-  extra.account = account
-  return account
+  return {
+    user,
+    store,
+    sync,
+    /** Saves now, and resolves to whether everything is saved. */
+    flush,
+    askPermission: sync.askPermission,
+    followResponses: listener => followResponses({ ...watch, sync, flush }, listener),
+    getPlan: billing.getPlan,
+    close: () => (closing ??= close()),
+  }
 }

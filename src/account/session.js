@@ -1,4 +1,4 @@
-import { drafted, selectDraft } from '../redux/DraftSlice'
+import { createAiReading } from './aiReading'
 import { openAccount } from './openAccount'
 
 const ignore = () => {}
@@ -14,8 +14,6 @@ export function createSession(services) {
   const { accounts, api, notifier, otherWindows, platformSignIn, token } = services
   const listeners = new Set()
   let state = { status: 'starting' }
-  // What was being typed when the server ended the sign-in, or another tab took over.
-  let interrupted = null
   let starting = null
 
   function show(next) {
@@ -26,15 +24,25 @@ export function createSession(services) {
   const showUnreadable = error =>
     show({ status: 'stopped', reason: error.kind === 'newer' ? 'newer' : 'unreadable' })
 
-  async function open(entry, isNewSignIn) {
-    const { user, home } = entry
-    const account = await openAccount(
-      { user, keyPrefix: accounts.keyPrefixOf(home), isNewSignIn },
-      { ...services, session },
+  async function open(signIn, arrival) {
+    const opened = await openAccount(
+      { user: signIn.user, keyPrefix: accounts.keyPrefixOf(signIn.home), ...arrival },
+      services,
     )
-    account.entry = entry
-    if (interrupted?.home === home) account.store.dispatch(drafted(interrupted.draft))
-    interrupted = null
+    const account = {
+      ...opened,
+      ...createAiReading(opened.store, services, () => expire(account)),
+      signIn,
+      system: services.system,
+      signOut: () => signOut(account),
+      expire: () => expire(account),
+      eraseData: () => erase(account),
+      /** The phone's data goes only once the server has confirmed. */
+      async deleteAccount() {
+        await api.deleteAccount(await token.read())
+        await erase(account)
+      },
+    }
     show({ status: 'open', account })
   }
 
@@ -49,7 +57,7 @@ export function createSession(services) {
     }
     // A restored backup has data but no token. A keychain that cannot be read just now is no sign-out.
     const hasToken = await token.read().then(Boolean, () => true)
-    if (hasToken && !last.isExpired) return open(last, false)
+    if (hasToken && !last.isExpired) return open(last)
     await accounts.expire(last)
     show({ status: 'signedOut', expiredUser: last.user })
   }
@@ -60,9 +68,9 @@ export function createSession(services) {
     const previous = await accounts.last()
     await token.save(granted.token)
     const entry = await accounts.enter(granted.user, how)
-    const isNewSignIn = previous?.home !== entry.home
-    if (isNewSignIn) await notifier.clear().catch(ignore)
-    await open(entry, isNewSignIn).catch(showUnreadable)
+    const wasCleared = previous?.home !== entry.home
+    if (wasCleared) await notifier.clear().catch(ignore)
+    await open(entry, { isSignIn: true, wasCleared }).catch(showUnreadable)
   }
 
   async function end(account, expiredUser) {
@@ -72,21 +80,44 @@ export function createSession(services) {
     show({ status: 'signedOut', expiredUser })
   }
 
-  const keepDraft = ({ entry, store }) =>
-    (interrupted = { home: entry.home, draft: selectDraft(store.getState()) })
+  /** After a 401. Data and notifications stay, and so does the account if it holds unsaved changes. */
+  async function expire(account) {
+    if (account !== state.account || !(await account.flush())) return
+    await accounts.expire(account.signIn)
+    await end(account, account.signIn.user)
+  }
+
+  async function signOut(account) {
+    if (!(await account.flush())) throw Object.assign(new Error('Unsaved changes'), { kind: 'unsaved' })
+    await accounts.leave(account.signIn)
+    // Not awaited: signing out works offline.
+    token.read().then(api.logOut).catch(ignore)
+    await end(account)
+  }
+
+  /** Erases this account's data, also if another has signed in while the server was answering. */
+  async function erase({ signIn }) {
+    otherWindows.claim(true)
+    const stillOpen = state.account?.signIn.home === signIn.home && state.account
+    // Closed first, or a pending write would bring rows back.
+    if (stillOpen) await stillOpen.close()
+    await accounts.erase(signIn).then(
+      () => stillOpen && end(stillOpen),
+      error => stillOpen && showUnreadable(error),
+    )
+  }
 
   otherWindows.onClaimed(async insists => {
     await starting
     const { account } = state
     // Changes that cannot be saved exist only here, so the other tab has to give way.
     if (account && !insists && !(await account.flush())) return otherWindows.claim(true)
-    if (account) keepDraft(account)
     show({ status: 'stopped', reason: 'elsewhere' })
     await account?.close()
     await notifier.clear()
   })
 
-  const session = {
+  return {
     getState: () => state,
     subscribe(listener) {
       listeners.add(listener)
@@ -102,40 +133,12 @@ export function createSession(services) {
     },
 
     signIn,
+    onResponse: notifier.onResponse,
     platformProvider: () => platformSignIn.available(),
 
     async signInWithPlatform() {
       const identity = await platformSignIn.signIn()
       if (identity) await signIn('platform', identity)
     },
-
-    /** After a 401. Data and notifications stay, and so does the account if it holds unsaved changes. */
-    async expire(account) {
-      if (account !== state.account || !(await account.flush())) return
-      await accounts.expire(account.entry)
-      keepDraft(account)
-      await end(account, account.entry.user)
-    },
-
-    async signOut(account) {
-      if (!(await account.flush())) throw Object.assign(new Error('Unsaved changes'), { kind: 'unsaved' })
-      await accounts.leave(account.entry)
-      // Not awaited: signing out works offline.
-      token.read().then(api.logOut).catch(ignore)
-      await end(account)
-    },
-
-    /** Erases this account's data, also if another has signed in while the server was answering. */
-    async erase({ entry }) {
-      otherWindows.claim(true)
-      const stillOpen = state.account?.entry.home === entry.home && state.account
-      // Closed first, or a pending write would bring rows back.
-      if (stillOpen) await stillOpen.close()
-      await accounts.erase(entry).then(
-        () => stillOpen && end(stillOpen),
-        error => stillOpen && showUnreadable(error),
-      )
-    },
   }
-  return session
 }

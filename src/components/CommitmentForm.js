@@ -9,23 +9,23 @@ import Heading from './Heading'
 import LeadPicker from './LeadPicker'
 import { useDueProblem } from './useDueProblem'
 
-/** Title, who for, due time and lead, for Confirm and Edit. `quietSettings` is null if nothing is notified. */
+/** Title, who for, due time and lead, for Confirm and Edit. */
 export default function CommitmentForm(props) {
-  const { fields, movedFrom, quietSettings, format, saveLabel, onChange, onSave, header, children } = props
+  const { fields, movedFrom, watch, format, saveLabel, onChange, onSave, header, children } = props
   const { t } = useTranslation()
-  const { title, forWhom, dueAt, leadMin } = fields
+  const { title, forWhom, due, leadMin } = fields
   const [hasTried, setHasTried] = useState(false)
   const titleInput = useRef(null)
   const whomInput = useRef(null)
   const set = name => value => onChange({ ...fields, [name]: value })
 
-  const { problem, submit } = useDueProblem(dueAt, chosen => {
+  const { problem, submit } = useDueProblem(due, chosen => {
     setHasTried(true)
-    onChange({ ...fields, dueAt: chosen })
+    onChange({ ...fields, due: chosen })
     // Focusing brings the field and its error into view.
     if (isBlank(title) || isTooLong(title, MAX_LENGTH.title)) return titleInput.current.focus()
     if (isTooLong(forWhom, MAX_LENGTH.forWhom)) return whomInput.current.focus()
-    return onSave({ ...fields, dueAt: chosen })
+    return onSave({ ...fields, due: chosen })
   })
 
   return (
@@ -50,17 +50,18 @@ export default function CommitmentForm(props) {
         ground='page'
       />
       <DuePicker
-        value={dueAt}
+        value={due}
         movedFrom={movedFrom}
-        problem={dueAt ? problem : 'missing'}
-        quiet={quietSettings && { settings: quietSettings, leadMin }}
+        problem={due ? problem : 'missing'}
+        leadMin={leadMin}
+        watch={watch}
         format={format}
-        onChange={set('dueAt')}
+        onChange={set('due')}
         onUseTomorrow={submit}
       />
       <Heading variant='titleSmall'>{t('lead.label')}</Heading>
       <LeadPicker label={t('lead.label')} value={leadMin} onChange={set('leadMin')} />
-      <Button mode='contained' onPress={() => submit(dueAt)}>
+      <Button mode='contained' onPress={() => submit(due)}>
         {saveLabel}
       </Button>
       {children}

@@ -18,7 +18,7 @@ const looksTheSame = (a, b) =>
 const Row = memo(function Row({ commitment, format, onOpen }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { title, forWhom, dueAt, resolvedAt } = commitment
+  const { title, forWhom, resolvedAt } = commitment
   return (
     <TouchableRipple
       role='button'
@@ -32,7 +32,10 @@ const Row = memo(function Row({ commitment, format, onOpen }) {
             {title}
           </Text>
           <Hint numberOfLines={2}>
-            {dotted(format.stamp(resolvedAt ?? dueAt), forWhom && t('common.forWhom', { name: forWhom }))}
+            {dotted(
+              format.stamp(resolvedAt ?? commitment),
+              forWhom && t('common.forWhom', { name: forWhom }),
+            )}
           </Hint>
         </View>
         <StatusChips commitment={commitment} format={format} />

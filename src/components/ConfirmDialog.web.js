@@ -4,7 +4,6 @@ import { radius, space } from '../theme/tokens'
 import Button from './Button'
 import Heading from './Heading'
 import Hint from './Hint'
-import TapShield from './TapShield'
 
 // Importing react-native-dialog crashes a browser page.
 export default function ConfirmDialog({ title, body, confirm, decline, onConfirm, onDecline }) {
@@ -17,13 +16,14 @@ export default function ConfirmDialog({ title, body, confirm, decline, onConfirm
           <Hint>{body}</Hint>
           <View style={styles.buttons}>
             <Button onPress={onDecline}>{decline}</Button>
-            <Button onPress={onConfirm} textColor={colors.error}>
-              {confirm}
-            </Button>
+            {confirm && (
+              <Button onPress={onConfirm} textColor={colors.error}>
+                {confirm}
+              </Button>
+            )}
           </View>
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onDecline} style={StyleSheet.absoluteFill} />
-        <TapShield />
       </View>
     </Modal>
   )

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
+import { dueAtTime, isSameDue } from '../domain/due'
+import { previewCheckin } from '../domain/nextAsk'
 import { quickOptions, tomorrowMorning } from '../domain/quickOptions'
-import { heldPastDue } from '../domain/schedule'
-import { toIso, toMs } from '../domain/time'
 import { capitalised } from '../i18n/phrases'
 import { space } from '../theme/tokens'
 import Button from './Button'
@@ -15,14 +15,15 @@ import { useAnnouncement } from './useAnnouncement'
 
 /**
  * The quick options and the date-time picker, with what can be wrong about the chosen time.
- * `problem` is 'missing' or 'past'; `quiet` is `{ settings, leadMin }` where a notification will be sent.
+ * `problem` is 'missing' or 'past'. `value` and `movedFrom` are dues.
  */
 export default function DuePicker(props) {
   const {
     value,
     movedFrom,
     problem,
-    quiet,
+    leadMin,
+    watch,
     format,
     onChange,
     onQuickOption = onChange,
@@ -30,38 +31,37 @@ export default function DuePicker(props) {
   } = props
   const { t } = useTranslation()
   const { now, zone } = format
-  useAnnouncement(problem === 'past' && t('due.past'))
-  const isAhead = value && toMs(value) > now
-  const held = isAhead && quiet && heldPastDue({ dueAt: value, leadMin: quiet.leadMin }, quiet.settings, now)
+  useAnnouncement(problem === 'past' && t('picker.past'))
+  const checkin = previewCheckin(value, leadMin, watch)
 
   return (
     <View style={styles.picker}>
       <View style={styles.options}>
-        {quickOptions({ now, zone, dueAt: movedFrom }).map(({ key, dueAt }) => (
+        {quickOptions({ now, zone, from: movedFrom }).map(({ key, due }) => (
           <Choice
             key={key}
-            label={t(`due.quick.${key}`)}
-            caption={capitalised(key === 'hour' ? format.soon(dueAt) : format.exact(dueAt))}
-            isChosen={dueAt === value}
-            onPress={() => onQuickOption(dueAt)}
+            label={t(`picker.quick.${key}`)}
+            caption={capitalised(key === 'hour' ? format.soon(due) : format.exact(due))}
+            isChosen={Boolean(value) && isSameDue(due, value)}
+            onPress={() => onQuickOption(due)}
           />
         ))}
       </View>
       <MomentField
-        label={t('due.label')}
+        label={t('picker.label')}
         value={value && format.local(value)}
         format={format}
-        onChange={moment => onChange(moment && toIso(moment.toMillis()))}
+        onChange={moment => onChange(moment && dueAtTime(moment.toMillis()))}
       />
-      <Hint isError>{problem === 'missing' && t('due.missing')}</Hint>
-      <Hint>{held && t('due.held', { when: format.when(held.fireAt) })}</Hint>
+      <Hint isError>{problem === 'missing' && t('picker.missing')}</Hint>
+      <Hint>{checkin?.isHeldPastDue && t('picker.held', { when: format.when(checkin.fireAt) })}</Hint>
       {problem === 'past' && (
         <TintedCard tint='cautionContainer'>
           <Text variant='bodyLarge' role='alert'>
-            {t('due.past')}
+            {t('picker.past')}
           </Text>
           <Button mode='contained' onPress={() => onUseTomorrow(tomorrowMorning(now, zone))}>
-            {t('due.useTomorrow')}
+            {t('picker.useTomorrow')}
           </Button>
         </TintedCard>
       )}

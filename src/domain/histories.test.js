@@ -1,7 +1,8 @@
 import * as fc from 'fast-check'
-import { isCommitment } from '../storage/shapes'
+import { isCommitment } from '../storage/shapes/commitment'
 import { aCommitment, contextAt, NOW } from '../testing/builders'
-import { advance, catchUp, isOpen } from './lifecycle'
+import { catchUp } from './checkins'
+import { advance, isOpen } from './lifecycle'
 import { upcomingAsks } from './schedule'
 import { DAY, inZone, toIso, toMs } from './time'
 import { timelineRows } from './timeline'
@@ -41,7 +42,7 @@ function afterEveryStep(holds) {
     for (const { jump, dueIn, timezone, quiet, ...action } of steps) {
       now += jump
       const context = contextAt(now, { timezone, quietStart: quiet[0], quietEnd: quiet[1] })
-      commitment = catchUp(commitment, [], context)
+      commitment = catchUp(commitment, {}, context)
       if (action.type !== 'wait')
         commitment = advance(commitment, { ...action, dueAt: toIso(now + dueIn) }, context)
       holds(commitment, context)

@@ -1,28 +1,36 @@
+import { isSameDue } from './due'
+import { eventsAsOf, isCheckin } from './events'
 import { MINUTE, toMs } from './time'
 
 // An answer given within minutes of the check-in at the due time is not late.
-export const ON_TIME = 15 * MINUTE
+export const GRACE = 15 * MINUTE
 
-/** How an instant stands to a due time: `{ timing: 'early' | 'onTime' | 'late', by: ms }`. */
+/** How an instant stands to a due time: 'early', 'onTime' or 'late'. */
 export function punctuality(at, dueAt) {
   const lateBy = toMs(at) - toMs(dueAt)
-  const by = Math.abs(lateBy)
-  if (by <= ON_TIME) return { timing: 'onTime', by }
-  return { timing: lateBy > 0 ? 'late' : 'early', by }
+  if (Math.abs(lateBy) <= GRACE) return 'onTime'
+  return lateBy > 0 ? 'late' : 'early'
 }
 
-/** Whether the user's action settled the check-in, by ending the watch or by setting the next one. */
-export const isAnswer = event => event.kind !== 'created' && Boolean(event.changes?.nextCheckinAt)
+const dueOnSide = side => (event, other) => ({
+  dueAt: event.changes?.dueAt ? event.changes.dueAt[side] : other.dueAt,
+  dueDay: event.changes?.dueDay ? event.changes.dueDay[side] : other.dueDay,
+})
 
-/** What the events add up to. `openFor` counts the finished stretches between opening and an outcome. */
-export function summarise({ events }) {
-  const summary = { firstDueAt: events[0].changes.dueAt.to, moves: 0, checkins: 0, openFor: 0 }
-  let openedAt
-  for (const { kind, at, changes } of events) {
-    if (kind === 'checkin_sent') summary.checkins++
-    if (changes?.dueAt?.from) summary.moves++
-    if (kind === 'created' || kind === 'reopened') openedAt = at
-    if (kind === 'done' || kind === 'cancelled') summary.openFor += Math.max(0, toMs(at) - toMs(openedAt))
+/** The due on one side of an event, given the one on its other side. */
+export const dueBefore = dueOnSide('from')
+export const dueAfter = dueOnSide('to')
+
+/** What the events add up to. */
+export function summarise(commitment, now) {
+  const [created, ...later] = eventsAsOf(commitment, now)
+  let due = dueAfter(created, { dueDay: null })
+  const summary = { firstDue: due, moves: 0, checkins: 0 }
+  for (const event of later) {
+    if (isCheckin(event)) summary.checkins++
+    const next = dueAfter(event, due)
+    if ((next.dueAt !== due.dueAt || next.dueDay !== due.dueDay) && !isSameDue(next, due)) summary.moves++
+    due = next
   }
   return summary
 }

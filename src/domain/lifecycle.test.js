@@ -1,10 +1,12 @@
 import { aCommitment, contextAt, iso, NOW } from '../testing/builders'
-import { advance, annotate, catchUp } from './lifecycle'
+import { catchUp } from './checkins'
+import { advance } from './lifecycle'
+import { annotate } from './notes'
 
 const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }
 const LATE = '2027-01-07T12:00Z'
 
-const asked = fields => catchUp(aCommitment(fields), [], contextAt(LATE))
+const asked = fields => catchUp(aCommitment(fields), {}, contextAt(LATE))
 const apply = (commitment, action, time = LATE, settings) =>
   advance(commitment, action, contextAt(time, settings))
 const edit = (commitment, fields, time) => apply(commitment, { ...commitment, ...fields, type: 'edit' }, time)
@@ -34,7 +36,7 @@ describe('coming due', () => {
     const commitment = asked()
     expect(commitment.state).toBe('needs_checkin')
     expect(last(commitment)).toMatchObject({ kind: 'checkin_sent', at: iso('2027-01-07T10:00Z'), via: null })
-    expect(catchUp(commitment, [], contextAt('2027-01-09T10:00Z'))).toBe(commitment)
+    expect(catchUp(commitment, {}, contextAt('2027-01-09T10:00Z'))).toBe(commitment)
   })
 
   test('quiet hours hold the notification and not the state', () => {

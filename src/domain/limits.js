@@ -2,7 +2,6 @@ import { DAY, toMs } from './time'
 
 export const FREE_OPEN = 5
 export const FREE_NOT_YET = 3
-export const MAX_LEAD_MIN = 1440
 
 const TRUST_WITHOUT_CHECK = 7 * DAY
 

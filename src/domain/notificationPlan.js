@@ -1,11 +1,18 @@
 import { afterQuietHours } from './quietHours'
-import { DRIFT, earliestAsk, upcomingAsks } from './schedule'
+import { checkinTime, DRIFT, earliestAsk, upcomingAsks } from './schedule'
 import { DAY, HOUR, toIso } from './time'
 
 // iOS keeps 64 pending notifications and drops the rest without a word.
-export const MAX_PENDING = 60
+const PLACES = 60
+const KEPT_FOR_REPEATS = 15
 const MAX_EACH = 8
 const HORIZON = 30 * DAY
+
+/** The places, and the notification that asks the user to open the app. */
+export const MAX_PENDING = PLACES + 1
+
+/** Stands for the commitment of the notification that asks the user to open the app. */
+export const REFILL = 'refill'
 
 /** One id for each commitment and instant: scheduling it again replaces it, and no other does. */
 export const notificationId = (commitmentId, fireAt) => `${commitmentId}@${fireAt}`
@@ -17,6 +24,12 @@ const soonestFirst = (a, b) =>
   a.fireAt - b.fireAt ||
   compareText(b.commitment.nextCheckinAt, a.commitment.nextCheckinAt) ||
   compareText(a.commitment.id, b.commitment.id)
+
+function insertInOrder(asks, ask) {
+  asks.splice(asks.findLastIndex(other => soonestFirst(other, ask) < 0) + 1, 0, ask)
+}
+
+const askAfter = ({ commitment, rest, nth }) => ({ ...rest.next().value, commitment, rest, nth: nth + 1 })
 
 // The next ask of each commitment that can make the plan. Only these cost any work in a named zone.
 function soonestAsks(commitments, settings, now) {
@@ -34,8 +47,8 @@ function soonestAsks(commitments, settings, now) {
     for (const estimate of estimates.sort(soonestFirst)) {
       if (soonest.length === MAX_PENDING && soonestFirst(estimate, soonest.at(-1)) > 0) break
       const { commitment } = estimate
-      soonest.push(askAfter({ commitment, rest: upcomingAsks(commitment, settings, now), nth: 0 }))
-      soonest.sort(soonestFirst).splice(MAX_PENDING)
+      insertInOrder(soonest, askAfter({ commitment, rest: upcomingAsks(commitment, settings, now), nth: 0 }))
+      soonest.splice(MAX_PENDING)
     }
   }
 
@@ -46,35 +59,60 @@ function soonestAsks(commitments, settings, now) {
   return soonest
 }
 
-const askAfter = ({ commitment, rest, nth }) => ({ ...rest.next().value, commitment, rest, nth: nth + 1 })
+// Returns the asks that got a place, and the time of the first that did not.
+function givePlaces(nextAsks, now) {
+  const nearCount = nextAsks.filter(ask => ask.fireAt <= now + HORIZON).length
+  const chosen = nextAsks.slice(0, Math.min(PLACES, Math.max(nearCount, PLACES - KEPT_FOR_REPEATS)))
+  const others = [...nextAsks.slice(chosen.length), ...chosen.map(askAfter)].sort(soonestFirst)
+  let runsOutAt = Infinity
+  while (chosen.length < PLACES && others.length > 0) {
+    const ask = others.shift()
+    if (ask.nth > MAX_EACH) {
+      runsOutAt = Math.min(runsOutAt, ask.fireAt)
+    } else {
+      chosen.push(ask)
+      insertInOrder(others, askAfter(ask))
+    }
+  }
+  return { chosen, runsOutAt: Math.min(runsOutAt, others[0]?.fireAt ?? Infinity) }
+}
 
-const following = ask => (ask.nth < MAX_EACH ? [askAfter(ask)] : [])
-
-function toNotification({ commitment, fireAt, kind }) {
-  const record = { commitmentId: commitment.id, fireAt: toIso(fireAt), isRepeat: kind !== 'first' }
-  return { ...record, localId: notificationId(record.commitmentId, record.fireAt) }
+function toNotification(commitmentId, ms, kind) {
+  const fireAt = toIso(ms)
+  return { commitmentId, localId: notificationId(commitmentId, fireAt), fireAt, kind }
 }
 
 /**
- * What should be pending for these open commitments: first each one's next notification, if within 30 days,
- * then all others, soonest first.
- * Returns `notifications`, `[{ commitmentId, localId, fireAt, isRepeat }]` in order of time,
+ * What should be pending for these open commitments: each one's next notification if within 30 days, then that of
+ * further ones while 15 places stay free, then all others, soonest first. Where the first one that got no place
+ * would have come, one more asks the user to open the app.
+ * Returns `notifications`, `[{ commitmentId, localId, fireAt, kind }]` in order of time with that one last,
  * and `validUntil`, the instant (ms) at which time alone can change them.
  */
 export function planNotifications(commitments, settings, now) {
+  if (commitments.length === 0) return { notifications: [], validUntil: Infinity }
   const nextAsks = soonestAsks(commitments, settings, now)
-  const chosen = nextAsks.filter(ask => ask.fireAt <= now + HORIZON)
-  const distant = nextAsks.slice(chosen.length)
-
-  const others = chosen.length < MAX_PENDING ? [...distant, ...chosen.flatMap(following)] : []
-  while (chosen.length < MAX_PENDING && others.length > 0) {
-    const ask = others.sort(soonestFirst).shift()
-    chosen.push(ask)
-    others.push(...following(ask))
-  }
-
+  const { chosen, runsOutAt } = givePlaces(nextAsks, now)
+  const firstDistant = nextAsks.find(ask => ask.fireAt > now + HORIZON)
   return {
-    notifications: chosen.sort(soonestFirst).map(toNotification),
-    validUntil: Math.min(chosen[0]?.fireAt ?? Infinity, (distant[0]?.fireAt ?? Infinity) - HORIZON),
+    notifications: [
+      ...chosen.sort(soonestFirst).map(ask => toNotification(ask.commitment.id, ask.fireAt, ask.kind)),
+      toNotification(REFILL, runsOutAt, 'refill'),
+    ],
+    validUntil: Math.min(chosen[0].fireAt, (firstDistant?.fireAt ?? Infinity) - HORIZON),
+  }
+}
+
+/** Gives a function that tells how many of these open commitments need the user at an instant (ms). */
+export function countingNeedsYou(commitments) {
+  const times = Float64Array.from(commitments, checkinTime).sort()
+  return at => {
+    let [low, high] = [0, times.length]
+    while (low < high) {
+      const middle = (low + high) >> 1
+      if (times[middle] <= at) low = middle + 1
+      else high = middle
+    }
+    return low
   }
 }

@@ -1,18 +1,22 @@
+import { dueAtTime } from './due'
 import { atTimeOfDay, HOUR, inZone, timeOfDayOf, toIso, toMs } from './time'
 
 const MORNING = '09:00'
 
-const daysAhead = (days, timeOfDay, now, zone) =>
-  toIso(atTimeOfDay(inZone(now, zone).plus({ days }), timeOfDay).toMillis())
+const daysAhead = (days, timeOfDay, now, zone) => atTimeOfDay(inZone(now, zone).plus({ days }), timeOfDay)
 
-export const tomorrowMorning = (now, zone) => daysAhead(1, MORNING, now, zone)
+export const tomorrowMorning = (now, zone) => dueAtTime(daysAhead(1, MORNING, now, zone).toMillis())
 
-/** The three one-tap times. `dueAt` is that of the commitment being moved, and absent for a new one. */
-export function quickOptions({ now, zone, dueAt }) {
-  const usualTime = dueAt ? timeOfDayOf(inZone(toMs(dueAt), zone)) : MORNING
+/** The three one-tap dues, as `{ key, due }`. `from` is the due being moved, and absent for a new commitment. */
+export function quickOptions({ now, zone, from }) {
+  const fromMs = from ? toMs(from.dueAt) : now
+  const nextWeek = daysAhead(7, from ? timeOfDayOf(inZone(fromMs, zone)) : MORNING, now, zone)
   return [
-    { key: 'hour', dueAt: toIso(Math.max(now, dueAt ? toMs(dueAt) : now) + HOUR) },
-    { key: 'tomorrow', dueAt: tomorrowMorning(now, zone) },
-    { key: 'nextWeek', dueAt: daysAhead(7, usualTime, now, zone) },
+    { key: 'hour', due: dueAtTime(Math.max(now, fromMs) + HOUR) },
+    { key: 'tomorrow', due: tomorrowMorning(now, zone) },
+    {
+      key: 'nextWeek',
+      due: { dueAt: toIso(nextWeek.toMillis()), dueDay: from?.dueDay ? nextWeek.toISODate() : null },
+    },
   ]
 }

@@ -1,17 +1,26 @@
+import { lastAnsweredAt } from './events'
+import { leadTime } from './lead'
 import { afterQuietHours } from './quietHours'
-import { DAY, HOUR, inZone, MINUTE, toIso, toMs } from './time'
+import { atTimeOfDay, DAY, HOUR, inZone, startOfDay, toIso, toMs } from './time'
+
+/*
+When an open commitment asks, if it is never answered. An ask is { at, fireAt, kind, about, key }:
+  at      when it falls, and `fireAt` when it notifies, which quiet hours can make later
+  kind    'first' (the check-in), 'again' (it has no answer) or 'reminder' (changes and logs nothing)
+  about   'checkin', 'lead', 'due', 'endOfDay' or 'repeat'
+  key     names it whatever the zone and the quiet hours
+*/
 
 const DAILY_REPEATS = 3
 const WEEK = 7
+const END_OF_DAY_REMINDER = '17:00'
+const MAX_ZONE_OFFSET = 14 * HOUR
+
+/** Quiet hours and a change of zone move a notification by less than this. */
+export const MAX_SHIFT = 3 * DAY
 
 /** How far clock changes can move "the same local time" from a whole number of 24 hours. */
 export const DRIFT = 2 * HOUR
-
-/** When to ask first. A lead that reaches into the past gives the due time, or saving would ask at once. */
-export function firstCheckinAt({ dueAt, leadMin }, now) {
-  const early = toMs(dueAt) - leadMin * MINUTE
-  return early > now ? early : toMs(dueAt)
-}
 
 // Each change plans for every open commitment, and a commitment never changes in place, so it is parsed once.
 const knownInstants = new WeakMap()
@@ -19,98 +28,101 @@ const knownInstants = new WeakMap()
 function instantsOf(commitment) {
   let instants = knownInstants.get(commitment)
   if (!instants) {
-    const first = toMs(commitment.nextCheckinAt)
-    instants = { first, last: Math.max(first, toMs(commitment.dueAt)) }
+    const [first, due, setAt] = [
+      toMs(commitment.nextCheckinAt),
+      toMs(commitment.dueAt),
+      lastAnsweredAt(commitment),
+    ]
+    instants = { first, due, setAt, lead: leadTime(commitment), last: Math.max(first, due) }
     knownInstants.set(commitment, instants)
   }
   return instants
 }
 
-// The first check-in, the due time if that is later, then 1, 2, 3, 10, 17… days on.
-function* askingTimes(commitment, timezone, now) {
-  const { first, last } = instantsOf(commitment)
-  yield { at: first, kind: 'first' }
-  if (last > first) yield { at: last, kind: 'due' }
-  const start = inZone(last, timezone)
-  // Quiet hours hold a notification for under two days, so older repeats need no calendar arithmetic.
-  const firstRelevantDay = (now - last) / DAY - 3
+/** `nextCheckinAt` in ms. */
+export const checkinTime = commitment => instantsOf(commitment).first
+
+function endOfDayAsks({ dueDay }, { due, setAt }, settings) {
+  if (!dueDay) return []
+  const day = startOfDay(dueDay, settings.timezone)
+  const at = atTimeOfDay(day, END_OF_DAY_REMINDER).toMillis()
+  const isOfUse = at > Math.max(due, setAt) && afterQuietHours(at, settings) <= day.endOf('day').toMillis()
+  return isOfUse ? [{ at, kind: 'reminder', about: 'endOfDay', key: dueDay }] : []
+}
+
+// The check-in, and whichever of the lead time and the deadline lay ahead when it was set.
+function fixedAsks(commitment, settings) {
+  const instants = instantsOf(commitment)
+  const { first, lead, due, setAt } = instants
+  const askAt = (at, about) => ({ at, about, kind: at < first ? 'reminder' : 'again', key: toIso(at) })
+  const deadlines = [askAt(due, 'due'), ...(lead < due ? [askAt(lead, 'lead')] : [])]
+  return [
+    { ...askAt(first, 'checkin'), kind: 'first' },
+    ...deadlines.filter(({ at }) => at > setAt && at !== first),
+    ...endOfDayAsks(commitment, instants, settings),
+  ].sort((a, b) => a.at - b.at)
+}
+
+// Then 1, 2, 3, 10, 17… days on. Repeats long before `since` cost no calendar arithmetic.
+function* askingTimes(commitment, settings, since) {
+  const fixed = fixedAsks(commitment, settings)
+  yield* fixed
+  const { last } = instantsOf(commitment)
+  const start = inZone(last, settings.timezone)
   for (let days = 1; ; days += days < DAILY_REPEATS ? 1 : WEEK) {
-    if (days >= firstRelevantDay) yield { at: start.plus({ days }).toMillis(), kind: 'again' }
+    const nominal = last + days * DAY
+    if (nominal < since - MAX_SHIFT) continue
+    yield { at: start.plus({ days }).toMillis(), kind: 'again', about: 'repeat', key: toIso(nominal) }
   }
 }
 
-// The ask that was being held when quiet hours or the zone last changed, unless it has been answered since.
-function carriedAsk({ id, nextCheckinAt }, { carriedOver }) {
-  return carriedOver?.asks.find(ask => ask.commitmentId === id && ask.at >= nextCheckinAt)
+const knownPins = new WeakMap()
+
+function pinsOf({ id }, { pinned }) {
+  if (!knownPins.has(pinned)) {
+    const byCommitment = new Map()
+    for (const pin of pinned)
+      byCommitment.set(pin.commitmentId, [...(byCommitment.get(pin.commitmentId) ?? []), pin])
+    knownPins.set(pinned, byCommitment)
+  }
+  return knownPins.get(pinned).get(id)
 }
 
-// It follows the new quiet hours, but if those would have released it already, it comes when it was going to.
-function releaseOf({ at, fireAt, kind }, settings) {
-  const released = afterQuietHours(toMs(at), settings)
-  const isAhead = released > toMs(settings.carriedOver.since)
-  return { at: toMs(at), fireAt: isAhead ? released : afterQuietHours(toMs(fireAt), settings), kind }
-}
-
-function* firingTimes(commitment, settings, now) {
-  const since = settings.carriedOver ? toMs(settings.carriedOver.since) : -Infinity
-  const carried = carriedAsk(commitment, settings)
-  let held = carried && releaseOf(carried, settings)
-  for (const ask of askingTimes(commitment, settings.timezone, now)) {
-    // An ask from before the change was either delivered or carried over.
-    if (ask.at <= since) continue
-    const fireAt = afterQuietHours(ask.at, settings)
-    if (held?.fireAt <= fireAt) {
-      yield held
-      held = null
-    }
-    yield { ...ask, fireAt }
+/** Every ask from a few days before `since`, without end. One that is pinned (see pins.js) notifies as its pin says. */
+export function* asksSince(commitment, settings, since) {
+  const pins = pinsOf(commitment, settings)
+  for (const ask of askingTimes(commitment, settings, since)) {
+    const pin = pins?.find(({ key }) => key === ask.key)
+    yield { ...ask, fireAt: pin ? toMs(pin.fireAt) : afterQuietHours(ask.at, settings) }
   }
 }
 
-/**
- * Every notification still to come if an open commitment is never answered, soonest first and without end:
- * `{ at, fireAt, kind }`, where `fireAt` is `at` moved out of quiet hours and `kind` is first, due or again.
- */
+const WEIGHT = { reminder: 0, again: 1, first: 2 }
+
+/** Every notification still to come, soonest first and without end. Asks that land together are one. */
 export function* upcomingAsks(commitment, settings, now) {
-  let latest = now
-  for (const ask of firingTimes(commitment, settings, now)) {
-    if (ask.fireAt <= latest) continue
-    latest = ask.fireAt
-    yield ask
+  let waiting
+  for (const ask of asksSince(commitment, settings, now)) {
+    if (ask.fireAt <= now) continue
+    if (waiting && ask.fireAt > waiting.fireAt) yield waiting
+    if (!waiting || ask.fireAt > waiting.fireAt || WEIGHT[ask.kind] > WEIGHT[waiting.kind]) waiting = ask
   }
-}
-
-/**
- * The settings' next `carriedOver`, for quiet hours or a zone that change now: the asks that the old ones
- * are holding. Without it the new ones would drop those, or hold again what has been delivered.
- */
-export function carryOver(commitments, oldSettings, now) {
-  const asks = commitments.flatMap(commitment => {
-    const { at, fireAt, kind } = upcomingAsks(commitment, oldSettings, now).next().value
-    if (at > now) return []
-    // The time first promised stands, whatever a picker passed through on its way.
-    const earlier = carriedAsk(commitment, oldSettings)
-    const promised = earlier?.at === toIso(at) && toMs(earlier.fireAt) > now ? earlier.fireAt : toIso(fireAt)
-    return { commitmentId: commitment.id, at: toIso(at), fireAt: promised, kind }
-  })
-  return { since: toIso(now), asks }
 }
 
 /** No later than the first of `upcomingAsks` after `since`, by plain arithmetic and so without a zone. */
 export function earliestAsk(commitment, settings, since) {
-  const { first, last } = instantsOf(commitment)
-  if (first > since) return first
-  if (carriedAsk(commitment, settings)) return since
-  if (last > since) return last
+  if (pinsOf(commitment, settings)) return since
+  const { first, lead, due, last } = instantsOf(commitment)
   const days = Math.max(1, Math.ceil((since - last) / DAY))
   const repeatDay =
     days <= DAILY_REPEATS ? days : DAILY_REPEATS + Math.ceil((days - DAILY_REPEATS) / WEEK) * WEEK
-  return last + repeatDay * DAY - DRIFT
-}
-
-/** The first check-in of a commitment not yet saved, if quiet hours would hold it past its due time. */
-export function heldPastDue(fields, settings, now) {
-  const at = firstCheckinAt(fields, now)
-  const fireAt = afterQuietHours(at, settings)
-  return fireAt > toMs(fields.dueAt) ? { at, fireAt } : null
+  let earliest = last + repeatDay * DAY - DRIFT
+  if (first > since && first < earliest) earliest = first
+  if (lead > since && lead < earliest) earliest = lead
+  if (due > since && due < earliest) earliest = due
+  if (!commitment.dueDay) return earliest
+  const evening = toMs(`${commitment.dueDay}T${END_OF_DAY_REMINDER}Z`)
+  return evening + MAX_ZONE_OFFSET > since
+    ? Math.min(earliest, Math.max(due, evening - MAX_ZONE_OFFSET))
+    : earliest
 }

@@ -9,6 +9,10 @@ export const DAY = 24 * HOUR
 export const toIso = ms => new Date(ms).toISOString()
 export const toMs = iso => Date.parse(iso)
 export const inZone = (ms, zone) => DateTime.fromMillis(ms, { zone: zoneNamed(zone), locale: 'en-US' })
+export const wholeMinute = ms => Math.floor(ms / MINUTE) * MINUTE
+
+/** Where the calendar date written YYYY-MM-DD begins in a zone. */
+export const startOfDay = (date, zone) => DateTime.fromISO(date, { zone: zoneNamed(zone), locale: 'en-US' })
 
 /** The same day as `local`, at a time of day written "HH:mm". */
 export function atTimeOfDay(local, timeOfDay) {

@@ -1,33 +1,17 @@
-import { isAnswer } from './history'
-import { isOpen, takesNote } from './lifecycle'
-import { upcomingAsks } from './schedule'
+import { eventsAsOf, isAnswer, isCheckin } from './events'
+import { isOpen } from './lifecycle'
+import { nextAsk } from './nextAsk'
+import { takesNote } from './notes'
 import { calendarDay, inZone, toMs } from './time'
 
-const isCheckin = event => event.kind === 'checkin_sent'
+const nextRow = (commitment, watch) => ({
+  type: 'next',
+  key: 'next',
+  leadMin: commitment.leadMin,
+  ...nextAsk(commitment, watch),
+})
 
-// `at` is when the user will hear of it: null if the question is already open and nothing more will be sent.
-function nextRow(commitment, { settings, notifies, now }) {
-  const { state, nextCheckinAt, dueAt, leadMin, events } = commitment
-  const isWaiting = state === 'needs_checkin'
-  const first = { at: toMs(nextCheckinAt), fireAt: toMs(nextCheckinAt), kind: 'first' }
-  const ask = notifies ? upcomingAsks(commitment, settings, now).next().value : first
-  const isHeld = ask.fireAt > ask.at
-  const afterNotYet = !isWaiting && events.findLast(isAnswer)?.kind === 'not_yet'
-  return {
-    type: 'next',
-    key: 'next',
-    at: !notifies && isWaiting ? null : ask.fireAt,
-    isRepeat: ask.kind !== 'first',
-    afterNotYet,
-    leadMin: ask.kind === 'first' && !afterNotYet && ask.at < toMs(dueAt) ? leadMin : 0,
-    hasLeadPassed: leadMin > 0 && !isWaiting && !afterNotYet && nextCheckinAt === dueAt,
-    heldFrom: isHeld ? ask.at : null,
-    isHeldPastDue: isHeld && ask.at <= toMs(dueAt) && ask.fireAt > toMs(dueAt),
-    inAppOnly: !notifies,
-  }
-}
-
-function* entries({ events, dueAt }, unfolded) {
+function* entries(events, dueAt, unfolded) {
   const newestAnswer = events.findLastIndex(isAnswer)
   let dueThen = dueAt
   const entry = index => {
@@ -68,7 +52,7 @@ function* entries({ events, dueAt }, unfolded) {
 export function timelineRows(commitment, { settings, notifies, now, unfolded = [], limit = Infinity }) {
   const rows = isOpen(commitment) ? [nextRow(commitment, { settings, notifies, now })] : []
   let headedDay
-  for (const row of entries(commitment, unfolded)) {
+  for (const row of entries(eventsAsOf(commitment, now), commitment.dueAt, unfolded)) {
     if (rows.length >= limit) break
     const day = calendarDay(inZone(row.at, settings.timezone))
     if (day !== headedDay) rows.push({ type: 'day', key: `day-${row.key}`, at: row.at })

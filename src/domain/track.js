@@ -1,4 +1,4 @@
-import { ON_TIME } from './history'
+import { GRACE } from './history'
 import { isOpen } from './lifecycle'
 import { toMs } from './time'
 
@@ -21,7 +21,7 @@ export function trackMarks(commitment, firstDueAt, now) {
 export function trackStretches(marks) {
   const place = (...kinds) => marks.findIndex(mark => kinds.includes(mark.kind))
   const [firstDue, due, end] = [place('firstDue'), place('due'), place('now', 'done', 'cancelled')]
-  const isOnTime = marks[end].kind !== 'now' && marks[end].at - marks[due].at <= ON_TIME
+  const isOnTime = marks[end].kind !== 'now' && marks[end].at - marks[due].at <= GRACE
   return marks.slice(1).map((mark, index) => ({
     tone: index >= end ? 'ahead' : index >= due && !isOnTime ? 'overdue' : 'elapsed',
     isMoved: firstDue > 0 && index >= Math.min(firstDue, due) && index < Math.max(firstDue, due),

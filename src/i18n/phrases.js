@@ -1,5 +1,7 @@
 import { taskOf } from 'commitment-reader/wording'
-import { DAY, HOUR, MINUTE, toMs } from '../domain/time'
+import { inMinutesOrHours } from '../domain/distance'
+import { MAX_LEAD_MIN } from '../domain/lead'
+import { MINUTE } from '../domain/time'
 import i18n from '.'
 
 const { t } = i18n
@@ -17,25 +19,23 @@ export function questionFor(title) {
   return t(opensWithVerb ? 'question.plain' : 'question.quoted', { task: isolated(task) })
 }
 
-/** A length of time in the one unit that people would say it in. */
-export function spanOf(ms) {
-  const [minutes, hours, days] = [MINUTE, HOUR, DAY].map(unit => Math.round(Math.abs(ms) / unit))
-  if (minutes === 0) return t('span.moment')
-  if (minutes < 120 && minutes !== 60) return t('span.minutes', { count: minutes })
-  if (hours < 24) return t('span.hours', { count: hours })
-  if (days < 60) return t('span.days', { count: days })
-  if (days < 700) return t('span.months', { count: Math.round(days / 30.4) })
-  return t('span.years', { count: Math.round(days / 365) })
+const SPANS = { minutes: 'span.minutes', hours: 'span.hours', days: 'span.days' }
+
+/** The words for a `{ unit, count }`. Between two times, use the format's `between`. */
+export const spanOf = ({ unit, count }) =>
+  count === 0 && unit === 'minutes' ? t('span.moment') : t(SPANS[unit], { count: Math.abs(count) })
+
+/** A lead in words. `due` tells whether it belongs to a day with no time. */
+export function leadOf(minutes, due) {
+  if (due?.dueDay) return t(minutes < MAX_LEAD_MIN ? 'lead.thatMorning' : 'lead.dayBefore')
+  if (minutes === 0) return t('lead.none')
+  const length = minutes === MAX_LEAD_MIN ? { unit: 'days', count: 1 } : inMinutesOrHours(minutes * MINUTE)
+  return t('lead.before', { span: spanOf(length) })
 }
 
-export const leadOf = minutes =>
-  minutes ? t('lead.before', { span: spanOf(minutes * MINUTE) }) : t('lead.none')
-
-/** How far off or overdue an open commitment is. Days are counted on the calendar, to agree with its date. */
-export function standingOf({ dueAt }, { now, daysAway }) {
-  const left = toMs(dueAt) - now
-  const span = spanOf(Math.abs(left) < DAY ? left : Math.max(1, Math.abs(daysAway(dueAt))) * DAY)
-  if (left > 0) return { text: t('due.in', { span }), isOverdue: false }
-  if (left > -MINUTE) return { text: t('due.now'), isOverdue: false }
-  return { text: t('due.overdue', { span }), isOverdue: true }
+/** How far off or overdue a due is. */
+export function standingOf(due, { now, between }) {
+  const { span, sign } = between(now, due)
+  if (sign === 0) return { text: t(due.dueDay ? 'due.today' : 'due.now'), isOverdue: false }
+  return { text: t(sign > 0 ? 'due.in' : 'due.overdue', { span }), isOverdue: sign < 0 }
 }

@@ -1,16 +1,27 @@
 import { DAY, HOUR, MINUTE } from '../domain/time'
 import { iso, NOW } from '../testing/builders'
 import { createFormat } from './format'
-import { questionFor, spanOf, standingOf } from './phrases'
+import { questionFor, standingOf } from './phrases'
+
+const format = createFormat({ now: NOW, zone: 'Europe/London', uses24h: true })
 
 test.each([
   [20_000, 'less than a minute'],
   [90 * MINUTE, '90 minutes'],
   [HOUR, '1 hour'],
-  [23.6 * HOUR, '1 day'],
-  [90 * DAY, '3 months'],
-  [730 * DAY, '2 years'],
-])('%d ms is %s', (ms, words) => expect(spanOf(ms)).toBe(words))
+  [23.6 * HOUR, '24 hours'],
+  [35 * HOUR, '1 day'],
+  [39 * HOUR, '2 days'],
+  [90 * DAY, '90 days'],
+])('%d ms after 10:00 is %s', (ms, words) => expect(format.between(NOW, NOW + ms).span).toBe(words))
+
+test.each([
+  ['2027-01-05', 'Overdue by 1 day', true],
+  ['2027-01-06', 'Due today', false],
+  ['2027-01-07', 'Due in 1 day', false],
+])('at 10:00 on 6 January, the day %s is %s', (dueDay, text, isOverdue) => {
+  expect(standingOf({ dueAt: iso(`${dueDay}T09:00Z`), dueDay }, format)).toEqual({ text, isOverdue })
+})
 
 test.each([
   ['2027-01-07T23:00Z', 'Due in 1 day'],
@@ -18,7 +29,6 @@ test.each([
   ['2027-01-06T10:00Z', 'Due now'],
   ['2027-01-05T00:30Z', 'Overdue by 1 day'],
 ])('at 10:00 on 6 January, %s agrees with the calendar: %s', (dueAt, words) => {
-  const format = createFormat({ now: NOW, zone: 'Europe/London', uses24h: true })
   expect(standingOf({ dueAt: iso(dueAt) }, format).text).toBe(words)
 })
 

@@ -1,17 +1,11 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { useSelector, useStore } from 'react-redux'
-import TapShield from '../components/TapShield'
-import { isOpen } from '../domain/lifecycle'
-import { selectCommitment } from '../redux/CommitmentsSlice'
-import { catchUpWithClock } from '../redux/catchUpWithClock'
+import { useSelector } from 'react-redux'
 import { selectSettings } from '../redux/SettingsSlice'
-import { selectSnackbar } from '../redux/SnackbarSlice'
-import { followTaps } from '../redux/systemThunks'
 import CaptureScreen from '../screens/CaptureScreen'
 import CheckInScreen from '../screens/CheckInScreen'
 import ConfirmScreen from '../screens/ConfirmScreen'
@@ -24,36 +18,21 @@ import RescheduleScreen from '../screens/RescheduleScreen'
 import { linking } from './links'
 import { screenLayout } from './screenLayout'
 import Tabs from './Tabs'
+import { useNotificationResponses } from './useNotificationResponses'
 
 const Stack = createStackNavigator()
 
 const byCommitment = ({ params }) => params.id
 
-function openFromNotification(id, store, navigation) {
-  store.dispatch(catchUpWithClock())
-  const commitment = selectCommitment(store.getState(), id)
-  if (commitment) navigation.navigate(isOpen(commitment) ? 'CheckIn' : 'Detail', { id })
-  else navigation.navigate('Tabs', { screen: 'Active' }, { pop: true })
-}
-
-// Each change, and its Undo, comes with a new snackbar and can move buttons.
-const ShieldAfterChanges = () => <TapShield after={useSelector(selectSnackbar)} />
-
 /** The root stack over the three tabs. With `startsAtHome`, the link that opened the app is not followed. */
 export default function AccountNavigator({ startsAtHome }) {
   const { t } = useTranslation()
   const { colors, dark } = useTheme()
-  const store = useStore()
   const isOnboarded = useSelector(state => selectSettings(state).onboarded)
   const navigation = useNavigationContainerRef()
   const [links] = useState(linking)
-  const [topScreen, setTopScreen] = useState('tabs')
   const [isReady, setIsReady] = useState(false)
-
-  useEffect(() => {
-    if (isReady && isOnboarded)
-      return store.dispatch(followTaps(id => openFromNotification(id, store, navigation)))
-  }, [isReady, isOnboarded, store, navigation])
+  useNotificationResponses(navigation, isReady && isOnboarded)
 
   const { primary, page: background, surface: card, onSurface: text, outlineVariant: border } = colors
   return (
@@ -67,7 +46,6 @@ export default function AccountNavigator({ startsAtHome }) {
         colors: { ...DefaultTheme.colors, primary, background, card, text, border },
       }}
       documentTitle={{ formatter: () => t('appName') }}
-      onStateChange={({ routes }) => setTopScreen(routes.length > 1 ? routes.at(-1).key : 'tabs')}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
@@ -95,8 +73,6 @@ export default function AccountNavigator({ startsAtHome }) {
           <Stack.Screen name='Onboarding' component={OnboardingScreen} />
         )}
       </Stack.Navigator>
-      <TapShield after={topScreen} />
-      <ShieldAfterChanges />
     </NavigationContainer>
   )
 }

@@ -1,8 +1,10 @@
 import { useState, useSyncExternalStore } from 'react'
-import { StyleSheet, useColorScheme, View } from 'react-native'
+import { StyleSheet, useColorScheme } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider as StoreProvider } from 'react-redux'
+import { AccountContext } from '../account/AccountContext'
+import DoubleTapGuard from '../components/DoubleTapGuard'
 import ErrorBoundary from '../components/ErrorBoundary'
 import Icon from '../components/Icon'
 import { KeyboardProvider } from '../components/keyboard'
@@ -10,6 +12,7 @@ import StoppedScreen from '../screens/StoppedScreen'
 import WelcomeScreen from '../screens/WelcomeScreen'
 import { darkTheme, lightTheme } from '../theme'
 import AccountNavigator from './AccountNavigator'
+import UntakenAnswer from './UntakenAnswer'
 
 const PAPER_SETTINGS = { icon: props => <Icon {...props} /> }
 
@@ -20,12 +23,24 @@ function Stage({ session, hasCrashed }) {
   if (status === 'signedOut' && !wasSignedOut) setWasSignedOut(true)
 
   if (status === 'starting') return null
-  if (status === 'stopped') return <StoppedScreen reason={reason} onRetry={session.start} />
-  if (status === 'signedOut') return <WelcomeScreen session={session} expiredUser={expiredUser} />
+  if (status === 'open') {
+    return (
+      <AccountContext value={account}>
+        <StoreProvider store={account.store}>
+          <AccountNavigator startsAtHome={hasCrashed || wasSignedOut} />
+        </StoreProvider>
+      </AccountContext>
+    )
+  }
   return (
-    <StoreProvider store={account.store}>
-      <AccountNavigator startsAtHome={hasCrashed || wasSignedOut} />
-    </StoreProvider>
+    <>
+      {status === 'stopped' ? (
+        <StoppedScreen reason={reason} onRetry={session.start} />
+      ) : (
+        <WelcomeScreen session={session} expiredUser={expiredUser} />
+      )}
+      <UntakenAnswer onResponse={session.onResponse} />
+    </>
   )
 }
 
@@ -33,7 +48,7 @@ function Stage({ session, hasCrashed }) {
 export default function Root({ session }) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme
   return (
-    <View style={[styles.root, { backgroundColor: theme.colors.page }]}>
+    <DoubleTapGuard style={[styles.root, { backgroundColor: theme.colors.page }]}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
@@ -41,7 +56,7 @@ export default function Root({ session }) {
           </PaperProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </View>
+    </DoubleTapGuard>
   )
 }
 

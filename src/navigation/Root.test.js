@@ -45,7 +45,9 @@ test('a failed save is shown until it succeeds', async () => {
 test('a screen that fails to draw shows a way back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {})
   const app = await withOne()
-  await app.dispatch(commitmentRestored({ ...app.latest(), events: [] }))
+  await app.dispatch(
+    commitmentRestored({ commitment: { ...app.latest(), title: 'Send the proposal', rawText: null } }),
+  )
   await tap(/Send the proposal/)
   sees('Something went wrong')
   await tap('Back to Active')

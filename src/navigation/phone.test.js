@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Keyboard } from 'react-native'
-import { act } from '../redux/commitmentThunks'
+import { changeCommitment } from '../redux/commitmentThunks'
 import { control, misses, openTab, sees, tap, wait, write } from '../testing/person'
 import { openSignedIn } from '../testing/renderApp'
 
@@ -42,6 +42,6 @@ test("news of one commitment shows on another's page only for its Undo, and by n
   sees(/^Added/)
   await tap(/Call mum/)
   misses(/^Added/)
-  await app.dispatch(act(app.latest().id, { type: 'cancel' }))
+  await app.dispatch(changeCommitment(app.latest().id, { type: 'cancel' }))
   sees('Commitment cancelled · Send the proposal', 'Undo')
 })

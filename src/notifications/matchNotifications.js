@@ -1,88 +1,95 @@
+import { needsYou } from '../domain/lifecycle'
 import { MAX_PENDING, planNotifications } from '../domain/notificationPlan'
-import { afterQuietHours } from '../domain/quietHours'
-import { HOUR, toIso, toMs } from '../domain/time'
-import i18n from '../i18n'
-import { questionFor } from '../i18n/phrases'
+import { MINUTE, toIso, toMs } from '../domain/time'
+import { keptInTray, mayComeLate } from '../domain/tray'
 import { selectCommitment, selectOpenCommitments } from '../redux/CommitmentsSlice'
 import { notificationsScheduled, selectScheduled } from '../redux/NotificationsSlice'
-import { selectSettings } from '../redux/SettingsSlice'
-
-// Android's inexact alarms come up to an hour late. One that is still listed long after that was lost.
-const MAX_LATENESS = 2 * HOUR
-
-const hiddenBody = () => i18n.t('notification.hidden')
-
-const bodyFor = (state, commitmentId) =>
-  selectSettings(state).lockPreview === 'full'
-    ? questionFor(selectCommitment(state, commitmentId).title)
-    : hiddenBody()
-
-// Whether a notification whose time has come still asks an open question, in words that may be shown.
-function isUnanswered({ commitmentId, fireAt, body }, state, now) {
-  const askedAt = selectCommitment(state, commitmentId)?.nextCheckinAt
-  if (!askedAt || fireAt < askedAt || toMs(fireAt) > now) return false
-  return body === hiddenBody() || body === bodyFor(state, commitmentId)
-}
+import { contentsFor, haveSameContent, hiddenBody } from './contents'
 
 const byId = list => new Map(list.map(one => [one.localId, one]))
 
-function findChanges({ pending, shown }, state, notifies, now) {
-  const settings = selectSettings(state)
-  const plan = planNotifications(notifies ? selectOpenCommitments(state) : [], settings, now)
-  const planned = byId(plan.notifications)
-  const stands = one => notifies && isUnanswered(one, state, now)
-  const late = pending.filter(
-    one => stands(one) && now < toMs(one.fireAt) + MAX_LATENESS && afterQuietHours(now, settings) === now,
-  )
-  const unwanted = byId([
-    ...pending.filter(one => !planned.has(one.localId) && !late.includes(one)),
-    ...shown.filter(one => !stands(one)),
-  ])
-  const validUntil = Math.min(plan.validUntil, ...late.map(one => toMs(one.fireAt) + MAX_LATENESS))
-  return { planned, unwanted, validUntil }
+function findWanted({ pending, shown, isAllowed }, state, now) {
+  const notifies = isAllowed && state.settings.notificationsOn
+  const watched = notifies ? selectOpenCommitments(state) : []
+  const commitmentOf = id => notifies && selectCommitment(state, id)
+  const { notifications, validUntil } = planNotifications(watched, state.settings, now)
+  const late = pending.filter(one => mayComeLate(one, commitmentOf(one.commitmentId), state.settings, now))
+  return {
+    watched,
+    planned: byId(notifications),
+    late,
+    kept: keptInTray(shown, commitmentOf, now),
+    validUntil: late.length > 0 ? Math.min(validUntil, now + MINUTE) : validUntil,
+  }
 }
 
 /**
- * One run: makes what is pending and what is in the tray match the state, and records what is scheduled.
+ * Makes what is pending, the tray and the icon's badge match the state, and records what is scheduled.
+ * `phone` is `{ pending, shown, isAllowed }` as just read; a list that could not be read is null.
  * `rearm` also schedules again what the phone already lists. A failed call stops no other.
  * Resolves to the instant (ms) until which the result holds, or to null if a call failed.
  */
-export async function matchNotifications({ store, notifier, clock }, { isAllowed, rearm }) {
-  let hasFailed = false
-  const attempt = (call, fallback) =>
-    call.catch(() => {
-      hasFailed = true
-      return fallback
-    })
-  const succeeds = async call => (await attempt(call, false)) !== false
+export async function matchNotifications({ store, notifier, clock, owner }, phone, { rearm }) {
+  const failed = new Set(phone.pending && phone.shown ? [] : ['list'])
+  const succeeds = (call, ...args) =>
+    notifier[call](...args).then(
+      () => true,
+      () => void failed.add(call),
+    )
 
-  const listed = await attempt(notifier.pending())
-  const shown = await attempt(notifier.shown(), [])
   const state = store.getState()
   const now = clock.now()
-  const isAhead = one => one.fireAt > toIso(now)
-  const pending = listed ?? selectScheduled(state).filter(isAhead)
-  const notifies = isAllowed && selectSettings(state).notificationsOn
-  const { planned, unwanted, validUntil } = findChanges({ pending, shown }, state, notifies, now)
+  const nowIso = toIso(now)
+  const isAhead = one => one.fireAt > nowIso
+  const pending = phone.pending ?? selectScheduled(state).filter(isAhead)
+  const shown = phone.shown ?? []
+  const { watched, planned, late, kept, validUntil } = findWanted({ ...phone, pending, shown }, state, now)
+  const contentOf = contentsFor(state, watched, { hasBadge: notifier.hasBadge, owner })
+  const put = (call, one, { body, ...extras }) => succeeds(call, one.commitmentId, one.fireAt, body, extras)
 
   // Cancelling comes first, and a place that it failed to free stays taken, so iOS never has to drop one.
   const onPhone = byId(pending.filter(isAhead))
-  for (const { commitmentId, fireAt, localId } of unwanted.values()) {
-    if (await succeeds(notifier.cancel(commitmentId, fireAt))) onPhone.delete(localId)
-  }
-  for (const one of planned.values()) {
-    const body = bodyFor(state, one.commitmentId)
-    const present = onPhone.get(one.localId)
-    const isInPlace = present?.body === body && (!rearm || toMs(one.fireAt) <= clock.now())
-    if (isInPlace || (!present && onPhone.size >= MAX_PENDING)) continue
-    if (await succeeds(notifier.schedule(one.commitmentId, one.fireAt, body))) onPhone.set(one.localId, one)
+  const cancelled = new Set()
+  const unwanted = [
+    ...pending.filter(one => !planned.has(one.localId) && !late.includes(one)),
+    ...shown.filter(one => !kept.includes(one)),
+  ]
+  for (const { commitmentId, fireAt, localId } of byId(unwanted).values()) {
+    if (!(await succeeds('cancel', commitmentId, fireAt))) continue
+    onPhone.delete(localId)
+    cancelled.add(localId)
   }
 
-  // A record whose time has passed stays until the clock is next read, which logs it.
+  // One whose time has come is put in new words where its own are no longer true, or may no longer be shown.
+  const needing = notifier.hasBadge ? watched.filter(needsYou).length : null
+  for (const one of [...late, ...kept]) {
+    const { body, buttons } = contentOf(one)
+    if (one.body === body || one.body === hiddenBody()) continue
+    const content = {
+      body,
+      owner,
+      badge: needing,
+      buttons: buttons.filter(button => one.buttons.includes(button)),
+    }
+    await put(late.includes(one) ? 'schedule' : 'reword', one, content)
+  }
+
+  for (const one of planned.values()) {
+    const present = onPhone.get(one.localId)
+    const content = contentOf(one)
+    const isInPlace =
+      present && haveSameContent(present, content) && (!rearm || toMs(one.fireAt) <= clock.now())
+    if (isInPlace || (!present && onPhone.size >= MAX_PENDING)) continue
+    if (await put('schedule', one, content)) onPhone.set(one.localId, one)
+  }
+  if (notifier.hasBadge) await succeeds('setBadge', needing)
+
+  // A record whose time has passed stays until the phone's word on it is taken.
   const unplanned = selectScheduled(store.getState()).filter(
-    one => !planned.has(one.localId) && (onPhone.has(one.localId) || !isAhead(one)),
+    one =>
+      !planned.has(one.localId) && (isAhead(one) ? onPhone.has(one.localId) : !cancelled.has(one.localId)),
   )
-  const scheduled = [...planned.values()].filter(one => onPhone.has(one.localId))
-  store.dispatch(notificationsScheduled([...unplanned, ...scheduled]))
-  return hasFailed ? null : validUntil
+  const records = [...unplanned, ...[...planned.values()].filter(one => onPhone.has(one.localId))]
+  store.dispatch(notificationsScheduled({ records, isRefused: failed.has('schedule') }))
+  return failed.size > 0 ? null : validUntil
 }

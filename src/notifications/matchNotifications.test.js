@@ -43,17 +43,17 @@ describe.each(['ios', 'android'])('on %s', platform => {
 
   test('a renamed commitment is no longer asked about by its old title', async () => {
     const { app, id } = await withCheckinInTray({ lockPreview: 'full' })
-    await app.act(id, { ...app.commitment(id), type: 'edit', title: 'Call dad' })
+    await app.change(id, { ...app.commitment(id), type: 'edit', title: 'Call dad' })
     expect(app.trayBodies()).toEqual([])
     expect(app.phone.pending().map(one => one.body)).toEqual(Array(8).fill('Did you call dad?'))
   })
 
   test.each([
-    ['Done', (app, id) => app.act(id, { type: 'done' }), 0],
-    ['Cancel', (app, id) => app.act(id, { type: 'cancel' }), 0],
+    ['Done', (app, id) => app.change(id, { type: 'done' }), 0],
+    ['Cancel', (app, id) => app.change(id, { type: 'cancel' }), 0],
     ['Delete', (app, id) => app.dispatch(commitmentDeleted(id)), 0],
-    ['Not yet', (app, id) => app.act(id, { type: 'not_yet' }), 8],
-    ['Reschedule', (app, id) => app.act(id, { type: 'reschedule', dueAt: iso(TOMORROW) }), 8],
+    ['Not yet', (app, id) => app.change(id, { type: 'not_yet' }), 8],
+    ['Reschedule', (app, id) => app.change(id, { type: 'reschedule', dueAt: iso(TOMORROW) }), 8],
   ])('%s leaves nothing in the tray', async (name, answer, pendingCount) => {
     const { app, id } = await withCheckinInTray()
     await answer(app, id)
@@ -64,16 +64,16 @@ describe.each(['ios', 'android'])('on %s', platform => {
   test('Undo brings back what was pending', async () => {
     const { app, id } = await withCheckinInTray()
     const before = app.phone.pending()
-    await app.act(id, { type: 'done' })
+    await app.change(id, { type: 'done' })
     await app.dispatch(undo())
     expect(app.phone.pending()).toEqual(before)
   })
 
   test('an old snooze does not fire after a reschedule', async () => {
     const { app, id } = await withCheckinInTray()
-    await app.act(id, { type: 'not_yet' })
+    await app.change(id, { type: 'not_yet' })
     expect(app.pendingTimes()[0]).toBe(iso('2027-01-07T10:06Z'))
-    await app.act(id, { type: 'reschedule', dueAt: iso('2027-01-20T09:00Z') })
+    await app.change(id, { type: 'reschedule', dueAt: iso('2027-01-20T09:00Z') })
     await app.closeUntil('2027-01-20T09:00Z')
     expect(app.phone.tray().map(one => one.fireAt)).toEqual([Date.now()])
   })

@@ -68,7 +68,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     const id = await app.add('Call mum', '2027-01-06T10:05Z')
     await app.wait(5 * MINUTE)
     app.phone.fail(call)
-    await app.act(id, { type: 'done' })
+    await app.change(id, { type: 'done' })
     expect(app.phone.tray()).toHaveLength(1)
     app.phone.beforeCall = null
     await app.wait(MINUTE)
@@ -79,7 +79,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     const app = await launchApp(platform)
     const id = await app.add('Call mum', TOMORROW)
     app.phone.fail('get')
-    await app.act(id, { type: 'reschedule', dueAt: iso('2027-01-08T15:00Z') })
+    await app.change(id, { type: 'reschedule', dueAt: iso('2027-01-08T15:00Z') })
     expect(app.pendingTimes().map(time => time.slice(11, 16))).toEqual(Array(8).fill('15:00'))
   })
 
@@ -172,7 +172,7 @@ describe("Android's alarms", () => {
   })
 
   test.each([
-    ['an answer', ({ app, id }) => app.act(id, { type: 'not_yet' })],
+    ['an answer', ({ app, id }) => app.change(id, { type: 'not_yet' })],
     ['hiding previews', ({ app }) => app.choose({ lockPreview: 'hidden' })],
     ['quiet hours', ({ app }) => app.choose({ quietStart: '10:08', quietEnd: '13:00' })],
   ])('a late one is cancelled by %s', async (name, change) => {

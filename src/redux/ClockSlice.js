@@ -9,7 +9,8 @@ const slice = createSlice({
   name: 'clock',
   initialState: { now: 0, uses24h: true },
   reducers: {
-    // The payload also has the settings' `timezone` and `carriedOver`, and `asked`: the commitments whose check-ins came due.
+    // The payload also has the settings' `timezone` and `pinned`, the commitments that time has changed (`asked`),
+    // and the records of notifications that are still `awaited`.
     timePassed: (state, { payload: { now, uses24h } }) => ({ now, uses24h }),
   },
 })

@@ -7,8 +7,8 @@ import { timePassed } from './ClockSlice'
   ids: [id],
   entities: {
     [id]: {
-      id, userId, rawText, title, forWhom, dueAt, leadMin, nextCheckinAt (null once resolved),
-      state, source, snoozeCount, createdAt, updatedAt, resolvedAt,
+      id, userId, rawText, title, forWhom, dueAt, dueDay, leadMin, nextCheckinAt (null once resolved),
+      state, source, snoozeCount, createdAt, updatedAt, resolvedAt, doneAt,
       events: [{ id, commitmentId, at, kind, note, via, changes }] in the order they happened
     }
   }
@@ -45,9 +45,10 @@ function remove(state, id) {
 export default function reducer(state = adapter.getInitialState(), { type, payload }) {
   switch (type) {
     case commitmentCaptured.type:
-    case commitmentAnnotated.type:
-    case commitmentRestored.type:
       return put(state, [payload])
+    case commitmentRestored.type:
+      return put(state, [payload.commitment])
+    case commitmentAnnotated.type:
     case commitmentAdvanced.type:
       return put(state, [payload.after])
     case timePassed.type:

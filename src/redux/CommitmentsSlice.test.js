@@ -23,7 +23,7 @@ test('a change keeps a commitment’s place and leaves the earlier state as it w
 
 test('each list keeps its identity while only the other changes', () => {
   const [open, closed] = [selectOpenCommitments(state), selectResolvedCommitments(state)]
-  const renamed = rootReducer(state, commitmentRestored({ ...first, title: 'Other' }))
+  const renamed = rootReducer(state, commitmentRestored({ commitment: { ...first, title: 'Other' } }))
   expect(selectResolvedCommitments(renamed)).toBe(closed)
   expect(selectOpenCommitments(rootReducer(state, commitmentDeleted(third.id)))).toBe(open)
 })

@@ -37,11 +37,6 @@ export const checkEntitlement =
       () => dispatch(entitlementCheckFailed()),
     )
 
-export const fetchPlan =
-  () =>
-  (dispatch, getState, { billing }) =>
-    billing.getPlan()
-
 /** `how` is 'buy' or 'restore'. Resolves to whether Pro is unlocked, and rejects if the store failed. */
 export const unlockPro =
   how =>

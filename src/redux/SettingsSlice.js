@@ -1,17 +1,23 @@
 import { createSlice } from '@reduxjs/toolkit'
+import { isSpent } from '../domain/pins'
 import { timePassed } from './ClockSlice'
+import { commitmentDeleted } from './CommitmentsSlice'
 
 /*
 {
   onboarded, aiConsent, notificationsOn: boolean,
   lockPreview: 'full' | 'hidden',
   quietStart, quietEnd: 'HH:mm' | null,
+  lastQuietHours: { quietStart, quietEnd }, which switching them on brings back,
   defaultLeadMin: 0-1440,
   timezone: the phone's zone when the clock was last read,
-  carriedOver: null, or { since, asks: [{ commitmentId, at, fireAt, kind }] }: when quiet hours or the zone
-    last changed, and the notifications that were being held then
+  pinned: [{ commitmentId, key, fireAt }], see domain/pins.js
 }
 */
+
+function dropPins(state, isDropped) {
+  if (state.pinned.some(isDropped)) state.pinned = state.pinned.filter(pin => !isDropped(pin))
+}
 
 const slice = createSlice({
   name: 'settings',
@@ -22,18 +28,28 @@ const slice = createSlice({
     lockPreview: 'hidden',
     quietStart: null,
     quietEnd: null,
+    lastQuietHours: { quietStart: '22:00', quietEnd: '07:00' },
     defaultLeadMin: 0,
     timezone: 'UTC',
-    carriedOver: null,
+    pinned: [],
   },
   reducers: {
-    settingsChosen: (state, { payload }) => ({ ...state, ...payload }),
+    settingsChosen: (state, { payload }) => {
+      const { quietStart, quietEnd } = state
+      if (quietStart && payload.quietStart === null) state.lastQuietHours = { quietStart, quietEnd }
+      Object.assign(state, payload)
+    },
   },
   extraReducers: builder =>
-    builder.addCase(timePassed, (state, { payload }) => {
-      state.timezone = payload.timezone
-      if (payload.carriedOver) state.carriedOver = payload.carriedOver
-    }),
+    builder
+      .addCase(timePassed, (state, { payload: { now, timezone, pinned } }) => {
+        state.timezone = timezone
+        if (pinned) state.pinned = pinned
+        dropPins(state, pin => isSpent(pin, now))
+      })
+      .addCase(commitmentDeleted, (state, { payload: id }) =>
+        dropPins(state, pin => pin.commitmentId === id),
+      ),
 })
 
 export const { settingsChosen } = slice.actions

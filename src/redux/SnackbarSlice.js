@@ -1,4 +1,5 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit'
+import { eventBetween } from '../domain/events'
 import { toMs } from '../domain/time'
 import {
   commitmentAdvanced,
@@ -9,16 +10,16 @@ import {
 } from './CommitmentsSlice'
 
 /*
-null, or { kind, shownAt, commitment, before }
+null, or { kind, shownAt, commitment, before, words }
 `kind` names the message. After a change it is the kind of event logged, and `before` is what Undo restores,
-where Undo is offered. Not stored.
+where Undo is offered, with the `words` that the change took from the reply box. Not stored.
 */
 
 export const SNACKBAR_MS = 8000
 
-function reportOn(commitment, before) {
-  const { kind, at } = commitment.events.at(-1)
-  return { kind, shownAt: toMs(at), commitment, before: kind === 'edited' ? null : before }
+function reportOn({ before, after, words }) {
+  const { kind, at } = before ? eventBetween(before, after) : after.events[0]
+  return { kind, shownAt: toMs(at), commitment: after, before: kind === 'edited' ? null : before, words }
 }
 
 const slice = createSlice({
@@ -30,8 +31,8 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(commitmentCaptured, (state, { payload }) => reportOn(payload, null))
-      .addCase(commitmentAdvanced, (state, { payload }) => reportOn(payload.after, payload.before))
+      .addCase(commitmentCaptured, (state, { payload }) => reportOn({ after: payload }))
+      .addCase(commitmentAdvanced, (state, { payload }) => reportOn(payload))
       .addCase(commitmentRestored, () => ({ kind: 'undone' }))
       .addMatcher(isAnyOf(commitmentAnnotated, commitmentDeleted), () => null),
 })

@@ -1,6 +1,9 @@
-import { advance, annotate, create } from '../domain/lifecycle'
+import { lengthOf } from 'commitment-reader/wording'
+import { advance, create, refusalOf } from '../domain/lifecycle'
 import { needsPro } from '../domain/limits'
-import { toMs } from '../domain/time'
+import { addNote, annotate } from '../domain/notes'
+import { isBlank, MAX_LENGTH } from '../domain/text'
+import { catchUpWithClock } from './catchUpWithClock'
 import {
   commitmentAdvanced,
   commitmentAnnotated,
@@ -10,11 +13,12 @@ import {
   selectOpenCount,
 } from './CommitmentsSlice'
 import { selectHasPro } from './EntitlementSlice'
-import { heldNow, catchUpWithClock } from './catchUpWithClock'
-import { settingsChosen } from './SettingsSlice'
 import { selectSnackbar, SNACKBAR_MS } from './SnackbarSlice'
+import { selectReplyDraft } from './WordDraftsSlice'
 
-// `capture` and `act` answer 'changed', 'unchanged', 'past' (the due time has gone by) or 'needsPro'.
+// `capture` and `changeCommitment` answer 'changed', 'unchanged', 'needsPro', or what `dueProblem` finds.
+
+const CHECKIN_ANSWERS = ['done', 'not_yet', 'reschedule', 'cancel']
 
 const isBlocked = (state, type, commitment) =>
   !selectHasPro(state) &&
@@ -24,29 +28,36 @@ export const selectCanAdd = state => !isBlocked(state, 'add')
 
 export const capture =
   fields =>
-  (dispatch, getState, { user }) => {
+  (dispatch, getState, { userId }) => {
     const context = dispatch(catchUpWithClock())
-    if (toMs(fields.dueAt) <= context.now) return 'past'
+    const refusal = refusalOf(null, { ...fields, type: 'add' }, context)
+    if (refusal) return refusal
     if (!selectCanAdd(getState())) return 'needsPro'
-    const commitment = create(
-      { userId: user.id, leadMin: context.settings.defaultLeadMin, ...fields },
-      context,
-    )
+    const commitment = create({ userId, leadMin: context.settings.defaultLeadMin, ...fields }, context)
     if (!commitment) return 'unchanged'
     dispatch(commitmentCaptured(commitment))
     return 'changed'
   }
 
-export const act = (id, action) => (dispatch, getState) => {
+// Words in the reply box go with the answer. If there are too many for a note, they stay where they are.
+function wordsFor(state, id, { type }) {
+  const words = selectReplyDraft(state, id).trim()
+  return CHECKIN_ANSWERS.includes(type) && !isBlank(words) && lengthOf(words) <= MAX_LENGTH.note
+    ? words
+    : null
+}
+
+/** `action` is what `advance` takes. Its note is whatever the commitment's reply box holds, unless it has one. */
+export const changeCommitment = (id, action) => (dispatch, getState) => {
   const context = dispatch(catchUpWithClock())
   const before = selectCommitment(getState(), id)
   if (!before) return 'unchanged'
-  const setsDueAt = action.type === 'reschedule' || (action.type === 'edit' && action.dueAt !== before.dueAt)
-  if (setsDueAt && toMs(action.dueAt) <= context.now) return 'past'
-  const after = advance(before, action, context)
-  if (after === before) return 'unchanged'
+  const words = wordsFor(getState(), id, action)
+  const note = action.note ?? words
+  const after = advance(before, { ...action, note }, context)
+  if (after === before) return refusalOf(before, action, context) ?? 'unchanged'
   if (isBlocked(getState(), action.type, before)) return 'needsPro'
-  dispatch(commitmentAdvanced({ before, after }))
+  dispatch(commitmentAdvanced({ before, after, words: note === words ? words : null }))
   return 'changed'
 }
 
@@ -55,20 +66,15 @@ export const undo =
   (dispatch, getState, { clock }) => {
     const offer = selectSnackbar(getState())
     if (!offer?.before || clock.now() - offer.shownAt > SNACKBAR_MS) return
-    dispatch(commitmentRestored(offer.before))
+    dispatch(commitmentRestored({ commitment: offer.before, words: offer.words }))
     dispatch(catchUpWithClock())
   }
 
+/** Writes the note of an entry, or with no `eventId` adds one of its own. */
 export const writeNote = (id, eventId, text) => (dispatch, getState) => {
   const context = dispatch(catchUpWithClock())
   const before = selectCommitment(getState(), id)
-  const after = before && annotate(before, eventId, text, context)
-  if (after !== before) dispatch(commitmentAnnotated(after))
-}
-
-/** What came due under the old settings is logged first, and what their quiet hours hold is carried over. */
-export const chooseSettings = changes => (dispatch, getState) => {
-  const { now } = dispatch(catchUpWithClock())
-  const movesQuietHours = 'quietStart' in changes || 'quietEnd' in changes
-  dispatch(settingsChosen(movesQuietHours ? { ...changes, carriedOver: heldNow(getState(), now) } : changes))
+  if (!before) return
+  const after = eventId ? annotate(before, eventId, text, context) : addNote(before, text, context)
+  if (after !== before) dispatch(commitmentAnnotated({ before, after }))
 }

@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit'
+import { needsYou } from '../domain/lifecycle'
 import { createFormat } from '../i18n/format'
 import { selectNow } from './ClockSlice'
 import { selectOpenCommitments, selectResolvedCommitments } from './CommitmentsSlice'
+import { selectIsOnline } from './NetworkSlice'
 import { selectNotifies } from './NotificationsSlice'
 
 const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0)
-const needsYou = commitment => commitment.state === 'needs_checkin'
 
 export const selectFormat = createSelector(
   [selectNow, state => state.settings.timezone, state => state.clock.uses24h],
@@ -22,10 +23,13 @@ export const selectResolvedList = createSelector([selectResolvedCommitments], re
   [...resolved].sort((a, b) => compare(b.resolvedAt, a.resolvedAt)),
 )
 
-/** The settings, or null while no notification is sent and so none can be held by quiet hours. */
-export const selectQuietSettings = state => (selectNotifies(state) ? state.settings : null)
+/** 'off' without consent, then 'offline' or 'ready'. */
+export function selectAiStatus(state) {
+  if (!state.settings.aiConsent) return 'off'
+  return selectIsOnline(state) ? 'ready' : 'offline'
+}
 
-/** What the timeline needs to know besides the commitment. */
+/** What the schedule depends on besides the commitment. */
 export const selectWatch = createSelector(
   [state => state.settings, selectNotifies, selectNow],
   (settings, notifies, now) => ({ settings, notifies, now }),

@@ -1,24 +1,28 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit'
+import captureDraft from './CaptureDraftSlice'
 import clock from './ClockSlice'
 import commitments from './CommitmentsSlice'
-import draft from './DraftSlice'
 import entitlement from './EntitlementSlice'
 import network from './NetworkSlice'
 import notifications from './NotificationsSlice'
+import pendingAnswer from './PendingAnswerSlice'
 import settings from './SettingsSlice'
 import snackbar from './SnackbarSlice'
 import storage from './StorageSlice'
+import wordDrafts from './WordDraftsSlice'
 
 export const rootReducer = combineReducers({
+  captureDraft,
   clock,
   commitments,
-  draft,
   entitlement,
   network,
   notifications,
+  pendingAnswer,
   settings,
   snackbar,
   storage,
+  wordDrafts,
 })
 
 /** A store whose thunks get `services` as their third argument. */

@@ -34,7 +34,7 @@ export default function ActiveScreen({ navigation }) {
   return (
     <AccountPage title={t('active.title')} ground='background' isTab>
       {damagedCount > 0 && (
-        <Notice isWarning icon='alert-outline' text={t('trouble.damaged', { count: damagedCount })} />
+        <Notice isWarning icon='alert-outline' text={t('storage.damaged', { count: damagedCount })} />
       )}
       <PermissionNotice />
       {!hasPro && (

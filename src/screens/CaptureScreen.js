@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
+import { useAccount } from '../account/AccountContext'
 import Button from '../components/Button'
 import DuePicker from '../components/DuePicker'
 import Field, { isTooLong } from '../components/Field'
@@ -9,21 +10,20 @@ import Hint from '../components/Hint'
 import Sheet from '../components/Sheet'
 import { useDueProblem } from '../components/useDueProblem'
 import { isBlank, MAX_LENGTH } from '../domain/text'
-import { interpret, selectAiStatus } from '../redux/aiThunks'
-import { drafted, selectDraft } from '../redux/DraftSlice'
-import { selectFormat, selectQuietSettings } from '../redux/selectors'
+import { captureDrafted, confirmationAsked, selectCaptureDraft } from '../redux/CaptureDraftSlice'
+import { selectAiStatus, selectFormat, selectWatch } from '../redux/selectors'
 import { useCapture } from './shared/useCapture'
 import { useLatestRequest } from './shared/useLatestRequest'
-import { useLeave } from './shared/useLeave'
 
 export default function CaptureScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { text, dueAt } = useSelector(selectDraft)
+  const { text, due } = useSelector(selectCaptureDraft)
+  const { interpret } = useAccount()
   const aiStatus = useSelector(selectAiStatus)
-  const quietSettings = useSelector(selectQuietSettings)
+  const watch = useSelector(selectWatch)
   const format = useSelector(selectFormat)
-  const leave = useLeave()
+  const leave = () => navigation.goBack()
   const capture = useCapture()
   const { isWaiting, send, drop } = useLatestRequest()
   const [byHand, setByHand] = useState(null) // why: 'chosen' or 'failed'
@@ -35,8 +35,8 @@ export default function CaptureScreen({ navigation }) {
     return !isBlank(text) && !isTooLong(text, MAX_LENGTH.words)
   }
 
-  const { problem, submit } = useDueProblem(dueAt, chosen =>
-    capture({ rawText: text, dueAt: chosen, source: 'manual' }),
+  const { problem, submit } = useDueProblem(due, chosen =>
+    capture({ rawText: text, ...chosen, source: 'manual' }),
   )
   const save = chosen => checkText() && submit(chosen)
 
@@ -44,15 +44,15 @@ export default function CaptureScreen({ navigation }) {
     if (!navigation.isFocused()) return
     Keyboard.dismiss()
     setByHand(interpretation ? null : 'failed')
-    dispatch(drafted({ interpretation }))
+    dispatch(confirmationAsked(interpretation && { ...interpretation, rawText: text, source: 'ai' }))
     if (interpretation) navigation.navigate('Confirm')
   }
-  const read = () => checkText() && send(() => dispatch(interpret(text.trim())), showReading)
+  const read = () => checkText() && send(() => interpret(text.trim()), showReading)
 
   function type(next) {
     drop()
     setIsTextMissing(false)
-    dispatch(drafted({ text: next }))
+    dispatch(captureDrafted({ text: next }))
   }
 
   function pickByHand() {
@@ -64,7 +64,7 @@ export default function CaptureScreen({ navigation }) {
   const footer = (
     <>
       {isManual && (
-        <Button mode='contained' onPress={() => save(dueAt)}>
+        <Button mode='contained' onPress={() => save(due)}>
           {t('common.save')}
         </Button>
       )}
@@ -94,11 +94,12 @@ export default function CaptureScreen({ navigation }) {
       <Hint>{aiStatus === 'offline' && t('ai.offline')}</Hint>
       {isManual && (
         <DuePicker
-          value={dueAt}
+          value={due}
           problem={problem}
-          quiet={quietSettings && { settings: quietSettings, leadMin: quietSettings.defaultLeadMin }}
+          leadMin={watch.settings.defaultLeadMin}
+          watch={watch}
           format={format}
-          onChange={chosen => dispatch(drafted({ dueAt: chosen }))}
+          onChange={chosen => dispatch(captureDrafted({ due: chosen }))}
           onUseTomorrow={save}
         />
       )}

@@ -56,7 +56,12 @@ test('low confidence falls back to manual entry, and nothing is retried', async 
   await wait(30_000)
   sees(FALLBACK)
   expect(app.ai.requests).toEqual([
-    { text: 'Call mum', timezone: 'Europe/London', now: expect.stringMatching(/^2027-01-06T10:00/) },
+    {
+      text: 'Call mum',
+      timezone: 'Europe/London',
+      locale: 'en-GB',
+      now: expect.stringMatching(/^2027-01-06T10:00/),
+    },
   ])
 })
 

@@ -9,23 +9,22 @@ import FormScroll from '../components/FormScroll'
 import Heading from '../components/Heading'
 import Hint from '../components/Hint'
 import StatusChips from '../components/StatusChips'
-import { isAnswer } from '../domain/history'
+import { isAnswer } from '../domain/events'
 import { dotted, questionFor } from '../i18n/phrases'
 import { selectFormat } from '../redux/selectors'
 import { space } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
 import ReplyBox from './shared/ReplyBox'
 import { useAnswer } from './shared/useAnswer'
-import { useLeave } from './shared/useLeave'
 import { useOnlyWhileOpen } from './shared/useOnlyWhileOpen'
 import { withCommitment } from './shared/withCommitment'
 
 function CheckInScreen({ commitment, navigation }) {
   const { t } = useTranslation()
   const format = useSelector(selectFormat)
-  const { id, title, forWhom, dueAt, events } = commitment
+  const { id, title, forWhom, events } = commitment
   const answer = useAnswer(id)
-  const leave = useLeave()
+  const leave = () => navigation.goBack()
 
   // It leads back once answered, whether here, in the picker, after the Paywall or on Detail.
   const latestAnswer = events.findLast(isAnswer)?.id
@@ -45,7 +44,7 @@ function CheckInScreen({ commitment, navigation }) {
           <Heading variant='headlineMedium'>{questionFor(title)}</Heading>
           <Hint variant='bodyLarge'>
             {dotted(
-              t('due.at', { when: format.when(dueAt) }),
+              t('due.at', { when: format.when(commitment) }),
               forWhom && t('common.forWhom', { name: forWhom }),
             )}
           </Hint>
@@ -57,7 +56,7 @@ function CheckInScreen({ commitment, navigation }) {
               key={type}
               icon={icon}
               mode={type === 'done' ? 'contained' : 'outlined'}
-              onPress={() => !isAnswered && answer({ type })}
+              onPress={() => answer({ type })}
             >
               {t(`answer.${type}`)}
             </Button>

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { interpret, readReply } from '../redux/aiThunks'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
-import { act } from '../redux/commitmentThunks'
+import { changeCommitment } from '../redux/commitmentThunks'
 import { iso } from '../testing/builders'
 import { add, doubleTap, field, happens, misses, openTab, reply, sees, tap, type } from '../testing/person'
 import { openSignedIn } from '../testing/renderApp'
@@ -55,7 +54,7 @@ test('a tap that starts the app opens Check-in once, and not at the next launch'
 })
 
 test.each([
-  ['resolved', id => act(id, { type: 'done' }), 'Reopen'],
+  ['resolved', id => changeCommitment(id, { type: 'done' }), 'Reopen'],
   ['deleted', commitmentDeleted, '0 of 5 free commitments used'],
 ])('an old notification of a %s commitment asks nothing', async (name, change, shown) => {
   const app = await beAsked()
@@ -135,8 +134,8 @@ test("without consent no request carries the user's text", async () => {
   await app.skipTo('2027-01-07T10:05Z')
   await tap(/Secret surprise/)
   expect(screen.queryByLabelText(REPLY)).toBeNull()
-  await app.dispatch(interpret('Secret surprise'))
-  await app.dispatch(readReply(app.latest(), 'Secret reply'))
+  await app.account().interpret('Secret surprise')
+  await app.account().readReply(app.latest(), 'Secret reply')
   await tap('Done')
   expect(app.ai.requests).toEqual([])
   expect(app.server.requests.map(request => request.url)).toEqual(['https://server.test/auth/signup'])

@@ -5,46 +5,55 @@ import { shallowEqual, useSelector } from 'react-redux'
 import Button from '../components/Button'
 import CommitmentForm from '../components/CommitmentForm'
 import Hint from '../components/Hint'
-import { selectDraft } from '../redux/DraftSlice'
-import { selectFormat, selectQuietSettings } from '../redux/selectors'
+import { dueOf } from '../domain/due'
+import { selectCaptureDraft } from '../redux/CaptureDraftSlice'
+import { selectFormat, selectWatch } from '../redux/selectors'
 import { selectSettings } from '../redux/SettingsSlice'
 import { font } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
 import { useCapture } from './shared/useCapture'
 import { useDiscardGuard } from './shared/useDiscardGuard'
-import { useLeave } from './shared/useLeave'
 
 export default function ConfirmScreen({ navigation }) {
   const { t } = useTranslation()
   const { defaultLeadMin } = useSelector(selectSettings)
-  const quietSettings = useSelector(selectQuietSettings)
+  const watch = useSelector(selectWatch)
   const format = useSelector(selectFormat)
-  const leave = useLeave()
+  const leave = () => navigation.goBack()
   const capture = useCapture()
   // Kept as it was on arrival, since saving empties the draft while this screen slides away.
-  const [{ text, interpretation }] = useState(useSelector(selectDraft))
-  const asRead = { ...interpretation, forWhom: interpretation?.forWhom ?? '', leadMin: defaultLeadMin }
+  const [{ toConfirm }] = useState(useSelector(selectCaptureDraft))
+  const [asRead] = useState(
+    toConfirm && {
+      title: toConfirm.title,
+      forWhom: toConfirm.forWhom ?? '',
+      due: toConfirm.dueAt && dueOf(toConfirm),
+      leadMin: toConfirm.leadMin ?? defaultLeadMin,
+    },
+  )
   const [fields, setFields] = useState(asRead)
   const { question, unasked } = useDiscardGuard(!shallowEqual(fields, asRead))
 
   // A reloaded page or a link has nothing to confirm.
   useEffect(() => {
-    if (!interpretation) navigation.goBack()
-  }, [interpretation, navigation])
-  if (!interpretation) return null
+    if (!toConfirm) navigation.goBack()
+  }, [toConfirm, navigation])
+  if (!toConfirm) return null
 
   return (
     <AccountPage title={t('confirm.title')} onBack={leave}>
       <CommitmentForm
         fields={fields}
-        quietSettings={quietSettings}
+        watch={watch}
         format={format}
         saveLabel={t('confirm.confirm')}
         onChange={setFields}
-        onSave={chosen => unasked(() => capture({ ...chosen, rawText: text, source: 'ai' }))}
+        onSave={({ due, ...chosen }) =>
+          unasked(() => capture({ ...chosen, ...due, rawText: toConfirm.rawText, source: toConfirm.source }))
+        }
         header={
           <Hint variant='bodyLarge' numberOfLines={3} style={styles.words}>
-            {t('timeline.quoted', { text: text.trim() })}
+            {t('timeline.quoted', { text: toConfirm.rawText.trim() })}
           </Hint>
         }
       >

@@ -1,33 +1,33 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 import CommitmentForm from '../components/CommitmentForm'
 import { isOpen } from '../domain/lifecycle'
-import { act } from '../redux/commitmentThunks'
-import { selectFormat, selectQuietSettings } from '../redux/selectors'
+import { changeCommitment } from '../redux/commitmentThunks'
+import { selectFormat, selectWatch } from '../redux/selectors'
 import AccountPage from './shared/AccountPage'
 import { useDiscardGuard } from './shared/useDiscardGuard'
-import { useLeave } from './shared/useLeave'
 import { useOnlyWhileOpen } from './shared/useOnlyWhileOpen'
 import { withCommitment } from './shared/withCommitment'
 
-function EditScreen({ commitment }) {
+function EditScreen({ commitment, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const quietSettings = useSelector(selectQuietSettings)
+  const watch = useSelector(selectWatch)
   const format = useSelector(selectFormat)
-  const { id, title, forWhom, dueAt, leadMin } = commitment
-  const saved = { title, forWhom: forWhom ?? '', dueAt, leadMin }
+  const { id, title, forWhom, dueAt, dueDay, leadMin } = commitment
+  const due = useMemo(() => ({ dueAt, dueDay }), [dueAt, dueDay])
+  const saved = { title, forWhom: forWhom ?? '', due, leadMin }
   // Only what was touched, so that a check-in answered meanwhile is not overwritten.
   const [edits, setEdits] = useState({})
   const fields = { ...saved, ...edits }
-  const leave = useLeave()
+  const leave = () => navigation.goBack()
   const { question, unasked } = useDiscardGuard(isOpen(commitment) && !shallowEqual(fields, saved))
   useOnlyWhileOpen(commitment)
 
   function save(chosen) {
-    const outcome = dispatch(act(id, { type: 'edit', ...chosen }))
-    if (outcome !== 'past') unasked(leave)
+    const outcome = dispatch(changeCommitment(id, { type: 'edit', ...chosen, ...chosen.due }))
+    if (outcome === 'changed' || outcome === 'unchanged') unasked(leave)
     return outcome
   }
 
@@ -35,8 +35,8 @@ function EditScreen({ commitment }) {
     <AccountPage title={t('edit.title')} onBack={leave}>
       <CommitmentForm
         fields={fields}
-        movedFrom={dueAt}
-        quietSettings={quietSettings}
+        movedFrom={due}
+        watch={watch}
         format={format}
         saveLabel={t('common.save')}
         onChange={next =>

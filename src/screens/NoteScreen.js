@@ -4,11 +4,10 @@ import { useDispatch } from 'react-redux'
 import Button from '../components/Button'
 import Field, { isTooLong } from '../components/Field'
 import Sheet from '../components/Sheet'
-import { takesNote } from '../domain/lifecycle'
+import { takesNote } from '../domain/notes'
 import { MAX_LENGTH } from '../domain/text'
 import { writeNote } from '../redux/commitmentThunks'
 import { useDiscardGuard } from './shared/useDiscardGuard'
-import { useLeave } from './shared/useLeave'
 import { withCommitment } from './shared/withCommitment'
 
 function NoteScreen({ commitment, navigation, route }) {
@@ -18,7 +17,7 @@ function NoteScreen({ commitment, navigation, route }) {
   const event = commitment.events.find(one => one.id === eventId && takesNote(one))
   const note = event?.note ?? ''
   const [text, setText] = useState(note)
-  const leave = useLeave()
+  const leave = () => navigation.goBack()
   const { question, unasked } = useDiscardGuard(text.trim() !== note)
 
   // A link can name an entry that is gone.

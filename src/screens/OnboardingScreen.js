@@ -2,24 +2,25 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
+import { useAccount } from '../account/AccountContext'
 import Button from '../components/Button'
 import Hint from '../components/Hint'
 import SettingRow from '../components/SettingRow'
-import { chooseSettings } from '../redux/commitmentThunks'
 import { selectPermission } from '../redux/NotificationsSlice'
-import { askPermission } from '../redux/systemThunks'
+import { chooseSettings } from '../redux/settingsThunks'
 import { space } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
-import { AiRow, ExactAlarmsRow, PreviewsRow } from './shared/firstSettings'
+import { AiRow, ExactAlarmsRow, PreviewsRow } from './shared/settingRows'
 
 export default function OnboardingScreen() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const { askPermission } = useAccount()
   const permission = useSelector(selectPermission)
   // Android reports "denied" before it has asked at all.
   const [hasAsked, setHasAsked] = useState(false)
   const isUnasked = permission !== 'granted' && !hasAsked
-  const ask = () => dispatch(askPermission()).then(() => setHasAsked(true))
+  const ask = () => askPermission().then(() => setHasAsked(true))
 
   function finish() {
     // Nobody should miss check-ins for having skipped a button. The way on does not wait for the answer.

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
+import { useAccount } from '../account/AccountContext'
 import Button from '../components/Button'
 import FormScroll from '../components/FormScroll'
 import Heading from '../components/Heading'
@@ -10,12 +11,11 @@ import Hint from '../components/Hint'
 import Icon from '../components/Icon'
 import TintedCard from '../components/TintedCard'
 import { FREE_NOT_YET, FREE_OPEN } from '../domain/limits'
-import { act } from '../redux/commitmentThunks'
-import { selectDraft } from '../redux/DraftSlice'
-import { fetchPlan, selectHasPro, unlockPro } from '../redux/EntitlementSlice'
+import { changeCommitment } from '../redux/commitmentThunks'
+import { selectHasPro, unlockPro } from '../redux/EntitlementSlice'
+import { selectPendingAnswer } from '../redux/PendingAnswerSlice'
 import { space } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
-import { useLeave } from './shared/useLeave'
 
 // Why it opened: the Add button, saving a draft, Reopen or Not yet. From Settings there is no reason.
 const REASONS = new Map([
@@ -30,21 +30,22 @@ export default function PaywallScreen({ navigation, route }) {
   const { colors } = useTheme()
   const dispatch = useDispatch()
   const hasPro = useSelector(selectHasPro)
-  const { pending } = useSelector(selectDraft)
-  const leave = useLeave()
+  const pending = useSelector(selectPendingAnswer)
+  const { getPlan } = useAccount()
+  const leave = () => navigation.goBack()
   const reason = route.params?.reason
   const [price, setPrice] = useState(null)
   const [busyWith, setBusyWith] = useState(null)
   const [problem, setProblem] = useState(null)
 
   useEffect(() => {
-    dispatch(fetchPlan()).then(setPrice, () => setProblem('paywall.failed'))
-  }, [dispatch])
+    getPlan().then(setPrice, () => setProblem('paywall.failed'))
+  }, [getPlan])
 
   function carryOn() {
     if (!navigation.isFocused()) return
     if (reason === 'add') return navigation.replace('Capture')
-    if (pending && pending.action.type === reason) dispatch(act(pending.id, pending.action))
+    if (pending && pending.action.type === reason) dispatch(changeCommitment(pending.id, pending.action))
     leave()
   }
 

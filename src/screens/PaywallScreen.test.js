@@ -1,4 +1,4 @@
-import { act } from '../redux/commitmentThunks'
+import { changeCommitment } from '../redux/commitmentThunks'
 import { unlockPro } from '../redux/EntitlementSlice'
 import { misses, openTab, reply, sees, tap } from '../testing/person'
 import { openSignedIn } from '../testing/renderApp'
@@ -8,7 +8,8 @@ const BANNER = /of 5 free commitments used/
 test('a fourth Not yet, also as a reply, changes nothing until Pro is bought, and then carries on', async () => {
   const app = await openSignedIn({ aiConsent: true })
   await app.has('Send the proposal')
-  for (let count = 0; count < 3; count++) await app.dispatch(act(app.latest().id, { type: 'not_yet' }))
+  for (let count = 0; count < 3; count++)
+    await app.dispatch(changeCommitment(app.latest().id, { type: 'not_yet' }))
   await app.skipTo('2027-01-08T10:00Z')
   await tap(/Send the proposal/)
   await tap('Not yet')
@@ -26,7 +27,7 @@ test('a fourth Not yet, also as a reply, changes nothing until Pro is bought, an
 test('Reopen at the limit waits for Pro; a failed or refused purchase changes nothing', async () => {
   const app = await openSignedIn()
   await app.has('Old promise')
-  await app.dispatch(act(app.latest().id, { type: 'done' }))
+  await app.dispatch(changeCommitment(app.latest().id, { type: 'done' }))
   await app.hasFive()
   await openTab('Resolved')
   await tap(/Old promise/)

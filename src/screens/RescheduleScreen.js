@@ -6,51 +6,49 @@ import DuePicker from '../components/DuePicker'
 import Hint from '../components/Hint'
 import Sheet from '../components/Sheet'
 import { useDueProblem } from '../components/useDueProblem'
-import { toMs } from '../domain/time'
+import { dueOf, isAhead } from '../domain/due'
 import { dotted } from '../i18n/phrases'
-import { act } from '../redux/commitmentThunks'
-import { selectDraft } from '../redux/DraftSlice'
-import { selectFormat, selectQuietSettings } from '../redux/selectors'
-import { useLeave } from './shared/useLeave'
+import { changeCommitment } from '../redux/commitmentThunks'
+import { selectPendingAnswer } from '../redux/PendingAnswerSlice'
+import { selectFormat, selectWatch } from '../redux/selectors'
 import { useOnlyWhileOpen } from './shared/useOnlyWhileOpen'
 import { withCommitment } from './shared/withCommitment'
 
 function RescheduleScreen({ commitment, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { pending } = useSelector(selectDraft)
-  const quietSettings = useSelector(selectQuietSettings)
+  const pending = useSelector(selectPendingAnswer)
+  const watch = useSelector(selectWatch)
   const format = useSelector(selectFormat)
-  const leave = useLeave()
+  const leave = () => navigation.goBack()
   const { id, title, leadMin } = commitment
-  const [dueAt, setDueAt] = useState(toMs(commitment.dueAt) > format.now ? commitment.dueAt : null)
+  const [due, setDue] = useState(isAhead(commitment, format.now, format.zone) ? dueOf(commitment) : null)
   useOnlyWhileOpen(commitment)
 
-  const { problem, submit } = useDueProblem(dueAt, chosen => {
-    // A second tap lands while the sheet fades, and would move the date again.
-    if (!navigation.isFocused()) return 'unchanged'
-    const reply = pending?.id === id ? pending.action.reply : undefined
-    const outcome = dispatch(act(id, { type: 'reschedule', dueAt: chosen, reply }))
-    if (outcome !== 'past') leave()
+  const { problem, submit } = useDueProblem(due, chosen => {
+    const { via, note } = pending?.id === id ? pending.action : {}
+    const outcome = dispatch(changeCommitment(id, { type: 'reschedule', ...chosen, via, note }))
+    if (outcome === 'changed' || outcome === 'unchanged') leave()
     return outcome
   })
 
   const footer = (
-    <Button mode='contained' onPress={() => submit(dueAt)}>
+    <Button mode='contained' onPress={() => submit(due)}>
       {t('common.save')}
     </Button>
   )
 
   return (
     <Sheet title={t('answer.reschedule')} onClose={leave} footer={footer}>
-      <Hint numberOfLines={3}>{dotted(t('due.at', { when: format.when(commitment.dueAt) }), title)}</Hint>
+      <Hint numberOfLines={3}>{dotted(t('due.at', { when: format.when(commitment) }), title)}</Hint>
       <DuePicker
-        value={dueAt}
-        movedFrom={commitment.dueAt}
+        value={due}
+        movedFrom={commitment}
         problem={problem}
-        quiet={quietSettings && { settings: quietSettings, leadMin }}
+        leadMin={leadMin}
+        watch={watch}
         format={format}
-        onChange={setDueAt}
+        onChange={setDue}
         onQuickOption={submit}
         onUseTomorrow={submit}
       />

@@ -40,7 +40,10 @@ export default function ResolvedScreen({ navigation }) {
         format={format}
         onOpen={open}
         empty={
-          <MessageCard icon='check-all' message={t(hasAny ? `resolved.none.${filter}` : 'resolved.empty')} />
+          <MessageCard
+            icon='check-all'
+            message={t(hasAny && filter !== 'all' ? `resolved.none.${filter}` : 'resolved.empty')}
+          />
         }
       />
     </AccountPage>

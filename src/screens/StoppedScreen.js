@@ -10,9 +10,9 @@ export default function StoppedScreen({ reason, onRetry }) {
     <Page title={t('appName')}>
       <MessageCard
         icon={isElsewhere ? 'tab' : 'database-alert-outline'}
-        message={t(isElsewhere ? 'trouble.elsewhere' : 'trouble.unreadable')}
-        help={t(`trouble.help.${reason}`)}
-        action={t(isElsewhere ? 'trouble.useHere' : 'common.retry')}
+        message={t(isElsewhere ? 'stopped.elsewhere' : 'stopped.unreadable')}
+        help={t(`stopped.help.${reason}`)}
+        action={t(isElsewhere ? 'stopped.useHere' : 'common.retry')}
         onAction={onRetry}
       />
     </Page>

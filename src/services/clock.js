@@ -1,4 +1,4 @@
-import { getCalendars } from 'expo-localization'
+import { getCalendars, getLocales } from 'expo-localization'
 import { Info } from 'luxon'
 
 // Hermes keeps a stale zone in Date after the phone's changes, so the zone goes to Luxon by name where it can.
@@ -13,6 +13,10 @@ export const clock = {
   now: () => Date.now(),
   preferences() {
     const [{ timeZone, uses24hourClock }] = getCalendars()
-    return { timezone: usableZone(timeZone), uses24h: uses24hourClock ?? localeUses24h() }
+    return {
+      timezone: usableZone(timeZone),
+      uses24h: uses24hourClock ?? localeUses24h(),
+      locale: getLocales()[0].languageTag,
+    }
   },
 }

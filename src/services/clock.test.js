@@ -1,7 +1,10 @@
 import { getCalendars } from 'expo-localization'
 import { clock } from './clock'
 
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }))
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(),
+  getLocales: () => [{ languageTag: 'en-GB' }],
+}))
 
 test.each([
   ['Europe/London', 'Europe/London'],

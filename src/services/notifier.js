@@ -1,18 +1,19 @@
+import { Platform } from 'react-native'
 import { notificationId } from '../domain/notificationPlan'
 import { toMs } from '../domain/time'
 import i18n from '../i18n'
-
-const CHANNEL_ID = 'check-ins'
+import { CHANNEL_ID, openChannel } from './notificationChannel'
 
 // For a date that has passed by the time it arrives, iOS rejects the call and Android drops it silently.
 const MIN_NOTICE_MS = 5000
 
+const BUTTON_TITLES = { done: 'answer.done', not_yet: 'answer.not_yet' }
+const categoryOf = buttons => buttons.join('_')
+
 // Without sound Android shows no banner.
-const IN_FOREGROUND = {
-  shouldShowBanner: true,
-  shouldShowList: true,
-  shouldPlaySound: true,
-  shouldSetBadge: false,
+function inForeground({ request }) {
+  const isNews = !request.content.data?.isReworded
+  return { shouldShowBanner: isNews, shouldShowList: true, shouldPlaySound: isNews, shouldSetBadge: false }
 }
 
 // The time is read from `data` because iOS lists a pending date as an interval. Android adds entries of its
@@ -20,35 +21,65 @@ const IN_FOREGROUND = {
 const toCheckins = requests =>
   requests
     .filter(({ content }) => content.data?.commitmentId)
-    .map(({ identifier, content: { body, data } }) => ({
-      localId: identifier,
-      commitmentId: data.commitmentId,
-      fireAt: data.fireAt,
-      body,
-    }))
+    .map(({ identifier, content: { body, data } }) => {
+      const { commitmentId, fireAt, owner, buttons = [], badge = null } = data
+      return { localId: identifier, commitmentId, fireAt, body, owner, buttons, badge }
+    })
+
+function contentOf(commitmentId, fireAt, body, { owner, buttons = [], badge = null } = {}) {
+  const counted = badge !== null && { badge }
+  return {
+    title: i18n.t('appName'),
+    body,
+    sound: true,
+    data: { commitmentId, fireAt, owner, buttons, ...counted },
+    ...counted,
+    ...(buttons.length > 0 && { categoryIdentifier: categoryOf(buttons) }),
+  }
+}
 
 /** The phone's local notifications. Times are ISO strings. docs/notifications.md lists the interface. */
-export function createNotifier(expo = require('expo-notifications')) {
-  expo.setNotificationHandler({ handleNotification: async () => IN_FOREGROUND })
+export function createNotifier(expo = require('expo-notifications'), platform = Platform.OS) {
+  expo.setNotificationHandler({ handleNotification: async notification => inForeground(notification) })
 
-  let channel, lastTap
+  const categories = new Set()
+  let opening, lastResponse
 
-  // Android prompts only once a channel exists. iOS has none, and answers null.
-  async function ensureChannel() {
-    if (channel !== undefined) return
-    channel = await expo.setNotificationChannelAsync(CHANNEL_ID, {
-      name: i18n.t('notification.channel'),
-      importance: expo.AndroidImportance.HIGH,
-    })
+  // Where there can be no channel, as in Expo Go, Android falls back to one of its own.
+  const readChannel = () => (opening = openChannel(expo).catch(() => null))
+
+  // iOS has no time to spare for a button in the background, so each one opens the app.
+  async function registerButtons(buttons = []) {
+    if (buttons.length === 0 || categories.has(categoryOf(buttons))) return
+    const actions = buttons.map(identifier => ({
+      identifier,
+      buttonTitle: i18n.t(BUTTON_TITLES[identifier]),
+      options: { opensAppToForeground: true },
+    }))
+    await expo.setNotificationCategoryAsync(categoryOf(buttons), actions)
+    categories.add(categoryOf(buttons))
   }
 
   async function permissionFrom(request) {
-    await ensureChannel()
+    // Android prompts only once it has tried for a channel.
+    const channel = await readChannel()
     // On Android `granted` can be true with notifications switched off; `status` tells the truth.
     const { status, ios } = await request()
     if (ios?.status === expo.IosAuthorizationStatus.PROVISIONAL) return 'granted'
-    const current = channel && (await expo.getNotificationChannelAsync(CHANNEL_ID))
-    return current?.importance === expo.AndroidImportance.NONE ? 'denied' : status
+    return channel?.importance === expo.AndroidImportance.NONE ? 'denied' : status
+  }
+
+  async function send(content, trigger) {
+    const { commitmentId, fireAt, buttons } = content.data
+    await (opening ?? readChannel())
+    // A check-in without its buttons is better than none.
+    await registerButtons(buttons).catch(() => {})
+    const identifier = notificationId(commitmentId, fireAt)
+    return expo.scheduleNotificationAsync({
+      identifier,
+      content,
+      trigger: { ...trigger, channelId: CHANNEL_ID },
+    })
   }
 
   const pending = async () => toCheckins(await expo.getAllScheduledNotificationsAsync())
@@ -59,21 +90,32 @@ export function createNotifier(expo = require('expo-notifications')) {
     await expo.dismissNotificationAsync(localId)
   }
 
+  // On Android a count of 0 would clear the whole tray.
+  const hasBadge = platform === 'ios'
+  const setBadge = async count => hasBadge && expo.setBadgeCountAsync(count)
+
   return {
+    outlivesApp: true,
+    hasBadge,
+    setBadge,
     pending,
     shown,
     permission: () => permissionFrom(() => expo.getPermissionsAsync()),
     askPermission: () =>
-      permissionFrom(() => expo.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })),
+      permissionFrom(() =>
+        expo.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true, allowBadge: true } }),
+      ),
 
-    async schedule(commitmentId, fireAt, body) {
-      await ensureChannel()
-      const date = Math.max(toMs(fireAt), Date.now() + MIN_NOTICE_MS)
-      return expo.scheduleNotificationAsync({
-        identifier: notificationId(commitmentId, fireAt),
-        content: { title: i18n.t('appName'), body, sound: true, data: { commitmentId, fireAt } },
-        trigger: { type: 'date', date, channelId: CHANNEL_ID },
-      })
+    schedule: (commitmentId, fireAt, body, extras) =>
+      send(contentOf(commitmentId, fireAt, body, extras), {
+        type: 'date',
+        date: Math.max(toMs(fireAt), Date.now() + MIN_NOTICE_MS),
+      }),
+
+    // A trigger without a date shows it at once, in place of the one with the same identifier.
+    reword(commitmentId, fireAt, body, extras) {
+      const content = contentOf(commitmentId, fireAt, body, extras)
+      return send({ ...content, sound: false, data: { ...content.data, isReworded: true } })
     },
 
     async cancel(commitmentId, fireAt) {
@@ -84,18 +126,25 @@ export function createNotifier(expo = require('expo-notifications')) {
     },
 
     clear: () =>
-      expo.cancelAllScheduledNotificationsAsync().finally(() => expo.dismissAllNotificationsAsync()),
+      Promise.all([
+        expo.cancelAllScheduledNotificationsAsync(),
+        expo.dismissAllNotificationsAsync(),
+        setBadge(0),
+      ]),
 
-    onTap(listener) {
+    onResponse(listener) {
       function deliver(response) {
         if (!response) return
         expo.clearLastNotificationResponse()
-        const { request, date } = response.notification
-        // The tap that launched the app can arrive both as the last response and as an event.
-        const tap = `${request.identifier} ${date}`
-        if (tap === lastTap) return
-        lastTap = tap
-        toCheckins([request]).forEach(one => listener(one.commitmentId))
+        const { actionIdentifier, notification } = response
+        // The response that launched the app can arrive both as the last one and as an event.
+        const name = `${notification.request.identifier} ${notification.date} ${actionIdentifier}`
+        if (name === lastResponse) return
+        lastResponse = name
+        const button = Object.hasOwn(BUTTON_TITLES, actionIdentifier) ? actionIdentifier : null
+        for (const { commitmentId, fireAt, owner } of toCheckins([notification.request])) {
+          listener({ commitmentId, fireAt, owner, button })
+        }
       }
       const subscription = expo.addNotificationResponseReceivedListener(deliver)
       deliver(expo.getLastNotificationResponse())

@@ -4,7 +4,7 @@ import i18n from '../i18n'
 
 const PERMISSIONS = { default: 'undetermined', granted: 'granted', denied: 'denied' }
 
-/** The browser's twin of notifier.js. It notifies only while the page is open. */
+/** The browser's twin of notifier.js. It notifies only while the page is open, and shows no buttons. */
 export function createNotifier() {
   const pending = new Map()
   const shown = new Map()
@@ -25,17 +25,18 @@ export function createNotifier() {
     watch()
   }
 
-  function tap({ localId, commitmentId }) {
+  function tap({ localId, commitmentId, fireAt, owner }) {
+    const response = { commitmentId, fireAt, owner, button: null }
     globalThis.focus()
     remove(localId)
-    if (listeners.size === 0) unheardTap = commitmentId
-    listeners.forEach(listener => listener(commitmentId))
+    if (listeners.size === 0) unheardTap = response
+    listeners.forEach(listener => listener(response))
   }
 
-  function show(record) {
+  function show(record, silent = false) {
     pending.delete(record.localId)
     try {
-      const popup = new Notification(i18n.t('appName'), { body: record.body, tag: record.localId })
+      const popup = new Notification(i18n.t('appName'), { body: record.body, tag: record.localId, silent })
       popup.onclick = () => tap(record)
       shown.set(record.localId, { record, popup })
     } catch {
@@ -51,14 +52,27 @@ export function createNotifier() {
     timer = setTimeout(
       () => {
         const due = [...pending.values()].filter(record => waitFor(record) <= 0)
-        due.forEach(show)
+        due.forEach(record => show(record))
         watch()
       },
       Math.min(MINUTE, ...[...pending.values()].map(waitFor)),
     )
   }
 
+  const recordOf = (commitmentId, fireAt, body, { owner, buttons = [], badge = null } = {}) => ({
+    localId: notificationId(commitmentId, fireAt),
+    commitmentId,
+    fireAt,
+    body,
+    owner,
+    buttons,
+    badge,
+  })
+
   return {
+    outlivesApp: false,
+    hasBadge: false,
+    setBadge: async () => {},
     permission,
     pending: async () => [...pending.values()],
     shown: async () => [...shown.values()].map(one => one.record),
@@ -68,11 +82,17 @@ export function createNotifier() {
       return permission()
     },
 
-    async schedule(commitmentId, fireAt, body) {
-      const localId = notificationId(commitmentId, fireAt)
-      pending.set(localId, { localId, commitmentId, fireAt, body })
+    async schedule(...notification) {
+      const record = recordOf(...notification)
+      pending.set(record.localId, record)
       watch()
-      return localId
+      return record.localId
+    },
+
+    async reword(...notification) {
+      const record = recordOf(...notification)
+      remove(record.localId)
+      show(record, true)
     },
 
     cancel: async (commitmentId, fireAt) =>
@@ -80,11 +100,11 @@ export function createNotifier() {
 
     clear: async () => removeWhere(() => true),
 
-    onTap(listener) {
+    onResponse(listener) {
       listeners.add(listener)
-      const commitmentId = unheardTap
+      const response = unheardTap
       unheardTap = null
-      if (commitmentId) listener(commitmentId)
+      if (response) listener(response)
       return () => listeners.delete(listener)
     },
   }

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check'
-import { advance, catchUp, isOpen } from '../domain/lifecycle'
+import { catchUp } from '../domain/checkins'
+import { advance, isOpen } from '../domain/lifecycle'
 import { planNotifications } from '../domain/notificationPlan'
 import { DAY } from '../domain/time'
 import { timelineRows } from '../domain/timeline'
@@ -89,7 +90,7 @@ describe('a damaged commitment', () => {
 
   test('whatever is let through can be planned, drawn and answered', async () => {
     const later = contextAt(NOW + 2 * DAY)
-    const victim = advance(catchUp(all[1], [], later), { type: 'not_yet' }, later)
+    const victim = advance(catchUp(all[1], {}, later), { type: 'not_yet' }, later)
     const { keyValue } = await launchWith([all[0], victim, all[2]])
     const places = holder =>
       Object.entries(holder).flatMap(([key, value]) => [
@@ -112,7 +113,7 @@ describe('a damaged commitment', () => {
       expect(app.all().length + damagedCount(app)).toBe(3)
       planNotifications(app.all().filter(isOpen), later.settings, later.now)
       for (const one of app.all())
-        timelineRows(advance(catchUp(one, [], later), { type: 'not_yet' }, later), later)
+        timelineRows(advance(catchUp(one, {}, later), { type: 'not_yet' }, later), later)
     })
     await fc.assert(property, { seed: 1, numRuns: 600 })
   })

@@ -1,6 +1,6 @@
 import { parseJson } from './records'
 import { MAX_ROW_LENGTH } from './rows'
-import { isCommitment } from './shapes'
+import { isCommitment } from './shapes/commitment'
 
 /*
 A page is a row with one line for each of up to 16 commitments. The line is the commitment's record or,

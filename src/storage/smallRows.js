@@ -1,11 +1,20 @@
-import { isEntitlement, isNotifications, isObject, soundSettings } from './shapes'
+import { isCaptureDraft } from './shapes/captureDraft'
+import { isObject } from './shapes/checks'
+import { isEntitlement, isNotifications } from './shapes/rebuilt'
+import { soundSettings } from './shapes/settings'
+import { isWordDrafts } from './shapes/wordDrafts'
 
 // Slices that are one record each, in a row of the same name.
 // The last two are rebuilt at each launch, so damage to them loses nothing that the user should hear of.
 const SLICES = {
   settings: { isSound: isObject, salvage: soundSettings, isLoss: true },
+  captureDraft: { isSound: isCaptureDraft },
+  wordDrafts: { isSound: isWordDrafts },
   entitlement: { isSound: isEntitlement },
-  notifications: { isSound: isNotifications, pick: ({ scheduled }) => ({ scheduled }) },
+  notifications: {
+    isSound: isNotifications,
+    pick: ({ scheduled, usedButtons, installId }) => ({ scheduled, usedButtons, installId }),
+  },
 }
 
 export const SMALL_ROWS = Object.keys(SLICES)

@@ -14,6 +14,7 @@ export const settingsWith = overrides => ({
   quietStart: null,
   quietEnd: null,
   timezone: 'Europe/London',
+  pinned: [],
   ...overrides,
 })
 
@@ -23,6 +24,11 @@ export const contextAt = (time, settings) => ({
   settings: settingsWith(settings),
   notifies: true,
   newId,
+})
+
+/** For `catchUp`: notifications of this kind that the phone showed at these times (ms or ISO text). */
+export const firedAt = (times, kind = 'again') => ({
+  fired: times.map(time => ({ kind, fireAt: typeof time === 'string' ? iso(time) : toIso(time) })),
 })
 
 export function aCommitment({ dueAt = '2027-01-07T10:00Z', ...fields } = {}, createdAt = NOW) {

@@ -9,7 +9,7 @@ import { newId } from './builders'
 import { createExpoNotifications } from './fakeExpoNotifications'
 import { createKeyValue } from './fakeKeyValue'
 import { createFakeServer } from './fakeServer'
-import { createClock, createSignal } from './standIns'
+import { createClock, createInstall, createSignal } from './standIns'
 
 /** A phone and a server that outlive the app. `services()` gives what one launch of the app gets. */
 export function createDevice() {
@@ -23,12 +23,14 @@ export function createDevice() {
     appState: createSignal(),
     network: createSignal(),
     clock,
+    install: createInstall(),
     keyValue,
     platformSignIn: { available: async () => null },
     system: {
       share: jest.fn(async () => null),
+      openLink: jest.fn(async () => null),
       openSettings: jest.fn(async () => null),
-      openExactAlarmSettings: Platform.OS === 'android' ? jest.fn() : null,
+      openExactAlarmSettings: Platform.OS === 'android' ? jest.fn(async () => null) : null,
     },
     token: {
       read: async () => device.savedToken,

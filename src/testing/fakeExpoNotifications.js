@@ -1,16 +1,16 @@
-import { createFakePhone } from './fakePhone'
+import { createFakePhone, IMPORTANCE_NONE } from './fakePhone'
 
-const AndroidImportance = { NONE: 2, DEFAULT: 5, HIGH: 6 }
+const AndroidImportance = { NONE: IMPORTANCE_NONE, LOW: 4, DEFAULT: 5, HIGH: 6 }
 const IosAuthorizationStatus = { NOT_DETERMINED: 0, DENIED: 1, AUTHORIZED: 2, PROVISIONAL: 3 }
 const IOS_STATUS = { undetermined: 0, denied: 1, granted: 2, provisional: 3 }
 const IOS_KEEPS = 64
 const ANDROID_ALLOWS = 500
 
 /** expo-notifications as its source describes it on `platform`. Tests look and act through `phone`. */
-export function createExpoNotifications({ platform }) {
+export function createExpoNotifications({ platform, isExpoGo = false }) {
   const isIos = platform === 'ios'
   const { phone, system } = createFakePhone(platform)
-  const { alarms, tray, channels } = system
+  const { alarms, tray, channels, categories } = system
 
   function permissions() {
     const { permission } = phone
@@ -43,22 +43,37 @@ export function createExpoNotifications({ platform }) {
       : { type: 'date', value: fireAt, channelId: request.trigger.channelId },
   })
 
-  function channelOf(id) {
-    const channel = channels.get(id) ?? null
-    return channel && phone.isChannelBlocked ? { ...channel, importance: AndroidImportance.NONE } : channel
-  }
+  const channelOf = id => channels.get(id) ?? null
+  let mayBadge = true
 
   const calls = {
     getPermissionsAsync: permissions,
-    requestPermissionsAsync() {
-      if (phone.permission === 'undetermined' && (isIos || channels.size > 0)) phone.permission = phone.answer
+    requestPermissionsAsync({ ios }) {
+      // Android prompts only an app with a channel. Expo Go has its own.
+      if (phone.permission !== 'undetermined' || !(isIos || isExpoGo || channels.size > 0))
+        return permissions()
+      phone.permission = phone.answer
+      mayBadge = Boolean(ios.allowBadge)
       return permissions()
     },
+    // A channel that exists keeps its settings.
     setNotificationChannelAsync(id, channel) {
-      if (!isIos) channels.set(id, { id, ...channel })
+      if (isExpoGo) throw new Error('No channels provider')
+      const defaults = { sound: 'default', enableVibrate: false, showBadge: true }
+      if (!isIos && !channels.has(id)) channels.set(id, { id, ...defaults, ...channel })
       return channelOf(id)
     },
     getNotificationChannelAsync: channelOf,
+    deleteNotificationChannelAsync(id) {
+      channels.delete(id)
+      for (const [identifier, { notification }] of tray)
+        if (notification.request.trigger?.channelId === id) tray.delete(identifier)
+    },
+    setNotificationCategoryAsync: (identifier, actions) => void categories.set(identifier, actions),
+    setBadgeCountAsync(count) {
+      if (isIos && mayBadge) phone.badge = count
+      if (!isIos && count === 0) tray.clear()
+    },
     scheduleNotificationAsync(request) {
       schedule(request)
       return request.identifier
@@ -79,7 +94,7 @@ export function createExpoNotifications({ platform }) {
     setNotificationHandler(handler) {
       phone.handler = handler
     },
-    addNotificationResponseReceivedListener: listener => ({ remove: system.taps.subscribe(listener) }),
+    addNotificationResponseReceivedListener: listener => ({ remove: system.responses.subscribe(listener) }),
     getLastNotificationResponse: () => system.lastResponse,
     clearLastNotificationResponse() {
       system.lastResponse = null

@@ -1,11 +1,12 @@
 import { toIso } from '../domain/time'
-import { act, capture, chooseSettings } from '../redux/commitmentThunks'
+import { changeCommitment, capture } from '../redux/commitmentThunks'
 import { openAccount } from '../account/openAccount'
+import { chooseSettings } from '../redux/settingsThunks'
 import { createNotifier } from '../services/notifier'
 import { iso, newId } from './builders'
 import { createExpoNotifications } from './fakeExpoNotifications'
 import { createKeyValue } from './fakeKeyValue'
-import { createClock, createSignal } from './standIns'
+import { createClock, createInstall, createSignal } from './standIns'
 
 const PRO = { checkEntitlement: async () => ({ isPro: true, expiresAt: null }) }
 
@@ -17,6 +18,7 @@ export async function launchApp(platform, { permission = 'granted', ...settings 
     appState: createSignal(),
     network: createSignal(),
     clock: createClock(),
+    install: createInstall(),
     keyValue: createKeyValue(),
     billingFor: () => PRO,
     newId,
@@ -34,7 +36,7 @@ export async function launchApp(platform, { permission = 'granted', ...settings 
     commitment: id => app.state().commitments.entities[id],
     dispatch: action => settle(app.account.store.dispatch(action)),
     choose: chosen => app.dispatch(chooseSettings(chosen)),
-    act: (id, action) => app.dispatch(act(id, action)),
+    change: (id, action) => app.dispatch(changeCommitment(id, action)),
     foreground: () => services.appState.emit(true).then(settle),
 
     async add(rawText, dueAt, leadMin = 0) {
@@ -47,7 +49,7 @@ export async function launchApp(platform, { permission = 'granted', ...settings 
 
     async open(userId = 'user-1') {
       const session = { user: { id: userId }, keyPrefix: `${userId}:` }
-      app.account = await openAccount(session, { ...services, notifier: createNotifier(expo) })
+      app.account = await openAccount(session, { ...services, notifier: createNotifier(expo, platform) })
       await settle()
     },
     close: () => app.account.close(),

@@ -20,22 +20,39 @@ export const sees = (...texts) => texts.forEach(text => expect(screen.queryAllBy
 export const misses = text => expect(screen.queryByText(text)).toBeNull()
 export const field = label => screen.getByLabelText(label)
 
+const PLACE = { x: 100, y: 100 }
+
+/** One touch, offered first to each ancestor that captures touches, as React Native's responder system does. */
+function touch(element, { x, y }) {
+  let isStopped = false
+  const nativeEvent = { pageX: x, pageY: y, timestamp: Date.now() }
+  const event = { nativeEvent, stopPropagation: () => (isStopped = true) }
+  const ancestors = []
+  for (let node = element.parent; node; node = node.parent)
+    if (typeof node.type === 'string') ancestors.unshift(node)
+  const watchers = ancestors.filter(({ props }) => props.onTouchEnd && !props.onResponderGrant)
+  const isTaken = watchers.some(({ props }) => props.onStartShouldSetResponderCapture?.(event) || isStopped)
+  watchers.forEach(({ props }) => props.onTouchEnd(event))
+  if (!isTaken) fireEvent.press(element)
+}
+
 export async function tap(name, role) {
-  fireEvent.press(control(name, role))
+  touch(control(name, role), PLACE)
   await wait()
 }
 
-export async function doubleTap(name) {
+/** Two taps 100 ms apart. The second lands on `then`, by default the same button, and `apart` dp from the first. */
+export async function doubleTap(name, { then, apart = 5 } = {}) {
   const button = control(name)
-  fireEvent.press(button)
+  touch(button, PLACE)
   await wait(100)
-  fireEvent.press(button)
+  touch(then?.() ?? button, { ...PLACE, y: PLACE.y + apart })
   await wait()
 }
 
 /** The last button of that name, which is the dialog's where the screen has one too. */
 export async function confirm(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1))
+  touch(screen.getAllByRole('button', { name }).at(-1), PLACE)
   await wait()
 }
 

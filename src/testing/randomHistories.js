@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { MINUTE, toIso } from '../domain/time'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
-import { act, capture, undo } from '../redux/commitmentThunks'
+import { changeCommitment, capture, undo } from '../redux/commitmentThunks'
 import { settingsChosen } from '../redux/SettingsSlice'
 
 const ZONES = ['Europe/London', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe']
@@ -39,13 +39,15 @@ const STEPS = {
     8,
     { which, type: fc.constantFrom('done', 'cancel', 'not_yet', 'reschedule', 'reopen'), minutes },
     (app, { which, type, minutes }) =>
-      change(app, which, ({ id }) => act(id, { type, dueAt: inMinutes(minutes) })),
+      change(app, which, ({ id }) => changeCommitment(id, { type, dueAt: inMinutes(minutes) })),
   ],
   edit: [
     2,
     { which, leadMin },
     (app, { which, leadMin }) =>
-      change(app, which, one => act(one.id, { ...one, type: 'edit', title: `Secret ${which}b`, leadMin })),
+      change(app, which, one =>
+        changeCommitment(one.id, { ...one, type: 'edit', title: `Secret ${which}b`, leadMin }),
+      ),
   ],
   remove: [2, { which }, (app, { which }) => change(app, which, ({ id }) => commitmentDeleted(id))],
   undo: [2, {}, app => send(app, undo())],

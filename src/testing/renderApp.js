@@ -1,7 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native'
 import Root from '../navigation/Root'
-import { capture, chooseSettings } from '../redux/commitmentThunks'
+import { capture } from '../redux/commitmentThunks'
 import { createSession } from '../account/session'
+import { chooseSettings } from '../redux/settingsThunks'
 import { iso, NOW } from './builders'
 import { createDevice } from './createDevice'
 import { happens, wait } from './person'
@@ -25,6 +26,7 @@ export async function openApp(prepare) {
   }
 
   const app = Object.assign(device, {
+    account,
     state: () => account().store.getState(),
     dispatch: action => happens(() => account().store.dispatch(action)),
     commitments: () => Object.values(app.state().commitments.entities),

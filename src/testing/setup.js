@@ -27,3 +27,12 @@ jest.mock('expo-constants', () => ({
 // React Navigation's stack still uses this at import. Every other warning is shown.
 const { warn } = console
 console.warn = (...parts) => /^InteractionManager has been deprecated/.test(parts[0]) || warn(...parts)
+
+// A string that does not exist fails whichever test asks for it.
+const i18n = require('../i18n').default
+Object.assign(i18n.options, {
+  saveMissing: true,
+  missingKeyHandler(languages, namespace, key) {
+    throw new Error(`There is no string for ${key}`)
+  },
+})

@@ -16,7 +16,13 @@ export function createClock(timezone = 'Europe/London') {
     timezone,
     uses24h: true,
     now: () => Date.now(),
-    preferences: () => ({ timezone: clock.timezone, uses24h: clock.uses24h }),
+    preferences: () => ({ timezone: clock.timezone, uses24h: clock.uses24h, locale: 'en-GB' }),
   }
   return clock
+}
+
+/** Set `name` to stand for another install of the app, as after a restored backup. */
+export function createInstall() {
+  const install = { name: 'install-1', id: async () => install.name }
+  return install
 }

@@ -24,7 +24,7 @@ export function createStoredApp(keyValue, options) {
     dispatch,
     getState,
     load: () => persistence.load(store),
-    put: commitment => dispatch(commitmentRestored(commitment)),
+    put: commitment => dispatch(commitmentRestored({ commitment })),
     all: () => getState().commitments.ids.map(id => getState().commitments.entities[id]),
   }
 }

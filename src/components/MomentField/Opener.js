@@ -11,7 +11,7 @@ export default function Opener({ label, mode, value, format, ...props }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const isTime = mode === 'time'
-  const shown = value ? capitalised(format[isTime ? 'time' : 'when'](value.toMillis())) : t('due.pick')
+  const shown = value ? capitalised(format[isTime ? 'time' : 'when'](value.toMillis())) : t('picker.pick')
   return (
     <TouchableRipple
       role='button'

@@ -7,11 +7,10 @@ import { isOpen } from '../../domain/lifecycle'
 import { commitmentDeleted } from '../../redux/CommitmentsSlice'
 import { selectHasPro } from '../../redux/EntitlementSlice'
 import { selectFormat, selectWatch } from '../../redux/selectors'
-import { shareText } from '../../redux/systemThunks'
 import AccountPage from '../shared/AccountPage'
 import { useAnswer } from '../shared/useAnswer'
-import { useLeave } from '../shared/useLeave'
 import { useOverlayState } from '../shared/useOverlayState'
+import { useSystem } from '../shared/useSystem'
 import { withCommitment } from '../shared/withCommitment'
 import AnswerBar from './AnswerBar'
 import { asPlainText } from './asPlainText'
@@ -26,9 +25,10 @@ function DetailScreen({ commitment, navigation }) {
   const watch = useSelector(selectWatch)
   const hasPro = useSelector(selectHasPro)
   const { id } = commitment
+  const handOver = useSystem()
   const answer = useAnswer(id)
-  const leave = useLeave()
-  const summary = useMemo(() => summarise(commitment), [commitment])
+  const leave = () => navigation.goBack()
+  const summary = useMemo(() => summarise(commitment, watch.now), [commitment, watch.now])
   const [isDeleting, setIsDeleting] = useOverlayState()
   const openNote = useCallback(eventId => navigation.navigate('Note', { id, eventId }), [navigation, id])
 
@@ -41,7 +41,7 @@ function DetailScreen({ commitment, navigation }) {
   const actions = (
     <DetailActions
       onEdit={isOpen(commitment) && (() => navigation.navigate('Edit', { id }))}
-      onShare={() => dispatch(shareText(asPlainText(commitment, watch, format)))}
+      onShare={() => handOver('share', asPlainText(commitment, watch, format))}
       onDelete={() => setIsDeleting(true)}
     />
   )

@@ -31,7 +31,7 @@ export default function Overview({ commitment, summary, hasPro, format, onAnswer
         {!isOpen(commitment) && (
           <OutcomeCard
             isDone={state === 'done'}
-            {...outcomeOf(commitment, summary)}
+            {...outcomeOf(commitment, summary, format)}
             onReopen={() => onAnswer({ type: 'reopen' })}
           />
         )}
@@ -39,7 +39,7 @@ export default function Overview({ commitment, summary, hasPro, format, onAnswer
           {facts.map(fact => fact && <Fact key={fact.icon} {...fact} />)}
           <OwnWords text={rawText} source={source} />
         </View>
-        <Track commitment={commitment} firstDueAt={summary.firstDueAt} format={format} />
+        <Track commitment={commitment} firstDueAt={summary.firstDue.dueAt} format={format} />
         {state === 'needs_checkin' && (
           <TintedCard>
             <Heading style={{ color: colors.onPrimaryContainer }}>{questionFor(title)}</Heading>

@@ -2,7 +2,7 @@ import { punctuality } from '../../domain/history'
 import { isOpen } from '../../domain/lifecycle'
 import { FREE_NOT_YET } from '../../domain/limits'
 import i18n from '../../i18n'
-import { dotted, leadOf, spanOf } from '../../i18n/phrases'
+import { dotted, leadOf } from '../../i18n/phrases'
 
 const { t } = i18n
 
@@ -15,11 +15,11 @@ function notYetOf(commitment, hasPro) {
   return used > 0 && t('detail.notYet', { used })
 }
 
-export function dueFact({ dueAt }, { firstDueAt, moves }, format) {
+export function dueFact(due, { firstDue, moves }, format) {
   return {
     icon: 'calendar',
-    text: t('due.at', { when: format.when(dueAt) }),
-    detail: moves > 0 && dotted(t('detail.firstDue', { when: format.when(firstDueAt) }), movesOf(moves)),
+    text: t('due.at', { when: format.when(due) }),
+    detail: moves > 0 && dotted(t('detail.firstDue', { when: format.when(firstDue) }), movesOf(moves)),
   }
 }
 
@@ -32,15 +32,18 @@ export const checkinFact = (commitment, hasPro) => ({
   detail: notYetOf(commitment, hasPro),
 })
 
-export function outcomeOf({ state, resolvedAt, dueAt }, { openFor, moves, checkins }) {
-  const { timing, by } = punctuality(resolvedAt, dueAt)
+export function outcomeOf({ state, createdAt, resolvedAt, dueAt }, { moves, checkins }, format) {
+  const timing = punctuality(resolvedAt, dueAt)
   return {
     headline:
       timing === 'onTime'
         ? t(`outcome.onTime.${state}`)
-        : t(`outcome.${timing}`, { state: t(`state.${state}`), span: spanOf(by) }),
+        : t(`outcome.${timing}`, {
+            state: t(`state.${state}`),
+            span: format.between(dueAt, resolvedAt).span,
+          }),
     figures: dotted(
-      t('outcome.openFor', { span: spanOf(openFor) }),
+      t('outcome.openFor', { span: format.between(createdAt, resolvedAt).span }),
       movesOf(moves),
       checkins > 0 && t('outcome.checkins', { count: checkins }),
     ),

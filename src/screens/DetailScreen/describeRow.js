@@ -1,7 +1,6 @@
 import { punctuality } from '../../domain/history'
-import { MINUTE, toMs } from '../../domain/time'
 import i18n from '../../i18n'
-import { capitalised, dotted, leadOf, spanOf } from '../../i18n/phrases'
+import { capitalised, dotted, leadOf } from '../../i18n/phrases'
 
 /*
 The words of a timeline row, for the screen, the screen reader and the shared text alike:
@@ -10,12 +9,12 @@ The words of a timeline row, for the screen, the screen reader and the shared te
 
 const { t } = i18n
 
-function sizeOfMove({ from, to }) {
-  const moved = toMs(to) - toMs(from)
-  return t(moved > 0 ? 'timeline.later' : 'timeline.earlier', { span: spanOf(moved) })
+function sizeOfMove({ from, to }, between) {
+  const { span, sign } = between(from, to)
+  return t(sign > 0 ? 'timeline.later' : 'timeline.earlier', { span })
 }
 
-function editedFields(changes, when) {
+function editedFields(changes, when, between) {
   const wordings = {
     title: text => text,
     forWhom: name => name ?? t('timeline.nobody'),
@@ -28,28 +27,30 @@ function editedFields(changes, when) {
       label: t(`timeline.field.${field}`),
       from: word(changes[field].from),
       to: word(changes[field].to),
-      size: field === 'dueAt' && sizeOfMove(changes.dueAt),
+      size: field === 'dueAt' && sizeOfMove(changes.dueAt, between),
     }))
 }
 
 const moveOf = ({ dueAt }, when) =>
   dueAt ? [{ from: capitalised(when(dueAt.from)), to: capitalised(when(dueAt.to)) }] : []
 
-const moveOrStay = ({ changes }, { dueThen, when }, how) => ({
+const moveOrStay = ({ changes }, { dueThen, when, between }, how) => ({
   changes: moveOf(changes, when),
   details: changes.dueAt
-    ? [sizeOfMove(changes.dueAt), how]
+    ? [sizeOfMove(changes.dueAt, between), how]
     : [t('timeline.stillDue', { when: when(dueThen) })],
 })
 
-function outcome({ kind, at }, { dueThen }) {
-  const { timing, by } = punctuality(at, dueThen)
-  return { details: [t(`timeline.${kind}.${timing}`, { span: spanOf(by) })] }
+function outcome({ kind, at }, { dueThen, between }) {
+  const timing = punctuality(at, dueThen)
+  return { details: [t(`timeline.${kind}.${timing}`, { span: between(dueThen, at).span })] }
 }
 
 const KINDS = {
   created: ({ changes }, { when }) => ({ details: [t('due.at', { when: when(changes.dueAt.to) })] }),
-  checkin_sent: ({ changes }) => ({ details: [changes?.fireAt && t('timeline.held')] }),
+  checkin_sent: ({ changes }) => ({
+    details: [changes?.fireAt && t(changes.fireAt.to ? 'timeline.held' : 'timeline.inAppOnly')],
+  }),
   not_yet: ({ changes }, { when }) => ({
     details: [
       t('timeline.askingAgain', { when: when(changes.nextCheckinAt.to) }),
@@ -58,7 +59,10 @@ const KINDS = {
   }),
   rescheduled: (event, scene) => moveOrStay(event, scene, event.via === 'button' && t('timeline.byHand')),
   reopened: (event, scene) => moveOrStay(event, scene, t('timeline.byReopening')),
-  edited: ({ changes }, { when }) => ({ changes: editedFields(changes, when), details: [] }),
+  edited: ({ changes }, { when, between }) => ({
+    changes: editedFields(changes, when, between),
+    details: [],
+  }),
   done: outcome,
   cancelled: outcome,
 }
@@ -66,7 +70,7 @@ const KINDS = {
 function describeEvent({ event, at, offersNote, dueThen }, format) {
   // Under an earlier day's heading, "tomorrow" would be read from that day.
   const when = format.isToday(at) ? format.when : format.exact
-  const { changes = [], details } = KINDS[event.kind](event, { dueThen, when })
+  const { changes = [], details } = KINDS[event.kind](event, { dueThen, when, between: format.between })
   const isReply = event.via === 'ai_reply'
   return {
     look: event.kind,
@@ -89,22 +93,22 @@ function describeRun({ at, since, count, isAnswered, isUnfolded }, format) {
   }
 }
 
-function describeNext(
-  { at, isRepeat, afterNotYet, leadMin, hasLeadPassed, heldFrom, isHeldPastDue, inAppOnly },
-  format,
-) {
+const NEXT_TITLES = { first: 'checkin', again: 'again', reminder: 'reminder', waiting: 'waiting' }
+
+function describeNext({ at, kind, about, leadMin, heldFrom, isHeldPastDue, inAppOnly }, format) {
   const reasons = [
-    isRepeat && t('timeline.next.unanswered'),
-    afterNotYet && t('timeline.next.afterNotYet'),
-    leadMin > 0 && t('timeline.next.lead', { span: spanOf(leadMin * MINUTE) }),
-    hasLeadPassed && t('timeline.next.leadPassed'),
+    kind === 'again' && t('timeline.next.unanswered'),
+    about === 'notYet' && t('timeline.next.afterNotYet'),
+    about === 'lead' && t('timeline.next.lead', { lead: leadOf(leadMin) }),
+    about === 'leadPassed' && t('timeline.next.leadPassed'),
+    about === 'endOfDay' && t('timeline.next.endOfDay'),
     heldFrom &&
       t(isHeldPastDue ? 'timeline.next.heldPastDue' : 'timeline.next.held', { time: format.time(heldFrom) }),
     inAppOnly && t('timeline.next.inAppOnly'),
   ]
   return {
     look: heldFrom ? 'nextHeld' : inAppOnly ? 'nextInApp' : 'next',
-    title: t(`timeline.next.${at === null ? 'waiting' : isRepeat || afterNotYet ? 'again' : 'checkin'}`),
+    title: t(`timeline.next.${about === 'notYet' ? 'again' : NEXT_TITLES[kind]}`),
     time: at && format.stamp(at),
     detail: dotted(...reasons),
   }

@@ -1,7 +1,9 @@
-import { advance, catchUp } from '../../domain/lifecycle'
+import { catchUp } from '../../domain/checkins'
+import { advance } from '../../domain/lifecycle'
+import { afterQuietHours } from '../../domain/quietHours'
 import { timelineRows } from '../../domain/timeline'
 import { createFormat } from '../../i18n/format'
-import { aCommitment, contextAt, iso, NOW } from '../../testing/builders'
+import { aCommitment, contextAt, firedAt, iso, NOW } from '../../testing/builders'
 import { asPlainText } from './asPlainText'
 import { describeRow, sentenceOf } from './describeRow'
 
@@ -11,8 +13,11 @@ const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }
 const lived = (steps, fields, settings) =>
   steps.reduce((commitment, [time, action = []]) => {
     const context = contextAt(time, settings)
-    if (Array.isArray(action)) return catchUp(commitment, action.map(iso), context)
-    return advance(catchUp(commitment, [], context), { ...commitment, ...action }, context)
+    const fireAt =
+      commitment.nextCheckinAt && afterQuietHours(Date.parse(commitment.nextCheckinAt), context.settings)
+    const awaited = firedAt([fireAt ?? 0], 'first').fired
+    if (Array.isArray(action)) return catchUp(commitment, { ...firedAt(action), awaited }, context)
+    return advance(catchUp(commitment, { awaited }, context), { ...commitment, ...action }, context)
   }, aCommitment(fields))
 
 function read(commitment, time, { settings, ...options } = {}) {
@@ -26,7 +31,10 @@ function read(commitment, time, { settings, ...options } = {}) {
 test('all eight kinds have words of their own, newest first under their days', () => {
   const commitment = lived([
     ['2027-01-07T10:06Z', { type: 'not_yet' }],
-    ['2027-01-07T17:00Z', { type: 'reschedule', dueAt: iso('2027-01-11T10:00Z'), reply: 'push to monday' }],
+    [
+      '2027-01-07T17:00Z',
+      { type: 'reschedule', dueAt: iso('2027-01-11T10:00Z'), via: 'ai_reply', note: 'push to monday' },
+    ],
     [
       '2027-01-08T08:00Z',
       { type: 'edit', title: 'Send it', forWhom: 'Priya', leadMin: 60, dueAt: iso('2027-01-10T10:00Z') },
@@ -139,7 +147,7 @@ test('days and times follow the zone, and a move across a clock change keeps its
   const time = '2027-03-28T23:30Z'
   expect(read(moved, time).slice(1, 3)).toEqual([
     '# Sat 27 Mar',
-    'Rescheduled, 23:30, Sat 27 Mar, 23:45 → Mon 29 Mar, 10:00, 1 day later, picked by hand',
+    'Rescheduled, 23:30, Sat 27 Mar, 23:45 → Mon 29 Mar, 10:00, 2 days later, picked by hand',
   ])
   expect(read(moved, time, { settings: { timezone: 'Asia/Tokyo' } })[1]).toBe('# Yesterday')
 })

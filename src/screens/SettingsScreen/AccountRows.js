@@ -1,32 +1,31 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDispatch } from 'react-redux'
+import { useAccount } from '../../account/AccountContext'
 import ConfirmDialog from '../../components/ConfirmDialog'
 import Hint from '../../components/Hint'
 import SettingRow from '../../components/SettingRow'
-import { deleteAccount, eraseLocalData, expireSession, getUser, signOut } from '../../redux/accountThunks'
 import { useOverlayState } from '../shared/useOverlayState'
 
 const QUESTIONS = {
-  signOut: { confirm: 'signOut', decline: 'stay', onConfirm: signOut },
-  delete: { confirm: 'deleteAccount', decline: 'keepAccount', onConfirm: deleteAccount },
-  erase: { confirm: 'erase', decline: 'signInAgain', onConfirm: eraseLocalData, onDecline: expireSession },
+  signOut: { confirm: 'signOut', decline: 'stay', onConfirm: 'signOut' },
+  delete: { confirm: 'deleteAccount', decline: 'keepAccount', onConfirm: 'deleteAccount' },
+  erase: { confirm: 'erase', decline: 'signInAgain', onConfirm: 'eraseData', onDecline: 'expire' },
 }
 
 export default function AccountRows() {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
+  const account = useAccount()
   const [asking, setAsking] = useOverlayState()
   const [failure, setFailure] = useState(null)
   const [isDeleting, setIsDeleting] = useState(false)
   const question = QUESTIONS[asking]
 
-  async function run(thunk) {
+  async function run(step) {
     setAsking(null)
     setFailure(null)
-    setIsDeleting(thunk === deleteAccount)
+    setIsDeleting(step === 'deleteAccount')
     try {
-      if (thunk) await dispatch(thunk())
+      if (step) await account[step]()
     } catch (error) {
       if (error.kind === 'unauthorized') setAsking('erase')
       else setFailure({ isSignOut: asking === 'signOut', message: t(`error.${error.kind ?? 'unknown'}`) })
@@ -40,16 +39,16 @@ export default function AccountRows() {
     <>
       <SettingRow
         icon='logout'
-        title={t('settings.signOut')}
-        help={dispatch(getUser()).email}
+        title={t('account.signOut')}
+        help={account.user.email}
         onPress={() => setAsking('signOut')}
       >
         {failure?.isSignOut && problem}
       </SettingRow>
       <SettingRow
         icon='delete-outline'
-        title={t('settings.deleteAccount')}
-        help={t(isDeleting ? 'settings.deleting' : 'settings.deleteHelp')}
+        title={t('account.deleteAccount')}
+        help={t(isDeleting ? 'account.deleting' : 'account.deleteHelp')}
         isDestructive
         onPress={() => isDeleting || setAsking('delete')}
       >
@@ -57,10 +56,10 @@ export default function AccountRows() {
       </SettingRow>
       {question && (
         <ConfirmDialog
-          title={t(`settings.${asking}Title`)}
-          body={t(`settings.${asking}Body`)}
-          confirm={t(`settings.${question.confirm}`)}
-          decline={t(`settings.${question.decline}`)}
+          title={t(`account.${asking}Title`)}
+          body={t(`account.${asking}Body`)}
+          confirm={t(`account.${question.confirm}`)}
+          decline={t(`account.${question.decline}`)}
           onConfirm={() => run(question.onConfirm)}
           onDecline={() => run(question.onDecline)}
         />

@@ -5,7 +5,6 @@ import MomentField from '../../components/MomentField'
 import SettingRow from '../../components/SettingRow'
 import { atTimeOfDay, timeOfDayOf } from '../../domain/time'
 
-const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }
 const OFF = { quietStart: null, quietEnd: null }
 
 // The pickers need a day to show a time on, and today may be one on which clocks skip an hour.
@@ -30,11 +29,11 @@ export default function QuietHoursRow({ settings, format, onChoose }) {
       title={t('settings.quiet')}
       help={t('settings.quietHelp')}
       isOn={isOn}
-      onToggle={turnOn => choose(turnOn ? NIGHT : OFF)}
+      onToggle={turnOn => choose(turnOn ? settings.lastQuietHours : OFF)}
     >
       {isOn && (
         <>
-          {Object.keys(NIGHT).map(end => (
+          {Object.keys(OFF).map(end => (
             <MomentField
               key={end}
               mode='time'

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
+import { useAccount } from '../../account/AccountContext'
 import Notice from '../../components/Notice'
 import Page from '../../components/Page'
 import { selectStorage } from '../../redux/StorageSlice'
-import { saveNow } from '../../redux/systemThunks'
 import AppSnackbar from './AppSnackbar'
 
 /** A page of a signed-in account: it tells of a failed save, and has the snackbar above its `footer`. */
 export default function AccountPage({ footer, children, ...page }) {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
+  const { flush } = useAccount()
   const { writeFailed } = useSelector(selectStorage)
   return (
     <Page {...page}>
@@ -18,9 +18,9 @@ export default function AccountPage({ footer, children, ...page }) {
         <Notice
           isWarning
           icon='content-save-alert-outline'
-          text={t('trouble.writeFailed')}
+          text={t('storage.writeFailed')}
           action={t('common.retry')}
-          onAction={() => dispatch(saveNow())}
+          onAction={flush}
         />
       )}
       <View style={styles.content}>{children}</View>

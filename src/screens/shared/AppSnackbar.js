@@ -18,7 +18,7 @@ function Message({ snackbar: { kind, commitment, before }, isOnOtherPage }) {
   const dispatch = useDispatch()
   const format = useSelector(selectFormat)
   const times = commitment?.nextCheckinAt && {
-    due: format.when(commitment.dueAt),
+    due: format.when(commitment),
     next: format.when(commitment.nextCheckinAt),
   }
   const text = dotted(

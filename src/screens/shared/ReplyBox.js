@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator, Text, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
+import { useAccount } from '../../account/AccountContext'
 import Button from '../../components/Button'
 import Field, { isTooLong } from '../../components/Field'
 import Hint from '../../components/Hint'
@@ -10,10 +11,9 @@ import IconButton from '../../components/IconButton'
 import { useAnnouncement } from '../../components/useAnnouncement'
 import { isBlank, MAX_LENGTH } from '../../domain/text'
 import { toMs } from '../../domain/time'
-import { readReply, selectAiStatus } from '../../redux/aiThunks'
 import { selectNow } from '../../redux/ClockSlice'
-import { replyTyped, selectDraft } from '../../redux/DraftSlice'
-import { selectFormat } from '../../redux/selectors'
+import { selectAiStatus, selectFormat } from '../../redux/selectors'
+import { replyTyped, selectReplyDraft } from '../../redux/WordDraftsSlice'
 import { space, TOUCH_TARGET } from '../../theme/tokens'
 import { useAnswer } from './useAnswer'
 import { useLatestRequest } from './useLatestRequest'
@@ -25,7 +25,7 @@ function Understood({ action, onApply }) {
   const format = useSelector(selectFormat)
   const meaning =
     action.type === 'reschedule' && action.dueAt
-      ? t('reply.meaning.rescheduleTo', { when: format.soon(action.dueAt) })
+      ? t('reply.meaning.rescheduleTo', { when: format.soon(action) })
       : t(`reply.meaning.${action.type}`)
   const question = t('reply.understood', { meaning })
   useAnnouncement(question)
@@ -46,10 +46,11 @@ export default function ReplyBox({ commitment, ground }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const dispatch = useDispatch()
+  const { readReply } = useAccount()
   const status = useSelector(selectAiStatus)
   const answer = useAnswer(commitment.id)
   const { isWaiting, send, drop } = useLatestRequest()
-  const text = useSelector(state => selectDraft(state).replies[commitment.id] ?? '')
+  const text = useSelector(state => selectReplyDraft(state, commitment.id))
   const now = useSelector(selectNow)
   // A reading holds only for the words and the due time that it was made of, and while its own time is ahead.
   const [latest, setLatest] = useState(null)
@@ -60,7 +61,7 @@ export default function ReplyBox({ commitment, ground }) {
   if (status === 'off') return null
 
   const canSend = status === 'ready' && !isBlank(text) && !isTooLong(text, MAX_LENGTH.note)
-  const read = () => canSend && send(() => dispatch(readReply(commitment, text.trim())), setReading)
+  const read = () => canSend && send(() => readReply(commitment, text.trim()), setReading)
 
   function type(next) {
     drop()

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check'
-import { advance, annotate, catchUp } from '../domain/lifecycle'
-import { DAY, toIso } from '../domain/time'
-import { aCommitment, contextAt, NOW } from '../testing/builders'
-import { isCommitment } from './shapes'
+import { catchUp } from '../../domain/checkins'
+import { advance } from '../../domain/lifecycle'
+import { annotate } from '../../domain/notes'
+import { DAY, toIso } from '../../domain/time'
+import { aCommitment, contextAt, firedAt, NOW } from '../../testing/builders'
+import { isCommitment } from './commitment'
 
 const step = fc.record({
   type: fc.constantFrom('done', 'cancel', 'not_yet', 'reschedule', 'edit', 'reopen'),
@@ -11,7 +13,7 @@ const step = fc.record({
   title: fc.string({ unit: 'grapheme' }),
   forWhom: fc.option(fc.string()),
   leadMin: fc.nat(1440),
-  reply: fc.option(fc.string()),
+  note: fc.option(fc.string()),
 })
 
 test('nothing that the rules can make counts as damaged', () => {
@@ -20,7 +22,11 @@ test('nothing that the rules can make counts as damaged', () => {
     let one = aCommitment()
     for (const { afterMs, dueInMs, ...action } of steps) {
       const context = contextAt((now += afterMs), { quietStart: '22:00', quietEnd: '11:00' })
-      one = advance(catchUp(one, [toIso(now)], context), { ...action, dueAt: toIso(now + dueInMs) }, context)
+      one = advance(
+        catchUp(one, firedAt([now]), context),
+        { ...action, dueAt: toIso(now + dueInMs) },
+        context,
+      )
       one = annotate(one, one.events.at(-1).id, action.title, context)
       expect(isCommitment(JSON.parse(JSON.stringify(one)))).toBe(true)
     }

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
+import { useAccount } from '../../account/AccountContext'
 import Hint from '../../components/Hint'
 import SettingRow from '../../components/SettingRow'
-import { chooseSettings } from '../../redux/commitmentThunks'
 import { selectIsOnline } from '../../redux/NetworkSlice'
 import { selectSettings } from '../../redux/SettingsSlice'
-import { getExactAlarmLink } from '../../redux/systemThunks'
+import { chooseSettings } from '../../redux/settingsThunks'
+import { useSystem } from './useSystem'
 
 // The settings that Onboarding asks for too.
 
@@ -44,15 +45,14 @@ export function PreviewsRow() {
 
 export function ExactAlarmsRow() {
   const { t } = useTranslation()
-  const dispatch = useDispatch()
-  const openExactAlarmSettings = dispatch(getExactAlarmLink())
-  if (!openExactAlarmSettings) return null
+  const handOver = useSystem()
+  if (!useAccount().system.openExactAlarmSettings) return null
   return (
     <SettingRow
       icon='alarm'
       title={t('settings.exactAlarms')}
       help={t('settings.exactAlarmsHelp')}
-      onPress={openExactAlarmSettings}
+      onPress={() => handOver('openExactAlarmSettings')}
     />
   )
 }

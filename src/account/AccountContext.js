@@ -1,0 +1,6 @@
+import { createContext, use } from 'react'
+
+export const AccountContext = createContext(null)
+
+/** The signed-in account, and through it the outside. session.js and openAccount.js list what it has. */
+export const useAccount = () => use(AccountContext)

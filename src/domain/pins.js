@@ -1,0 +1,36 @@
+import { afterQuietHours } from './quietHours'
+import { asksSince, MAX_SHIFT } from './schedule'
+import { toIso, toMs } from './time'
+
+/*
+New quiet hours, or a new zone, move notifications. One that they move across the present would come twice, or
+never. A pin, { commitmentId, key, fireAt }, fixes such an ask: where it came, or just ahead if it is still owed.
+*/
+
+// Long enough for the phone to accept it as a time ahead.
+const RELEASE_DELAY = 10_000
+
+function asksAround(commitment, settings, now) {
+  const asks = []
+  for (const ask of asksSince(commitment, settings, now)) {
+    if (ask.at > now + MAX_SHIFT) return asks
+    if (ask.at > now - MAX_SHIFT) asks.push(ask)
+  }
+}
+
+/** The pins that these open commitments need when the settings go from `before` to `after` now. */
+export function pinsFor(commitments, before, after, now) {
+  const unpinned = { ...after, pinned: [] }
+  const release = afterQuietHours(now + RELEASE_DELAY, after)
+  return commitments.flatMap(commitment => {
+    const moved = asksAround(commitment, unpinned, now)
+    return asksAround(commitment, before, now).flatMap(({ key, fireAt }) => {
+      const isOwed = fireAt > now
+      const counterpart = moved.find(ask => ask.key === key)
+      if (!counterpart || isOwed === counterpart.fireAt > now) return []
+      return { commitmentId: commitment.id, key, fireAt: toIso(isOwed ? release : fireAt) }
+    })
+  })
+}
+
+export const isSpent = (pin, now) => toMs(pin.fireAt) < now - MAX_SHIFT

@@ -1,0 +1,56 @@
+export default {
+  error: {
+    email: 'Enter an e-mail address, like name@example.com',
+    passwordMissing: 'Enter your password',
+    passwordLength: 'Use {{min}} to {{max}} characters',
+    wrong_password: 'Wrong password',
+    offline: 'No connection',
+    email_taken: 'That e-mail already has an account. Sign in instead.',
+    rate_limited: 'Too many tries. Wait a few minutes.',
+    invalid_input: "The server didn't accept that. Check the e-mail address.",
+    unauthorized: "That sign-in wasn't accepted",
+    insecure: 'This build has no secure (HTTPS) server address',
+    unsaved: "Your latest changes aren't saved yet. Free some space on this phone and try again.",
+    unknown: 'Something went wrong. Try again.',
+  },
+  welcome: {
+    tagline: 'Type a promise. The app checks in until it is done.',
+    email: 'E-mail',
+    password: 'Password',
+    showPassword: 'Show characters',
+    hidePassword: 'Hide characters',
+    signIn: 'Sign in',
+    signUp: 'Create account',
+    platform: { apple: 'Sign in with Apple', google: 'Sign in with Google' },
+    expired:
+      'You were signed out. Your commitments are still on this phone: sign in to see them. If the account is gone, create one with the same e-mail.',
+  },
+  stopped: {
+    unreadable: "Couldn't read your data",
+    elsewhere: 'The app is open in another tab',
+    useHere: 'Use it here',
+    help: {
+      unreadable: 'Nothing was changed or erased. Try again, or restart the phone.',
+      newer: 'It was saved by a newer version of the app. Nothing was changed. Update the app and try again.',
+      elsewhere: 'It runs in one tab at a time, so that nothing is lost.',
+    },
+  },
+  account: {
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutBody: 'Check-ins will stop until you sign in again. Your commitments stay on this phone.',
+    stay: 'Stay signed in',
+    deleteAccount: 'Delete account',
+    deleteHelp: 'Erases the account and its commitments.',
+    deleting: 'Deleting…',
+    deleteTitle: 'Delete your account?',
+    deleteBody:
+      'This erases your account and every commitment on this phone, for good. A store subscription goes on until you cancel it in the store.',
+    keepAccount: 'Keep account',
+    eraseTitle: "Erase this phone's data anyway?",
+    eraseBody:
+      "You are no longer signed in, so the server couldn't delete the account. Sign in again to delete it, or erase only the commitments on this phone.",
+    erase: 'Erase data',
+    signInAgain: 'Sign in again',
+  },
+}

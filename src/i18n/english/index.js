@@ -1,0 +1,9 @@
+import account from './account'
+import capture from './capture'
+import common from './common'
+import detail from './detail'
+import lists from './lists'
+import settings from './settings'
+import storage from './storage'
+
+export default { ...account, ...capture, ...common, ...detail, ...lists, ...settings, ...storage }

@@ -1,0 +1,7 @@
+export default {
+  storage: {
+    writeFailed: "Couldn't save your latest changes. They are kept while the app is open.",
+    damaged_one: "One record couldn't be read. It is kept aside, and everything else is here.",
+    damaged_other: "Some records couldn't be read. They are kept aside, and everything else is here.",
+  },
+}

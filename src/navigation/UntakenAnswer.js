@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import ConfirmDialog from '../components/ConfirmDialog'
+
+/** While no data is open, says that a button pressed on a notification was not taken. It never counts later. */
+export default function UntakenAnswer({ onResponse }) {
+  const { t } = useTranslation()
+  const [isShown, setIsShown] = useState(false)
+  useEffect(() => onResponse(({ button }) => button && setIsShown(true)), [onResponse])
+  if (!isShown) return null
+  return (
+    <ConfirmDialog
+      title={t('notification.notTaken')}
+      body={t('notification.notTakenHelp')}
+      decline={t('common.close')}
+      onDecline={() => setIsShown(false)}
+    />
+  )
+}

@@ -1,0 +1,18 @@
+import { useEffect } from 'react'
+import { useAccount } from '../account/AccountContext'
+import { isOpen } from '../domain/lifecycle'
+import { selectCommitment } from '../redux/CommitmentsSlice'
+
+/** Shows what a notification was about: its question after a tap, and its history and Undo after a button. */
+export function useNotificationResponses(navigation, isReady) {
+  const { store, followResponses } = useAccount()
+  useEffect(() => {
+    if (!isReady) return
+    return followResponses(({ id, outcome }) => {
+      const commitment = selectCommitment(store.getState(), id)
+      if (!commitment) return navigation.navigate('Tabs', { screen: 'Active' }, { pop: true })
+      navigation.navigate(outcome === 'tapped' && isOpen(commitment) ? 'CheckIn' : 'Detail', { id })
+      if (outcome === 'needsPro') navigation.navigate('Paywall', { reason: 'not_yet' })
+    })
+  }, [isReady, store, followResponses, navigation])
+}

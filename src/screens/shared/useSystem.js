@@ -1,0 +1,18 @@
+import { useCallback } from 'react'
+import { useDispatch } from 'react-redux'
+import { useAccount } from '../../account/AccountContext'
+import { announced } from '../../redux/SnackbarSlice'
+
+/** Hands something to the operating system, as `handOver('share', text)`, and shows what came of it. */
+export function useSystem() {
+  const dispatch = useDispatch()
+  const { system } = useAccount()
+  return useCallback(
+    async (call, ...args) => {
+      const failure = call === 'share' ? 'shareFailed' : 'openFailed'
+      const message = await system[call](...args).catch(error => error.name !== 'AbortError' && failure)
+      if (message) dispatch(announced(message))
+    },
+    [dispatch, system],
+  )
+}

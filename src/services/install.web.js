@@ -1,0 +1,2 @@
+/** A browser's storage is not restored into another browser. */
+export const install = { id: async () => 'browser' }

@@ -1,0 +1,26 @@
+import { toMs } from '../../domain/time'
+
+// What the rules and screens rely on. A check that is stricter than that would hide good data.
+// Fields that are not named here are kept as they are.
+
+export const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value)
+export const isText = value => typeof value === 'string'
+export const isFlag = value => typeof value === 'boolean'
+export const isAmount = value => Number.isFinite(value) && value >= 0
+export const isInstant = value =>
+  isText(value) && /^\d{4}-\d\d-\d\dT/.test(value) && !Number.isNaN(toMs(value))
+export const isDate = value => isText(value) && /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(toMs(value))
+export const isTimeOfDay = value => isText(value) && /^([01]\d|2[0-3]):[0-5]\d$/.test(value)
+// Ids are the keys of a plain object.
+export const isId = value => isText(value) && !(value in Object.prototype)
+
+export const oneOf = options => value => options.includes(value)
+export const orNull = check => value => value == null || check(value)
+export const listOf = check => value => Array.isArray(value) && value.every(check)
+
+export function shape(checks) {
+  const fields = Object.keys(checks)
+  return value => isObject(value) && fields.every(field => checks[field](value[field]))
+}
+
+export const recordOf = check => value => isObject(value) && Object.values(value).every(check)
