@@ -1,0 +1,153 @@
+import { confirm, enter, field, happens, misses, openTab, sees, tap, write } from '../../testing/person'
+import { openSignedIn } from '../../testing/renderApp'
+
+async function openSettings(settings) {
+  const app = await openSignedIn(settings)
+  await app.has('Send the proposal', '2027-01-06T23:30Z')
+  await openTab('Settings')
+  return app
+}
+
+async function choose(action) {
+  await tap(new RegExp(`^${action}`))
+  await confirm(action)
+}
+
+async function getA401(app) {
+  app.server.loseDatabase()
+  app.ai.error = 'unauthorized'
+  await openTab('Active')
+  await write('Call mum')
+  await tap('Interpret')
+}
+
+test('signing out works offline and stops check-ins; only the same account finds the data again', async () => {
+  const app = await openSettings()
+  app.server.isReachable = false
+  await tap(/^Sign out/)
+  sees(/Check-ins will stop/)
+  await confirm('Sign out')
+  expect([app.phone.pending(), app.savedToken]).toEqual([[], null])
+  app.server.isReachable = true
+  await enter('Create account', 'bo@example.com')
+  await tap('Continue')
+  expect([app.commitments(), app.phone.pending()]).toEqual([[], []])
+  await openTab('Settings')
+  await choose('Sign out')
+  await app.skipTo('2027-01-09T12:00Z')
+  await enter('Sign in')
+  sees('Send the proposal')
+  expect(app.kinds()).toEqual(['created', 'checkin_sent'])
+  expect(app.phone.pending()).toHaveLength(8)
+})
+
+test.each(['Create account', 'Sign in'])(
+  'data outlives an account lost while signed out, by "%s"',
+  async button => {
+    const app = await openSettings()
+    await choose('Sign out')
+    app.server.loseDatabase()
+    if (button === 'Sign in')
+      app.server.accounts.set('ada@example.com', {
+        password: 'a long password',
+        user: { id: 'new', email: 'ada@example.com' },
+      })
+    await enter(button)
+    sees('Send the proposal')
+  },
+)
+
+test('a slow deletion erases the account that asked, and not whoever has signed in since', async () => {
+  const app = await openSettings()
+  let answer
+  app.server.holdsDeletionFor = new Promise(resolve => (answer = resolve))
+  await choose('Delete account')
+  sees('Deleting…')
+  await choose('Sign out')
+  await enter('Create account', 'bo@example.com')
+  await tap('Continue')
+  await app.has('Call mum')
+  await happens(answer)
+  await app.restart()
+  sees('Call mum')
+  expect([...app.keyValue.rows].join()).not.toMatch(/proposal|ada@/)
+})
+
+test('signing out is refused while a change is unsaved', async () => {
+  const app = await openSettings()
+  app.keyValue.failWrites = true
+  await app.has('Not saved yet')
+  await choose('Sign out')
+  sees(/aren't saved yet/)
+  expect(app.commitments()).toHaveLength(2)
+})
+
+test('a 401 keeps data and notifications, and the same e-mail takes them along under a new id', async () => {
+  const app = await openSettings({ aiConsent: true })
+  const { userId } = app.latest()
+  await getA401(app)
+  await app.restart()
+  sees(/Your commitments are still on this phone/)
+  expect(field('E-mail')).toHaveDisplayValue('ada@example.com')
+  expect(app.phone.pending()).toHaveLength(8)
+  await enter('Create account')
+  await app.restart()
+  sees('Send the proposal')
+  expect(app.latest().userId).not.toBe(userId)
+  await openTab('Settings')
+  await choose('Delete account')
+  expect([...app.keyValue.rows.keys()]).toEqual([])
+})
+
+test('what was being typed at a 401 is there after signing in again', async () => {
+  await getA401(await openSettings({ aiConsent: true }))
+  await enter('Create account')
+  await tap('Add')
+  expect(field('What did you promise?')).toHaveDisplayValue('Call mum')
+})
+
+test('after a 401 another account sees neither the data nor its notifications', async () => {
+  const app = await openSettings({ aiConsent: true })
+  await getA401(app)
+  await enter('Create account', 'bo@example.com')
+  expect([app.commitments(), app.phone.pending()]).toEqual([[], []])
+})
+
+test('a restored backup, which has no token, asks for a sign-in and loses nothing', async () => {
+  const app = await openSettings()
+  await app.restart(() => (app.savedToken = null))
+  await enter('Sign in')
+  sees('Send the proposal')
+})
+
+test('deleting the account erases every key, but only once the server has confirmed', async () => {
+  const app = await openSettings()
+  await tap(/^Subscription/)
+  await tap('Buy')
+  app.server.isReachable = false
+  await choose('Delete account')
+  sees('No connection')
+  expect(app.commitments()).toHaveLength(1)
+  app.server.isReachable = true
+  await choose('Delete account')
+  sees('Create account')
+  expect([[...app.keyValue.rows], app.phone.pending(), app.savedToken, app.server.accounts.size]).toEqual([
+    [],
+    [],
+    null,
+    0,
+  ])
+})
+
+test.each([
+  ['Erase data', false],
+  ['Sign in again', true],
+])('a 401 while deleting offers "%s"', async (button, keepsData) => {
+  const app = await openSettings()
+  app.server.loseDatabase()
+  await choose('Delete account')
+  await tap(button)
+  sees('Create account')
+  misses('Something went wrong. Try again.')
+  expect([...app.keyValue.rows.values()].join().includes('Send the proposal')).toBe(keepsData)
+})
