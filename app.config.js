@@ -29,6 +29,8 @@ module.exports = () => ({
     // First in the list, so that it runs last and sees what the others added.
     './plugins/withoutUnusedAccess',
     './plugins/withDurableStorage',
+    // An app built with Xcode 27 stops at launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-localization',
     ['expo-notifications', { icon: './assets/notification.png', color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -1,48 +1,43 @@
-import { StyleSheet, View } from 'react-native'
-import { Text, useTheme } from 'react-native-paper'
-import { iconSize, space } from '../theme/tokens'
-import Button from './Button'
+import { Platform, StyleSheet } from 'react-native'
+import { Banner, List, useTheme } from 'react-native-paper'
+import { iconSize, space, TOUCH_TARGET } from '../theme/tokens'
 import Icon from './Icon'
 import { useAnnouncement } from './useAnnouncement'
 
-/** A strip under the app bar. */
+/** A strip under the app bar. A warning is read out when it appears, and can have an `action`. */
 export default function Notice({ icon, text, isWarning, action, onAction }) {
-  const { colors } = useTheme()
-  useAnnouncement(isWarning && text)
+  const { colors, fonts } = useTheme()
+  // Android reads out Paper's live region, which iOS does not have.
+  useAnnouncement(isWarning && Platform.OS === 'ios' && text)
   const color = isWarning ? colors.caution : colors.onSurfaceVariant
+  const drawIcon = style => <Icon name={icon} size={iconSize.medium} color={color} style={style} />
+
+  if (!isWarning) {
+    return (
+      <List.Item
+        title={text}
+        titleNumberOfLines={0}
+        titleStyle={[fonts.bodyMedium, { color }]}
+        left={({ style }) => drawIcon(style)}
+        style={[styles.strip, { backgroundColor: colors.surface }]}
+      />
+    )
+  }
   return (
-    <View style={[styles.strip, { backgroundColor: isWarning ? colors.cautionContainer : colors.surface }]}>
-      <View style={styles.message}>
-        <Icon name={icon} size={iconSize.medium} color={color} />
-        <Text variant='bodyMedium' role={isWarning ? 'alert' : undefined} style={[styles.text, { color }]}>
-          {text}
-        </Text>
-      </View>
-      {onAction && (
-        <Button textColor={color} onPress={onAction} labelStyle={styles.link}>
-          {action}
-        </Button>
-      )}
-    </View>
+    <Banner
+      visible
+      elevation={0}
+      icon={() => drawIcon()}
+      actions={onAction ? [{ label: action, onPress: onAction, contentStyle: styles.action }] : []}
+      theme={{ colors: { onSurface: color, primary: color } }}
+      style={{ backgroundColor: colors.cautionContainer }}
+    >
+      {text}
+    </Banner>
   )
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingHorizontal: space.l,
-  },
-  message: {
-    flexGrow: 1,
-    flexBasis: 200,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-    paddingVertical: space.m,
-  },
-  text: { flex: 1 },
-  link: { textDecorationLine: 'underline' },
+  strip: { paddingVertical: space.xs },
+  action: { minHeight: TOUCH_TARGET },
 })

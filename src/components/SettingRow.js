@@ -1,62 +1,48 @@
-import { Pressable, StyleSheet, View } from 'react-native'
-import { Divider, Switch, Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { StyleSheet, View } from 'react-native'
+import { Divider, List, Switch, Text, useTheme } from 'react-native-paper'
 import { space } from '../theme/tokens'
-import Hint from './Hint'
 import Icon from './Icon'
 
-function Words({ icon, title, help, value, isDestructive }) {
+/** An icon, a title and a line of explanation, with a switch (`onToggle`) or a value, and `children` below. */
+export default function SettingRow(props) {
+  const { icon, title, help, value, isDestructive, isOn, onToggle, onPress, isExpanded, children } = props
   const { colors } = useTheme()
   const color = isDestructive ? colors.error : colors.onSurface
-  return (
-    <View style={styles.row}>
-      <Icon name={icon} color={color} />
-      <View style={styles.fill}>
-        <Text variant='bodyLarge' style={{ color }}>
-          {title}
-        </Text>
-        <Hint>{help}</Hint>
-      </View>
-      {value && (
-        <Text variant='bodyLarge' style={[styles.value, { color: colors.accent }]}>
-          {value}
-        </Text>
-      )}
-    </View>
-  )
-}
+  // The words widen a switch's target for a thumb; a screen reader uses the switch itself.
+  const control = onToggle
+    ? { accessible: false, tabIndex: -1, onPress: () => onToggle(!isOn) }
+    : onPress && { role: 'button', 'aria-expanded': isExpanded, onPress }
 
-function SwitchLine({ isOn, onToggle, ...words }) {
-  const { colors } = useTheme()
-  return (
-    <View style={styles.switchLine}>
-      {/* The words widen the switch's target for a thumb; a screen reader uses the switch itself. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={() => onToggle(!isOn)} style={styles.fill}>
-        <Words {...words} />
-      </Pressable>
-      <Switch
-        accessibilityLabel={words.title}
-        style={styles.switch}
-        value={isOn}
-        onValueChange={onToggle}
-        color={colors.accent}
-      />
-    </View>
-  )
-}
-
-/** An icon, a title and a line of explanation, with a switch (`onToggle`) or a value, and `children` below. */
-export default function SettingRow({ onPress, isExpanded, children, ...line }) {
   return (
     <>
-      {line.onToggle ? (
-        <SwitchLine {...line} />
-      ) : onPress ? (
-        <TouchableRipple role='button' aria-expanded={isExpanded} onPress={onPress}>
-          <Words {...line} />
-        </TouchableRipple>
-      ) : (
-        <Words {...line} />
-      )}
+      <View style={styles.line}>
+        <List.Item
+          {...control}
+          title={title}
+          titleNumberOfLines={0}
+          titleStyle={{ color }}
+          description={help}
+          descriptionNumberOfLines={0}
+          left={({ style }) => <Icon name={icon} color={color} style={style} />}
+          right={({ style }) =>
+            value && (
+              <Text variant='bodyLarge' style={[style, styles.value, { color: colors.accent }]}>
+                {value}
+              </Text>
+            )
+          }
+          style={styles.item}
+        />
+        {onToggle && (
+          <Switch
+            accessibilityLabel={title}
+            style={styles.switch}
+            value={isOn}
+            onValueChange={onToggle}
+            color={colors.accent}
+          />
+        )}
+      </View>
       {children && <View style={styles.below}>{children}</View>}
       <Divider />
     </>
@@ -64,10 +50,9 @@ export default function SettingRow({ onPress, isExpanded, children, ...line }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: space.l, gap: space.l },
-  switchLine: { flexDirection: 'row', alignItems: 'center', paddingRight: space.l },
-  switch: { alignSelf: 'center' },
-  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  item: { flex: 1, paddingRight: space.l },
+  switch: { alignSelf: 'center', marginRight: space.l },
   value: { maxWidth: '40%', textAlign: 'right' },
   below: { paddingHorizontal: space.l, paddingBottom: space.l, gap: space.s },
 })

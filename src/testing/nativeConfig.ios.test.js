@@ -51,6 +51,14 @@ test('iOS has no usage string, entitlement or background mode', () => {
   expect(ios.entitlements).toEqual({})
 })
 
+test("iOS uses the scene life cycle, through Expo's delegate, which passes links on", () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ])
+  expect(ios.infoPlist.CFBundleURLTypes.flatMap(type => type.CFBundleURLSchemes)).toContain('commitments')
+})
+
 test("AsyncStorage's total on Android is raised", () => {
   const { value } = android.gradleProperties.find(item => item.key === 'AsyncStorage_db_size_in_MB')
   expect(Number(value)).toBeGreaterThanOrEqual(100)

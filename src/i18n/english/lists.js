@@ -4,8 +4,6 @@ export default {
     add: 'Add',
     empty: 'Nothing tracked yet — add your first commitment.',
     used: '{{used}} of {{limit}} free commitments used',
-    inAppOnly: 'Check-ins only appear inside the app',
-    openSettings: 'Open settings',
   },
   resolved: {
     title: 'Resolved',

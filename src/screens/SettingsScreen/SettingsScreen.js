@@ -40,7 +40,7 @@ export default function SettingsScreen({ navigation }) {
         <SettingRow
           icon='bell-outline'
           title={t('settings.notifications')}
-          help={t(settings.notificationsOn ? 'settings.notificationsHelp' : 'active.inAppOnly')}
+          help={t(settings.notificationsOn ? 'settings.notificationsHelp' : 'notification.inAppOnly')}
           isOn={settings.notificationsOn}
           onToggle={notificationsOn => choose({ notificationsOn })}
         />

@@ -2,21 +2,24 @@ import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import { useAccount } from '../../account/AccountContext'
 import Notice from '../../components/Notice'
-import { selectPermission } from '../../redux/NotificationsSlice'
+import { selectNotifications, selectPermission } from '../../redux/NotificationsSlice'
 import { selectSettings } from '../../redux/SettingsSlice'
 import { useSystem } from './useSystem'
 
-/** Says so when the phone will not show check-ins, and leads to the prompt or to the system's settings. */
+/** Says so when the phone will not show check-ins, and leads to what may mend it. */
 export default function PermissionNotice() {
   const { t } = useTranslation()
-  const { askPermission } = useAccount()
+  const { askPermission, sync } = useAccount()
   const handOver = useSystem()
   const permission = useSelector(selectPermission)
+  const isRefused = useSelector(state => selectNotifications(state).isRefused)
   const { notificationsOn } = useSelector(selectSettings)
-  if (permission === 'granted' || !notificationsOn) return null
-  const way =
-    permission === 'denied'
-      ? { action: t('active.openSettings'), onAction: () => handOver('openSettings') }
-      : { action: t('onboarding.allow'), onAction: askPermission }
-  return <Notice isWarning icon='bell-off-outline' text={t('active.inAppOnly')} {...way} />
+  if (!notificationsOn || (permission === 'granted' && !isRefused)) return null
+
+  const [text, action, onAction] = {
+    granted: [t('notification.refused'), t('common.retry'), sync.refresh],
+    denied: [t('notification.inAppOnly'), t('notification.openSettings'), () => handOver('openSettings')],
+    undetermined: [t('notification.inAppOnly'), t('onboarding.allow'), askPermission],
+  }[permission]
+  return <Notice isWarning icon='bell-off-outline' text={text} action={action} onAction={onAction} />
 }

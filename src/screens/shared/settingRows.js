@@ -28,7 +28,7 @@ export function AiRow() {
   )
 }
 
-export function PreviewsRow() {
+export function PreviewsRow({ children }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { lockPreview } = useSelector(selectSettings)
@@ -39,7 +39,9 @@ export function PreviewsRow() {
       help={t(`settings.previewsHelp.${lockPreview}`)}
       isOn={lockPreview === 'full'}
       onToggle={isOn => dispatch(chooseSettings({ lockPreview: isOn ? 'full' : 'hidden' }))}
-    />
+    >
+      {children}
+    </SettingRow>
   )
 }
 

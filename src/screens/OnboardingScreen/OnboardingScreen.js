@@ -2,15 +2,16 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAccount } from '../account/AccountContext'
-import Button from '../components/Button'
-import Hint from '../components/Hint'
-import SettingRow from '../components/SettingRow'
-import { selectPermission } from '../redux/NotificationsSlice'
-import { chooseSettings } from '../redux/settingsThunks'
-import { space } from '../theme/tokens'
-import AccountPage from './shared/AccountPage'
-import { AiRow, ExactAlarmsRow, PreviewsRow } from './shared/settingRows'
+import { useAccount } from '../../account/AccountContext'
+import Button from '../../components/Button'
+import Hint from '../../components/Hint'
+import SettingRow from '../../components/SettingRow'
+import { selectPermission } from '../../redux/NotificationsSlice'
+import { chooseSettings } from '../../redux/settingsThunks'
+import { space } from '../../theme/tokens'
+import AccountPage from '../shared/AccountPage'
+import { AiRow, ExactAlarmsRow, PreviewsRow } from '../shared/settingRows'
+import SampleNotifications from './SampleNotifications'
 
 export default function OnboardingScreen() {
   const { t } = useTranslation()
@@ -40,7 +41,9 @@ export default function OnboardingScreen() {
         <SettingRow
           icon='bell-outline'
           title={t('onboarding.notifications')}
-          help={t(hasAsked && permission !== 'granted' ? 'active.inAppOnly' : 'onboarding.notificationsHelp')}
+          help={t(
+            hasAsked && permission !== 'granted' ? 'notification.inAppOnly' : 'onboarding.notificationsHelp',
+          )}
           value={permission === 'granted' && t('onboarding.granted')}
         >
           {isUnasked && (
@@ -50,8 +53,15 @@ export default function OnboardingScreen() {
           )}
         </SettingRow>
         <ExactAlarmsRow />
-        <PreviewsRow />
+        <PreviewsRow>
+          <SampleNotifications />
+        </PreviewsRow>
         <AiRow />
+        <SettingRow
+          icon='cellphone'
+          title={t('onboarding.onThisPhone')}
+          help={t('onboarding.onThisPhoneHelp')}
+        />
         <Hint style={styles.inset}>{t('onboarding.intro')}</Hint>
       </ScrollView>
     </AccountPage>
