@@ -1,57 +1,59 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Text, useTheme } from 'react-native-paper'
-import { isOpen } from '../domain/lifecycle'
+import { Chip, useTheme } from 'react-native-paper'
+import { isOpen, needsYou } from '../domain/lifecycle'
 import { standingOf } from '../i18n/phrases'
-import { iconSize, radius, space } from '../theme/tokens'
-import Icon from './Icon'
+import { radius, space } from '../theme/tokens'
 
 const LOOKS = {
-  active: { fill: 'primaryContainer', ink: 'onPrimaryContainer' },
-  needs_checkin: { fill: 'secondaryContainer', ink: 'onSecondaryContainer', icon: 'bell-ring' },
-  done: { fill: 'accentContainer', ink: 'onAccentContainer', icon: 'check' },
-  cancelled: { fill: 'surfaceVariant', ink: 'onSurfaceVariant', icon: 'close' },
+  needs_checkin: { fill: 'secondaryContainer', ink: 'onSecondaryContainer' },
+  done: { fill: 'accentContainer', ink: 'onAccentContainer' },
+  cancelled: { ink: 'onSurfaceVariant' },
   overdue: { fill: 'error', ink: 'onError' },
   ahead: { ink: 'onSurfaceVariant' },
 }
 
-function Chip({ look: { fill, ink, icon }, children }) {
-  const { colors } = useTheme()
+function StatusChip({ look, text }) {
+  const { colors, fonts } = useTheme()
+  const { fill, ink } = LOOKS[look]
   return (
-    <View
-      style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[fill ?? 'outlineVariant'] }]}
+    <Chip
+      compact
+      accessible
+      accessibilityRole='text'
+      style={[
+        styles.chip,
+        { backgroundColor: colors[fill] ?? 'transparent', borderColor: colors[fill ?? 'outlineVariant'] },
+      ]}
+      textStyle={[fonts.labelMedium, styles.label, { color: colors[ink] }]}
     >
-      {icon && <Icon name={icon} size={iconSize.small} color={colors[ink]} />}
-      <Text variant='labelLarge' style={[styles.label, { color: colors[ink] }]}>
-        {children}
-      </Text>
-    </View>
+      {text}
+    </Chip>
   )
 }
 
-/** The state in words and, while open, how far off or overdue the commitment is. */
-export default function StatusChips({ commitment, format }) {
+/** The state, unless it is plainly active, and how far off an open one is. `isSingle` keeps the more pressing. */
+export default function StatusChips({ commitment, format, isSingle }) {
   const { t } = useTranslation()
-  const standing = isOpen(commitment) && standingOf(commitment, format)
+  const state = { look: commitment.state, text: t(`state.${commitment.state}`) }
+  let chips = [state]
+  if (isOpen(commitment)) {
+    const { text, isOverdue } = standingOf(commitment, format)
+    const standing = { look: isOverdue ? 'overdue' : 'ahead', text }
+    if (!needsYou(commitment) || (isSingle && isOverdue)) chips = [standing]
+    else if (!isSingle) chips = [state, standing]
+  }
   return (
     <View style={styles.row}>
-      <Chip look={LOOKS[commitment.state]}>{t(`state.${commitment.state}`)}</Chip>
-      {standing && <Chip look={standing.isOverdue ? LOOKS.overdue : LOOKS.ahead}>{standing.text}</Chip>}
+      {chips.map(chip => (
+        <StatusChip key={chip.look} {...chip} />
+      ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    maxWidth: '100%',
-    gap: space.xs,
-    borderRadius: radius.chip,
-    borderWidth: 1,
-    paddingHorizontal: space.s,
-    paddingVertical: space.xs,
-  },
-  label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, maxWidth: '100%', pointerEvents: 'none' },
+  chip: { maxWidth: '100%', borderRadius: radius.chip },
+  label: { marginLeft: space.s, marginRight: space.s, marginVertical: space.xs + 1 },
 })

@@ -15,6 +15,7 @@ import NoteScreen from '../screens/NoteScreen'
 import OnboardingScreen from '../screens/OnboardingScreen/OnboardingScreen'
 import PaywallScreen from '../screens/PaywallScreen'
 import RescheduleScreen from '../screens/RescheduleScreen'
+import SearchScreen from '../screens/SearchScreen/SearchScreen'
 import { linking } from './links'
 import { screenLayout } from './screenLayout'
 import Tabs from './Tabs'
@@ -60,6 +61,11 @@ export default function AccountNavigator({ startsAtHome }) {
               <Stack.Screen name='Detail' component={DetailScreen} getId={byCommitment} />
               <Stack.Screen name='CheckIn' component={CheckInScreen} getId={byCommitment} />
               <Stack.Screen name='Edit' component={EditScreen} getId={byCommitment} />
+              <Stack.Screen
+                name='Search'
+                component={SearchScreen}
+                getId={({ params }) => params?.forWhomOf}
+              />
               <Stack.Screen name='Confirm' component={ConfirmScreen} />
               <Stack.Screen name='Paywall' component={PaywallScreen} />
             </Stack.Group>

@@ -10,6 +10,7 @@ export const linking = () => ({
       Onboarding: 'start',
       Capture: 'add',
       Confirm: 'confirm',
+      Search: 'search',
       Paywall: 'pro',
       Detail: 'commitment/:id',
       CheckIn: 'commitment/:id/check-in',

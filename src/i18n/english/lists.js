@@ -12,5 +12,6 @@ export default {
     all: 'All',
     none: { done: 'Nothing is marked as done yet.', cancelled: 'Nothing was cancelled.' },
   },
+  search: { title: 'Search', clear: 'Clear' },
   checkIn: { title: 'Check-in', details: 'Details' },
 }

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, TextInput } from 'react-native'
+import { useTheme } from 'react-native-paper'
+import { TOUCH_TARGET } from '../../theme/tokens'
+
+/** Takes the title's place in the app bar. */
+export default function SearchField(props) {
+  const { t } = useTranslation()
+  const { colors, fonts } = useTheme()
+  const { fontFamily, fontSize } = fonts.bodyLarge
+  return (
+    <TextInput
+      role='searchbox'
+      aria-label={t('search.title')}
+      placeholder={t('search.title')}
+      placeholderTextColor={colors.onAppBar}
+      cursorColor={colors.onAppBar}
+      selectionColor={colors.inversePrimary}
+      autoCapitalize='none'
+      autoCorrect={false}
+      enterKeyHint='search'
+      maxFontSizeMultiplier={2}
+      style={[styles.field, { color: colors.onAppBar, fontFamily, fontSize }]}
+      {...props}
+    />
+  )
+}
+
+// The caret shows the focus.
+const styles = StyleSheet.create({
+  field: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, outlineStyle: 'solid', outlineWidth: 0 },
+})
