@@ -10,6 +10,7 @@ import { createAccounts } from './src/account/accountKeys'
 import { createApi } from './src/services/api'
 import { createBilling } from './src/services/billing'
 import { clock } from './src/services/clock'
+import { files } from './src/services/files'
 import { install } from './src/services/install'
 import { newId } from './src/services/newId'
 import { createNotifier } from './src/services/notifier'
@@ -33,6 +34,7 @@ const session = createSession({
   appState,
   billingFor: keyPrefix => createBilling({ keyValue: AsyncStorage, keyPrefix, clock }),
   clock,
+  files,
   install,
   keyValue: AsyncStorage,
   network,

@@ -1,23 +1,32 @@
+import { MINUTE, toMs } from '../domain/time'
 import { claimInstall } from '../notifications/claimInstall'
 import { createNotificationSync } from '../notifications/notificationSync'
 import { followResponses } from '../notifications/responses'
 import { checkEntitlement } from '../redux/EntitlementSlice'
 import { connectionChanged } from '../redux/NetworkSlice'
+import { signedInWithoutData } from '../redux/StorageSlice'
 import { createStore, rootReducer } from '../redux/store'
+import { shareExport } from '../storage/exportFile'
 import { createPersistence } from '../storage/persistence'
 import { keepTime } from './keepTime'
+
+// The server does not say whether a platform's sign-in made the account.
+const isNewAccount = (user, how, now) =>
+  how === 'signup' || (how === 'platform' && now - toMs(user.createdAt) < 5 * MINUTE)
 
 /**
  * Loads one account's data into a store of its own and keeps watch over it until `close`.
  * Rejects, having written nothing, if the data cannot be read.
  * `isSignIn` tells a sign-in from a launch, and `wasCleared` that the phone's notifications were removed meanwhile.
+ * `how` is the way of a sign-in: 'signup', 'login' or 'platform'.
  */
-export async function openAccount({ user, keyPrefix, isSignIn, wasCleared }, services) {
+export async function openAccount({ user, keyPrefix, isSignIn, wasCleared, how }, services) {
   const { appState, clock, keyValue, network, newId, notifier } = services
   const billing = services.billingFor(keyPrefix)
   const persistence = createPersistence({ keyValue, keyPrefix, userId: user.id })
   const store = createStore(persistence.wrap(rootReducer), { billing, clock, newId, userId: user.id })
-  await persistence.load(store)
+  const { isEmpty } = await persistence.load(store)
+  if (isEmpty && how && !isNewAccount(user, how, clock.now())) store.dispatch(signedInWithoutData())
 
   const { flush } = persistence
   const watch = { store, notifier, clock, owner: keyPrefix }
@@ -38,6 +47,11 @@ export async function openAccount({ user, keyPrefix, isSignIn, wasCleared }, ser
     }),
   ]
 
+  const readContents = async () => ({
+    damaged: await persistence.readDamaged(),
+    commitments: store.getState().commitments,
+  })
+
   let closing
   async function close() {
     stops.forEach(stop => stop())
@@ -51,6 +65,8 @@ export async function openAccount({ user, keyPrefix, isSignIn, wasCleared }, ser
     sync,
     /** Saves now, and resolves to whether everything is saved. */
     flush,
+    /** Hands the user a file of all commitments, saved or not. Rejects with the `kind` 'diskFull' or 'unknown'. */
+    exportFile: () => shareExport(readContents, services),
     askPermission: sync.askPermission,
     followResponses: listener => followResponses({ ...watch, sync, flush }, listener),
     getPlan: billing.getPlan,

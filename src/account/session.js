@@ -70,7 +70,7 @@ export function createSession(services) {
     const entry = await accounts.enter(granted.user, how)
     const wasCleared = previous?.home !== entry.home
     if (wasCleared) await notifier.clear().catch(ignore)
-    await open(entry, { isSignIn: true, wasCleared }).catch(showUnreadable)
+    await open(entry, { isSignIn: true, wasCleared, how }).catch(showUnreadable)
   }
 
   async function end(account, expiredUser) {

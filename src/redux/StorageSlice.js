@@ -12,10 +12,13 @@ const slice = createSlice({
     writeEnded: (state, { payload: isSaved }) => {
       state.writeFailed = !isSaved
     },
+    signedInWithoutData: state => ({ ...state, offersImport: true }),
   },
 })
 
-export const { writeEnded } = slice.actions
+export const { writeEnded, signedInWithoutData } = slice.actions
 export default slice.reducer
 
 export const selectStorage = state => state.storage
+export const selectOffersImport = ({ storage, commitments }) =>
+  Boolean(storage.offersImport) && commitments.ids.length === 0

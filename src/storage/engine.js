@@ -60,5 +60,10 @@ export function createEngine({ keyValue, keyPrefix, userId, migrations }) {
     throw Object.assign(new Error(`The stored data was not opened: ${cause?.message}`), { kind, cause })
   }
 
-  return { read: () => read().catch(refuse), write }
+  async function readDamaged() {
+    const texts = await rows.read(findSeries('damaged', await rows.list()).names)
+    return [...new Map([...texts, ...outbox.damaged]).values()].filter(Boolean)
+  }
+
+  return { read: () => read().catch(refuse), write, readDamaged }
 }

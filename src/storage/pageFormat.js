@@ -20,8 +20,12 @@ export const splitPage = text => text.trimEnd().split('\n')
 export const lineFor = partNames => JSON.stringify(partNames)
 export const partNamesIn = line => (line.startsWith('["part:') && parseJson(line)) || []
 
-export const encodeCommitment = ({ userId, events, ...fields }, records) =>
-  records.encode({ ...fields, events: events.map(({ commitmentId, ...event }) => event) })
+export const withoutOwner = ({ userId, events, ...fields }) => ({
+  ...fields,
+  events: events.map(({ commitmentId, ...event }) => event),
+})
+
+export const encodeCommitment = (commitment, records) => records.encode(withoutOwner(commitment))
 
 /** Undefined if the record is damaged. */
 export function decodeCommitment(text, records, userId) {

@@ -27,7 +27,8 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
   async function load(store) {
     // redux-persist saves the initial state over a read that fails, so it starts only after a good one.
     stored = await engine.read()
-    if (closing) return
+    const isEmpty = !stored.settings && stored.commitments.ids.length === 0
+    if (closing) return { isEmpty }
     saver = createSaver(engine.write, isSaved => {
       if (selectStorage(store.getState()).writeFailed === isSaved) store.dispatch(writeEnded(isSaved))
     })
@@ -36,6 +37,7 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
     })
     // Or a deleted commitment would stay in memory.
     stored = null
+    return { isEmpty }
   }
 
   /** Saves now, and resolves to whether everything is saved. */
@@ -57,6 +59,7 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
     wrap: reducer => persistReducer(config, reducer),
     load,
     flush,
+    readDamaged: engine.readDamaged,
     close: () => (closing ??= finish()),
   }
 }

@@ -7,6 +7,7 @@ import { otherWindows } from '../services/otherWindows'
 import { createAiStandIn } from './aiStandIn'
 import { newId } from './builders'
 import { createExpoNotifications } from './fakeExpoNotifications'
+import { createFiles } from './fakeFiles'
 import { createKeyValue } from './fakeKeyValue'
 import { createFakeServer } from './fakeServer'
 import { createClock, createInstall, createSignal } from './standIns'
@@ -23,6 +24,7 @@ export function createDevice() {
     appState: createSignal(),
     network: createSignal(),
     clock,
+    files: createFiles(),
     install: createInstall(),
     keyValue,
     platformSignIn: { available: async () => null },
