@@ -11,8 +11,8 @@ export const instantOf = (wall, zone) => DateTime.fromFormat(wall, WALL, { zone 
 const wallOf = (iso, zone) => iso && DateTime.fromISO(iso, { zone }).toFormat(WALL)
 
 export function parse(text, setting) {
-  const { now, timezone } = { ...DEFAULTS, ...setting }
-  const answer = rulesReader.parse({ text, now: instantOf(now, timezone), timezone })
+  const { now, timezone, locale } = { ...DEFAULTS, ...setting }
+  const answer = rulesReader.parse({ text, now: instantOf(now, timezone), timezone, locale })
   return { ...answer, due: wallOf(answer.dueAt, timezone) }
 }
 

@@ -1,3 +1,4 @@
+import { withoutIntention } from './task/intentions.js'
 import { opensWithVerb } from './task/verbs.js'
 
 // What the app and the reader both do to a title. The app loads this at launch, so it imports no date parser.
@@ -27,19 +28,9 @@ export function shorten(text, max) {
   return `${cut.replace(/[\s,;:.]+$/, '')}…`
 }
 
-const PREAMBLES = [
-  "I(?:'ll| will| must| should)",
-  "(?:I'm |I am )?(?:going to|gonna)",
-  "(?:I |I've )?(?:(?:need|have|got|want|promised?) to|gotta)",
-  "(?:I )?(?:said|(?:promised|told)(?: \\S+){0,3}?)(?: that)? I(?:'d|'ll| would| will)",
-  "(?:remember|remind me|don't forget) to",
-  'please',
-]
-const PREAMBLE = new RegExp(`^(?:(?:${PREAMBLES.join('|').replaceAll("'", "['’]")}) )+`, 'i')
-
 /** The title as it completes "Did you …?". */
 function asTask(title) {
-  const task = title.replace(PREAMBLE, '').replace(/[\s.,;:!?]+(["”’)]*)[\s.!?]*$/, '$1') || title
+  const task = withoutIntention(title).replace(/[\s.,;:!?]+(["”’)]*)[\s.!?]*$/, '$1') || title
   // "Call" loses its capital; "QA", "I", "WhatsApp" and "John's" keep theirs.
   return task.replace(/^\p{Lu}(?=[\p{Ll}-]+(?![\p{L}\p{N}'’]))/u, letter => letter.toLowerCase())
 }
@@ -47,5 +38,8 @@ function asTask(title) {
 /** How a title goes into the question: `{ task, opensWithVerb }`. Without a verb, `task` is quoted as typed. */
 export function taskOf(title) {
   const task = asTask(title)
-  return opensWithVerb(task) ? { task, opensWithVerb: true } : { task: title, opensWithVerb: false }
+  // Two sentences make no one question.
+  return opensWithVerb(task) && !/\p{Ll}{3}[.!?] \p{Lu}/u.test(task)
+    ? { task, opensWithVerb: true }
+    : { task: title, opensWithVerb: false }
 }

@@ -19,6 +19,28 @@ for (const [title, task] of [
   test(`"${title}" completes the question as "${task}"`, () => assert.equal(taskOf(title).task, task))
 }
 
+for (const title of [
+  'Return the drill',
+  'book the van',
+  'Board the ferry',
+  'Resend it',
+  'digitise my tapes',
+  'pay Sam 4pm',
+])
+  test(`"${title}" opens with a verb`, () => assert.equal(taskOf(title).opensWithVerb, true))
+
+for (const title of [
+  'dentist at 3',
+  'board pack for Helen',
+  'Sarah birthday present',
+  'Book club',
+  'call with Sam',
+  'Water bill',
+  'Ring mum. She is upset',
+])
+  test(`"${title}" is quoted as typed`, () =>
+    assert.deepEqual(taskOf(title), { task: title, opensWithVerb: false }))
+
 test('short text is only put on one line', () => {
   assert.equal(shorten(' Call\n mum ', 120), 'Call mum')
   assert.equal(shorten('😀'.repeat(120), 120), '😀'.repeat(120))

@@ -2,8 +2,7 @@ import { canCombine, namesADay, namesATime } from '../phrases/join.js'
 import { ROLE, roleOf } from './roles.js'
 
 const LIST_GAP = /^(?: ?[-/] ?|,? (?:or|and|to|until|through|thru)(?: maybe)? (?:on |at |by )?(?:the )?)$/
-const SETS_UP_AN_EVENT =
-  /\b(?:remind(?:er)?|schedule|set|add|put|create|book|calendar|alarm|meeting|appointment)\b/
+const OPENS_A_TOPIC = /\b(?:about|re|because|if|whether|that|to (?:the|my|our))\b/
 const CORRECTION_GAP =
   /^\W+(?:(?:no|wait|sorry|actually|i mean|make (?:it|that)|rather|or|scratch that)\W+)+(?:on |at |by )?$/
 const gapBetween = (a, b) => a.text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start))
@@ -15,41 +14,40 @@ const isListedAfter = (main, other) =>
 
 /** Whether a mention elsewhere in the sentence completes the main one, as "tomorrow … at 4" does. */
 function completes(main, other) {
-  if (other.role === ROLE.none) return other.said.origin === 'date' && !namesADay(other.said)
+  // "An hour before" shifts the date in its own clause. In ", remind me an hour before" it is only a lead.
+  const isShift = other.said.origin === 'date' && other.clause === main.clause
+  if (other.role === ROLE.none) return !namesADay(other.said) && Boolean(isShift || other.said.repeats)
   const [day, time] = namesADay(other.said) ? [other, main] : [main, other]
   const gap = gapBetween(main, other)
-  // "Call Jo at 3 about Friday's party" is due at 3 today.
-  if (!namesADay(time.said) && day.start > time.start && day.role <= ROLE.topic) {
-    const isTheTopic =
-      /\b(?:about|re|for|to|because|that) (?:the |my |our )?$/.test(gap) ||
-      /\b(?:about|re|because)\b/.test(gap)
-    const setsUpAnEvent =
-      SETS_UP_AN_EVENT.test(time.before) && time.role !== ROLE.deadline && !/\bto\b/.test(gap)
-    return !isTheTopic || setsUpAnEvent
-  }
+  // "Call Jo at 3 about the party on Friday" is due at 3 today.
+  const isTopic = day.start > time.start && day.role <= ROLE.topic && !namesADay(time.said)
+  if (isTopic) return !(day.hasOwnVerb && OPENS_A_TOPIC.test(gap))
   if (other.role === ROLE.label && !namesADay(other.said))
-    return main.role <= ROLE.plain && !/\b(?:about|re)\b/.test(gap)
+    return main.role <= ROLE.plain && !OPENS_A_TOPIC.test(gap)
   const bothNameDays = namesADay(main.said) && namesADay(other.said)
-  if (!bothNameDays) return true
+  // "Ring them tomorrow to move it to 4" is not due at 4.
+  if (!bothNameDays)
+    return !(other.hasOwnVerb && other.role === ROLE.topic && /\b(?:for|to) $/.test(other.before))
+  if (gap.includes(' and ') || (other.hasOwnVerb && other.role < ROLE.plain)) return false
   const parts = { ...main.said, ...other.said }
   return Boolean(parts.period) && ('weekday' in parts || 'day' in parts)
 }
 
+const defined = parts => Object.fromEntries(Object.entries(parts).filter(([, part]) => part !== undefined))
+
 function uncorrected({ hour, minute, meridiem, partOfDay, ...day }, correction) {
   if (correction.shift || (namesADay(correction) && namesATime(correction))) return {}
   if (namesATime(correction)) return day.shift?.minutes ? {} : day
-  return Object.fromEntries(
-    Object.entries({ hour, minute, meridiem, partOfDay }).filter(([, part]) => part !== undefined),
-  )
+  return defined({ hour, minute, meridiem, partOfDay })
 }
 
 /** "Before Friday" is Thursday, "after the weekend" is Monday, and "by Friday" on a Friday is today. */
 function effectOfPreposition({ said, before, after }) {
   if (said.shift || said.edge || after.startsWith("'s")) return {}
-  if (/\bby $/.test(before) && !said.which) return { which: 'this' }
+  if (` ${before}`.endsWith(' by ') && !said.which) return { which: 'this' }
   if (namesATime(said)) return {}
   if (/(?<!not )\bbefore $/.test(before)) return { side: -1 }
-  if (!/\bafter $/.test(before)) return {}
+  if (!` ${before}`.endsWith(' after ')) return {}
   return { side: { weekend: 2, week: 3 }[said.period?.unit] ?? 1 }
 }
 
@@ -75,11 +73,25 @@ export function chooseDue(found, now) {
       said = { ...uncorrected(other.said, said), ...said }
       used.push({ ...other, end: main.start })
     } else if (isListedAfter(main, other)) {
+      // Of "8am and 8pm" either may come first.
+      if (
+        !namesADay(other.said) &&
+        gapBetween(main, other).includes('and') &&
+        !main.before.endsWith('between ')
+      )
+        hasRival = true
       // A range or a choice is due at its start.
+      // "Thursday or Friday next week at 3" shares its week and its time.
+      const { period, hour, minute, meridiem, partOfDay } = other.said
+      said = {
+        ...defined({ period, ...(!namesATime(said) && { hour, minute, meridiem, partOfDay }) }),
+        ...said,
+      }
       used.push({ ...other, start: main.end })
     } else if (other.role === main.role && (!fits || namesADay(other.said))) {
       hasRival = true
     }
   }
-  return { said: { ...said, ...effectOfPreposition({ ...main, said }) }, used, hasRival }
+  const isTopic = main.hasOwnVerb && main.role <= ROLE.topic
+  return { said: { ...said, isTopic, ...effectOfPreposition({ ...main, said }) }, used, hasRival }
 }

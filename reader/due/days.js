@@ -6,6 +6,7 @@ const WEEK_EDGES = { start: MONDAY, middle: WEDNESDAY, end: FRIDAY }
 // Far enough to reach the next 29 February, and the next Friday the 31st.
 const YEARS_AHEAD = 8
 const MONTHS_AHEAD = 24
+const RECENT_DAYS = { deadline: 21, topic: 120 }
 
 /** The first of `dayAt(0)`, `dayAt(1)`, … that exists and is not past. */
 function firstAhead(today, limit, dayAt) {
@@ -48,6 +49,11 @@ function inYear(said, today, zone) {
   const dayIn = year =>
     said.holiday ? said.holiday(year, zone) : inSpan(calendarDay(year, said.month, 1), 'month', said)
   if (said.year || said.period) return dayIn(said.year ?? today.year + said.period.offset)
+  // A date just gone is a slip or the subject, far more often than the same date next year.
+  const isJustGone = day =>
+    day < today && day >= today.minus({ days: RECENT_DAYS[said.isTopic ? 'topic' : 'deadline'] })
+  if (said.day && !said.repeats && [0, -1].some(step => isJustGone(dayIn(today.year + step))))
+    return undefined
   const isThisMonthAsAWhole =
     said.month === today.month && !said.day && !said.edge && !said.nth && !said.nthWeek
   return isThisMonthAsAWhole
@@ -73,10 +79,11 @@ function weekdays({ weekday, which }, today) {
 
 function namedDays(said, today, zone) {
   if (said.holiday || said.month) return [inYear(said, today, zone)]
-  if (said.period) return [inPeriod(said, today)]
+  if (said.period) return [inPeriod({ weekday: said.weekdays?.[0], ...said }, today)]
   if (said.day) return [dayOfMonth(said, today)]
   if ('fromToday' in said) return [today.plus({ days: said.fromToday })]
   if ('weekday' in said) return weekdays(said, today)
+  if (said.weekdays) return Array.from({ length: 8 }, (unused, days) => today.plus({ days }))
   return [today, today.plus({ days: 1 })]
 }
 
@@ -96,7 +103,10 @@ export function candidateDays(said, today, zone) {
   const findsTheWeek = shift && weekday !== undefined && (origin !== 'date' || 'fromToday' in said)
   // "Monday 5 June" is a mistake if that is a Tuesday, and there is no telling which half is right.
   const agrees = day => weekday === undefined || !(said.day || said.holiday) || day.weekday % 7 === weekday
-  const days = namedDays(findsTheWeek ? named : said, today, zone).filter(day => day?.isValid && agrees(day))
+  const isRepeatedOn = day => !said.weekdays || said.weekdays.includes(day.weekday % 7)
+  const days = namedDays(findsTheWeek ? named : said, today, zone).filter(
+    day => day?.isValid && agrees(day) && isRepeatedOn(day),
+  )
   if (!shift || days.length === 0) return days
   const day = shifted(days[0], shift)
   if (!findsTheWeek) return [day]

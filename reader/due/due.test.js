@@ -14,6 +14,25 @@ table('several dates in one sentence', due(), {
   'hire a van by Sunday for the 9 May move': '2027-03-14 09:00',
   'ring Noor Friday or Saturday': '2027-03-12 09:00',
   'on Friday take the cat in at 4': '2027-03-12 16:00',
+  'ring Noor Thursday or Friday next week': '2027-03-18 09:00',
+  'ring Noor at 3 about moving the viewing on Friday': '2027-03-10 15:00',
+  'ring the surgery tomorrow to move my jab to 4pm': '2027-03-11 09:00',
+  'ring the surgery on Monday and move it to Friday': '2027-03-12 09:00',
+  'next week ring Noor on Tuesday': '2027-03-16 09:00',
+  'get a card for the party on 4 April by Sunday': '2027-03-14 09:00',
+  'send the bid by Friday 5pm, remind me 2 days before': '2027-03-12 17:00',
+  "bring buns to Friday's bake sale": '2027-03-12 09:00',
+  'staff the stall from 2pm': '2027-03-10 14:00',
+  'cover the desk from Monday onwards': '2027-03-15 09:00',
+  'ring Noor about 4pm': '2027-03-10 16:00',
+  'stretch by 9.05': '2027-03-10 21:05',
+  'bring buns to the Friday meeting': '2027-03-12 09:00',
+  'rent 1st': '2027-04-01 09:00',
+  'take 2 tonight': '2027-03-10 20:00',
+  'send 1500 tomorrow': '2027-03-11 09:00',
+  'sign up for the race on 9 May before Monday': '2027-03-14 09:00',
+  'stretch in 1 hour flat': '2027-03-10 12:20',
+  'stretch 5:30 may 9': '2027-05-09 17:30',
   'alert me 20 minutes before my 3pm viewing': '2027-03-10 14:40',
 })
 
@@ -54,9 +73,110 @@ table(
     'Update the Tuesday rota',
     'Ask Noor about Friday',
     'Call Frida',
+    'Check at 1 point',
+    'Work on 12',
+    'Sing about Halloween',
+    'Do the Christmas shop',
+    'Hand in 10',
+    'Yoga 40 min',
+    'Rehearse the after dinner',
+    'Read John 3:16',
+    'Ring 020 7946',
+    'Book flight 1430',
+    'Order 20270406',
+    'Upgrade to 3.2. or newer',
+    'Pack for the 9th May party',
+    'Pack for the 19th call',
+    'Plan her 40th and his 30th',
+    'Deliver to flat 11/3',
+    'Buy the sun hat',
+    'Enjoy my last week of term',
+    'Collect Christmas order',
+    'Renew the 24/7 cover',
+    'Split it at 10%',
+    'Check batch a12/4',
+    'Mend the Sunday roast tin',
+    'Ring friends I have not seen in six months',
+    'Run the class in 30 minute slots',
+    'Keep the mornings free',
+    'Write the weekly report',
     'Unpack the Tuesday after my holiday',
   ]),
 )
+
+table(
+  'a date that is the subject is no deadline',
+  reading,
+  all({ dueAt: null, keepsItsWords: true, isOffered: true }, [
+    'Query the bill from 2 April',
+    'Shred the files older than 1 April',
+    'Return the boots I bought on Saturday',
+    'Find a present for the party on Saturday',
+    "Print slides for Monday's review",
+    'Book a van for 9 May',
+    'Ask for 14 May off',
+    'Find a hat for the 9 May wedding',
+    'Tell Noor that the viewing is on Friday',
+    'Check if the ferry runs on Sunday',
+    "File yesterday's notes",
+  ]),
+)
+
+table(
+  'quotes, links, file names and references hold no due time',
+  reading,
+  all({ dueAt: null, keepsItsWords: true, isOffered: true }, [
+    'Play "Friday at 5" for Noor',
+    "Rewatch 'Any Given Sunday'",
+    'Read example.org/2027/04/06',
+    'Print rota-2027-04-06.pdf',
+    'Chase INV-12-04',
+    'Record Saturday Night Live',
+    'Renew the Psychology Today subscription',
+  ]),
+)
+
+table('the order of day and month', locale => parse('stretch by 6/4', { locale }).dueDay, {
+  ...all('2027-06-04', ['en-US', 'en_CA', 'zh-Hans-CN']),
+  ...all('2027-04-06', ['en-GB', 'fr-CA', 'en', '???']),
+})
+
+table('a day with no time', text => parse(`stretch ${text}`).dueDay, {
+  'by Friday': '2027-03-12',
+  today: '2027-03-10',
+  'in 2 weeks': '2027-03-24',
+  ...all(null, ['Friday at 3', 'Friday morning', 'in 2 hours', 'EOD', 'sometime']),
+})
+
+const firstTime = text => {
+  const { due, repeats } = parse(`stretch ${text}`)
+  return [due, repeats]
+}
+
+table('a repeat is due at its first time', firstTime, {
+  'every day at 8': ['2027-03-11 08:00', true],
+  'nightly at 11pm': ['2027-03-10 23:00', true],
+  'every morning': ['2027-03-11 09:00', true],
+  'every Monday': ['2027-03-15 09:00', true],
+  'on Sundays': ['2027-03-14 09:00', true],
+  'Mon/Wed/Fri 6am': ['2027-03-12 06:00', true],
+  'Monday and Thursday at 7pm': ['2027-03-11 19:00', true],
+  'every weekday at 7am until Friday': ['2027-03-11 07:00', true],
+  'weekends at 10': ['2027-03-13 10:00', true],
+  'monthly on the 2nd': ['2027-04-02 09:00', true],
+  'on the last day of each month': ['2027-03-31 09:00', true],
+  'every 2 weeks starting Saturday': ['2027-03-13 09:00', true],
+  ...all([null, true], ['daily', 'weekly at 9', 'every day at 8am and 8pm']),
+  'on Sunday': ['2027-03-14 09:00', false],
+})
+
+table('an hour with no am or pm', due({ now: '2027-03-10 00:10' }), {
+  'wake at 6 tomorrow': '2027-03-11 06:00',
+  'dinner Friday at 8': '2027-03-12 20:00',
+  'check the loaf at 12:40': '2027-03-10 00:40',
+  'lunch at 12:40': '2027-03-10 12:40',
+  'be in bed Friday at 12:30': '2027-03-13 00:30',
+})
 
 table(
   'doubt sends the user to manual entry',
@@ -67,6 +187,16 @@ table(
     'Stretch today at 8am',
     'Stretch on Monday 16 March',
     'Call them at 3pm their time',
+    'Stretch on 2 March',
+    'File the claim for 20 January',
+    'Stretch on 13/13 at 3pm',
+    'Stretch on payday at 9',
+    'Stretch 15 avril 14:00',
+    'The recital is on Friday, leave at 2',
+    'Arroser les plantes samedi à 10h',
+    'Позвонить маме в 18:00',
+    'Zadzwonić do banku w środę o 17:00',
+    'Kal 5pm call Noor',
     'See Wednesday at the cinema on Friday',
   ]),
 )

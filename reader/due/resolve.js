@@ -19,7 +19,7 @@ function exactDelay({ shift, origin }, { instant, currentDue }) {
 
 function wallTimes(said, days, { text, now, usualTime }) {
   if ('hour' in said) {
-    const times = candidateTimes(said, text)
+    const times = candidateTimes(said, { text, now, usualTime })
     return days.flatMap(day => times.map(minutes => day.plus({ minutes })))
   }
   if (said.partOfDay) {
@@ -48,7 +48,7 @@ function daysFor(said, { now, zone, firstDay }) {
  * What a phrase means, as `{ instant, day }`, or null if that is past or does not exist. The instant is a whole
  * minute, and `day` is the calendar date where the phrase names no time.
  *
- * `setting` has the `instant` of asking, the `zone`, `now` as wall time there and the normalized `text`. A reply
+ * `setting` has the `instant` of asking, the `zone`, `now` as wall time there and lower-case `text` to hint at am or pm. A reply
  * adds the commitment's `currentDue` instant, its `usualTime` of day and, if a bare time is on it, its `firstDay`.
  */
 export function resolve(said, setting) {

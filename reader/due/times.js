@@ -1,3 +1,5 @@
+import { namesADay } from '../phrases/join.js'
+
 const NOON = 12 * 60
 const DAY = 24 * 60
 const SMALL_HOURS = 5 * 60
@@ -11,11 +13,19 @@ function hintedHalf(text) {
   return EVENING_HINT.test(text) ? 'pm' : undefined
 }
 
+/** In a reply, "at 7" is the evening for an evening commitment, and "at 6" the morning for an early one. */
+function halfNear(usualTime, early) {
+  if (!usualTime) return undefined
+  const usual = usualTime.hour * 60 + usualTime.minute
+  if (Math.abs(early + NOON - usual) <= (usual >= 18 * 60 ? 210 : 120)) return 'pm'
+  return usual < 8 * 60 && Math.abs(early - usual) <= 120 ? 'am' : undefined
+}
+
 // "Friday night at 1" is early on Saturday, but "tonight at 1", said just after midnight, is within the hour.
 const nightTimes = (early, said) => (said.fromToday === 0 ? [early, early + DAY] : [early + DAY])
 
 /** The times that a clock reading may mean, in minutes after the start of its day, the likeliest first. */
-export function candidateTimes(said, text) {
+export function candidateTimes(said, { text, now, usualTime }) {
   const { hour, minute = 0, meridiem, partOfDay } = said
   const stated = hour * 60 + minute
   const early = stated % NOON
@@ -27,10 +37,14 @@ export function candidateTimes(said, text) {
   }
   if (isExact) return [stated]
 
-  const half = partOfDay?.half ?? (hour === 12 ? 'pm' : hintedHalf(text))
+  // "At 12:35" is not noon for someone who is going to bed, or who says it just after midnight.
+  const isStillUp = now.hour === 0 && now.minute < minute && !namesADay(said) && !text.includes('lunch')
+  if (hour === 12 && !partOfDay && (isStillUp || /\b(?:bed|sleep)\b/.test(text)))
+    return nightTimes(early, namesADay(said) ? said : { fromToday: 0 })
+  const half = partOfDay?.half ?? (hour === 12 ? 'pm' : (hintedHalf(text) ?? halfNear(usualTime, early)))
   if (half === 'am' || (partOfDay?.at === 12 && hour === 11)) return [early]
   if (half || hour <= 6) return [early + NOON]
-  const isToday = said.fromToday === 0 || !('weekday' in said || 'day' in said)
+  const isToday = said.fromToday === 0 || !('weekday' in said || 'day' in said || said.repeats)
   return isToday ? [early, early + NOON] : [early]
 }
 

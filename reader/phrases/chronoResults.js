@@ -5,7 +5,6 @@ import { OWN_PHRASE } from './parser.js'
 const DATE_CUE = regex`\b(?:on|by|before|until|due|for|${WEEKDAY},?) $`
 const HAS_MONTH = regex`${MONTH}`
 const SHORT_YEAR = /(?<=[a-z\d]),? (\d\d)$/
-const MODAL_MAY = /^ (?:be|have|need|not|want|take|come|get|go|help|change|work)\b/
 
 function checkWeekday(result) {
   if (/weekend|weekday/.test(result.text)) return false
@@ -17,9 +16,9 @@ function checkWeekday(result) {
 }
 
 // Every real clock time has been rewritten with a colon, so "at 14" here is an address or an amount.
-function checkClock(result, { before, after }) {
+function checkClock(result, { before }) {
   const [time] = /^\d\d?:\d\d(?:[ap]m)?/.exec(result.text) ?? []
-  if (!time || /\d[:.]$/.test(before) || /^ (?:ratio|scale|pace)\b/.test(after)) return false
+  if (!time || /\d[:.]$/.test(before)) return false
   // A clock time ends at its meridiem: chrono would go on to read "to 5pm" as a range, and "at night" as well.
   result.text = time
   const hour = Number.parseInt(time, 10)
@@ -30,7 +29,7 @@ function checkClock(result, { before, after }) {
 
 function checkNumericDate(result, { before, after }, { order }) {
   const [first, second, year] = result.text.split(/\D/).map(Number)
-  if (/[a-z]$|\d[.:]$/.test(before) || /^\.\d/.test(after)) return false
+  if (/[a-z]$|\d[.:]$/.test(before)) return false
   if (first <= 12 && second <= 12 && first !== second && !order) result.start.assign('doubt', true)
   if (year !== undefined) return true
   const looksLikeAFraction = first < second && second <= 4
@@ -40,8 +39,7 @@ function checkNumericDate(result, { before, after }, { order }) {
 }
 
 function checkWrittenDate(result, { before, after }, { now }) {
-  const isModalMay = /^\d+ may$/.test(result.text) && MODAL_MAY.test(after) && !DATE_CUE.test(before)
-  if (isModalMay || /\d[:.]$/.test(before)) return false
+  if (/\d[:.]$/.test(before)) return false
 
   // Chrono takes any number after a date for its year.
   const year = result.start.isCertain('year') && result.start.get('year')

@@ -12,6 +12,10 @@ const PERFECT_TENSE = /\b(?:have|has|had|haven't|hasn't|i've|we've|1th time)\b/
 const BEFORE_A_DATE = /^ (?:before(?:hand)?|prior|ahead|in advance|early|earlier)\b/
 const AFTER_A_DATE = regex`^ (?:from|after)\b`
 const BRITISH_WEEK = regex`^ (?:on |this |next )?${DAY_WORD}\b`
+// "Laundry 40m" is a timer, and "yoga 40m" is not.
+const TIMER_NOTE = /^(?:[a-z]+:? ){1,3}$/
+const TAKES_THAT_LONG =
+  /\b(?:for|of|an?|run|walk|jog|swim|yoga|gym|read|study|practi[cs]e|meditat\w+|stretch|workout|exercise|piano|cardio|buy|order|get|book|block|meeting)\b/
 
 const MOVES_DUE = regex`\b(?:(?!snooze)${MOVE_VERB}|back|add|forward|out)\b(?: \w+){0,3} $`
 const MOVES_EARLIER = /\b(?:earlier|sooner|bring\b.*\bforward)\b/
@@ -30,7 +34,7 @@ function replyDelay(words, { before, after, text }) {
 
 function delay({ groups: { words, direction = '' } }, { before, after: rest, text }, { isReply }) {
   const after = direction + rest
-  if (/\d\.$/.test(before) || (LOOKS_BACK.test(before) && PERFECT_TENSE.test(before))) return null
+  if (LOOKS_BACK.test(before) && PERFECT_TENSE.test(before)) return null
   const inReply =
     isReply &&
     !AFTER_A_DATE.test(after) &&
@@ -47,8 +51,9 @@ function delay({ groups: { words, direction = '' } }, { before, after: rest, tex
   const describesANoun =
     /\d (?:minute|hour|day|week)$/.test(words) && !/^1 /.test(words) && !ENDS_PHRASE.test(after)
   if (isCued) return describesANoun && !direction ? null : { shift, origin: 'now' }
-  if (words.endsWith('time')) return { shift, origin: 'now' }
-  const isWeeks = /week|fortnight/.test(words) && !/\bfor $/.test(before)
+  const isTimer = shift.minutes && !after && TIMER_NOTE.test(before) && !TAKES_THAT_LONG.test(before)
+  if (isTimer || words.endsWith('time')) return { shift, origin: 'now' }
+  const isWeeks = /week|fortnight/.test(words) && !before.endsWith('for ')
   return isWeeks && BRITISH_WEEK.test(after) ? { shift, origin: 'date' } : null
 }
 

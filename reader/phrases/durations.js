@@ -1,30 +1,36 @@
 import { anyOf, regex } from '../text/patterns.js'
 
-const UNITS = [
-  ['(?:business|working|work) ?days?', 'workdays', 1],
-  ['months?|mos?', 'months', 1],
-  ['minutes?|min|m', 'minutes', 1],
-  ['seconds|secs', 'minutes', 1 / 60],
-  ['hours?|hr|h', 'minutes', 60],
-  ['days?|d', 'days', 1],
-  ['weeks?|w', 'days', 7],
-  ['fortnights?', 'days', 14],
-  ['years?|yrs?', 'months', 12],
-].map(([names, unit, size]) => ({ names, pattern: regex`^(?:${names})$`, unit, size }))
+const UNITS = new Map(
+  [
+    ['business days, business day, working days, working day, work days, workdays, workday', 'workdays', 1],
+    ['months, month, mos, mo', 'months', 1],
+    ['minutes, minute, min, m', 'minutes', 1],
+    ['seconds, secs', 'minutes', 1 / 60],
+    ['hours, hour, hr, h', 'minutes', 60],
+    ['days, day, d', 'days', 1],
+    ['weeks, week, w', 'days', 7],
+    ['fortnights, fortnight', 'days', 14],
+    ['years, year, yrs, yr', 'months', 12],
+  ].flatMap(([names, unit, size]) => names.split(', ').map(name => [name, { unit, size }])),
+)
 
 const FRACTIONS = [
   [/^(?:3 quarters|3\/4)/, 0.75],
   [/quarter|1\/4/, 0.25],
   [/^(?:a )?half|1\/2/, 0.5],
-  [/couple/, 2],
-  [/few/, 3],
-  [/^(?:an?|another)\b/, 1],
 ]
+const VAGUE = { couple: 2, few: 3 }
+
+function numberOf(amount) {
+  const fraction = FRACTIONS.find(([pattern]) => pattern.test(amount))?.[1]
+  const vague = Object.entries(VAGUE).find(([word]) => amount.includes(word))?.[1]
+  return fraction ?? vague ?? (amount.startsWith('a') ? 1 : Number.parseFloat(amount))
+}
 
 const AMOUNT =
   anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?half[ -](?:an? )?, [13]/[24] (?:an )?,
   (?:a )?couple (?:of )?, (?:a )?few , an? , another , \d{1,4}(?:\.\d+)?(?:(?:-| to | or )\d\d?)?(?: and a half)? ?`)
-const UNIT = `(?:${UNITS.map(({ names }) => names).join('|')})`
+const UNIT = `(?:${[...UNITS.keys()].join('|')})`
 const TERM = String.raw`(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])( and a half|[0-5]\d\b| [0-5]\d$)?`
 const EACH_TERM = new RegExp(TERM, 'g')
 const DIRECTION = anyOf(
@@ -38,8 +44,8 @@ export const DURATION = regex`\b(?<words>(?:${TERM}(?:,? (?:and )?)?){1,3}(?<![ 
 export function shiftOf(words, sign) {
   const shift = {}
   for (const [, amount, name, extra = ''] of words.matchAll(EACH_TERM)) {
-    const { unit, size } = UNITS.find(({ pattern }) => pattern.test(name))
-    const whole = FRACTIONS.find(([pattern]) => pattern.test(amount))?.[1] ?? Number.parseFloat(amount)
+    const { unit, size } = UNITS.get(name)
+    const whole = numberOf(amount)
     const half = (amount + extra).includes('and a half') ? 0.5 : 0
     const looseMinutes = size === 60 ? Number(extra) || 0 : 0
     shift[unit] = (shift[unit] ?? 0) + sign * ((whole + half) * size + looseMinutes)

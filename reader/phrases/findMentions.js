@@ -9,10 +9,12 @@ import { namedDayParsers } from './namedDays.js'
 import { namedZoneParsers } from './namedZones.js'
 import { partOfDayParsers } from './partsOfDay.js'
 import { periodParsers } from './periods.js'
+import { repeatParsers } from './repeats.js'
 
 const pipeline = borrowed =>
   new Chrono({
     parsers: [
+      ...repeatParsers,
       ...holidayParsers,
       ...namedDayParsers,
       ...partOfDayParsers,

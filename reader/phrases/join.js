@@ -1,6 +1,6 @@
 import { anyOf, regex } from '../text/patterns.js'
 
-const DAY_PARTS = ['fromToday', 'holiday', 'period', 'month', 'day', 'weekday', 'nthWeek']
+const DAY_PARTS = ['fromToday', 'holiday', 'period', 'month', 'day', 'weekday', 'weekdays', 'nthWeek']
 const EXCLUSIVE = [
   ['fromToday', 'holiday'],
   ['fromToday', 'period'],
@@ -40,8 +40,21 @@ const FILLER =
   say, like, is, until, due, starting, early, late, later, now, 's`)
 const GAP = regex`^[\s,.()@-]*(?:${FILLER}[\s,]+){0,3}$`
 
-function belongTogether(left, right, gap, now) {
+const OPENS_A_CLAUSE = /^(?:'s| (?:i|we|you|he|she|they|it|is|was|will|would|works|suits))\b/
+
+function belongTogether(left, right, { gap, after, isFirst }, now) {
   if (!GAP.test(gap) || !canCombine(left, right, now)) return false
+  // "By Friday. Next week I am away" and "on 17 May by Sunday" each hold two dates.
+  if (/[.,]/.test(gap) && !isFirst && OPENS_A_CLAUSE.test(after)) return false
+  if (left.repeats && gap.includes('until')) return false
+  const areBothDays = namesADay(left) && namesADay(right)
+  if (
+    areBothDays &&
+    (/\.|by/.test(gap) ||
+      ('day' in left && /before|after|until/.test(gap)) ||
+      (gap.includes('from') && !left.shift && !left.repeats))
+  )
+    return false
   // In "for Friday by 5pm" and "at 5 for Friday", Friday is what the task is about.
   return !(/\b(?:for|about)\b/.test(gap) && !left.shift && namesADay(right))
 }
@@ -60,7 +73,8 @@ export const joinNeighbours = {
       const last = joined.at(-1)
       const gap = last && text.slice(last.index + last.text.length, result.index)
       const said = statedBy(result)
-      if (last && belongTogether(statedBy(last), said, gap, option.now)) {
+      const after = text.slice(result.index + result.text.length)
+      if (last && belongTogether(statedBy(last), said, { gap, after, isFirst: last.index < 4 }, option.now)) {
         const parts = { ...said, ...weekdayBeside(statedBy(last), said, gap) }
         for (const [part, value] of Object.entries(parts)) last.start.assign(part, value)
         last.text += gap + result.text

@@ -5,7 +5,7 @@ import { parser } from './parser.js'
 const FROM_TODAY = { yesterday: -1, today: 0, tomorrow: 1, overmorrow: 2 }
 
 const DAY_CUE = regex`\b(?:on|by|for|before|until|due|from|to|after|around|every|${WEEKDAY},?|month,?) $`
-const PERIOD_AFTER = regex`^ (?:of )?(?:this|next|the|each|every)\b`
+const PERIOD_AFTER = regex`^ (?:of )?(?:this|next|the|each|every)(?: \w+)? month\b`
 const NOUN_AFTER =
   /^ (?:of|draft|floor|try|go|set|run|visit|test|check|order|call|review|book|post|report|place)\b/
 
@@ -22,7 +22,7 @@ function dayOfMonth([, the, digits, suffix], { before, after }) {
   // "the first" and "the second" are mostly no dates, so they need a cue.
   const standsAlone = (the || !before) && (day > 3 || /^\W*$|^ at \d/.test(after))
   const endsTheTask =
-    day > 3 &&
+    (day > 3 || /^\w+ $/.test(before)) &&
     /^\W*$|^,? (?:at )?\d\d?:/.test(after) &&
     !/(?:'s|\b(?:his|her|my|our|and|came|finish)) $/.test(before)
   return DAY_CUE.test(before) || standsAlone || endsTheTask ? { day } : null

@@ -17,6 +17,7 @@ export const OWN_PHRASE = 'parser/rules'
  *   partOfDay   an entry of PARTS_OF_DAY
  *   zone        a zone named in the text
  *   workday     true if the day must not be in a weekend
+ *   repeats     true for a repeat; `weekdays` lists its days, and `needsADay` marks one that is rarer than daily
  *   noDate      true for words that are claimed only so that no other parser reads them
  *   doubt       true if the phrase could well mean something else
  */

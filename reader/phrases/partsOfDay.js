@@ -39,7 +39,7 @@ const EVERYDAY_MARKS = [
   ['(?:at|by|over|during) (?:dinner|supper)|(?:dinner|supper) ?time', 'evening'],
   ['after (?:dinner|supper)', 'night'],
   ['before (?:i go to )?(?:bed|sleep)|bed ?time|last thing at night', 'late night'],
-].map(([phrases, name]) => ({ phrases, pattern: regex`^(?:${phrases})$`, partOfDay: PARTS_OF_DAY[name] }))
+]
 
 const AFTER_A_CLOCK = /(?:\d:\d\d(?:[ap]m)?|\bevery|\beach|\bby|\b(?:to|until)(?= $)),? $|^$/
 const BEFORE_A_CLOCK = regex`^ (?:(?:at |around |by )?\d\d?:|of\b)`
@@ -67,10 +67,10 @@ export const partOfDayParsers = [
     partOfDay: PARTS_OF_DAY[late ? 'late night' : 'night'],
   })),
   parser(
-    regex`\b(?:${EVERYDAY_MARKS.map(({ phrases }) => phrases).join('|')})\b`,
-    ([words], { before, after }) =>
+    regex`\b(?:${EVERYDAY_MARKS.map(([phrases]) => `(${phrases})`).join('|')})\b`,
+    ([words, ...groups], { before, after }) =>
       ENDS_PHRASE.test(after) && (words === 'eod' || !/\b(?:the|an?) $/.test(before))
-        ? { partOfDay: EVERYDAY_MARKS.find(({ pattern }) => pattern.test(words)).partOfDay }
+        ? { partOfDay: PARTS_OF_DAY[EVERYDAY_MARKS[groups.findIndex(Boolean)][1]] }
         : null,
   ),
   parser(regex`\b(?:the )?end of(?: the)?(?= ${DAY_WORD}\b)`, () => ({

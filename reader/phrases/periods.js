@@ -24,9 +24,14 @@ function period([, edge, which, unit, afterNext], { before, after }) {
   const isPartOfDate = /(?:\d(?:st|nd|rd|th)|day|week) of $/.test(before)
   const isCued = isCuedWeekend || isPartOfDate || before.endsWith('within ')
   if (!edge && !which && !afterNext && !isCued) return null
-  if (/^(?:each|every)$/.test(which) && unit !== 'weekend' && !isPartOfDate) return null
+  const repeats = which === 'each' || which === 'every'
+  if (repeats && !edge && !isPartOfDate) return null
   if (/^ of\b/.test(after)) return null
-  return { period: { unit, offset: afterNext ? 2 : (OFFSETS[which] ?? 0) }, ...edgeOf(edge) }
+  return {
+    period: { unit, offset: afterNext ? 2 : (OFFSETS[which] ?? 0) },
+    ...edgeOf(edge),
+    ...(repeats && { repeats }),
+  }
 }
 
 const MONTH_CUE = regex`\b(?:in|by|before|until|during|this|(?:reminder|calendar|it) (?:for|to)

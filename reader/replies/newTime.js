@@ -1,22 +1,21 @@
 import { toWall } from '../due/calendar.js'
 import { chooseDue } from '../due/choose.js'
+import { isInDoubt } from '../due/doubt.js'
 import { isExactDelay, resolve } from '../due/resolve.js'
 import { findMentions } from '../phrases/findMentions.js'
+import { namesADay } from '../phrases/join.js'
 import { dateOrder } from '../phrases/regions.js'
 import { regex } from '../text/patterns.js'
-import { MOVE_VERB } from '../text/vocabulary.js'
-import { CLAUSE_BREAK } from './action.js'
-import { plainWording } from './wording.js'
+import { MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
+import { CLAUSE_BREAK, plainWording } from './wording.js'
 
-const LOOKS_AHEAD = regex`\b(?:will(?! not)|should be|expect|(?:done|finished|sorted|sent|paid) by|going to
-  |until|not before|${MOVE_VERB}(?: \w+){0,2} (?:to|by|for)|remind|try|ask me|rest)\b`
-const LOOKS_BACK = regex`\b(?:was|were|did|had|meant|supposed|forgot|sent|paid|rang|spoke|went|took|got|been
-  |saw|met|already|(?!need|speed|${MOVE_VERB})\w{3,}ed)\b`
-const IS_IMPOSSIBLE = regex`\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|packed|bad|is out
+const LOOKS_AHEAD = regex`\b(?:will(?! not)|should be|expect|(?:done|finished|sorted|sent|paid) by|(?<!was )going to|extension|(?:swapped|switched) (?:it )?to|agreed|not before|leave it
+  |(?:${MOVE_VERB}|rebooked)(?: \w+){0,3} (?:to|by|for|until)|remind|try|ask me|rest|(?:not|wait)(?: \w+){0,3} until)\b`
+const LOOKS_BACK = regex`\b(?:was|were|meant|supposed|forgot|been|already|said|done|(?!${MOVE_VERB})${PAST_VERB})\b`
+const IS_IMPOSSIBLE = regex`\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|shut|packed|bad|is out|on (?:leave|vacation|holiday)
   |(?:is|'s|'m|am|day) off|travell?ing|too (?:soon|early|late))\b`
-
 const OPENING_NO = /^(?:no|not yet|not done|not now)\b/
-const ABOUT_ANOTHER_TIME = /\b(?:not|if|as|when)\b.*\d.*|\bnot (?:\w+day|tomorrow)\b/
+const ABOUT_ANOTHER_TIME = /\b(?:if|as|when|once|after)\b.*|\bnot (?:\w+day|tomorrow|.*\d)\b/
 
 const clauseAround = ({ before, after }) =>
   [before.split(CLAUSE_BREAK).at(-1), after.split(CLAUSE_BREAK)[0]].map(plainWording)
@@ -25,30 +24,46 @@ const clauseAround = ({ before, after }) =>
 function isOffered(mention) {
   const [lead, rest] = clauseAround(mention)
   if (/^instead\b(?! of)/.test(rest)) return true
+  if (mention.said.repeats || rest.startsWith("'s")) return false
   if (LOOKS_AHEAD.test(lead) && !/\b(?:not|no)\b(?!.*\b(?:until|before|will|move|push)\b)/.test(lead))
     return true
   const clause = `${lead.replace(OPENING_NO, '')} ${rest.replace(ABOUT_ANOTHER_TIME, '')}`
   return !LOOKS_BACK.test(clause) && !IS_IMPOSSIBLE.test(clause)
 }
 
+/** "The party is Saturday, I'll do it Friday": where one time is the user's plan, the others are its reasons. */
+function offeredOf(mentions) {
+  const offered = mentions.filter(isOffered)
+  const isPlan = mention =>
+    LOOKS_AHEAD.test(clauseAround(mention)[0]) || !/\w{3}/.test(clauseAround(mention).join(''))
+  return offered.some(isPlan) ? offered.filter(isPlan) : offered
+}
+
 const KEEPS_THE_DAY = regex`\b(?:${MOVE_VERB}|make (?:it|that)|instead|later|earlier|back|forward)\b`
+const POSTPONES = /\b(?:push|postpon|delay|defer|extend|snooze)(?!.*\b(?:forward|up|earlier)\b)/
 
 function commitmentSetting({ dueAt, dueDay }, zone, text) {
   const currentDue = new Date(dueAt ?? Number.NaN)
   if (Number.isNaN(currentDue.getTime())) return {}
   const wall = toWall(currentDue, zone)
   const firstDay = KEEPS_THE_DAY.test(text) ? wall.startOf('day') : undefined
-  const usualTime = dueDay ? undefined : { hour: wall.hour, minute: wall.minute }
-  return { currentDue, usualTime, firstDay }
+  return { currentDue, usualTime: dueDay ? undefined : { hour: wall.hour, minute: wall.minute }, firstDay }
 }
 
-/** "Later today" cannot mean the time that the commitment is already due at, so it is read from then on. */
+/** "Later today" is not the time that the commitment is already due at, and "push to Friday" is no earlier one. */
 function resolveAsAChange(said, setting) {
-  const { currentDue, zone, now } = setting
+  const { currentDue, zone, now, text } = setting
   const due = resolve(said, setting)
-  if (!due || 'hour' in said || due.instant.getTime() !== currentDue?.getTime()) return due
+  if (!due || !currentDue || due.instant > currentDue) return due
   const dueWall = toWall(currentDue, zone)
-  return dueWall.hasSame(now, 'day') ? resolve(said, { ...setting, instant: currentDue, now: dueWall }) : due
+  const fromThen = () => resolve(said, { ...setting, instant: currentDue, now: dueWall })
+  const isDueToday = dueWall.hasSame(now, 'day')
+  if (POSTPONES.test(text)) {
+    // "Tomorrow" cannot be counted from another day, but "Friday" and "at 4" can.
+    const recurs = !said.shift && !said.period && !said.day && (!namesADay(said) || 'weekday' in said)
+    return isDueToday || recurs ? fromThen() : null
+  }
+  return isDueToday && !('hour' in said) && due.instant >= currentDue ? fromThen() : due
 }
 
 /**
@@ -58,17 +73,17 @@ function resolveAsAChange(said, setting) {
 export function findNewTime(text, { commitment, instant, timezone, locale }) {
   const zone = timezone ?? 'UTC'
   const now = toWall(instant, zone)
-  const choice = chooseDue(
-    findMentions(text, { now, order: dateOrder(locale, zone), isReply: true }).filter(isOffered),
-    now,
-  )
+  const mentions = findMentions(text, { now, order: dateOrder(locale, zone), isReply: true })
+  const choice = chooseDue(offeredOf(mentions), now)
   if (!choice) return null
 
-  const { said, used, hasRival } = choice
-  const isClear = !hasRival && !said.doubt && (timezone || isExactDelay(said))
+  const { said, used } = choice
+  const isClear = !isInDoubt(choice, { text, mentions }) && (timezone || isExactDelay(said))
   const setting = { instant, zone, now, text, ...commitmentSetting(commitment, zone, text) }
-  const rest = clauseAround(used[0]).join(' ')
   const due = isClear ? resolveAsAChange(said, setting) : null
   // A commitment keeps its kind: one that is due at a time is never moved to a whole day.
-  return { due: due && !commitment.dueDay ? { instant: due.instant } : due, rest }
+  return {
+    due: due && !commitment.dueDay ? { instant: due.instant } : due,
+    rest: clauseAround(used[0]).join(' '),
+  }
 }

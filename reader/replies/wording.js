@@ -1,9 +1,13 @@
 import { wordSet } from '../text/patterns.js'
 import { intendedWord } from '../text/typos.js'
 
+export const CLAUSE_BREAK =
+  /[,;!?()]|\.(?!\d)| - |\b(?:but|so(?! far)|because|though|although|however|and(?= (?:i|it|will|then|she|he|they|now|the)\b))\b/
+
 const SHORT_FORMS = new Map(
   Object.entries({
     done: 'doen dnoe dne dun donee doone odne donw dine donr',
+    have: 'hav',
     sent: 'snet',
     paid: 'payed piad',
     push: 'psuh puhs',
@@ -31,6 +35,7 @@ const OFTEN_MISTYPED = [
   'reschedule',
   'postpone',
   'already',
+  'submitted',
   'sorted',
 ]
 const NOT_TYPOS = wordSet(
@@ -47,7 +52,7 @@ export const plainWording = text =>
   text
     .replace(/\b(?:can'?t|cannot)\b/g, 'can not')
     .replace(/\bwon'?t\b/g, 'will not')
-    .replace(/\b(do|does|did|have|has|had|is|was|are|were|could|should|would|need|ai)n'?t\b/g, '$1 not')
+    .replace(/\b(do|does|did|have?|has|had|is|was|are|were|could|should|would|need|ai)n'?t\b/g, '$1 not')
     .replace(/'ll\b|(?<=^i)ll\b/g, ' will')
     .replace(/[✅✔☑✓👍]/gu, ' yes ')
     .replace(/[👎❌]/gu, ' no ')

@@ -1,85 +1,22 @@
-import { anyOf, regex } from '../text/patterns.js'
-import { LINKING_WORD, TASK_VERB } from '../text/vocabulary.js'
-import { couldBeAName, personAt, splitIntoWords } from './names.js'
+import { caseless } from '../text/patterns.js'
+import { shield } from '../text/shields.js'
+import { couldBeAName, isKnownName, personAt, PROOF, splitIntoWords } from './names.js'
 import { FIRST_NAMES, ROLES } from './people.js'
-import { TASK_VERBS } from './verbs.js'
+import { isPlaceOrProduct } from './places.js'
+import { POSITIONS } from './positions.js'
 
 const MAX_LENGTH = 80
 
-const CONTACT =
-  anyOf(`(?:call|ring|text)(?: back)?, phone, text, txt, e-?mail, message, msg, dm, ping, whatsapp, facetime,
-  slack, contact, tell, ask, thank, remind, chase(?: up)?, nudge, invite, congratulate, wish, meet, brief, owe,
-  venmo, repay, notify, answer, radio, page, skype, warn, consult,
-  (?:reply|respond|back|talk|speak|write|apologi[sz]e|out|report) to,
-  (?:up|in|base|meet|meeting|chat|call) with`)
-const GIVE =
-  anyOf(`send, forward, mail, post, hand, pass, offer, give, pay, lend, wire, bring, buy, get, show,
-  make, write, cook, bake, book, teach, order`)
-const LOOK_AFTER =
-  anyOf(`${GIVE}, see, visit, help, pick up, collect, fetch, drop, drop off, take, drive, let, update,
-  invoice, babysit, treat, wake, introduce, interview, pay back, check on`)
-
-const HANDS_OVER = regex`\b(?:send|give|get|hand|handover|return|ship|deliver|submit|forward|transfer|pay|lend|post
-  |mail|email|have|present|invoice|report|back|over|text|bring|owe|\w+s)\b`
-const NO_RECIPIENT = regex`\b(?:go|going|drive|fly|flight|train|trip|travel|walk|move|switch|upgrade|upload|add
-  |take|tickets?|head|introduce|migrate|convert)\b|\b(?:need|have|me|you|got|want|reminder|remind|remember
-  |forget|time|how|try|promised?) \S+ $|\b(?:for|${TASK_VERB}) 2 $`
-const FOR_AFTER_AN_OBJECT = regex`^(?!.*\b(?:reminder|alarm|timer|calendar|event|notification
-  |alert)\b)(?:(?:\S+ ){2,}for|(?!${TASK_VERB} )\S+ 4) $`
-const TAKES_A_THING = regex`^(?:watch|read|buy|cancel|renew|order|book|install|play|fix|finish|submit|use|open
-  |check|add|please|${LINKING_WORD}) $`
-
-const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
-const NUMBERED_THING = /^\S+ \d[\d ]*$/
-const LAST_WORD_SINGULAR = /^\S*[^s\s]$/
-const A_REQUEST = /^(?:\S+ ){1,2}(?:asked|wants|needs|expects) (?!to\b)/
-
-const always = () => true
-const isGiven = ({ before, after }) =>
-  AN_OBJECT.test(after) || (/\b(?:pay|lend|give|wire) $/.test(before) && /^\S+ (?:\d|back\b)/.test(after))
-
-// Where the other party stands, the most telling place first. `cue` tests the two words before it, and `fits`
-// the wider sentence. Where `sure` holds, any unknown word is a name; elsewhere it needs a capital or must be known.
-const PLACES = [
-  { cue: /\b(?:promised|told|assured) $/, sure: always, isContacted: true },
-  { cue: /^$/, fits: ({ after }) => A_REQUEST.test(after), sure: always },
-  {
-    cue: regex`\b${CONTACT} $`,
-    sure: ({ before, after }) =>
-      !/\b(?:e-?mail|text|message) $/.test(before) || !/^\S+ (?:to|for) /.test(after),
-    isContacted: true,
-  },
-  { cue: regex`\b${GIVE} $`, fits: isGiven, sure: always },
-  {
-    cue: /\b(?:to|2) $/,
-    fits: ({ before, after }) =>
-      !NO_RECIPIENT.test(before) && !AN_OBJECT.test(after) && !NUMBERED_THING.test(after),
-    sure: ({ before, after }) =>
-      (before.endsWith('to ') && HANDS_OVER.test(before)) || LAST_WORD_SINGULAR.test(after),
-  },
-  { cue: regex`\b${LOOK_AFTER} $` },
-  { cue: /\b(?:with|w) $/, sure: ({ before }) => !/\b(?:help|deal|up|done|it) with $/.test(before) },
-  {
-    cue: /\b(?:for|4) $/,
-    sure: ({ before, after }) => FOR_AFTER_AN_OBJECT.test(before) && LAST_WORD_SINGULAR.test(after),
-  },
-  {
-    cue: /^\S+ $/,
-    fits: ({ before, after }) => !TAKES_A_THING.test(before) && !ROLES.has(after.split(' ')[0]),
-  },
-]
-
-function inAPlace(words) {
+function inAPosition(words) {
   const lower = words.map(word => word.lower)
   const upTo = (index, count) =>
     index === 0 ? '' : `${lower.slice(Math.max(0, index - count), index).join(' ')} `
   const cues = words.map((word, index) => upTo(index, 2))
-  for (const { cue, fits, sure, isContacted } of PLACES) {
+  for (const { cue, proof: proofAt, isContacted } of POSITIONS) {
     for (let index = 0; index < words.length; index++) {
-      if (!cue.test(cues[index])) continue
-      const around = { before: upTo(index, 8), after: lower.slice(index, index + 4).join(' ') }
-      const person =
-        (fits?.(around) ?? true) && personAt(words, index, { isSure: sure?.(around), isContacted })
+      if (!cue.test(cues[index]) || words[index - 1]?.ends) continue
+      const proof = proofAt({ before: upTo(index, 8), after: lower.slice(index, index + 4).join(' ') })
+      const person = proof !== undefined && personAt(words, index, { proof, isContacted })
       if (person) return person
     }
   }
@@ -90,15 +27,29 @@ function inAPlace(words) {
 const asAnOwner = words =>
   words.find((word, index) => {
     if (ROLES.has(word.lower)) return word.owns || words[index + 1]?.lower === 'birthday'
-    return word.owns && couldBeAName(word) && !/^(?:at|the)$/.test(words[index - 1]?.lower)
+    const isAName = isKnownName(word) || (couldBeAName(word) && !isPlaceOrProduct(word.lower))
+    return word.owns && isAName && !/^(?:at|the|my|from)$/.test(words[index - 1]?.lower)
   })?.typed
 
-const byFirstName = words =>
-  words.find(({ lower, owns }) => FIRST_NAMES.has(lower) && !owns && !TASK_VERBS.has(lower))?.typed
+const GREETING = caseless`(?:^|[.!?] )(?:hi|hiya|hello|hey|dear|happy \w+|(?:good )?(?:morning|afternoon|evening)|(?:\w+ ){0,2}thanks|thank you|cheers|sorry
+  |sure|ok(?:ay)?|yes|no (?:worries|problem)),? `
 
-/** The other party of a commitment, as the user wrote it, or null. */
-export function findPerson(text) {
-  const words = splitIntoWords(text)
-  const person = inAPlace(words) ?? asAnOwner(words) ?? byFirstName(words)
+/** The one whom a pasted message greets. */
+function asGreeted(message) {
+  const greeting = GREETING.exec(message)
+  const words = greeting
+    ? splitIntoWords(`to ${message.slice(greeting.index + greeting[0].length, greeting.index + 70)}`)
+    : []
+  const isAddressed = words[1]?.ends || words[2]?.ends || (words[1] && isKnownName(words[1]))
+  return isAddressed && !/^(?:team|mate|sir|guys|folks)$/.test(words[1].lower)
+    ? personAt(words, 1, { proof: PROOF.capital })
+    : undefined
+}
+
+/** The other party of a task, as the user wrote it, or null. `message` is the whole text that held the task. */
+export function findPerson(task, message) {
+  const words = splitIntoWords(shield(task))
+  const byName = () => words.find(({ lower }) => FIRST_NAMES.has(lower) && lower !== 'mark')?.typed
+  const person = inAPosition(words) ?? asGreeted(message) ?? asAnOwner(words) ?? byName()
   return person?.length <= MAX_LENGTH ? person : null
 }

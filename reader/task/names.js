@@ -1,9 +1,15 @@
-import { wordSet } from '../text/patterns.js'
-import { BUSINESSES, FIRST_NAMES, HONORIFICS, NOT_NAMES, ROLES } from './people.js'
-import { TASK_VERBS } from './verbs.js'
+import { regex, wordSet } from '../text/patterns.js'
+import { LINKING_WORD } from '../text/vocabulary.js'
+import { BUSINESSES, FIRST_NAMES, HONORIFICS, NOT_NAMES, ROLES, WORDS_TOO } from './people.js'
+import { isPlaceOrProduct } from './places.js'
+import { isTaskVerb, NOUNS_TOO } from './verbs.js'
 
 const DETERMINERS = wordSet('the my our a an his her their')
-const WORD = /([$£€]?[\p{L}\d][\p{L}\p{M}\d'&-]*)(\.?)([,;:!?]?)/gu
+const IS_LINKING = regex`^${LINKING_WORD}$`
+const WORD = /([$£€]?[\p{L}\d](?:[\p{L}\p{M}\d'&/_-]|\.(?=\w))*)(\.?)([,;:!?\n)"]?)/gu
+
+/** How much a place in the sentence says that a word there is a name. */
+export const PROOF = { known: 0, capital: 1, any: 2 }
 
 /** Each word as `{ typed, lower, owns, ends, hasCapital }`: `owns` if possessive, `ends` if no name runs on. */
 export function splitIntoWords(text) {
@@ -13,54 +19,78 @@ export function splitIntoWords(text) {
     const word = raw.replace(/'s?$/i, '')
     const lower = word.toLowerCase()
     const isAbbreviated = dot && HONORIFICS.has(lower)
-    const owns = /'s$|s'$/i.test(raw)
+    const owns = word !== raw
     return {
       typed: isAbbreviated ? word + dot : word,
       lower,
       owns,
       ends: Boolean(owns || mark || (dot && !isAbbreviated)),
-      hasCapital: capitalsTell && index > 0 && /^\p{Lu}\p{Ll}/u.test(word),
+      hasCapital: capitalsTell && index > 0 && /^\p{Lu}['\p{Ll}]/u.test(word),
     }
   })
 }
 
+export const isKnownName = ({ lower, hasCapital }) =>
+  FIRST_NAMES.has(lower) || (hasCapital && WORDS_TOO.has(lower))
+
 export function couldBeAName(word) {
   if (!word) return false
-  const { lower } = word
+  const { lower, hasCapital } = word
   const isOrdinary =
-    NOT_NAMES.has(lower) || TASK_VERBS.has(lower) || /\w{3}(?:ing|tion|ment|ance|ness)$/.test(lower)
-  return FIRST_NAMES.has(lower) || (/^\p{L}[\p{L}']/u.test(lower) && !isOrdinary)
+    NOT_NAMES.has(lower) ||
+    isTaskVerb(lower) ||
+    NOUNS_TOO.has(lower) ||
+    (!hasCapital && /\w{3}(?:ing|tion|ment|ance|ness|ed|ly|age|ure|ity|[tpkgmx]s|xx)$/.test(lower))
+  return isKnownName(word) || (/^\p{L}[\p{L}\p{M}'-]+$/u.test(lower) && !isOrdinary)
 }
 
 const both = (first, second) => `${first.typed} ${second.typed}`
-
-const withNextWord = (word, next) => (!word.ends && couldBeAName(next) ? both(word, next) : word.typed)
 
 /** "landlord", "sales team", or the name in "my sister Ana". */
 function roleAt(words, index, isContacted) {
   const isRole = word => word && (ROLES.has(word.lower) || (isContacted && BUSINESSES.has(word.lower)))
   const first = words[index]
   const second = first?.ends ? undefined : words[index + 1]
-  const qualifies = isRole(first) || (couldBeAName(first) && !FIRST_NAMES.has(first.lower))
+  const qualifies = isRole(first) || (couldBeAName(first) && !isKnownName(first))
   if (qualifies && isRole(second)) return both(first, second)
   if (!isRole(first)) return undefined
-  return FIRST_NAMES.has(second?.lower) ? second.typed : first.typed
+  if (second && (isKnownName(second) || (second.hasCapital && couldBeAName(second)))) return second.typed
+  // "The team jerseys" and "the client database" are things.
+  const describesAThing =
+    !isContacted &&
+    second &&
+    /^(?:team|council|client|customer|staff|board|company|bank|family)$/.test(first.lower) &&
+    !IS_LINKING.test(second.lower)
+  return describesAThing ? undefined : first.typed
+}
+
+/** A trade that is not listed: "roofer", "piano tuner". */
+function tradeAt(words, index) {
+  const isTrade = word => couldBeAName(word) && /(?:[eo]r|ist|man|ian)$/.test(word.lower)
+  const [first, second] = words.slice(index, index + 2)
+  if (couldBeAName(first) && !first.ends && isTrade(second)) return both(first, second)
+  return isTrade(first) ? first.typed : undefined
+}
+
+function isName(word, next, proof) {
+  if (FIRST_NAMES.has(word.lower)) return true
+  // "June 12", "Ubuntu 24.04"
+  const isNumbered = !word.ends && /^\d/.test(next?.lower)
+  if (WORDS_TOO.has(word.lower)) return proof === PROOF.any || (word.hasCapital && !isNumbered)
+  if (!couldBeAName(word) || isPlaceOrProduct(word.lower)) return false
+  if (proof === PROOF.capital) return word.hasCapital && !isNumbered
+  return proof === PROOF.any
 }
 
 /** The person whose name starts at `index`, if there is one. */
-export function personAt(words, index, { isSure, isContacted }) {
+export function personAt(words, index, { proof, isContacted }) {
   const [first, second] = words.slice(index, index + 2)
   if (DETERMINERS.has(first.lower)) {
-    const isAddressed = couldBeAName(second) && (isContacted || (isSure && second.hasCapital))
-    return (
-      roleAt(words, index + 1, isContacted) ??
-      (isAddressed ? withNextWord(second, words[index + 2]) : undefined)
-    )
+    return roleAt(words, index + 1, isContacted) ?? (isContacted ? tradeAt(words, index + 1) : undefined)
   }
   const runsOn = !first.ends && couldBeAName(second)
   if (HONORIFICS.has(first.lower) && runsOn) return both(first, second)
   const role = roleAt(words, index, isContacted)
-  if (role || !couldBeAName(first)) return role
-  if (!isSure && !FIRST_NAMES.has(first.lower) && !first.hasCapital) return undefined
+  if (role || !isName(first, second, proof)) return role
   return runsOn && first.hasCapital && second.hasCapital ? both(first, second) : first.typed
 }

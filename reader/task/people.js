@@ -17,7 +17,7 @@ export const ROLES =
   support ops landlord landlady tenant tenants agent plumber electrician builder gardener cleaner mechanic
   painter roofer babysitter sitter nanny doctor doc gp dentist vet physio therapist optician pharmacist lawyer
   solicitor attorney accountant adviser advisor broker teacher tutor professor coach trainer students caterer
-  florist photographer bank council insurer company`)
+  florist photographer cook maid driver nurse bank council insurer company`)
 
 /** Parties only when they are contacted: "call the garage", but not "clean the garage". */
 export const BUSINESSES =
@@ -32,10 +32,10 @@ export const FIRST_NAMES =
   frank fred gary gemma george greg hana hannah harry hassan helen henry hugo ian isla ivan jack jake james
   jamie jane jason jeff jen jenny jess jessica jill jim jo joe john jon jorge jose josh juan julia julie kai
   karen kat kate katie kelly ken kevin kim kyle lara laura lauren leah lee lena leo liam lily linda lisa liz
-  lou lucas lucy luis luke marco marcus maria mark marta martin mary matt max maya meg megan mei mia michael
+  lou lucas lucy luis luke marco marcus maria mark mona marta martin mary matt max maya meg megan mei mia michael
   michelle mike mo molly nadia nat neil nick nina noah nora olga oliver olivia omar oscar owen pam paul pedro
-  pete peter phil priya rachel rahul raj ravi rebecca richard rick rita rob robert rosa ruth ryan sam sara
-  sarah scott sean simon sofia sophie stan steph steve sue susan tara ted tess theo tim tina toby tom tony vera
+  pete peter phil priya rachel rahul raj ravi rebecca richard rick rita robert rosa ruth ryan sam sara
+  sarah scott sean simon sofia sophie stan steph steve susan tara ted tess theo tim tina toby tom tony vera
   vic wei yuki zach zara zoe abdul adrian aiden alison amber amelia andre angela anita ann annie anthony arthur
   ashley barry becky betty billy bobby brenda bruno caleb callum cam cameron carmen caroline cathy charles
   charlotte cindy clara colin connor craig daisy darren dean deepak denise derek dom donna doug dylan eddie
@@ -43,10 +43,15 @@ export const FIRST_NAMES =
   heather holly imran ines irene isaac isabel jacob jan janet jay jean jennifer jeremy jerry jesse jimmy joan
   joanna joel johnny jonathan jordan joseph judy julian justin kathy keith kirsty kofi larry lars laurie leila
   lewis lila logan lola louis louise lynn maggie mandy margaret marie mario mason matthew mel melissa miguel
-  mila mohammed nancy naomi natalie nathan neha nico nicole nikhil ollie pablo pat patrick paula penny pierre
-  polly ray rex robin roger ron rose rosie ross roy ruby sally samantha samir sandra sandy sanjay sasha seb
+  mila mohammed nancy naomi natalie nathan neha nico nicole nikhil ollie pablo patrick paula pierre
+  polly rex robin roger ron rosie ross roy ruby sally samantha samir sandra sandy sanjay sasha seb
   shane sharon sonia stacy stella stephanie steven stuart suzy tanya terry thomas todd tommy tracy trevor tyler
   val vanessa vicky victor vikram vince walter wendy william yasmin yusuf`)
+
+/** Names that are ordinary words too. They need a capital, or a place where only a person fits. */
+export const WORDS_TOO = wordSet(
+  'will hope joy faith april may june august bill sue rob pat grant dawn rose penny ray',
+)
 
 /** Words that stand where a name could, and are none. */
 export const NOT_NAMES =
@@ -65,4 +70,5 @@ export const NOT_NAMES =
   christmas easter halloween valentine there what who how here standup demo launch exam test interview
   conference audit release sprint retro gym yoga football kitchen garden house office bathroom business
   insurance budget everything something anything sale fun real dessert tea date college uni print repair
-  service`)
+  service speed date bike fence car plants lawn bins oven boiler room desk laptop parcel package letter storage archive cloud
+  charity recycling dump tip airport station printer folder list group thread channel portal system everyone guys sir round around`)

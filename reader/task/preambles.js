@@ -1,75 +1,43 @@
-import { anyOf, regex } from '../text/patterns.js'
-
-const caseless = (...template) => new RegExp(regex(...template), 'i')
+import { anyOf, caseless } from '../text/patterns.js'
+import { withoutIntention } from './intentions.js'
 
 const CHATTER =
-  anyOf(`please, pls, plz, kindly, hey, hi, ok, okay, ugh, oh, um, uh, so, well, right, yeah, also, and, then,
-  just, really, actually, definitely, btw, fyi, alexa, siri, olly, cortana, pda,
-  google(?= (?:please|set|remind|add|schedule)), note to self, yesterday(?=,? i ), to-?do(?=:), oops, argh,
-  hmm, omg, lol, damn, yes, alright, urgent, important`)
-const CALENDAR = String.raw`(?:(?:my|the|our) )?(?:\w+ )?
-  (?:calend[ae]r|diary|schedule|agenda|reminders|to-? ?do list|planner)`
-const REMINDER = String.raw`(?:(?:an?|the|my|this) )?(?:new )?(?:calendar )?
-  (?:reminder(?: notification)?|notification|alert|alarm|timer|note|entry|event)s?`
-const MAKE = anyOf(
-  'set, make, create, add, put, schedule, send, give, open, save, keep, place, need, want, get, have, like',
-)
-const ABOUT = String.raw`(?: (?:for me|up|(?:in|on|to) ${CALENDAR}))*(?: (?:to|that|about|of|for|on|as|saying|called)\b)?`
-const WHO = String.raw`(?:(?:the|my|our) )?(?:[\p{L}.'-]+ ){1,3}?`
-const I_WILL = String.raw`(?:that )?(?:i|we)(?:'?d|'?ll| would| will| was going to| could)`
+  anyOf(`please, pls, plz, hey, ok, okay, ugh, oh, ah, um, so, yeah, yes, yep, sure(?: thing)?, of course, haha, also, and, but, then, just, really,
+  actually, definitely, probably, btw, fyi, oops, hmm, omg, lol, alright, sorry(?= (?:i|will)\\b), no wait, alexa, siri, olly, pda,
+  google(?= (?:please|set|remind|add|schedule)), note to self, (?:well|right|no|wait|urgent|important|to-?do)(?=[,:!]| -|$)`)
+const CALENDAR = String.raw`(?:(?:my|the|our) )?(?:\w+ )?(?:calend[ae]r|diary|reminders|to-? ?do list)`
+const ABOUT = String.raw`(?: (?:for me|up|(?:in|on|to) ${CALENDAR}))*(?: (?:to|that|about|of|for|saying|called)\b)?`
+const ASK_FOR = String.raw`(?:(?:set|make|create|add|put|schedule|open|need|want|like)(?: up| me)?|(?:send|give) me)`
 
-/** Words that only introduce the task. They are removed from its start, again and again. */
+/** Words that are addressed to the app. They are removed from the start of a task, again and again. */
 const OPENERS = [
-  caseless`^[\s,.:;!?*•>-]+`,
-  caseless`^${CHATTER}\b(?!')`,
-  caseless`^(?:can|could|will|would) (?:you|u)\b`,
-  caseless`^(?:i(?:'d| would)? (?:need|want|like)|need) (?:you )?to\b`,
-  caseless`^(?:be (?:reminded|notified|alerted)|(?:remind|alert|notify|inform|tell|warn|ping) me
-  |remind(?= (?:to|about)\b)|let me know|send me (?:a )?notice|help me remember)(?: again)?${ABOUT}`,
-  caseless`^(?:i(?:'d| would)? )?(?:${MAKE}(?: up| me)* |new |(?!.{0,8}event))${REMINDER}(?: reminder)?(?: set)?
-    (?=$|[,:.]| (?:for|to|that|about|of|on|in|up|as|i|so|saying|called)\b)${ABOUT}`,
-  caseless`^(?:${MAKE}(?: up| me)* (?:an? )?|event )?reminder\b|^(?:(?:add|create)(?: an?)?(?: new)?|new) event\b`,
-  caseless`^(?:(?:add|put)(?: it)? (?:to|in|on)|mark|in|on) ${CALENDAR}(?: put)?${ABOUT}`,
-  caseless`^(?:(?:do not|don'?t|mustn'?t|must not|can'?t)(?: let me)? forget|remember(?= to| that)|(?:make
-  |be) sure(?: that)?(?: i| we)?|write down|note(?= that))(?: (?:to|that|about)\b)?`,
-  new RegExp(
-    regex`^(?:(?:i|we)(?:'ve| have)? )?(?:promised?|told|said(?: to)?|assured|agreed with
-  |swore(?: to)?) (?:${WHO})??(?:${I_WILL}|to)\b`,
-    'iu',
-  ),
-  caseless`^(?:(?:i|we)(?:'ve| have)? )?(?:promised|said|agreed|offered|committed|volunteered)(?: to)?\b`,
-  new RegExp(regex`^${WHO}(?:asked|wants|needs|told|expects) me to\b`, 'iu'),
-  caseless`^(?:(?:i|we)(?:'?m|'re|'ve| am| are| have)? )?(?:(?:really|still|may|might|also|just
-  |do) )?(?:(?:need|have|got|ought|want|plan|planning|going|about|supposed|meant|intend|hope|try) to|gotta|gonna
-  |wanna|must|should|need 2)\b`,
-  caseless`^(?:(?:i|we)(?:'ll|'d| will| shall| would| can)|ill(?= \w)|will(?= \w)|let'?s|to(?= \w)|that(?= (?:i
-  |we|there|it)\b))\b`,
-  caseless`^(?:(?:i|we)(?:'ve got| have got| have| got|'ve)|there(?:'s| is))(?= (?:an?|the|my|\w+ing)\b)`,
-  caseless`^(?:(?:mark|save|note) (?:it )?as|add(?= (?:\S+ ){0,3}(?:party|meeting|appointment|birthday|lunch
-  |dinner)\b(?! to)))\b`,
-  caseless`^(?:about|for|of|as|is|it'?s time to|when it'?s time to)(?= \w)`,
+  /^(?:[\s,.:;!?*•>)–—-]|\p{Extended_Pictographic}\ufe0f? (?=[iI]\b))+/u,
+  caseless`^${CHATTER}(?![^\s,.:;!?])`,
+  caseless`^(?:be (?:reminded|notified)|(?:remind|alert|notify|tell|ping) me|remind(?= (?:to|about) )|let me know(?= (?:of|about|the) )
+    |send me (?:a )?notice|(?:don'?t|do not)(?: let me)? forget|(?:remember|note|write down)(?= that )|make sure(?: that)? i)
+    (?: again)?${ABOUT}(?![^\s,.:])`,
+  // Only the app is asked for "a reminder" with no more said. One "to Robin" is sent, and "the alarm" is set.
+  caseless`^(?:(?:i(?:'d| would)? )?${ASK_FOR} )?(?:an? )?(?:new |calendar |event )?(?:reminder(?: notification)?|notification)
+    (?! (?:e-?mail|text|letter|call|(?:on|in) (?!my )))${ABOUT}(?![^\s,.:])`,
+  caseless`^(?:i )?${ASK_FOR} (?:an? )?(?:new |calendar )?(?:alert|alarm|timer|entry|event)(?=$|[,:.]| (?:for|to|that|about|(?:in|on) my) )
+    ${ABOUT}(?![^\s,.:])`,
+  caseless`^(?:(?:add|put)(?: it| this)? (?:to|in|on)|mark|in|on) ${CALENDAR}(?: put)?${ABOUT}(?![^\s,.:])`,
+  caseless`^(?:(?:i|we)(?:'ve got| have got| have)|there(?:'s| is))(?= (?:an?|the|my) )`,
 ]
 
 const CLOSERS = [
-  caseless`[\s,.:;!?-]+$`,
-  caseless`\b(?:please|pls|plz|thanks|thank you|thx|okay|ok|asap|lol|at some point|sometime|someday|eventually
-    |when i get (?:a|the) chance|for sure|without fail|i promise)$`,
-  caseless`(?:\b(?:and|so|can you|please) )*\b(?:remind (?:me|it)(?: (?:of|about) (?:it|this|that))?|(?:set
-  |send me) (?:a )?reminder|i need to be reminded(?: of)?|(?:do not|don'?t)(?: let me)? forget)$`,
-  caseless`(?:\b(?:and|please) )*\b(?:put|place|add|mark) (?:it|this|that) (?:to|in|on) ${CALENDAR}$`,
-  caseless` (?:and|or|but|is|it's|for|to|as|at|by|from|due)$`,
+  /(?:[\s,.:;!?(–—-]|(?<=[\s.!]|^)(?:\p{Extended_Pictographic}[\ufe0f\p{Emoji_Modifier}]?|:\))+)+$/u,
+  caseless`(?:^| )(?:please|pls|plz|thanks|thx|xx+|lol|though|tho|for sure|without fail|(?:i|^) ?promise|(?:at the |^)latest
+    |^(?:max|tops|hopefully|ideally|maybe))$`,
+  caseless`(?:(?:^| )(?:and|so|can you|please))*(?:^| )(?:remind (?:me|it)(?: (?:of|about) (?:it|this|that))?|(?:set|send me) (?:a )?reminder
+    |i need to be reminded(?: of)?|(?:do not|don'?t)(?: let me)? forget|(?:put|place|add) (?:it|this) (?:to|in|on) ${CALENDAR})$`,
 ]
 
-const INTO_CALENDAR = caseless`^(?:add|put|place|mark|enter|save|include|set)(?: in| down)? (.+?) (?:to|in|on
-  |into) ${CALENDAR}\b`
-
-function strip(text, patterns) {
-  const stripped = patterns.reduce((words, pattern) => words.replace(pattern, '').trim(), text)
-  return stripped === text ? text : strip(stripped, patterns)
-}
+const INTO_CALENDAR = caseless`^(?:add|put|enter|save) (.+?) (?:to|in|on|into) ${CALENDAR}(?=$|[,.]| (?:for|at|on|with|as) )`
 
 /** The task itself, without "remind me to", "I told Jo I'd", "please" and the like. */
 export function withoutPreambles(words) {
-  const task = strip(strip(words, OPENERS), CLOSERS)
-  return task.replace(INTO_CALENDAR, '$1')
+  const strip = (text, pattern) => text.replace(pattern, '').trim()
+  const task = CLOSERS.reduce(strip, withoutIntention(OPENERS.reduce(strip, words)))
+  return task === words ? task.replace(INTO_CALENDAR, '$1') : withoutPreambles(task)
 }

@@ -19,15 +19,22 @@ export const TASK_VERBS =
   scan schedule scrub see sell send set settle sew share ship show shred sign sit sleep sort speak start stay
   stop stretch study submit summarise summarize swap sweep switch take talk teach tell text thank think throw
   tidy top transfer translate treat trim try turn txt update upgrade upload use vacuum venmo verify visit vote
-  wake walk wash watch water wear whatsapp wipe wire wish withdraw wrap write`)
+  wake walk wash watch water wear whatsapp wipe wire wish withdraw wrap write
+  acknowledge advise alert assess attempt authorise authorize bleed boil broadcast caulk chop claim clarify climb
+  consult debug dial distribute divide earn encourage estimate evaluate exchange exercise extend feel flip
+  fry generate glue greet grill handle hem hide implement improve include insure jog kick knit lay locate
+  lose lower mention mix monitor mount negotiate nominate obtain oversee peel perform persuade pour propose prove
+  publicise quit rake rehearse rinse sand seal search secure select serve sharpen shave shovel skip soak
+  solve sow spend split spray stain sterilise strip subscribe suggest supply sync tackle thaw tie tighten
+  toss validate view volunteer wait warn wax weigh`)
 
 /** As often nouns: "board the ferry", but "board pack". They are verbs only before an object or a particle. */
 export const NOUNS_TOO =
-  wordSet(`address audit back bill board bump chair chat claim clock coach count cover demo deposit design dry
+  wordSet(`address audit back bill board bump cash chair dress intro lift roast shift surprise tip trade welcome chat clock coach count cover demo deposit design dry
   dust film finance fit form fund grade head heat hold interview invoice issue label launch lead light list load
   map name note oil park pass patch pitch place plant plug practice price process quote release rent report
-  research roll score service shop shut slack source stock store support swim sync tag tax test
-  tick touch track train tune type warm weed weigh work`)
+  research roll score service shop shut slack source stock store support swim tag tax test
+  tick touch track train tune type warm weed work`)
 
 const AGAIN_OR_UNDO = /^(?:re|un|pre|double)-?/
 

@@ -1,41 +1,67 @@
-import { anyOf, regex } from '../text/patterns.js'
+import { caseless } from '../text/patterns.js'
+import { BEFORE_A_NOUN } from '../text/vocabulary.js'
 
-const LEAD_WORD =
-  anyOf(`on, at, by, for, in, within, before, b4, after, until, till, til, from, around, about, over, during,
-  due, no later than, not later than, sometime, some time, every, each, the, this, next, early, later, like,
-  starting, approx, either`)
+const ROUGHLY = '(?:(?:about|around|like|approx|the|this|next|early|late|later|either|every|each) )*'
+const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|starting|latest|say|maybe|at some point) )*
+  (?:(?<word>on|at|by|for|in|within|before|b4|after|until|till?|from|to|over|during|around|between|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
+const TRAILS = caseless`^(?:'?s\b| (?:sharp|itself|onwards|at the latest|latest|or so|tops|is(?= \w))\b)+`
 
-const LEADS_IN = new RegExp(regex`(?:(?:^|[ (])${LEAD_WORD}){1,4} $|[@~+] ?$`, 'i')
-const TRAILS = new RegExp(regex`^(?:'s\b| (?:sharp|next(?=\W*$)|at the latest|latest|or so|tops)\b)+`, 'i')
-const PARTICLE = /\b(?:check|log|sign|hand(?: it)?|turn(?: it)?|drop|stop|come|go|pop|swing|put|move) $/i
+// A small word leads into a date only if it fits that date. Otherwise it is the task's: "hand it in tomorrow".
+const FITS = {
+  in: /^(?!to|tm|2[mn]|next|this|first thing|(?:mon|tue|wed|thu|fri|sat|sun)(?!th)|\d\d?(?::| ?[ap]m|st|nd|rd|th))/i,
+  on: /^(?!to|tm|2[mn]|next|this|first thing|\d\d?(?::| ?[ap]m))/i,
+  over: /week|christmas|easter|lunch/i,
+  around: /^(?!to|tm|next|this|mon|tue|wed|thu|fri|sat|sun)/i,
+}
+const PLURAL_DAY = /(?:day|row|(?:this|next) week)'?s$/i
+const DETERMINER_BEFORE = /\b(?:the|my|our) $/i
+const TAKES_BY = /\b(?:drop|stop|come|pop|swing) $/i
 
-function wordsBefore(text) {
-  const tail = text.slice(-50)
-  const [lead = ''] = LEADS_IN.exec(tail) ?? []
-  const kept = text.slice(0, text.length - lead.length)
-  // "Check in at 3" keeps its "in".
-  const [particle = ''] =
-    (PARTICLE.test(`${kept.slice(-20)} `) && /^ (?:in|by|over|on)(?= \w)/i.exec(lead)) || []
-  return kept + particle
+function wordsBefore(head, date) {
+  const reach = head.slice(-60)
+  const lead = LEADS_IN.exec(reach)
+  if (!lead) return head
+  const kept = head.slice(0, head.length - lead[0].length)
+  const { word = '' } = lead.groups
+  const rest = lead[0].slice(lead[0].indexOf(word) + word.length).trimStart() + date
+  const isParticle =
+    word === 'by' ? TAKES_BY.test(`${kept.slice(-10)} `) : FITS[word.toLowerCase()]?.test(rest) === false
+  return isParticle ? `${kept} ${word}` : kept + (lead[0].startsWith('(') ? '(' : '')
+}
+
+const IN_A_WORD = /[\p{L}\d]/u
+
+/** The span with the rest of any word that it cuts. */
+function wholeWords(text, { start, end }) {
+  const cuts = at => at > 0 && IN_A_WORD.test(text[at - 1]) && IN_A_WORD.test(text[at] ?? '')
+  if (cuts(start)) return wholeWords(text, { start: start - 1, end })
+  return cuts(end) ? wholeWords(text, { start, end: end + 1 }) : { start, end }
+}
+
+function merged(spans) {
+  const apart = []
+  for (const { start, end } of spans.sort((a, b) => a.start - b.start)) {
+    if (start <= apart.at(-1)?.end) apart.at(-1).end = Math.max(end, apart.at(-1).end)
+    else apart.push({ start, end })
+  }
+  return apart
 }
 
 /** The user's words without the spans that gave the due time, or the words that lead into them. */
 export function withoutDue(text, spans) {
+  if (spans.length === 0) return text
   let words = text
-  for (const { start, end, isLabel } of [...spans].sort((a, b) => b.start - a.start)) {
-    const head = words.slice(0, start)
-    const tail = words.slice(end).replace(TRAILS, '')
-    // "Slides for Monday's meeting" becomes "slides for the meeting", and "my 3pm call" "my call".
-    if (!isLabel || !/^ \w/.test(tail)) words = `${wordsBefore(head)} ${tail}`
-    else
-      words = /(?:\b(?:the|my|an?|our|your|his|her|their)|'s) $/i.test(head)
-        ? head + tail
-        : `${head}the${tail}`
+  for (const span of merged(spans.map(each => wholeWords(text, each))).reverse()) {
+    const date = words.slice(span.start, span.end)
+    const head = words.slice(0, span.start)
+    const tail = words.slice(span.end).replace(TRAILS, '')
+    // In "about tomorrow's meeting" and "for the 9 May party", the words before the date lead into the noun.
+    const isPossessive = words.startsWith("'s", span.end) || PLURAL_DAY.test(date)
+    const isLabel = (isPossessive || DETERMINER_BEFORE.test(head)) && BEFORE_A_NOUN.test(tail.toLowerCase())
+    words = `${isLabel ? head : wordsBefore(head, date)} ${tail}`
   }
   return words
-    .replace(/\( *\)/g, '')
-    .replace(/ +/g, ' ')
-    .replace(/ (?=[,.!?;](?: |$))/g, '')
-    .replace(/,(?=[,.!?;])/g, '')
+    .replace(/\([ ,]*\)/g, '')
+    .replace(/ +(?= |[,.!?;)](?: |$))|[,;] *(?=[,.!?;])/g, '')
     .trim()
 }

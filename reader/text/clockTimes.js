@@ -21,14 +21,18 @@ const CLOCK_CUE = regex`\b(?:at|by|around|before|until|from|between|make it|say|
 const DAY_AFTER = regex`^,? (?:on |this |next |in the |at )?(?:${DAY_WORD}|${PART_OF_DAY})\b`
 const YEAR_POSITION = regex`(?:\b${MONTH}|\bby|\bbefore|\buntil|\bfrom|\d(?:st|nd|rd|th)?),? $`
 const ABOUT_MONEY =
-  /\b(?:pay|owe|transfer|lend|refund|venmo|repay|send|give|deposit|charge|price|costs?|sell)\b/
+  /\b(?:pay|owe|transfer|lend|refund|venmo|repay|send|give|deposit|charge|price|costs?|sell|owes|paid|bill|fee|buy|update|upgrade|install)\b/
 const NEW_TIME = /(?:^|\b(?:push|move|reschedule|change|snooze)(?: it)?(?: to)? |\b(?:alarm|reminder) for )$/
 
+const ENDS_A_TASK = /[a-z]{3}(?<!\b(?:for|than|and|the|about)) $/
+
 /** Whether digits that could be an amount stand where a clock time would. */
-function standsAsClock({ before, after, text }, isRound) {
+function standsAsClock({ before, after, text }, isRound, mayEndANote) {
   if (COUNTS_SOMETHING.test(after)) return false
   if (CLOCK_CUE.test(before)) return true
   if (NEW_TIME.test(before)) return ENDS_PHRASE.test(after)
+  if (mayEndANote && isRound && /^\W*$/.test(after) && ENDS_A_TASK.test(before))
+    return !ABOUT_MONEY.test(text)
   const besideADay = (FOLLOWS_A_DATE.test(before) && ENDS_PHRASE.test(after)) || DAY_AFTER.test(after)
   return besideADay && isRound && !ABOUT_MONEY.test(text)
 }
@@ -36,7 +40,8 @@ function standsAsClock({ before, after, text }, isRound) {
 function withMeridiem([, hour, separator, minute, half], { before }) {
   // "march 5 10 am" and "table for 4 10am" hold two numbers, not one time.
   const twoNumbers =
-    separator === ' ' && (AFTER_MONTH.test(before) || (/^1[0-2]$/.test(minute) && !CLOCK_CUE.test(before)))
+    separator === ' ' &&
+    (AFTER_MONTH.test(before) || (minute >= 10 && minute <= 12 && !CLOCK_CUE.test(before)))
   if (twoNumbers) return `${hour} ${clock(minute, 0, `${half}m`) ?? minute}`
   return clock(hour, minute, `${half}m`)
 }
@@ -46,7 +51,8 @@ function fourDigits([digits, hour, minute, unit], around) {
   const isCertain = hour.length === 2 && (unit || (hour[0] === '0' && ENDS_PHRASE.test(around.after)))
   const isUncuedAmount =
     !CLOCK_CUE.test(around.before) && DAY_AFTER.test(around.after) && /(?:00|50)$/.test(digits)
-  const isClock = isCertain || (!isYear && !isUncuedAmount && standsAsClock(around, minute % 15 === 0))
+  const isClock =
+    isCertain || (!isYear && !isUncuedAmount && minute % 5 === 0 && standsAsClock(around, minute % 15 === 0))
   return isClock ? clock(hour, minute) : undefined
 }
 
@@ -55,13 +61,12 @@ export const clockRules = [
   rule(/(?<=\b\d\d?)(?: : ?|: |,)(?=[0-5]\d ?[ap]\.?m\b)/, ':'),
   rule(/(?<=\d:\d\d):\d\d(?![\d.z+-])/, ' '),
   rule(/\b(\d\d?)(?::00)? ?o'? ?'?clock\b/, ([, hour]) => clock(hour)),
-  rule(/(?<=\d)[ -]?ish\b(?= ?[ap]m)/, ' '),
   rule(
     /(?<![\d:/.])\b(\d\d?)(?:([:.; ]?)([0-5]\d))?\.? {0,2}([ap])(?:\. ?| )?m\b(?:\.(?= |$))?/,
     withMeridiem,
   ),
   rule(/\b(\d\d?)(?::?([0-5]\d))?([ap])\b/, ([words, hour, minute, half], around) =>
-    words.includes(':') || (hour <= 12 && standsAsClock(around, half === 'p'))
+    words.includes(':') || (hour <= 12 && standsAsClock(around, half === 'p' || hour > 5, true))
       ? clock(hour, minute, `${half}m`)
       : undefined,
   ),
@@ -73,7 +78,9 @@ export const clockRules = [
   }),
   rule(/(?<![\d:/.,-])\b(\d\d?)([0-5]\d)( ?(?:hours|h))?\b(?![/:-]\d)/, fourDigits),
   rule(/(?<![\d.])\b(\d\d?)\.([0-5]\d)(?:h\b|\b)/, ([, hour, minute], around) =>
-    standsAsClock(around, minute % 15 === 0) ? clock(hour, minute) : undefined,
+    standsAsClock(around, minute % 5 === 0, minute > 0 && minute % 15 === 0)
+      ? clock(hour, minute)
+      : undefined,
   ),
   rule(/(?<![\d:/.-])\b(\d\d?) ([0-5]\d)\b(?!:)/, ([, hour, minute], around) =>
     !AFTER_MONTH.test(around.before) && standsAsClock(around, minute % 5 === 0)

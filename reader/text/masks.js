@@ -8,7 +8,7 @@ const LABEL =
   episode, season, version, ver, issue, ticket, bug, pr, number, route, size, grade, sprint, phase, ratio,
   score, verse, psalm, ext, pin, code, model, ios, python, node, windows`)
 
-const NOT_A_CLOCK_OR_DATE = regex`(?![\d:/]|[.h]\d| ?[ap]\.?m\b| o'? ?clock|st|nd|rd|th|-\d| ?ish
+const NOT_A_CLOCK_OR_DATE = String.raw`(?![\d:/]|[.h]\d| ?[ap]\.?m\b| o'? ?clock|st|nd|rd|th|-\d| ?ish
   | ${MONTH}\b(?! \d\d?\b(?!:| ?[ap]m))| (?:minutes|hours|days|weeks|${WEEKDAY}'s))`
 
 /** Hides numbers that are no date, so that no parser can take them for one. They stay in the title. */
@@ -23,9 +23,9 @@ export const maskRules = [
     /(?<=\b(?:flight|bus|order|invoice|po) (?:[a-z]{2} )?)(?<! (?:at|by|on|in|is|to) )\d{3,4}\b/,
     'number',
   ),
-  rule(regex`(?<=\b${LABEL} )\d+(?:-\d+)?${NOT_A_CLOCK_OR_DATE.source}`, 'number'),
+  rule(regex`(?<=\b${LABEL} )\d+(?:-\d+)?${NOT_A_CLOCK_OR_DATE}`, 'number'),
   rule(
-    /(?<=\b(?:version|section|chapter|ratio|score|psalm|verse|ios|python|release|rated) )\d+(?:[.:/]\d+)+\b/,
+    /(?<=\b(?:version|section|chapter|ratio|score|psalm|verse|ios|python|release|rated|flat|unit|apt) )\d+(?:[.:/]\d+)+\b/,
     'number',
   ),
   rule(/(?<=\b(?:read|study|memori[sz]e) (?:john|luke|mark|matthew|romans|genesis) )\d+:\d+\b/, 'number'),

@@ -17,7 +17,7 @@ const RULES = [
   ...bareHourRules,
 ]
 
-/** The user's words with plain spaces, apostrophes and digits. Titles are cut from this. */
+/** The user's words with plain spaces, apostrophes and digits. Line breaks stay. Titles are cut from this. */
 export const tidy = text =>
   text
     .normalize('NFC')
@@ -25,7 +25,7 @@ export const tidy = text =>
     .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'))
     .replace(/[‘’ʼ`´]/g, "'")
     .replace(/[“”]/g, '"')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}]+/gu, gap => (gap.includes('\n') ? '\n ' : ' '))
     .trim()
 
 // Keeps every position. Accented letters become plain ones, or "\b" would find "mon" in "démon".
@@ -33,6 +33,7 @@ const fold = text =>
   text
     .replace(/[^\P{L}a-zA-Z]/gu, letter => 'x'.repeat(letter.length))
     .replace(/[‐‑‒–—−]/g, '-')
+    .replaceAll('\n', ';')
     .toLowerCase()
 
 /** Rewrites tidy text into the lower-case spellings that the parsers read, with every clock time as "h:mm". */

@@ -1,5 +1,10 @@
+const sourceOf = (strings, ...parts) => String.raw(strings, ...parts).replace(/\n\s*/g, '')
+
 /** A regular expression from a template that may run over several lines. Line breaks and indents are dropped. */
-export const regex = (strings, ...parts) => new RegExp(String.raw(strings, ...parts).replace(/\n\s*/g, ''))
+export const regex = (...template) => new RegExp(sourceOf(...template))
+
+/** The same, for text in any case. */
+export const caseless = (...template) => new RegExp(sourceOf(...template), 'i')
 
 /** "a, b c" gives the pattern "(?:a|b c)". */
 export const anyOf = list => `(?:${list.trim().split(/,\s+/).join('|')})`

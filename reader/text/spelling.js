@@ -32,6 +32,7 @@ const SHORT_FORMS = {
   until: 'til till untill',
   christmas: 'xmas',
   quarter: 'qtr',
+  'mid week': 'midweek',
 }
 const FULL_FORMS = new Map(
   Object.entries(SHORT_FORMS).flatMap(([full, forms]) => [...wordSet(forms)].map(form => [form, full])),
@@ -68,7 +69,6 @@ const ORDINARY_WORD_AFTER = regex`^[ -](?:cream|screen|hat|block|lotion|lounger|
   |scores?|practice|results?|tutor|essay|registration|ami|cheri)\b`
 
 export const spellingRules = [
-  rule(/\bhttps?:\/\/\S+|\bwww\.\S+|\b[\w.+-]{1,40}@[a-z][\w-]*\.[\w.]+/, 'link'),
   rule(/\b(?:sat|sun|wed|mon)\b/, (match, { before, after }) =>
     ORDINARY_WORD_BEFORE.test(before) || ORDINARY_WORD_AFTER.test(after) ? 'word' : undefined,
   ),
@@ -78,13 +78,11 @@ export const spellingRules = [
   rule(/\b(\w{3,6}day|tomorrow|tmrw|at|by)(?=\d\d?(?:\b|[ap]m))/, ([word]) => `${word} `),
   rule(/(?<=\d)(?:mins|hrs|wks|mths)\b/, ([unit]) => ` ${unit}`),
   rule(/\b2?[a-z]+4?\b/, spellOut),
-  rule(/\bto[ -](morrow|night(?=\W*$))\b/, ([, rest]) => `to${rest}`),
-  rule(/\bmid[ -](night|day)\b/, ([, rest]) => `mid${rest}`),
-  rule(/\bweek[ -]end\b/, 'weekend'),
+  rule(/\b(?:to[ -]morrow|mid[ -](?:night|day)|week[ -]end|after noon)\b/, ([words]) =>
+    words.replaceAll('-', '').replaceAll(' ', ''),
+  ),
   rule(/(?<=\b(?:this|next) )(week|month|morning|afternoon|evening)s\b/, ([, unit]) => `${unit}'s`),
-  rule(/\bmidweek\b/, 'mid week'),
   rule(/\beo[wm](?= (?:next|this) )/, 'end of'),
-  rule(/\bafter noon\b/, 'afternoon'),
   rule(/ ?[@~] ?(?=\d|noon|midnight|lunch)/, ' at '),
   rule(regex`(?<=\b(?:${DAY_WORD}|this|in the) )(?:eve|([ap])\.?m\b\.?)(?!\w| i\b)`, ([, half]) =>
     half ? { a: 'morning', p: 'afternoon' }[half] : 'evening',

@@ -4,7 +4,6 @@ import { rule } from './rewrite.js'
 import {
   AFTER_MONTH,
   COUNTS_SOMETHING,
-  DAY_WORD,
   ENDS_PHRASE,
   FOLLOWS_A_DATE,
   MONTH,
@@ -34,18 +33,18 @@ function pastOrTo([, named, count, unit, direction, namedHour, digits, half], { 
 const TIME = String.raw`(\d\d?)(?:[:.](\d\d))?([ap]m)?`
 const RANGE = regex`(?<![\d:/.-])\b(between |from )?${TIME}(?: ?- ?| to | until | and | or )${TIME}\b(?![/:-]
   | ${MONTH}\b)`
-const BEFORE_A_DAY = regex`^ (?:on )?${DAY_WORD}\b`
 
 function rangeStart(
   [words, opener, hour, minute, half, endHour, endMinute, endHalf],
   { before, after, text },
 ) {
-  if (AFTER_MONTH.test(before) || (words.includes(' to ') && MOVES_SOMETHING.test(text))) return undefined
+  if (AFTER_MONTH.test(before) && !minute) return undefined
+  // "Move it from 2 to 4" is no range: only its end matters.
+  if (words.includes(' to ') && MOVES_SOMETHING.test(text))
+    return opener && (half || endHalf) ? `to ${clock(endHour, endMinute, endHalf)}` : undefined
   if (words.includes(' and ') && !opener) return undefined
   const isCued = /\b(?:at|around|by) $/.test(before) || FOLLOWS_A_DATE.test(before)
-  const isPlaced = opener
-    ? ENDS_PHRASE.test(after) || BEFORE_A_DAY.test(after)
-    : isCued && ENDS_PHRASE.test(after)
+  const isPlaced = (opener || isCued) && ENDS_PHRASE.test(after)
   if (!(half || endHalf || (minute && endMinute) || isPlaced) || endHour > 24) return undefined
 
   const crossesNoon = hour % 12 > endHour % 12

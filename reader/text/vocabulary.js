@@ -20,18 +20,25 @@ export const TASK_VERB = `(?:${[...TASK_VERBS].join('|')})`
 export const MOVE_VERB = anyOf(`mov(?:e|ed|ing), push(?:ed|ing)?, reschedul(?:e|ed|ing), postpon(?:e|ed|ing),
   shift(?:ed)?, bump(?:ed)?, delay(?:ed)?, defer(?:red)?, chang(?:e|ed), rearranged?, extend(?:ed)?, snooze`)
 
+export const PAST_VERB =
+  anyOf(`(?!need|feed|speed|proceed)\\w{2,}ed, sent, paid, bought, brought, gave, took, wrote, made,
+  met, saw, rang, spoke, went, got, had, did, left, lent, sold, found, lost, came`)
+
 export const MOVES_SOMETHING = regex`\b${MOVE_VERB}\b`
 
 export const LINKING_WORD =
   anyOf(`at, on, in, by, to, for, from, with, about, re, and, or, but, so, if, then, that,
   because, as, when, before, after, until, till, around, this, next, please, pls, plz, thanks, ok, okay, sharp,
   latest, instead, is, was, will, would, works?, should, i, we, you, he, she, it, they, there, not, no, sorry,
-  every, now, too, again, though, maybe, probably, sometime, tops, max, promise, need, must, without, via,
+  every, each, daily, weekly, monthly, now, too, again, though, maybe, probably, sometime, tops, max, promise, need, must, without, via,
   over, while, once, unless, since, near, regarding, either, hopefully, definitely, w, ${DETERMINER}`)
 
 /** Tests the text after a number or a name: it stands alone, and counts or describes no noun. */
 export const ENDS_PHRASE = regex`^(?:$|[.,:](?!\d)| ?[^\w\s.,:%/'$£€°+-]| -
   | (?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}|${TASK_VERB}|noon|midnight|\d\d?:\d\d[apm]*)\b)`
+
+/** Tests the text after a date: a word follows that the date may describe, as in "Tuesday email". */
+export const BEFORE_A_NOUN = regex`^ (?!(?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}s?|noon|starting)\b)[a-z]`
 
 /** Tests the text after a number: it counts something, or is part of an address. */
 export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:(?!(?:this|his|is|was|as|pls|thanks|works

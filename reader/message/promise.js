@@ -1,0 +1,95 @@
+import { withoutDue } from '../task/withoutDue.js'
+import { splitIntoClauses } from './clauses.js'
+import { kindOf } from './kinds.js'
+
+const FUTURE =
+  /\b(?:will|should|owe)\b|'ll\b|^(?:i'?m |i am )?(?!\w*thing|morning|evening)\w+ing (?:it|the|them|you|your)\b/i
+// "It is due Friday" and "when I get in tonight" are about the task, though they are clauses of their own.
+const LENDS_ITS_DATE =
+  /\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them|this))\b(?<!was due)|^(?:when|once|after|before|on|at|by|put it|make it|if not)\b/i
+
+const isDated = ({ mentions }) => mentions.length > 0
+
+function describe(text, clause, mentions) {
+  const own = mentions.filter(({ span }) => span.start >= clause.start && span.start < clause.end)
+  const spans = own.map(({ span }) => ({ start: span.start - clause.start, end: span.end - clause.start }))
+  const words = text.slice(clause.start, clause.end)
+  const isGreeting = /^(?:good )?(?:morning|afternoon|evening)(?: \w+)?$/i.test(words) && clause.start === 0
+  return {
+    ...clause,
+    words,
+    mentions: own,
+    kind: isGreeting ? 'pleasantry' : kindOf(withoutDue(words, spans)),
+  }
+}
+
+function mainClause(clauses) {
+  // A note opens with its task. In a message the promise may stand anywhere, and the one with a date is meant.
+  const first = clauses.find(({ kind }) => kind !== 'empty')
+  if (first?.kind === 'order') return first
+  const ofKind = kind => clauses.filter(clause => clause.kind === kind)
+  const [promises, orders] = [ofKind('promise'), ofKind('order')]
+  const holdsADate = clause => withContinuations(clause, clauses).some(isDated)
+  const forecast = clauses.find(
+    clause => clause.kind !== 'pleasantry' && isDated(clause) && FUTURE.test(clause.words),
+  )
+  return promises.find(holdsADate) ?? orders.find(isDated) ?? promises[0] ?? orders[0] ?? forecast
+}
+
+/** The main clause with the neighbours in its sentence that only continue it, such as the rest of a list. */
+function withContinuations(main, clauses) {
+  const continues = (clause, kinds) => clause?.sentence === main.sentence && kinds.includes(clause.kind)
+  let first = clauses.indexOf(main)
+  let last = first
+  while (continues(clauses[first - 1], ['empty'])) first--
+  // Its date closes a promise; before that, a comma may only be part of a list.
+  const kinds = () =>
+    clauses[last].mentions.some(({ span }) => span.end >= clauses[last].end - 1)
+      ? ['empty']
+      : ['empty', 'phrase', 'order']
+  while (continues(clauses[last + 1], kinds())) last++
+  return clauses.slice(first, last + 1)
+}
+
+function titleClauses(main, clauses) {
+  const isNote = !main || (main.kind === 'order' && !clauses.some(({ kind }) => kind === 'pleasantry'))
+  const kept = isNote ? clauses.filter(({ kind }) => kind !== 'pleasantry') : withContinuations(main, clauses)
+  const isForTheApp = ({ kind, words }) => kind === 'empty' && /^remind me .*(?:before|early)/i.test(words)
+  return kept.some(({ kind }) => kind !== 'empty') ? kept.filter(clause => !isForTheApp(clause)) : clauses
+}
+
+function dueClauses(main, clauses, kept) {
+  if (!main) return kept
+  const isNear = clause => {
+    const [from, to] = [clause, main].map(each => clauses.indexOf(each)).sort((a, b) => a - b)
+    return kept.includes(clause) || clauses.slice(from + 1, to).every(({ kind }) => kind === 'empty')
+  }
+  const lends = clause =>
+    clause.kind === 'empty' ||
+    (main.mentions.length === 0 &&
+      (LENDS_ITS_DATE.test(clause.words) ||
+        (/\w then\b/.test(main.words) && clause.start < main.start) ||
+        (clause.kind !== 'statement' && kept.includes(clause))))
+  return clauses.filter(clause => clause === main || (lends(clause) && isNear(clause)))
+}
+
+/**
+ * Finds the promise in shielded text, whose `mentions` each have their `span` in it.
+ *
+ *   kept       the clauses that make the title
+ *   dated      those that may give the due time, each with its `mentions`
+ *   asides     the other clauses, less pleasantries
+ *   hasOwnVerb whether there is something to do ("print the slides"), and not only something that happens
+ */
+export function findPromise(text, mentions) {
+  const spans = mentions.map(({ span }) => span)
+  const clauses = splitIntoClauses(text, spans).map(clause => describe(text, clause, mentions))
+  const main = mainClause(clauses)
+  const kept = titleClauses(main, clauses)
+  const dated = dueClauses(main, clauses, kept)
+  const asides = clauses.filter(clause => !dated.includes(clause) && clause.kind !== 'pleasantry')
+  const hasOwnVerb =
+    ['promise', 'order'].includes(main?.kind) &&
+    !/\b(?:schedule|attend|join|add|go to|calendar)\b/i.test(main.words)
+  return { kept, dated, asides, hasOwnVerb }
+}
