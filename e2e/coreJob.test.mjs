@@ -92,7 +92,7 @@ story('the second half of a double tap answers nothing', async person => {
   await person.signUp()
   await person.add('Call mum', '2027-01-07T10:00')
   await person.openRow('Call mum')
-  await doubleTap('Cancel')
+  await doubleTap('Cancel it')
   await doubleTap('Undo')
   await person.tap('Reschedule')
   await person.type('Due', '2027-01-09T10:00')

@@ -76,7 +76,7 @@ for (const colorScheme of ['light', 'dark']) {
       )
 
       await person.skipTo('2027-01-27T10:00:00Z')
-      await person.tap('Cancel')
+      await person.tap('Cancel it')
       await person.sees('Undo')
       await person.page.reload()
       await says('Cancelled 1 day after it was due', 'Reopen', 'Created')

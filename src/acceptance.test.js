@@ -155,7 +155,7 @@ test('12. Offline', async () => {
   app.server.isReachable = false
   await happens(() => app.network.emit(false))
   await tap(/Send the proposal/)
-  await tap('Cancel')
+  await tap('Cancel it')
   await tap('Back')
   await openTab('Resolved')
   sees('Send the proposal')

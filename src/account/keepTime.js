@@ -1,6 +1,6 @@
 import { MINUTE, toIso, toMs } from '../domain/time'
 import { selectOpenCommitments } from '../redux/CommitmentsSlice'
-import { selectSnackbar, snackbarExpired, SNACKBAR_MS } from '../redux/SnackbarSlice'
+import { selectSnackbar, snackbarExpired, timeLeftOf } from '../redux/SnackbarSlice'
 
 function nextMoment(state, now) {
   let soonest = toIso((Math.floor(now / MINUTE) + 1) * MINUTE)
@@ -25,7 +25,10 @@ export function keepTime(store, clock, tick) {
     if (selectSnackbar(state) !== selectSnackbar(seen)) {
       clearTimeout(snackbarTimer)
       if (selectSnackbar(state))
-        snackbarTimer = setTimeout(() => store.dispatch(snackbarExpired()), SNACKBAR_MS)
+        snackbarTimer = setTimeout(
+          () => store.dispatch(snackbarExpired()),
+          timeLeftOf(selectSnackbar(state), clock.now()),
+        )
     }
     seen = state
   }

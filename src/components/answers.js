@@ -3,5 +3,5 @@ export const ANSWERS = [
   { type: 'done', icon: 'check' },
   { type: 'not_yet', icon: 'clock-outline' },
   { type: 'reschedule', icon: 'calendar-arrow-right' },
-  { type: 'cancel', icon: 'close' },
+  { type: 'cancel', icon: 'cancel' },
 ]

@@ -1,4 +1,4 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 import { eventBetween } from '../domain/events'
 import { toMs } from '../domain/time'
 import {
@@ -10,9 +10,10 @@ import {
 } from './CommitmentsSlice'
 
 /*
-null, or { kind, shownAt, commitment, before, words }
+null, or { kind, shownAt, commitment, before, words, news }
 `kind` names the message. After a change it is the kind of event logged, and `before` is what Undo restores,
-where Undo is offered, with the `words` that the change took from the reply box. Not stored.
+where Undo is offered, with the `words` that the change took from the reply box. `news` names a message that
+came while Undo was on offer, and stands beside it. Not stored.
 */
 
 export const SNACKBAR_MS = 8000
@@ -22,22 +23,32 @@ function reportOn({ before, after, words }) {
   return { kind, shownAt: toMs(at), commitment: after, before: kind === 'edited' ? null : before, words }
 }
 
+function reportOnNote({ before, after, isRemoval }) {
+  const report = { shownAt: toMs(after.updatedAt), commitment: after }
+  return isRemoval ? { ...report, kind: 'noteRemoved', before } : { ...report, kind: 'noteSaved' }
+}
+
 const slice = createSlice({
   name: 'snackbar',
   initialState: null,
   reducers: {
-    announced: (state, { payload }) => ({ kind: payload }),
-    snackbarExpired: () => null,
+    announced: (state, { payload }) => (state?.before ? { ...state, news: payload } : { kind: payload }),
+    snackbarExpired: state => (state?.news ? { kind: state.news } : null),
   },
   extraReducers: builder =>
     builder
       .addCase(commitmentCaptured, (state, { payload }) => reportOn({ after: payload }))
       .addCase(commitmentAdvanced, (state, { payload }) => reportOn(payload))
+      .addCase(commitmentAnnotated, (state, { payload }) => reportOnNote(payload))
       .addCase(commitmentRestored, () => ({ kind: 'undone' }))
-      .addMatcher(isAnyOf(commitmentAnnotated, commitmentDeleted), () => null),
+      .addCase(commitmentDeleted, () => null),
 })
 
 export const { announced, snackbarExpired } = slice.actions
 export default slice.reducer
 
 export const selectSnackbar = state => state.snackbar
+
+/** How much longer (ms) a snackbar that has just changed stays. News does not prolong an Undo. */
+export const timeLeftOf = ({ before, shownAt }, now) =>
+  before ? Math.min(SNACKBAR_MS, shownAt + SNACKBAR_MS - now) : SNACKBAR_MS

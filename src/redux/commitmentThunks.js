@@ -14,7 +14,7 @@ import {
 } from './CommitmentsSlice'
 import { selectHasPro } from './EntitlementSlice'
 import { selectSnackbar, SNACKBAR_MS } from './SnackbarSlice'
-import { selectReplyDraft } from './WordDraftsSlice'
+import { NEW_NOTE, noteDraftDropped, selectReplyDraft } from './WordDraftsSlice'
 
 // `capture` and `changeCommitment` answer 'changed', 'unchanged', 'needsPro', or what `dueProblem` finds.
 
@@ -39,12 +39,10 @@ export const capture =
     return 'changed'
   }
 
-// Words in the reply box go with the answer. If there are too many for a note, they stay where they are.
-function wordsFor(state, id, { type }) {
+// If the reply box holds too many words for a note, they stay where they are.
+function replyAsNote(state, id) {
   const words = selectReplyDraft(state, id).trim()
-  return CHECKIN_ANSWERS.includes(type) && !isBlank(words) && lengthOf(words) <= MAX_LENGTH.note
-    ? words
-    : null
+  return !isBlank(words) && lengthOf(words) <= MAX_LENGTH.note ? words : null
 }
 
 /** `action` is what `advance` takes. Its note is whatever the commitment's reply box holds, unless it has one. */
@@ -52,7 +50,7 @@ export const changeCommitment = (id, action) => (dispatch, getState) => {
   const context = dispatch(catchUpWithClock())
   const before = selectCommitment(getState(), id)
   if (!before) return 'unchanged'
-  const words = wordsFor(getState(), id, action)
+  const words = CHECKIN_ANSWERS.includes(action.type) ? replyAsNote(getState(), id) : null
   const note = action.note ?? words
   const after = advance(before, { ...action, note }, context)
   if (after === before) return refusalOf(before, action, context) ?? 'unchanged'
@@ -70,11 +68,21 @@ export const undo =
     dispatch(catchUpWithClock())
   }
 
-/** Writes the note of an entry, or with no `eventId` adds one of its own. */
+/** Writes the note of an entry, or with no `eventId` adds one of its own. Its draft goes in the same step. */
 export const writeNote = (id, eventId, text) => (dispatch, getState) => {
   const context = dispatch(catchUpWithClock())
   const before = selectCommitment(getState(), id)
   if (!before) return
+  const draftKey = eventId ?? NEW_NOTE
   const after = eventId ? annotate(before, eventId, text, context) : addNote(before, text, context)
-  if (after !== before) dispatch(commitmentAnnotated({ before, after }))
+  if (after === before) dispatch(noteDraftDropped({ id, key: draftKey }))
+  else dispatch(commitmentAnnotated({ before, after, draftKey, isRemoval: isBlank(text) }))
+}
+
+/** Moves the words in the reply box to a note of their own. */
+export const keepReplyAsNote = id => (dispatch, getState) => {
+  const context = dispatch(catchUpWithClock())
+  const before = selectCommitment(getState(), id)
+  const words = before && replyAsNote(getState(), id)
+  if (words) dispatch(commitmentAnnotated({ before, after: addNote(before, words, context), words }))
 }

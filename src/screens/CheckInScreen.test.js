@@ -40,7 +40,7 @@ test('a notification opens Check-in, which leads back to where the user was', as
   await happens(() => app.phone.tap(app.phone.tray()[0].identifier))
   sees(QUESTION, 'Overdue by 5 minutes')
   await doubleTap('Not yet')
-  sees('Quiet hours', 'Asking again tomorrow, 10:05')
+  sees('Quiet hours', 'Asking again tomorrow, 10:05 · Send the proposal')
   expect(app.latest().snoozeCount).toBe(1)
 })
 
@@ -69,7 +69,7 @@ test('a quick option applies at once, and an answer given on Detail also ends th
   const app = await openCheckIn()
   await tap('Reschedule')
   await tap(/Tomorrow 9:00/)
-  sees('1 of 5 free commitments used', 'Rescheduled. Due tomorrow, 09:00')
+  sees('1 of 5 free commitments used', 'Rescheduled. Due tomorrow, 09:00 · Send the proposal')
   await app.skipTo('2027-01-08T09:00Z')
   await tap(/Send the proposal/)
   await tap('Details')

@@ -43,7 +43,13 @@ export default {
     today: 'Due today',
     overdue: 'Overdue by {{span}}',
   },
-  answer: { done: 'Done', not_yet: 'Not yet', reschedule: 'Reschedule', cancel: 'Cancel', reopen: 'Reopen' },
+  answer: {
+    done: 'Done',
+    not_yet: 'Not yet',
+    reschedule: 'Reschedule',
+    cancel: 'Cancel it',
+    reopen: 'Reopen',
+  },
   trouble: {
     crashed: 'Something went wrong',
     crashedHelp: 'Your commitments are safe.',

@@ -23,7 +23,7 @@ async function openDetail(dueAt, fields) {
   return app
 }
 
-test.each([['Done'], ['Cancel'], ['Not yet'], ['Reschedule', /Next week/]])(
+test.each([['Done'], ['Cancel it'], ['Not yet'], ['Reschedule', /Next week/]])(
   'Undo after %s restores the commitment and its notifications exactly',
   async (...buttons) => {
     const app = await openDetail()

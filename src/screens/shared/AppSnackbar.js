@@ -3,27 +3,35 @@ import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAnnouncement } from '../../components/useAnnouncement'
 import { shorten } from 'commitment-reader/wording'
+import { useAnnouncement } from '../../components/useAnnouncement'
+import { nextAsk } from '../../domain/nextAsk'
+import i18n from '../../i18n'
 import { dotted } from '../../i18n/phrases'
 import { undo } from '../../redux/commitmentThunks'
-import { selectFormat } from '../../redux/selectors'
+import { selectFormat, selectWatch } from '../../redux/selectors'
 import { selectSnackbar } from '../../redux/SnackbarSlice'
 import { TOUCH_TARGET } from '../../theme/tokens'
 
 const NAME_LENGTH = 30
 
-function Message({ snackbar: { kind, commitment, before }, isOnOtherPage }) {
+function wordsOf({ kind, commitment }, watch, format) {
+  if (kind !== 'not_yet') return i18n.t(`snackbar.${kind}`, { due: commitment && format.when(commitment) })
+  const next = nextAsk(commitment, watch)
+  const key = next.kind === 'reminder' ? 'snackbar.reminding' : 'snackbar.not_yet'
+  return i18n.t(key, { next: format.when(next.at) })
+}
+
+function Message({ snackbar, isNamed }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
+  const watch = useSelector(selectWatch)
   const format = useSelector(selectFormat)
-  const times = commitment?.nextCheckinAt && {
-    due: format.when(commitment),
-    next: format.when(commitment.nextCheckinAt),
-  }
+  const { commitment, before, news } = snackbar
   const text = dotted(
-    t(`snackbar.${kind}`, { ...times }),
-    isOnOtherPage && shorten(commitment.title, NAME_LENGTH),
+    wordsOf(snackbar, watch, format),
+    isNamed && shorten(commitment.title, NAME_LENGTH),
+    news && wordsOf({ kind: news }),
   )
   // Android reads out Paper's live region, which iOS does not have.
   useAnnouncement(Platform.OS === 'ios' && text)
@@ -47,11 +55,10 @@ export default function AppSnackbar({ isTab }) {
   const isFocused = useIsFocused()
   const { params } = useRoute()
   if (!snackbar || !isFocused) return null
-  // On one commitment's page, news of another would read as its own: it shows only for its Undo, and by name.
-  const isOnOtherPage = !isTab && snackbar.commitment && snackbar.commitment.id !== params?.id
-  return isOnOtherPage && !snackbar.before ? null : (
-    <Message snackbar={snackbar} isOnOtherPage={isOnOtherPage} />
-  )
+  const isElsewhere = Boolean(snackbar.commitment) && snackbar.commitment.id !== params?.id
+  // On one commitment's page, news of another would read as its own, so it shows only for its Undo.
+  if (isElsewhere && !isTab && !snackbar.before) return null
+  return <Message snackbar={snackbar} isNamed={isElsewhere && snackbar.kind !== 'created'} />
 }
 
 const styles = StyleSheet.create({
