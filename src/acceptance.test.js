@@ -76,7 +76,7 @@ test('6. Done', async () => {
   const app = await openSignedIn()
   await app.has('Send the proposal')
   await app.skipTo('2027-01-07T10:05Z')
-  await tap(/Needs you/)
+  await tap(/Send the proposal/)
   sees('Did you send the proposal?')
   await tap('Done')
   sees('Nothing tracked yet — add your first commitment.')

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
 import Icon from '../components/Icon'
-import ActiveScreen from '../screens/ActiveScreen'
+import { selectNeedsYouCount } from '../redux/selectors'
+import ActiveScreen from '../screens/ActiveScreen/ActiveScreen'
 import ResolvedScreen from '../screens/ResolvedScreen'
 import SettingsScreen from '../screens/SettingsScreen/SettingsScreen'
 import { screenLayout } from './screenLayout'
@@ -12,6 +14,7 @@ import { screenLayout } from './screenLayout'
 const Tab = createBottomTabNavigator()
 
 const BAR_HEIGHT = 58
+const MAX_BADGE = 99
 
 const TABS = [
   { name: 'Active', component: ActiveScreen, title: 'active.title', icon: 'flag' },
@@ -23,6 +26,16 @@ export default function Tabs() {
   const { t } = useTranslation()
   const { colors, fonts } = useTheme()
   const { bottom } = useSafeAreaInsets()
+  const count = useSelector(selectNeedsYouCount)
+  const badge = count > 0 && {
+    tabBarBadge: count > MAX_BADGE ? `${MAX_BADGE}+` : count,
+    tabBarBadgeStyle: {
+      backgroundColor: colors.primary,
+      color: colors.onPrimary,
+      fontFamily: fonts.labelMedium.fontFamily,
+    },
+    tabBarAccessibilityLabel: t('active.tab', { count }),
+  }
   return (
     <Tab.Navigator
       screenLayout={screenLayout}
@@ -45,6 +58,7 @@ export default function Tabs() {
           component={component}
           options={{
             title: t(title),
+            ...(name === 'Active' && badge),
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} color={color} />
             ),

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 import { needsYou } from '../domain/lifecycle'
+import { sectionsOf } from '../domain/sections'
+import { wholeMinute } from '../domain/time'
 import { createFormat } from '../i18n/format'
 import { selectNow } from './ClockSlice'
 import { selectOpenCommitments, selectResolvedCommitments } from './CommitmentsSlice'
@@ -17,6 +19,28 @@ export const selectActiveList = createSelector([selectOpenCommitments], open =>
   [...open].sort(
     (a, b) => needsYou(b) - needsYou(a) || compare(a.dueAt, b.dueAt) || compare(a.createdAt, b.createdAt),
   ),
+)
+
+// The clock is read at each change, but a list can differ only from one minute to the next.
+const selectMinute = state => wholeMinute(selectNow(state))
+
+/** What a list's rows are worded by: a format, and a watch as `selectWatch` gives. */
+export const selectListView = createSelector(
+  [selectMinute, state => state.settings, state => state.clock.uses24h, selectNotifies],
+  (now, settings, uses24h, notifies) => ({
+    format: createFormat({ now, zone: settings.timezone, uses24h }),
+    watch: { settings, notifies, now },
+  }),
+)
+
+export const selectActiveSections = createSelector(
+  [selectActiveList, selectMinute, state => state.settings.timezone],
+  sectionsOf,
+)
+
+export const selectNeedsYouCount = createSelector(
+  [selectOpenCommitments],
+  open => open.filter(needsYou).length,
 )
 
 export const selectResolvedList = createSelector([selectResolvedCommitments], resolved =>

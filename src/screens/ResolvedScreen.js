@@ -1,30 +1,32 @@
-import { useCallback, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import ChoiceGroup from '../components/ChoiceGroup'
-import CommitmentList from '../components/CommitmentList'
+import CommitmentList from '../components/CommitmentList/CommitmentList'
 import MessageCard from '../components/MessageCard'
-import { selectFormat, selectResolvedList } from '../redux/selectors'
+import { selectListView, selectResolvedList } from '../redux/selectors'
 import { space } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
+import SearchButton from './shared/SearchButton'
+import { useOpenRow } from './shared/useOpenRow'
 
 const FILTERS = { all: 'resolved.all', done: 'state.done', cancelled: 'state.cancelled' }
 
-export default function ResolvedScreen({ navigation }) {
+export default function ResolvedScreen() {
   const { t } = useTranslation()
   const resolved = useSelector(selectResolvedList)
-  const format = useSelector(selectFormat)
+  const view = useSelector(selectListView)
   const [filter, setFilter] = useState('all')
   const shown = useMemo(
     () => resolved.filter(({ state }) => filter === 'all' || state === filter),
     [resolved, filter],
   )
-  const open = useCallback(({ id }) => navigation.navigate('Detail', { id }), [navigation])
+  const open = useOpenRow()
   const hasAny = resolved.length > 0
 
   return (
-    <AccountPage title={t('resolved.title')} ground='background' isTab>
+    <AccountPage title={t('resolved.title')} actions={<SearchButton />} ground='background' isTab>
       {hasAny && (
         <ChoiceGroup
           label={t('resolved.filter')}
@@ -36,10 +38,10 @@ export default function ResolvedScreen({ navigation }) {
       )}
       <CommitmentList
         key={filter}
-        commitments={shown}
-        format={format}
+        sections={shown.length > 0 ? [{ key: filter, data: shown }] : []}
+        view={view}
         onOpen={open}
-        empty={
+        ListEmptyComponent={
           <MessageCard
             icon='check-all'
             message={t(hasAny && filter !== 'all' ? `resolved.none.${filter}` : 'resolved.empty')}
@@ -50,4 +52,4 @@ export default function ResolvedScreen({ navigation }) {
   )
 }
 
-const styles = StyleSheet.create({ filter: { padding: space.m, paddingBottom: space.xs } })
+const styles = StyleSheet.create({ filter: { padding: space.m, paddingBottom: space.s } })

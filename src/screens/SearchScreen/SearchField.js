@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, TextInput } from 'react-native'
+import { StyleSheet, TextInput, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { TOUCH_TARGET } from '../../theme/tokens'
 
@@ -9,24 +9,26 @@ export default function SearchField(props) {
   const { colors, fonts } = useTheme()
   const { fontFamily, fontSize } = fonts.bodyLarge
   return (
-    <TextInput
-      role='searchbox'
-      aria-label={t('search.title')}
-      placeholder={t('search.title')}
-      placeholderTextColor={colors.onAppBar}
-      cursorColor={colors.onAppBar}
-      selectionColor={colors.inversePrimary}
-      autoCapitalize='none'
-      autoCorrect={false}
-      enterKeyHint='search'
-      maxFontSizeMultiplier={2}
-      style={[styles.field, { color: colors.onAppBar, fontFamily, fontSize }]}
-      {...props}
-    />
+    <View role='heading' aria-level={1} aria-label={t('search.title')}>
+      <TextInput
+        role='searchbox'
+        aria-label={t('search.field')}
+        placeholder={t('search.title')}
+        placeholderTextColor={colors.onAppBar}
+        cursorColor={colors.onAppBar}
+        selectionColor={colors.inversePrimary}
+        autoCapitalize='none'
+        autoCorrect={false}
+        enterKeyHint='search'
+        maxFontSizeMultiplier={2}
+        style={[styles.field, { color: colors.onAppBar, fontFamily, fontSize }]}
+        {...props}
+      />
+    </View>
   )
 }
 
 // The caret shows the focus.
 const styles = StyleSheet.create({
-  field: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, outlineStyle: 'solid', outlineWidth: 0 },
+  field: { minHeight: TOUCH_TARGET, outlineStyle: 'solid', outlineWidth: 0 },
 })

@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react'
+import { useDeferredValue, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import IconButton from '../../components/IconButton'
 import { selectCommitment } from '../../redux/CommitmentsSlice'
 import AccountPage from '../shared/AccountPage'
+import Results from './Results'
 import SearchField from './SearchField'
 
 /** With `forWhomOf`, a commitment's id, it opens on that commitment's person. */
@@ -14,6 +15,8 @@ export default function SearchScreen({ navigation, route }) {
   const person = useSelector(state => selectCommitment(state, route.params?.forWhomOf)?.forWhom)
   const [query, setQuery] = useState(person ?? '')
   const field = useRef(null)
+  // The field is drawn first, however much there is to sort and prepare.
+  const isDrawn = useDeferredValue(true, false)
 
   function clear() {
     setQuery('')
@@ -30,6 +33,8 @@ export default function SearchScreen({ navigation, route }) {
           <IconButton icon='close' label={t('search.clear')} color={colors.onAppBar} onPress={clear} />
         )
       }
-    />
+    >
+      {isDrawn && <Results query={query} />}
+    </AccountPage>
   )
 }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
-import { commitmentDeleted } from '../redux/CommitmentsSlice'
-import { changeCommitment } from '../redux/commitmentThunks'
-import { add, doubleTap, happens, misses, openTab, sees, tap } from '../testing/person'
-import { openSignedIn } from '../testing/renderApp'
+import { commitmentDeleted } from '../../redux/CommitmentsSlice'
+import { changeCommitment } from '../../redux/commitmentThunks'
+import { add, doubleTap, happens, misses, openTab, sees, tap } from '../../testing/person'
+import { openSignedIn } from '../../testing/renderApp'
 
 const QUESTION = 'Did you send the proposal?'
 const REPLY = 'Reply in your own words'

@@ -1,0 +1,65 @@
+import { useId } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { useSelector } from 'react-redux'
+import Hint from '../../components/Hint'
+import { askAfterNotYet, freeNotYetsLeft } from '../../domain/notYet'
+import { dotted } from '../../i18n/phrases'
+import { selectHasPro } from '../../redux/EntitlementSlice'
+import { selectFormat, selectWatch } from '../../redux/selectors'
+import { radius, space } from '../../theme/tokens'
+
+function useConsequence(commitment) {
+  const { t } = useTranslation()
+  const format = useSelector(selectFormat)
+  const watch = useSelector(selectWatch)
+  const left = useSelector(selectHasPro) ? null : freeNotYetsLeft(commitment)
+  if (left === 0) return t('checkIn.noneLeft')
+
+  const { kind, at, inAppOnly } = askAfterNotYet(commitment, watch)
+  const when = format.isToday(at) ? t('checkIn.atTime', { time: format.time(at) }) : format.when(at)
+  const asks = inAppOnly ? 'checkIn.asksInApp' : 'checkIn.asks'
+  return dotted(
+    t(kind === 'reminder' ? 'checkIn.reminds' : asks, { when }),
+    left && t('checkIn.left', { left }),
+  )
+}
+
+/** An outlined button with a second line, which Paper's has no room for: what the answer will do. */
+export default function NotYetButton({ commitment, onPress }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const consequence = useConsequence(commitment)
+  const id = useId()
+  return (
+    <TouchableRipple
+      role='button'
+      aria-label={t('answer.not_yet')}
+      aria-describedby={id}
+      accessibilityHint={consequence}
+      borderless
+      onPress={onPress}
+      style={[styles.button, { borderColor: colors.outline }]}
+    >
+      <View>
+        <Text variant='labelLarge' style={[styles.text, { color: colors.primary }]}>
+          {t('answer.not_yet')}
+        </Text>
+        <Hint id={id} variant='bodySmall' style={styles.text}>
+          {consequence}
+        </Hint>
+      </View>
+    </TouchableRipple>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    borderWidth: 1,
+    borderRadius: radius.sheet + space.xs,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+  },
+  text: { textAlign: 'center' },
+})

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { useSelector } from 'react-redux'
+import Button from '../../components/Button'
+import Heading from '../../components/Heading'
+import Hint from '../../components/Hint'
+import StatusChips from '../../components/StatusChips'
+import TintedCard from '../../components/TintedCard'
+import { dotted, questionFor } from '../../i18n/phrases'
+import { selectFormat } from '../../redux/selectors'
+import { radius, space } from '../../theme/tokens'
+
+const LONG_QUESTION = 60
+
+/** What is asked, with what helps to answer it: when it is due, who it is for, and the latest note. */
+export default function Question({ commitment, onDetails }) {
+  const { t } = useTranslation()
+  const format = useSelector(selectFormat)
+  const { title, forWhom, events } = commitment
+  const question = questionFor(title)
+  const noted = events.findLast(({ note }) => note)
+  return (
+    <View style={styles.question}>
+      <Heading variant={question.length > LONG_QUESTION ? 'titleLarge' : 'headlineMedium'}>
+        {question}
+      </Heading>
+      <Hint variant='bodyLarge'>
+        {dotted(
+          t('due.at', { when: format.when(commitment) }),
+          forWhom && t('common.forWhom', { name: forWhom }),
+        )}
+      </Hint>
+      <StatusChips commitment={commitment} format={format} />
+      {noted && (
+        <TintedCard tint='surfaceVariant' style={styles.note}>
+          <Hint variant='bodySmall'>
+            {t(noted.via === 'ai_reply' ? 'checkIn.reply' : 'checkIn.note', { day: format.day(noted.at) })}
+          </Hint>
+          <Text variant='bodyMedium' numberOfLines={3}>
+            {noted.note}
+          </Text>
+        </TintedCard>
+      )}
+      <Button onPress={onDetails} style={styles.details}>
+        {t('checkIn.details')}
+      </Button>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  question: { flexGrow: 1, gap: space.s },
+  note: {
+    marginTop: space.xs,
+    borderRadius: radius.chip,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    gap: space.xxs,
+  },
+  // Its label lines up with the text above.
+  details: { alignSelf: 'flex-start', marginLeft: -space.m, marginVertical: -space.xs },
+})
