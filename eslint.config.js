@@ -25,16 +25,37 @@ const zones = [
   })),
   { target: 'src', from: 'server' },
   { target: 'server', from: 'src' },
+  { target: 'reader', from: ['src', 'server'] },
 ]
 
-const TESTS = ['**/*.test.js', 'src/testing/**']
+// What React Native's Hermes lacks, and so what no code that runs on a phone may use.
+const NOT_IN_HERMES = [
+  ...['toSorted', 'toRelative', 'toRelativeCalendar'].map(property => ({ property })),
+  ...['Object', 'Map'].map(object => ({ object, property: 'groupBy' })),
+  ...[
+    'Segmenter',
+    'supportedValuesOf',
+    'RelativeTimeFormat',
+    'PluralRules',
+    'ListFormat',
+    'DisplayNames',
+    'Locale',
+  ].map(property => ({ object: 'Intl', property })),
+].map(rule => ({ ...rule, message: 'Hermes lacks it.' }))
+
+const CLASS_NAME = {
+  selector: "MemberExpression[property.name='name'][object.property.name='constructor']",
+  message: 'Minifying changes it.',
+}
+
+const TESTS = ['**/*.test.js', 'src/testing/**', 'reader/testing.js', 'reader/testing/**']
 
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-native', '.expo', 'ios', 'android'] },
   expo,
   { rules: { 'no-unused-vars': ['error', { ignoreRestSiblings: true }], eqeqeq: ['error', 'smart'] } },
   {
-    files: ['src/**', 'server/**'],
+    files: ['src/**', 'server/**', 'reader/**'],
     ignores: TESTS,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
@@ -42,13 +63,27 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/domain/**'],
+    files: ['App.js', 'src/**', 'reader/**'],
+    ignores: [...TESTS, '**/*.web.js'],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message: 'Hermes lacks it.' }],
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-syntax': ['error', CLASS_NAME],
+    },
+  },
+  {
+    // The rules and the reader have no framework, clock, chance or I/O.
+    files: ['src/domain/**', 'reader/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@*', 'redux*', 'i18next'] }],
-      'no-restricted-syntax': ['error', "NewExpression[callee.name='Date'][arguments.length=0]"],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', 'expo*', '@*', 'redux*', 'i18next', 'node:*'] },
+      ],
+      'no-restricted-syntax': ['error', CLASS_NAME, "NewExpression[callee.name='Date'][arguments.length=0]"],
       'no-restricted-properties': [
         'error',
+        ...NOT_IN_HERMES,
         { object: 'Date', property: 'now' },
         { object: 'DateTime', property: 'now' },
         { object: 'Math', property: 'random' },
@@ -56,7 +91,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['reader/**/*.test.js', 'server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.config.js', ...TESTS],
+    files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', '*.config.js', ...TESTS],
     languageOptions: { globals: globals.node },
     // Only code that Metro bundles has to name each variable in full.
     rules: { 'expo/no-env-var-destructuring': 'off' },

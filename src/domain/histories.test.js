@@ -2,12 +2,26 @@ import * as fc from 'fast-check'
 import { isCommitment } from '../storage/shapes/commitment'
 import { aCommitment, contextAt, NOW } from '../testing/builders'
 import { catchUp } from './checkins'
+import { dueAtTime, dueOnDay } from './due'
+import { eventsAsOf } from './events'
 import { advance, isOpen } from './lifecycle'
+import { addNote } from './notes'
 import { upcomingAsks } from './schedule'
 import { DAY, inZone, toIso, toMs } from './time'
 import { timelineRows } from './timeline'
 
-const FIELDS = ['title', 'forWhom', 'dueAt', 'leadMin', 'nextCheckinAt', 'state', 'snoozeCount', 'resolvedAt']
+const FIELDS = [
+  'title',
+  'forWhom',
+  'dueAt',
+  'dueDay',
+  'doneAt',
+  'leadMin',
+  'nextCheckinAt',
+  'state',
+  'snoozeCount',
+  'resolvedAt',
+]
 const ZONES = [
   'UTC',
   'Europe/London',
@@ -24,12 +38,23 @@ const QUIET = [
 ]
 
 const aStep = fc.record({
-  type: fc.constantFrom('wait', 'done', 'cancel', 'not_yet', 'reschedule', 'edit', 'reopen'),
+  type: fc.constantFrom(
+    'wait',
+    'done',
+    'cancel',
+    'not_yet',
+    'reschedule',
+    'edit',
+    'reopen',
+    'date_deed',
+    'note',
+  ),
   jump: fc.oneof(fc.integer({ min: 0, max: 2000 }), fc.integer({ min: -2 * DAY, max: 40 * DAY })),
   dueIn: fc.integer({ min: -DAY, max: 20 * DAY }),
   title: fc.constantFrom('Send the proposal', 'Call mum', ' '),
   forWhom: fc.constantFrom(null, 'mum'),
   leadMin: fc.constantFrom(0, 15, 1440),
+  isDay: fc.boolean(),
   timezone: fc.constantFrom(...ZONES),
   quiet: fc.constantFrom(...QUIET),
 })
@@ -39,12 +64,16 @@ function afterEveryStep(holds) {
   const property = fc.property(fc.array(aStep, { maxLength: 25, size: 'max' }), steps => {
     let commitment = aCommitment()
     let now = NOW
-    for (const { jump, dueIn, timezone, quiet, ...action } of steps) {
+    for (const { jump, dueIn, isDay, timezone, quiet, ...action } of steps) {
       now += jump
       const context = contextAt(now, { timezone, quietStart: quiet[0], quietEnd: quiet[1] })
       commitment = catchUp(commitment, {}, context)
-      if (action.type !== 'wait')
-        commitment = advance(commitment, { ...action, dueAt: toIso(now + dueIn) }, context)
+      const due = isDay
+        ? dueOnDay(inZone(now + dueIn, timezone).toISODate(), now, timezone)
+        : dueAtTime(now + dueIn)
+      if (action.type === 'note') commitment = addNote(commitment, action.title, context)
+      else if (action.type !== 'wait')
+        commitment = advance(commitment, { ...action, ...due, doneAt: toIso(now - dueIn) }, context)
       holds(commitment, context)
     }
   })
@@ -55,14 +84,14 @@ test('an open commitment always has a next check-in, a resolved one has none, an
   afterEveryStep((commitment, { now }) => {
     expect(commitment.nextCheckinAt !== null).toBe(isOpen(commitment))
     expect(commitment.resolvedAt === null).toBe(isOpen(commitment))
-    expect(commitment.state === 'active' && toMs(commitment.nextCheckinAt) <= now).toBe(false)
+    expect(commitment.state === 'needs_checkin').toBe(toMs(commitment.nextCheckinAt) <= now)
     expect(isCommitment(commitment)).toBe(true)
   }))
 
 test('replaying the events gives the present state, each change starting where the last ended', () =>
-  afterEveryStep(commitment => {
+  afterEveryStep((commitment, { now }) => {
     for (const field of FIELDS) {
-      const changes = commitment.events.flatMap(event => event.changes?.[field] ?? [])
+      const changes = eventsAsOf(commitment, now).flatMap(event => event.changes?.[field] ?? [])
       const start = field === 'snoozeCount' ? 0 : null
       expect([...changes.map(change => change.from), commitment[field]]).toEqual([
         start,

@@ -8,29 +8,63 @@ import { DAY, HOUR, MINUTE, toIso, toMs } from './time'
 const NIGHTS = { quietStart: '22:00', quietEnd: '07:00' }
 
 const dueAtTimes = times =>
-  times.map((time, index) => ({ id: `c${index}`, dueAt: toIso(time), nextCheckinAt: toIso(time) }))
+  times.map((time, index) => ({
+    id: `c${index}`,
+    dueAt: toIso(time),
+    nextCheckinAt: toIso(time),
+    leadMin: 0,
+    events: [{ kind: 'created', at: toIso(0) }],
+  }))
 const spread = (count, from, step) => Array.from({ length: count }, (none, index) => from + index * step)
-const plan = (commitments, settings, now = NOW) =>
+const wholePlan = (commitments, settings, now = NOW) =>
   planNotifications(commitments, settingsWith(settings), now).notifications
+const plan = (...args) => wholePlan(...args).filter(one => one.kind !== 'refill')
 
 afterEach(() => jest.restoreAllMocks())
 
 test('one commitment gets eight: its lead, its due time, then 1, 2, 3, 10, 17 and 24 days on', () => {
   const notifications = plan([aCommitment({ dueAt: '2027-01-07T10:00Z', leadMin: 30 })])
-  expect(notifications.map(one => [one.fireAt, one.isRepeat])).toEqual([
-    [iso('2027-01-07T09:30Z'), false],
-    ...['07', '08', '09', '10', '17', '24', '31'].map(day => [iso(`2027-01-${day}T10:00Z`), true]),
+  expect(notifications.map(one => [one.fireAt, one.kind])).toEqual([
+    [iso('2027-01-07T09:30Z'), 'first'],
+    ...['07', '08', '09', '10', '17', '24', '31'].map(day => [iso(`2027-01-${day}T10:00Z`), 'again']),
   ])
 })
 
 test("a first check-in within 30 days goes before others' repeats, and says when a later one will", () => {
-  const commitments = dueAtTimes([...spread(20, NOW + HOUR, MINUTE), NOW + 30 * DAY, NOW + 30 * DAY + MINUTE])
-  const { notifications, validUntil } = planNotifications(commitments, settingsWith(), NOW)
-  expect(notifications).toHaveLength(60)
-  expect(notifications.at(-1).commitmentId).toBe('c20')
+  const commitments = dueAtTimes([...spread(50, NOW + HOUR, MINUTE), NOW + 30 * DAY, NOW + 30 * DAY + MINUTE])
+  const { validUntil } = planNotifications(commitments, settingsWith(), NOW)
+  expect(plan(commitments)).toHaveLength(60)
+  expect(plan(commitments).at(-1).commitmentId).toBe('c50')
   expect(validUntil).toBe(NOW + MINUTE)
-  expect(plan(commitments, {}, validUntil).at(-1).commitmentId).toBe('c21')
+  expect(plan(commitments, {}, validUntil).at(-1).commitmentId).toBe('c51')
 })
+
+test('beside 8 ignored commitments, one due in 45 days has a place', () => {
+  const commitments = dueAtTimes([...spread(8, NOW - HOUR, 0), NOW + 45 * DAY])
+  expect(plan(commitments).filter(one => one.commitmentId === 'c8')).toMatchObject([
+    { fireAt: toIso(NOW + 45 * DAY) },
+  ])
+})
+
+test('distant commitments leave 15 places to the repeats of near ones', () => {
+  const notifications = plan(dueAtTimes([...spread(5, NOW + HOUR, 0), ...spread(100, NOW + 90 * DAY, DAY)]))
+  expect(notifications.filter(one => one.kind === 'first')).toHaveLength(45)
+  expect(notifications.filter(one => one.kind === 'again' && toMs(one.fireAt) < NOW + 4 * DAY)).toHaveLength(
+    15,
+  )
+})
+
+test.each([
+  ['one commitment has had its eight', [NOW + DAY], NOW + 39 * DAY],
+  ['one has had its eight, long before another is due', [NOW + DAY, NOW + 300 * DAY], NOW + 39 * DAY],
+  ['the places are full', spread(70, NOW + DAY, MINUTE), NOW + DAY + 60 * MINUTE],
+])('the user is asked to open the app when %s', (name, times, at) => {
+  expect(wholePlan(dueAtTimes(times)).filter(one => one.kind === 'refill')).toMatchObject([
+    { fireAt: toIso(at) },
+  ])
+})
+
+test('with nothing open nothing is planned', () => expect(wholePlan([])).toEqual([]))
 
 test('at one instant, a new check-in goes before the repeats of ignored ones', () => {
   const commitments = dueAtTimes([...spread(70, NOW - 9 * DAY, 0), NOW + DAY])
@@ -76,7 +110,7 @@ test('skipping commitments never changes the plan, also around clock changes', (
       const now = toMs(day) + quarters * 15 * MINUTE
       const commitments = dueAtTimes(spread(250, now + start * 15 * MINUTE, step * MINUTE))
       const settings = settingsWith({ ...quiet, timezone })
-      const planned = plan(commitments, settings, now).map(one => [one.commitmentId, one.fireAt])
+      const planned = wholePlan(commitments, settings, now).map(one => [one.commitmentId, one.fireAt])
       expect(planned.sort()).toEqual(expectedNotifications(commitments, settings, now))
     }),
     { seed: 60, numRuns: 60 },

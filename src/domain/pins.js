@@ -1,10 +1,11 @@
+import { isAhead } from './due'
 import { afterQuietHours } from './quietHours'
 import { asksSince, MAX_SHIFT } from './schedule'
 import { toIso, toMs } from './time'
 
 /*
 New quiet hours, or a new zone, move notifications. One that they move across the present would come twice, or
-never. A pin, { commitmentId, key, fireAt }, fixes such an ask: where it came, or just ahead if it is still owed.
+never. A pin, { commitmentId, key, fireAt, since }, fixes such an ask: where it came, or just ahead if it is still owed.
 */
 
 // Long enough for the phone to accept it as a time ahead.
@@ -24,13 +25,15 @@ export function pinsFor(commitments, before, after, now) {
   const release = afterQuietHours(now + RELEASE_DELAY, after)
   return commitments.flatMap(commitment => {
     const moved = asksAround(commitment, unpinned, now)
-    return asksAround(commitment, before, now).flatMap(({ key, fireAt }) => {
+    return asksAround(commitment, before, now).flatMap(({ key, fireAt, about }) => {
       const isOwed = fireAt > now
       const counterpart = moved.find(ask => ask.key === key)
       if (!counterpart || isOwed === counterpart.fireAt > now) return []
-      return { commitmentId: commitment.id, key, fireAt: toIso(isOwed ? release : fireAt) }
+      if (isOwed && about === 'endOfDay' && !isAhead(commitment, release, after.timezone)) return []
+      return { commitmentId: commitment.id, key, fireAt: toIso(isOwed ? release : fireAt), since: toIso(now) }
     })
   })
 }
 
-export const isSpent = (pin, now) => toMs(pin.fireAt) < now - MAX_SHIFT
+/** Whether its ask is long past, or the clock has gone back to before it was made. */
+export const isSpent = ({ fireAt, since }, now) => toMs(fireAt) < now - MAX_SHIFT || toMs(since) > now

@@ -1,3 +1,5 @@
+import { MINUTE } from '../domain/time'
+import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { iso, NOW } from '../testing/builders'
 import { launchApp } from '../testing/notifyingApp'
 
@@ -20,15 +22,52 @@ const expectNext = (app, ...times) =>
   expect(app.pendingTimes().slice(0, times.length)).toEqual(times.map(iso))
 
 test.each([
-  ['check-in', '2027-01-06T23:10Z', 0, '2027-01-07T07:00Z'],
-  ['ask at the due time', '2027-01-06T23:10Z', 180, '2027-01-07T07:00Z'],
-  ['repeat', '2027-01-09T23:10Z', 0, '2027-01-10T07:00Z'],
-])('a held %s still comes after quiet hours are lifted', async (name, time, leadMin, fireAt) => {
-  const app = await ignoredUntil(time, NIGHT, leadMin)
+  ['check-in', '2027-01-06T23:10', 0, '2027-01-07T23:00Z'],
+  ['ask at the due time', '2027-01-06T23:10', 180, '2027-01-07T23:00Z'],
+  ['repeat', '2027-01-09T23:10', 0, '2027-01-16T23:00Z'],
+])('switching quiet hours off releases a held %s, once', async (name, time, leadMin, following) => {
+  const app = await ignoredUntil(`${time}Z`, NIGHT, leadMin)
   await app.choose(OFF)
   await app.close()
   await app.open()
-  expectNext(app, fireAt)
+  expectNext(app, `${time}:10Z`, following)
+  await app.wait(MINUTE)
+  expect(app.phone.tray().map(one => one.data.fireAt)).toEqual([iso(`${time}:10Z`)])
+  await app.choose(NIGHT)
+  expect(Date.parse(app.pendingTimes()[0])).toBeGreaterThan(Date.parse(following))
+})
+
+test('a new end while notifications are off drops no held one', async () => {
+  const app = await ignoredUntil('2027-01-06T23:10Z', NIGHT)
+  await app.choose({ notificationsOn: false })
+  await app.choose({ quietEnd: '08:00' })
+  await app.choose({ notificationsOn: true })
+  expectNext(app, '2027-01-07T08:00Z')
+})
+
+// New York's clocks change on 14 March and London's do not, so the repeat that day is an hour apart in the two.
+test.each([
+  ['doubles', 'America/New_York', 'Europe/London', ['2027-03-15T15:00Z']],
+  ['drops', 'Europe/London', 'America/New_York', ['2027-03-14T14:30:10Z', '2027-03-15T14:00Z']],
+])('a new zone in the hour of a repeat never %s it', async (name, from, to, times) => {
+  const app = await launchApp('ios')
+  app.clock.timezone = from
+  const id = await app.add('Call mum', '2027-03-13T15:00Z')
+  await app.closeUntil('2027-03-14T14:30Z')
+  app.clock.timezone = to
+  await app.open()
+  expectNext(app, ...times)
+  await app.wait(60 * MINUTE)
+  expect(app.checkins(id)).toHaveLength(2)
+})
+
+test('deleting a commitment leaves its id in no row', async () => {
+  const app = await ignoredUntil('2027-01-06T23:10Z', NIGHT)
+  const [id] = app.state().commitments.ids
+  await app.choose(OFF)
+  await app.dispatch(commitmentDeleted(id))
+  await app.close()
+  expect([...app.keyValue.rows.values()].join()).not.toContain(id)
 })
 
 test('shorter quiet hours bring it forward, and it comes only once', async () => {
@@ -45,7 +84,8 @@ test('a value that the picker passed through does not stick', async () => {
   const app = await ignoredUntil('2027-01-06T23:10Z', NIGHT)
   await app.choose({ quietEnd: '19:00' })
   expectNext(app, '2027-01-07T19:00Z')
-  await app.choose(OFF)
+  await app.choose({ quietEnd: '23:05' })
+  await app.choose({ quietEnd: '07:00' })
   expectNext(app, '2027-01-07T07:00Z')
 })
 

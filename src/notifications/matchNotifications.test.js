@@ -28,6 +28,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     const { app } = await withCheckinInTray({ lockPreview: 'full' })
     expect(app.trayBodies()).toEqual(['Did you call mum?'])
     await app.choose({ lockPreview: 'hidden' })
+    expect(app.phone.tray()).toMatchObject([{ body: 'Commitment check-in', buttons: [] }])
     expect(app.phone.pending()).toHaveLength(8)
     expect(JSON.stringify([app.phone.tray(), app.phone.pending()])).not.toContain('mum')
   })
@@ -41,10 +42,10 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(app.trayBodies()).toEqual(['Commitment check-in'])
   })
 
-  test('a renamed commitment is no longer asked about by its old title', async () => {
+  test('a rename puts the unanswered check-in in the new words', async () => {
     const { app, id } = await withCheckinInTray({ lockPreview: 'full' })
     await app.change(id, { ...app.commitment(id), type: 'edit', title: 'Call dad' })
-    expect(app.trayBodies()).toEqual([])
+    expect(app.phone.tray()).toMatchObject([{ body: 'Did you call dad?', buttons: ['Done', 'Not yet'] }])
     expect(app.phone.pending().map(one => one.body)).toEqual(Array(8).fill('Did you call dad?'))
   })
 
@@ -102,12 +103,38 @@ describe.each(['ios', 'android'])('on %s', platform => {
     await app.closeUntil('2027-01-18T00:00Z')
     expect(app.phone.tray()).toHaveLength(5)
     await app.open()
+    expect(app.phone.tray().map(one => one.data.fireAt)).toEqual([iso('2027-01-17T10:00Z')])
     await app.close()
     await app.open()
     const asked = app.commitment(id).events.filter(event => event.kind === 'checkin_sent')
     expect(asked.map(event => event.at)).toEqual(
       ['07', '08', '09', '10', '17'].map(day => iso(`2027-01-${day}T10:00Z`)),
     )
+  })
+
+  test('after Not yet the deadline still notifies, as a reminder that changes and logs nothing', async () => {
+    const app = await launchApp(platform, { lockPreview: 'full' })
+    const id = await app.add('Call mum', '2027-01-06T17:00Z', 180)
+    await app.closeUntil('2027-01-06T14:01Z')
+    await app.open()
+    await app.change(id, { type: 'not_yet' })
+    const putOff = app.commitment(id)
+    expect(app.pendingTimes().slice(0, 2)).toEqual(['2027-01-06T17:00Z', '2027-01-07T14:01Z'].map(iso))
+    await app.wait(4 * 60 * MINUTE)
+    expect(app.phone.tray()).toMatchObject([{ body: 'Did you call mum?', buttons: ['Done'] }])
+    expect(app.commitment(id)).toBe(putOff)
+  })
+
+  test('the request to open the app comes where the plan ends, and opening it refills the plan', async () => {
+    const app = await launchApp(platform)
+    await app.add('Call mum', TOMORROW)
+    await app.closeUntil('2027-03-01T00:00Z')
+    expect(app.trayBodies().slice(7)).toEqual([
+      'Commitment check-in',
+      'Open the app to keep your check-ins coming',
+    ])
+    await app.open()
+    expect([app.trayBodies(), app.phone.pending().length]).toEqual([['Commitment check-in'], 8])
   })
 
   test('repeats and quiet hours keep their wall time across a clock change', async () => {
@@ -126,4 +153,32 @@ describe.each(['ios', 'android'])('on %s', platform => {
     await app.foreground()
     expect(app.pendingTimes()[0]).toBe(iso('2027-01-07T12:00Z'))
   })
+})
+
+test("Android's tray never fills, so a new check-in always shows", async () => {
+  const app = await launchApp('android', { lockPreview: 'full' })
+  for (let n = 0; n < 15; n++) await app.add(`Call ${n}`, TOMORROW)
+  for (const day of [8, 9, 10, 11]) {
+    await app.closeUntil(Date.UTC(2027, 0, day))
+    await app.open()
+  }
+  await app.add('Pay rent', '2027-01-11T00:05Z')
+  await app.wait(5 * MINUTE)
+  expect([app.trayBodies().length, app.trayBodies().at(-1)]).toEqual([16, 'Did you pay rent?'])
+})
+
+test("iOS's icon counts who needs the user, also with the app closed", async () => {
+  const app = await launchApp('ios')
+  const id = await app.add('Call mum', TOMORROW)
+  await app.add('Pay rent', '2027-01-07T12:00Z')
+  const badge = () => app.phone.tray() && app.phone.badge
+  await app.closeUntil(TOMORROW)
+  expect(badge()).toBe(1)
+  jest.setSystemTime(new Date('2027-01-08T11:00Z'))
+  expect(badge()).toBe(2)
+  await app.open()
+  await app.change(id, { type: 'done' })
+  expect(badge()).toBe(1)
+  await app.choose({ notificationsOn: false })
+  expect(badge()).toBe(0)
 })

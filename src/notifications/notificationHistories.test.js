@@ -1,43 +1,61 @@
 import * as fc from 'fast-check'
-import { MINUTE, toIso } from '../domain/time'
-import { expectedNotifications, isQuietAt } from '../testing/expectedNotifications'
+import { HOUR, MINUTE, toIso } from '../domain/time'
+import { expectedNotifications, followChanges } from '../testing/expectedNotifications'
 import { launchApp } from '../testing/notifyingApp'
+import { isQuietAt } from '../testing/plainTime'
 import { histories, playHistory } from '../testing/randomHistories'
 
-function expectExactlyThePlan(app) {
+const lastAnswerOf = ({ events }) => events.findLast(({ changes }) => changes?.nextCheckinAt)
+
+function expectExactlyThePlan(app, changes, platform) {
   const { commitments, notifications, settings: chosen } = app.state()
   const settings = { ...chosen, timezone: app.clock.timezone }
   const notifies = settings.notificationsOn && app.phone.permission === 'granted'
   const watched = Object.values(commitments.entities).filter(one => notifies && one.resolvedAt === null)
   const [pending, tray] = [app.phone.pending(), app.phone.tray()]
+  const all = [...pending, ...app.phone.refills()]
 
-  const expected = expectedNotifications(watched, settings, Date.now())
-  expect(pending.map(one => [one.data.commitmentId, toIso(one.fireAt)]).sort()).toEqual(expected)
-  expect(notifications.scheduled.map(one => [one.commitmentId, one.fireAt]).sort()).toEqual(expected)
-  expect(pending.filter(one => isQuietAt(one.fireAt, settings))).toEqual([])
+  const expected = expectedNotifications(watched, settings, Date.now(), changes)
+  expect(all.map(one => [one.data.commitmentId, toIso(one.fireAt)]).sort()).toEqual(expected)
+  // An alarm that Android lost cannot be told from a late one for two hours.
+  const mayBeLate = ({ fireAt }) =>
+    platform === 'android' && fireAt <= toIso(Date.now()) && fireAt > toIso(Date.now() - 2 * HOUR)
+  const records = notifications.scheduled.filter(one => !mayBeLate(one))
+  expect(records.map(one => [one.commitmentId, one.fireAt]).sort()).toEqual(expected)
+  expect(all.filter(one => isQuietAt(one.fireAt, settings))).toEqual([])
 
   const subjectOf = one => watched.find(({ id }) => id === one.data.commitmentId)
   const isHidden = settings.lockPreview === 'hidden'
   const bodyOf = one => (isHidden ? 'Commitment check-in' : `Did you ${subjectOf(one).title.toLowerCase()}?`)
   expect(pending.filter(one => one.body !== bodyOf(one))).toEqual([])
-  expect(tray.filter(one => subjectOf(one)?.state !== 'needs_checkin')).toEqual([])
+  expect(
+    tray.filter(one => !subjectOf(one) || one.fireAt < Date.parse(lastAnswerOf(subjectOf(one)).at)),
+  ).toEqual([])
+  expect(new Set(tray.map(subjectOf)).size).toBe(tray.length)
   expect(tray.filter(one => ![bodyOf(one), 'Commitment check-in'].includes(one.body))).toEqual([])
-  if (isHidden) expect(JSON.stringify([pending, tray])).not.toMatch(/secret/i)
+  if (isHidden) expect(JSON.stringify([pending, tray])).not.toMatch(/secret|done/i)
+  else expect(pending.filter(one => one.buttons[0] !== 'Done')).toEqual([])
+
+  const needingAt = time => watched.filter(one => Date.parse(one.nextCheckinAt) <= time).length
+  const badges = [app.phone.badge, ...all.map(one => one.badge)]
+  if (platform === 'ios') expect(badges).toEqual([Date.now(), ...all.map(one => one.fireAt)].map(needingAt))
   return { count: pending.length, watchedCount: watched.length, trayCount: tray.length }
 }
 
-test('1,000 random histories each end with exactly the planned notifications', async () => {
+test('1,000 random histories each end with exactly the planned notifications, and each answer once', async () => {
   const endings = []
   await fc.assert(
     fc.asyncProperty(histories, async history => {
       jest.useFakeTimers({ now: new Date(history.start) })
-      const app = await launchApp(history.platform)
-      await playHistory(app, history)
+      const { changes, see } = followChanges()
+      const app = await launchApp(history.platform, { ...history.settings, onState: see })
+      const pressed = await playHistory(app, history)
       // One tick on a phone that works again must be enough. A restart here would hide what a run missed.
       await app.account.sync.settled()
       app.phone.beforeCall = null
       await app.wait(MINUTE)
-      endings.push(expectExactlyThePlan(app))
+      const hasPins = app.state().settings.pinned.length > 0
+      endings.push({ ...expectExactlyThePlan(app, changes, history.platform), pressed, hasPins })
       await app.close()
     }),
     { seed: 20270106, numRuns: 1000 },
@@ -48,4 +66,6 @@ test('1,000 random histories each end with exactly the planned notifications', a
   expect(endings.filter(({ count }) => count === 60).length).toBeGreaterThan(100)
   expect(endings.filter(({ watchedCount }) => watchedCount > 60).length).toBeGreaterThan(5)
   expect(endings.filter(({ trayCount }) => trayCount > 0).length).toBeGreaterThan(100)
-}, 180_000)
+  expect(endings.filter(({ pressed }) => pressed > 0).length).toBeGreaterThan(50)
+  expect(endings.filter(({ hasPins }) => hasPins).length).toBeGreaterThan(10)
+}, 300_000)

@@ -8,7 +8,10 @@ beforeEach(() => jest.useFakeTimers({ now: NOW }))
 afterEach(() => jest.clearAllTimers())
 
 const TOMORROW = '2027-01-07T10:00Z'
-const recordedTimes = app => selectScheduled(app.state()).map(record => record.fireAt)
+const recordedTimes = app =>
+  selectScheduled(app.state())
+    .filter(record => record.kind !== 'refill')
+    .map(record => record.fireAt)
 
 describe.each(['ios', 'android'])('on %s', platform => {
   test('a tick that changes nothing calls nothing', async () => {
@@ -56,9 +59,10 @@ describe.each(['ios', 'android'])('on %s', platform => {
     const app = await launchApp(platform)
     app.phone.fail('schedule')
     await app.add('Call mum', TOMORROW)
-    expect(recordedTimes(app)).toEqual([])
+    expect([recordedTimes(app), app.state().notifications.isRefused]).toEqual([[], true])
     app.phone.beforeCall = null
     await app.wait(MINUTE)
+    expect(app.state().notifications.isRefused).toBe(false)
     expect(app.pendingTimes()).toHaveLength(8)
     expect(recordedTimes(app)).toEqual(app.pendingTimes())
   })
@@ -173,13 +177,19 @@ describe("Android's alarms", () => {
 
   test.each([
     ['an answer', ({ app, id }) => app.change(id, { type: 'not_yet' })],
-    ['hiding previews', ({ app }) => app.choose({ lockPreview: 'hidden' })],
     ['quiet hours', ({ app }) => app.choose({ quietStart: '10:08', quietEnd: '13:00' })],
   ])('a late one is cancelled by %s', async (name, change) => {
     const late = await withLateAlarm()
     await change(late)
     await late.app.closeUntil('2027-01-06T12:00Z')
     expect(late.app.trayBodies()).toEqual([])
+  })
+
+  test('a late one still comes after previews are hidden, without its title', async () => {
+    const { app } = await withLateAlarm()
+    await app.choose({ lockPreview: 'hidden' })
+    await app.closeUntil('2027-01-06T12:00Z')
+    expect(app.phone.tray()).toMatchObject([{ body: 'Commitment check-in', buttons: [] }])
   })
 
   test('one that never comes is given up after two hours', async () => {

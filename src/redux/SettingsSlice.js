@@ -11,7 +11,7 @@ import { commitmentDeleted } from './CommitmentsSlice'
   lastQuietHours: { quietStart, quietEnd }, which switching them on brings back,
   defaultLeadMin: 0-1440,
   timezone: the phone's zone when the clock was last read,
-  pinned: [{ commitmentId, key, fireAt }], see domain/pins.js
+  pinned: [{ commitmentId, key, fireAt, since }], see domain/pins.js
 }
 */
 

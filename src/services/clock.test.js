@@ -14,5 +14,5 @@ test.each([
   [null, 'system'],
 ])('a phone in %s keeps time in %s', (timeZone, timezone) => {
   getCalendars.mockReturnValue([{ timeZone, uses24hourClock: false }])
-  expect(clock.preferences()).toEqual({ timezone, uses24h: false })
+  expect(clock.preferences()).toEqual({ timezone, uses24h: false, locale: 'en-GB' })
 })

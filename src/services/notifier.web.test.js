@@ -72,10 +72,10 @@ test('a click is a tap, kept until someone listens', async () => {
   jest.advanceTimersByTime(HOUR)
   const listener = jest.fn()
   popups[0].onclick()
-  notifier.onTap(listener)()
-  notifier.onTap(listener)
+  notifier.onResponse(listener)()
+  notifier.onResponse(listener)
   popups[0].onclick()
-  expect(listener.mock.calls).toEqual([['a'], ['b']])
+  expect(listener.mock.calls).toMatchObject([[{ commitmentId: 'a' }], [{ commitmentId: 'b' }]])
   expect(globalThis.focus).toHaveBeenCalledTimes(2)
 })
 

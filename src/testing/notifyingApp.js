@@ -1,6 +1,6 @@
-import { toIso } from '../domain/time'
-import { changeCommitment, capture } from '../redux/commitmentThunks'
 import { openAccount } from '../account/openAccount'
+import { toIso } from '../domain/time'
+import { capture, changeCommitment } from '../redux/commitmentThunks'
 import { chooseSettings } from '../redux/settingsThunks'
 import { createNotifier } from '../services/notifier'
 import { iso, newId } from './builders'
@@ -8,21 +8,26 @@ import { createExpoNotifications } from './fakeExpoNotifications'
 import { createKeyValue } from './fakeKeyValue'
 import { createClock, createInstall, createSignal } from './standIns'
 
-const PRO = { checkEntitlement: async () => ({ isPro: true, expiresAt: null }) }
+// Once the app is killed, nothing that it asks for happens or answers.
+const untilKilled = (service, process) =>
+  new Proxy(service, {
+    get: (target, name) =>
+      typeof target[name] === 'function'
+        ? (...args) => (process.isKilled ? new Promise(() => {}) : target[name](...args))
+        : target[name],
+  })
 
-/** A Pro account without screens, on a fake phone that allows notifications. Needs Jest's fake timers. */
-export async function launchApp(platform, { permission = 'granted', ...settings } = {}) {
-  const expo = createExpoNotifications({ platform })
+/**
+ * An account without screens, by default with Pro, on a fake phone that allows notifications.
+ * `onState` hears of each state. Needs Jest's fake timers.
+ */
+export async function launchApp(platform, options = {}) {
+  const { permission = 'granted', isPro = true, isExpoGo, onState = () => {}, ...settings } = options
+  const expo = createExpoNotifications({ platform, isExpoGo })
   expo.phone.permission = permission
-  const services = {
-    appState: createSignal(),
-    network: createSignal(),
-    clock: createClock(),
-    install: createInstall(),
-    keyValue: createKeyValue(),
-    billingFor: () => PRO,
-    newId,
-  }
+  const lasting = { clock: createClock(), install: createInstall(), keyValue: createKeyValue() }
+  const billingFor = () => ({ checkEntitlement: async () => ({ isPro, expiresAt: null }) })
+  let process
 
   async function settle(result) {
     await app.account.sync.settled()
@@ -30,17 +35,19 @@ export async function launchApp(platform, { permission = 'granted', ...settings 
   }
 
   const app = {
+    ...lasting,
     phone: expo.phone,
-    clock: services.clock,
+    /** What `followResponses` has asked to be shown. */
+    shown: [],
     state: () => app.account.store.getState(),
     commitment: id => app.state().commitments.entities[id],
     dispatch: action => settle(app.account.store.dispatch(action)),
     choose: chosen => app.dispatch(chooseSettings(chosen)),
     change: (id, action) => app.dispatch(changeCommitment(id, action)),
-    foreground: () => services.appState.emit(true).then(settle),
+    foreground: () => process.appState.emit(true).then(settle),
 
-    async add(rawText, dueAt, leadMin = 0) {
-      await app.dispatch(capture({ rawText, dueAt: iso(dueAt), leadMin, source: 'manual' }))
+    async add(rawText, dueAt, leadMin = 0, dueDay = null) {
+      await app.dispatch(capture({ rawText, dueAt: iso(dueAt), dueDay, leadMin, source: 'manual' }))
       return app.state().commitments.ids.at(-1)
     },
 
@@ -48,11 +55,38 @@ export async function launchApp(platform, { permission = 'granted', ...settings 
     wait: ms => jest.advanceTimersByTimeAsync(ms).then(settle),
 
     async open(userId = 'user-1') {
-      const session = { user: { id: userId }, keyPrefix: `${userId}:` }
-      app.account = await openAccount(session, { ...services, notifier: createNotifier(expo, platform) })
+      process = { appState: createSignal() }
+      app.account = await openAccount(
+        { user: { id: userId }, keyPrefix: `${userId}:` },
+        {
+          ...lasting,
+          appState: process.appState,
+          billingFor,
+          keyValue: untilKilled(lasting.keyValue, process),
+          network: createSignal(),
+          newId,
+          notifier: createNotifier(untilKilled(expo, process), platform),
+        },
+      )
+      onState(app.state())
+      app.account.store.subscribe(() => onState(app.state()))
+      process.stopFollowing = app.account.followResponses(shown => app.shown.push(shown))
       await settle()
     },
-    close: () => app.account.close(),
+
+    close() {
+      process.stopFollowing()
+      return app.account.close()
+    },
+
+    /** Ends the app wherever it is, with nothing more saved or scheduled. */
+    kill() {
+      process.stopFollowing()
+      process.isKilled = true
+      const now = Date.now()
+      jest.clearAllTimers()
+      jest.setSystemTime(now)
+    },
 
     /** Closes the app and moves the phone on to an ISO time. */
     async closeUntil(time) {
@@ -62,6 +96,7 @@ export async function launchApp(platform, { permission = 'granted', ...settings 
 
     pendingTimes: () => app.phone.pending().map(one => toIso(one.fireAt)),
     trayBodies: () => app.phone.tray().map(one => one.body),
+    checkins: id => app.commitment(id).events.filter(event => event.kind === 'checkin_sent'),
   }
 
   await app.open()

@@ -1,15 +1,23 @@
 import * as fc from 'fast-check'
-import { MINUTE, toIso } from '../domain/time'
+import { dueOnDay } from '../domain/due'
+import { inZone, MINUTE, toIso } from '../domain/time'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { changeCommitment, capture, undo } from '../redux/commitmentThunks'
-import { settingsChosen } from '../redux/SettingsSlice'
+import { chooseSettings } from '../redux/settingsThunks'
+import { pressButton } from './buttonSteps'
 
 const ZONES = ['Europe/London', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe']
 const minutes = fc.oneof(...[90, 3 * 1440, 45 * 1440].map(max => fc.integer({ min: 1, max })))
 const leadMin = fc.constantFrom(0, 15, 1440)
+const isDay = fc.constantFrom(false, false, true)
+const launch = fc.constantFrom('running', 'cold', 'killed')
 const which = fc.nat(99)
 
 const inMinutes = count => toIso(Date.now() + count * MINUTE)
+const dueIn = (count, isDay, { timezone }) =>
+  isDay
+    ? dueOnDay(inZone(Date.now() + count * MINUTE, timezone).toISODate(), Date.now(), timezone)
+    : { dueAt: inMinutes(count) }
 const jump = count => jest.setSystemTime(Date.now() + count * MINUTE)
 
 // These do not wait for the run that they cause, so the next step can land in the middle of it.
@@ -20,33 +28,38 @@ function change(app, index, toAction) {
   if (ids.length > 0) send(app, toAction(app.commitment(ids[index % ids.length])))
 }
 
-function add(app, { count, ahead, apart, leadMin }) {
+function add(app, { count, ahead, apart, leadMin, isDay }) {
   for (let n = 0; n < count; n++) {
-    const dueAt = inMinutes(ahead + n * apart)
+    const due = dueIn(ahead + n * apart, isDay, app.clock)
     send(
       app,
-      capture({ rawText: `Secret ${app.state().commitments.ids.length}`, dueAt, leadMin, source: 'manual' }),
+      capture({
+        rawText: `Keep secret ${app.state().commitments.ids.length}`,
+        ...due,
+        leadMin,
+        source: 'manual',
+      }),
     )
   }
 }
 
-const additions = count => ({ count, ahead: minutes, apart: fc.constantFrom(0, 7, 1000), leadMin })
+const additions = count => ({ count, ahead: minutes, apart: fc.constantFrom(0, 7, 1000), leadMin, isDay })
 
 // name: [weight, its random values, what it does]
 const STEPS = {
   add: [8, additions(fc.constantFrom(1, 1, 1, 2, 9)), add],
   answer: [
     8,
-    { which, type: fc.constantFrom('done', 'cancel', 'not_yet', 'reschedule', 'reopen'), minutes },
-    (app, { which, type, minutes }) =>
-      change(app, which, ({ id }) => changeCommitment(id, { type, dueAt: inMinutes(minutes) })),
+    { which, type: fc.constantFrom('done', 'cancel', 'not_yet', 'reschedule', 'reopen'), minutes, isDay },
+    (app, { which, type, minutes, isDay }) =>
+      change(app, which, ({ id }) => changeCommitment(id, { type, ...dueIn(minutes, isDay, app.clock) })),
   ],
   edit: [
     2,
     { which, leadMin },
     (app, { which, leadMin }) =>
       change(app, which, one =>
-        changeCommitment(one.id, { ...one, type: 'edit', title: `Secret ${which}b`, leadMin }),
+        changeCommitment(one.id, { ...one, type: 'edit', title: `Keep secret ${which}b`, leadMin }),
       ),
   ],
   remove: [2, { which }, (app, { which }) => change(app, which, ({ id }) => commitmentDeleted(id))],
@@ -64,7 +77,10 @@ const STEPS = {
         { quietStart: '09:15', quietEnd: '17:45' },
       ),
     },
-    (app, { settings }) => send(app, settingsChosen(settings)),
+    (app, { settings }) => {
+      send(app, chooseSettings(settings))
+      return app.account.flush()
+    },
   ],
   permit: [
     2,
@@ -78,7 +94,7 @@ const STEPS = {
   moveClock: [
     3,
     { minutes, sign: fc.constantFrom(1, 1, -1) },
-    (app, { minutes, sign }) => jump(sign * minutes),
+    (app, { minutes, sign }) => app.account.flush().then(() => jump(sign * minutes)),
   ],
   travel: [2, { timezone: fc.constantFrom(...ZONES) }, (app, zone) => Object.assign(app.clock, zone)],
   restart: [
@@ -89,6 +105,26 @@ const STEPS = {
       if (isForced && platform === 'android') app.phone.loseAlarms()
       jump(minutes)
       await app.open()
+    },
+  ],
+  kill: [
+    3,
+    {},
+    app => {
+      app.kill()
+      return app.open()
+    },
+  ],
+  press: [6, { which, how: launch, undoes: fc.boolean(), howAgain: launch }, pressButton],
+  // To just after the next notification, so that the tray fills and quiet hours hold something.
+  awaitNext: [
+    6,
+    { early: fc.constantFrom(0, 0, 30) },
+    async (app, { early }) => {
+      await app.account.sync.settled()
+      await app.account.flush()
+      const next = app.phone.pending()[0]?.fireAt ?? 0
+      jest.setSystemTime(Math.max(Date.now(), next + (1 - early) * MINUTE))
     },
   ],
   failCalls: [
@@ -114,14 +150,23 @@ const step = fc.oneof(
 export const histories = fc.record({
   platform: fc.constantFrom('ios', 'android'),
   start: fc.constantFrom('2027-01-06T10:00Z', '2027-03-12T21:00Z', '2027-03-26T06:00Z', '2027-10-29T23:30Z'),
+  settings: fc.constantFrom(
+    {},
+    { lockPreview: 'full' },
+    { lockPreview: 'full', quietStart: '18:00', quietEnd: '11:00' },
+  ),
   first: fc.record(additions(fc.nat(39).map(n => (n === 20 ? 65 : 1 + (n % 3))))),
   steps: fc.array(step, { minLength: 3, maxLength: 14, size: 'max' }),
 })
 
+/** Resolves to how many buttons counted. */
 export async function playHistory(app, { platform, first, steps }) {
   add(app, first)
+  let pressed = 0
   for (const { name, pause, ...values } of steps) {
     for (let turn = 0; turn < pause; turn++) await null
-    await STEPS[name][2](app, values, platform)
+    const result = await STEPS[name][2](app, values, platform)
+    if (name === 'press' && result) pressed++
   }
+  return pressed
 }

@@ -35,3 +35,14 @@ test('settings apply at once to what exists, the default lead excepted, and surv
     aiConsent: true,
   })
 })
+
+test("switching quiet hours on again brings back the user's times, also after a restart", async () => {
+  const app = await openSettings({ quietStart: '21:15', quietEnd: '06:45' })
+  await setSwitch('Quiet hours', false)
+  expect(app.pendingTimes()[0]).toBe(iso('2027-01-06T23:30Z'))
+  await app.restart()
+  await openTab('Settings')
+  await setSwitch('Quiet hours', true)
+  sees('21:15', '06:45')
+  expect(app.pendingTimes()[0]).toBe(iso('2027-01-07T06:45Z'))
+})

@@ -1,0 +1,53 @@
+import { undo } from '../redux/commitmentThunks'
+
+const ANSWERS = ['done', 'cancelled', 'not_yet', 'rescheduled', 'reopened']
+
+const pressedBefore = new WeakMap()
+
+const buttonAnswers = app =>
+  Object.values(app.state().commitments.entities).flatMap(({ events }) =>
+    events.filter(one => one.via === 'notification'),
+  )
+
+function asksStill(app, { commitmentId, fireAt }) {
+  const { resolvedAt, events = [] } = app.commitment(commitmentId) ?? {}
+  const answer = events.findLast(
+    ({ kind, changes }) =>
+      ANSWERS.includes(kind) || (kind !== 'checkin_sent' && (changes?.nextCheckinAt || changes?.dueAt)),
+  )
+  return resolvedAt === null && Date.parse(fireAt) <= Date.now() && answer.at < fireAt
+}
+
+async function deliver(app, how, send) {
+  if (how === 'cold') await app.close()
+  if (how === 'killed') app.kill()
+  const response = send()
+  if (how !== 'running') await app.open()
+  await app.wait(1)
+  return response
+}
+
+/**
+ * A step of a random history: presses a button in the tray, perhaps undoes it, and has the response come again.
+ * The answer must count once if its question was open, and never otherwise. Resolves to whether it counted.
+ */
+export async function pressButton(app, { which, how, undoes, howAgain }) {
+  if (how === 'cold') await app.account.sync.settled()
+  await app.account.flush()
+  const offering = app.phone.tray().filter(one => one.buttons.length > 0)
+  if (offering.length === 0) return false
+  const { identifier, buttons, data } = offering[which % offering.length]
+  const pressed = pressedBefore.get(app) ?? pressedBefore.set(app, new Set()).get(app)
+  const counts = asksStill(app, data) && !pressed.has(identifier)
+  const countBefore = buttonAnswers(app).length
+
+  const response = await deliver(app, how, () => app.phone.press(identifier, buttons[which % buttons.length]))
+  expect(buttonAnswers(app)).toHaveLength(countBefore + Number(counts))
+  if (!counts) return false
+  pressed.add(identifier)
+  if (undoes) await app.dispatch(undo())
+  await app.account.flush()
+  await deliver(app, howAgain, () => app.phone.deliver(response))
+  expect(buttonAnswers(app)).toHaveLength(countBefore + Number(!undoes))
+  return true
+}
