@@ -16,6 +16,7 @@ import { newId } from './src/services/newId'
 import { createNotifier } from './src/services/notifier'
 import { otherWindows } from './src/services/otherWindows'
 import { platformSignIn } from './src/services/platformSignIn'
+import { loadReader } from './src/services/reader'
 import { serverUrl } from './src/services/serverUrl'
 import { appState, network } from './src/services/signals'
 import { system } from './src/services/system'
@@ -37,6 +38,7 @@ const session = createSession({
   files,
   install,
   keyValue: AsyncStorage,
+  loadReader,
   network,
   newId,
   notifier: createNotifier(),

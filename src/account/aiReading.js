@@ -17,17 +17,26 @@ function dueIn({ dueAt, dueDay }) {
 /** What a parse gives Confirm: `{ title, forWhom, dueAt, dueDay, repeats }`, or null if it is not to be trusted. */
 export function fieldsOf(parse) {
   if (!(parse?.confidence >= MIN_CONFIDENCE) || isBlank(parse.title ?? '')) return null
-  return { title: parse.title, forWhom: parse.forWhom, ...dueIn(parse), repeats: parse.repeats === true }
+  return {
+    title: parse.title,
+    forWhom: parse.forWhom ?? null,
+    ...dueIn(parse),
+    repeats: parse.repeats === true,
+  }
 }
 
 /** The only way that a user's text leaves the phone. */
 export function createAiReading(store, { ai, clock, token }, onUnauthorized) {
   // Resolves to null on any failure.
-  async function ask(call, body) {
+  async function ask(call, body, writtenAt) {
     if (selectAiStatus(store.getState()) !== 'ready') return null
     const { now, settings } = store.dispatch(catchUpWithClock())
     const { locale } = clock.preferences()
-    const moment = { now: toIso(now), timezone: inZone(now, settings.timezone).zoneName, locale }
+    const moment = {
+      now: toIso(Math.min(now, writtenAt ?? now)),
+      timezone: inZone(now, settings.timezone).zoneName,
+      locale,
+    }
     try {
       return await ai[call]({ ...body, ...moment }, await token.read())
     } catch (error) {
@@ -37,8 +46,11 @@ export function createAiReading(store, { ai, clock, token }, onUnauthorized) {
   }
 
   return {
-    /** Resolves to the fields for Confirm, or to null where the user should set the details. */
-    interpret: async text => fieldsOf(await ask('parse', { text })),
+    /**
+     * Resolves to the fields for Confirm, or to null where the user should set the details.
+     * "Tomorrow" counts from `writtenAt` (ms), which for a restored draft can be days ago.
+     */
+    interpret: async (text, writtenAt) => fieldsOf(await ask('parse', { text }, writtenAt)),
 
     /** Resolves to an action for `changeCommitment`, which nothing applies yet; or to 'unclear' or 'failed'. */
     async readReply({ title, dueAt, dueDay }, text) {

@@ -1,5 +1,6 @@
 import { createAiReading } from './aiReading'
 import { openAccount } from './openAccount'
+import { loadPhoneReader } from './phoneReader'
 
 const ignore = () => {}
 
@@ -32,6 +33,7 @@ export function createSession(services) {
     const account = {
       ...opened,
       ...createAiReading(opened.store, services, () => expire(account)),
+      loadPhoneReader: () => loadPhoneReader(services),
       signIn,
       system: services.system,
       signOut: () => signOut(account),

@@ -1,70 +1,72 @@
-import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { isSameDue } from '../domain/due'
+import { leadFor } from '../domain/lead'
 import { isBlank, MAX_LENGTH } from '../domain/text'
+import { space } from '../theme/tokens'
 import Button from './Button'
-import DuePicker from './DuePicker'
 import Field, { isTooLong } from './Field'
 import FormScroll from './FormScroll'
-import Heading from './Heading'
-import LeadPicker from './LeadPicker'
+import LeadField from './LeadField'
 import { useDueProblem } from './useDueProblem'
+import WhoForField from './WhoForField'
 
-/** Title, who for, due time and lead, for Confirm and Edit. */
+/** Whether two sets of the form's fields differ in anything that the user can see. */
+export const haveChanged = (fields, first) =>
+  fields.title.trim() !== first.title.trim() ||
+  fields.forWhom.trim() !== first.forWhom.trim() ||
+  leadFor(fields.due, fields.leadMin) !== leadFor(first.due, first.leadMin) ||
+  (fields.due && first.due ? !isSameDue(fields.due, first.due) : fields.due !== first.due)
+
+/**
+ * Title, who for, due and lead, over buttons that stay in view. `onChange` gets the fields that changed.
+ * The screen draws the due, above the words or below them, given `{ value, problem, onChange, onUseTomorrow }`.
+ */
 export default function CommitmentForm(props) {
-  const { fields, movedFrom, watch, format, saveLabel, onChange, onSave, header, children } = props
+  const { fields, lead, knownProblem, saveLabel, onChange, onSave, renderAbove, renderBelow, children } =
+    props
   const { t } = useTranslation()
   const { title, forWhom, due, leadMin } = fields
-  const [hasTried, setHasTried] = useState(false)
-  const titleInput = useRef(null)
-  const whomInput = useRef(null)
-  const set = name => value => onChange({ ...fields, [name]: value })
+  const set = name => value => onChange({ [name]: value })
 
-  const { problem, submit } = useDueProblem(due, chosen => {
-    setHasTried(true)
-    onChange({ ...fields, due: chosen })
-    // Focusing brings the field and its error into view.
-    if (isBlank(title) || isTooLong(title, MAX_LENGTH.title)) return titleInput.current.focus()
-    if (isTooLong(forWhom, MAX_LENGTH.forWhom)) return whomInput.current.focus()
-    return onSave({ ...fields, due: chosen })
-  })
+  function save(chosen) {
+    if (chosen !== due) onChange({ due: chosen })
+    const areWordsRefused =
+      isBlank(title) || isTooLong(title, MAX_LENGTH.title) || isTooLong(forWhom, MAX_LENGTH.forWhom)
+    return areWordsRefused ? null : onSave({ title, forWhom, leadMin, ...chosen })
+  }
+  const { problem, attempt, submit } = useDueProblem(due, save, knownProblem)
+  const picker = { value: due, problem, onChange: set('due'), onUseTomorrow: submit }
 
   return (
-    <FormScroll>
-      {header}
-      <Field
-        ref={titleInput}
-        label={t('form.title')}
-        value={title}
-        limit={MAX_LENGTH.title}
-        error={hasTried && isBlank(title) && t('form.titleMissing')}
-        onChangeText={set('title')}
-        ground='page'
-      />
-      <Field
-        ref={whomInput}
-        label={t('form.forWhom')}
-        value={forWhom}
-        limit={MAX_LENGTH.forWhom}
-        onChangeText={set('forWhom')}
-        autoCapitalize='none'
-        ground='page'
-      />
-      <DuePicker
-        value={due}
-        movedFrom={movedFrom}
-        problem={due ? problem : 'missing'}
-        leadMin={leadMin}
-        watch={watch}
-        format={format}
-        onChange={set('due')}
-        onUseTomorrow={submit}
-      />
-      <Heading variant='titleSmall'>{t('lead.label')}</Heading>
-      <LeadPicker label={t('lead.label')} value={leadMin} onChange={set('leadMin')} />
-      <Button mode='contained' onPress={() => submit(due)}>
-        {saveLabel}
-      </Button>
-      {children}
-    </FormScroll>
+    <>
+      <FormScroll style={styles.form}>
+        {renderAbove?.(picker)}
+        <Field
+          label={t('form.title')}
+          value={title}
+          limit={MAX_LENGTH.title}
+          error={attempt > 0 && isBlank(title) && t('form.titleMissing')}
+          attempt={attempt}
+          onChangeText={set('title')}
+          wraps
+          ground='page'
+        />
+        <WhoForField value={forWhom} attempt={attempt} onChangeText={set('forWhom')} ground='page' />
+        {renderBelow?.(picker)}
+        <LeadField due={due} value={leadMin} description={lead} onChange={set('leadMin')} />
+      </FormScroll>
+      <View style={styles.buttons}>
+        <Button mode='contained' onPress={() => submit(due)}>
+          {saveLabel}
+        </Button>
+        {children}
+      </View>
+    </>
   )
 }
+
+const styles = StyleSheet.create({
+  form: { gap: space.m },
+  buttons: { padding: space.l, paddingTop: space.s, gap: space.xs },
+})

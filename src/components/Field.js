@@ -1,21 +1,44 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TextInput, useTheme } from 'react-native-paper'
 import { lengthOf } from 'commitment-reader/wording'
 import { radius, space, TOUCH_TARGET } from '../theme/tokens'
 import Hint from './Hint'
+import Reveal from './Reveal'
+
+export const TEXT_BOX_HEIGHT = 80
+
+// `blurOnSubmit` is the browser's name for the same.
+const WRAPPING = {
+  multiline: true,
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+  blurOnSubmit: true,
+}
 
 export const isTooLong = (text, limit) => lengthOf(text.trim()) > limit
 
-/** A labelled input with its error beneath. Text past `limit` is kept and refused, never cut off. */
-export default function Field({ label, value, error, limit, trailing, ground = 'surface', ...props }) {
+/**
+ * A labelled input with its error beneath. Text past `limit` is kept and refused, never cut off.
+ * `wraps` is for one long line, and `multiline` for a box of text. Each new `attempt` to save brings an error into view.
+ */
+export default function Field(props) {
+  const { label, value, error, limit, trailing, ground = 'surface', ...rest } = props
+  const { wraps, attempt, minHeight = TEXT_BOX_HEIGHT, onFocus, onBlur, ...input } = rest
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const problem = isTooLong(value, limit)
-    ? t('common.tooLong', { length: lengthOf(value.trim()), max: limit })
-    : error
+  const [isFocused, setIsFocused] = useState(false)
+  const isOverLimit = isTooLong(value, limit)
+  const problem = isOverLimit ? t('common.tooLong', { length: lengthOf(value.trim()), max: limit }) : error
+
+  const follow = (hasFocus, then) => event => {
+    setIsFocused(hasFocus)
+    then?.(event)
+  }
+
   return (
-    <View style={styles.field}>
+    <Reveal cue={problem ? `${attempt} ${isOverLimit || error}` : isFocused} style={styles.field}>
       <View>
         <TextInput
           mode='outlined'
@@ -26,20 +49,29 @@ export default function Field({ label, value, error, limit, trailing, ground = '
           error={Boolean(problem)}
           outlineStyle={styles.outline}
           style={{ backgroundColor: colors[ground] }}
-          contentStyle={[props.multiline && styles.multiline, trailing && styles.beforeTrailing]}
-          {...props}
+          contentStyle={[
+            wraps && styles.growing,
+            input.multiline && [styles.growing, styles.box, { minHeight }],
+            trailing && styles.beforeTrailing,
+          ]}
+          onFocus={follow(true, onFocus)}
+          onBlur={follow(false, onBlur)}
+          {...(wraps && WRAPPING)}
+          {...input}
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       <Hint isError>{problem}</Hint>
-    </View>
+    </Reveal>
   )
 }
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   outline: { borderRadius: radius.chip },
-  multiline: { minHeight: 80, maxHeight: 160 },
+  // A phone's field grows with its text by itself, and ignores this.
+  growing: { fieldSizing: 'content' },
+  box: { maxHeight: 2 * TEXT_BOX_HEIGHT },
   beforeTrailing: { paddingRight: TOUCH_TARGET + space.xs },
   trailing: { position: 'absolute', right: space.xs, bottom: 1 },
 })

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native'
-import { leadsFor } from '../domain/lead'
+import { leadFor, leadsFor } from '../domain/lead'
 import { capitalised, leadOf } from '../i18n/phrases'
 import ChoiceGroup from './ChoiceGroup'
 
-export default function LeadPicker(props) {
-  const options = leadsFor(null).map(value => ({ value, label: capitalised(leadOf(value)) }))
-  return <ChoiceGroup options={options} choiceStyle={styles.half} {...props} />
+/** The leads on offer for a `due`, or with none those for a time. */
+export default function LeadPicker({ due, value, ...props }) {
+  const options = leadsFor(due).map(lead => ({ value: lead, label: capitalised(leadOf(lead, due)) }))
+  return <ChoiceGroup options={options} value={leadFor(due, value)} choiceStyle={styles.half} {...props} />
 }
 
 const styles = StyleSheet.create({ half: { flexBasis: '45%' } })

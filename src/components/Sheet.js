@@ -6,6 +6,7 @@ import { radius, space } from '../theme/tokens'
 import Heading from './Heading'
 import IconButton from './IconButton'
 import { KeyboardAvoidingView } from './keyboard'
+import { RevealingScroll } from './Reveal'
 
 /** A bottom sheet that rides on the keyboard. `footer` stays in view while the rest scrolls. */
 export default function Sheet({ title, onClose, footer, children }) {
@@ -43,9 +44,17 @@ export default function Sheet({ title, onClose, footer, children }) {
             onPress={onClose}
           />
         </View>
-        <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <RevealingScroll>
+          {scroll => (
+            <ScrollView
+              keyboardShouldPersistTaps='handled'
+              contentContainerStyle={styles.content}
+              {...scroll}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </RevealingScroll>
         <View style={styles.footer}>{footer}</View>
       </View>
     </KeyboardAvoidingView>
@@ -62,6 +71,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingTop: space.s,
   },
-  content: { paddingHorizontal: space.l, paddingBottom: space.l, gap: space.m },
-  footer: { paddingHorizontal: space.l, gap: space.xs },
+  content: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.s },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s, gap: space.xs },
 })

@@ -1,5 +1,5 @@
-import { dueAtTime } from './due'
-import { atTimeOfDay, HOUR, inZone, timeOfDayOf, toIso, toMs } from './time'
+import { dueAtTime, dueOnDay } from './due'
+import { atTimeOfDay, HOUR, inZone, timeOfDayOf, toMs } from './time'
 
 const MORNING = '09:00'
 
@@ -16,7 +16,7 @@ export function quickOptions({ now, zone, from }) {
     { key: 'tomorrow', due: tomorrowMorning(now, zone) },
     {
       key: 'nextWeek',
-      due: { dueAt: toIso(nextWeek.toMillis()), dueDay: from?.dueDay ? nextWeek.toISODate() : null },
+      due: from?.dueDay ? dueOnDay(nextWeek.toISODate(), now, zone) : dueAtTime(nextWeek.toMillis()),
     },
   ]
 }

@@ -1,14 +1,30 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { shallowEqual, useDispatch, useSelector } from 'react-redux'
-import CommitmentForm from '../components/CommitmentForm'
+import { StyleSheet } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+import CommitmentForm, { haveChanged } from '../components/CommitmentForm'
+import { describeLead, describeStandingLead } from '../components/describeLead'
+import DuePicker from '../components/DuePicker'
+import { isSameDue } from '../domain/due'
+import { leadFor } from '../domain/lead'
 import { isOpen } from '../domain/lifecycle'
+import { toMs } from '../domain/time'
 import { changeCommitment } from '../redux/commitmentThunks'
 import { selectFormat, selectWatch } from '../redux/selectors'
+import { space } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
 import { useDiscardGuard } from './shared/useDiscardGuard'
 import { useOnlyWhileOpen } from './shared/useOnlyWhileOpen'
 import { withCommitment } from './shared/withCommitment'
+
+function describeEditedLead(commitment, { due, leadMin }, watch, format) {
+  const isDueKept = Boolean(due) && isSameDue(due, commitment)
+  const lead = leadFor(due, leadMin)
+  const staysPut = isDueKept && (lead === commitment.leadMin || toMs(commitment.dueAt) <= watch.now)
+  return staysPut && isOpen(commitment)
+    ? describeStandingLead(commitment, lead, watch, format)
+    : describeLead(isDueKept ? commitment : due, leadMin, watch, format)
+}
 
 function EditScreen({ commitment, navigation }) {
   const { t } = useTranslation()
@@ -22,11 +38,11 @@ function EditScreen({ commitment, navigation }) {
   const [edits, setEdits] = useState({})
   const fields = { ...saved, ...edits }
   const leave = () => navigation.goBack()
-  const { question, unasked } = useDiscardGuard(isOpen(commitment) && !shallowEqual(fields, saved))
+  const { question, unasked } = useDiscardGuard(isOpen(commitment) && haveChanged(fields, saved))
   useOnlyWhileOpen(commitment)
 
   function save(chosen) {
-    const outcome = dispatch(changeCommitment(id, { type: 'edit', ...chosen, ...chosen.due }))
+    const outcome = dispatch(changeCommitment(id, { type: 'edit', ...chosen }))
     if (outcome === 'changed' || outcome === 'unchanged') unasked(leave)
     return outcome
   }
@@ -35,14 +51,11 @@ function EditScreen({ commitment, navigation }) {
     <AccountPage title={t('edit.title')} onBack={leave}>
       <CommitmentForm
         fields={fields}
-        movedFrom={due}
-        watch={watch}
-        format={format}
+        lead={describeEditedLead(commitment, fields, watch, format)}
         saveLabel={t('common.save')}
-        onChange={next =>
-          setEdits(Object.fromEntries(Object.entries(next).filter(([name, value]) => value !== saved[name])))
-        }
+        onChange={changes => setEdits(earlier => ({ ...earlier, ...changes }))}
         onSave={save}
+        renderBelow={picker => <DuePicker movedFrom={due} format={format} style={styles.due} {...picker} />}
       />
       {question}
     </AccountPage>
@@ -50,3 +63,5 @@ function EditScreen({ commitment, navigation }) {
 }
 
 export default withCommitment(EditScreen)
+
+const styles = StyleSheet.create({ due: { marginTop: space.s, marginBottom: -space.s } })

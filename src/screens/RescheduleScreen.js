@@ -2,11 +2,13 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import Button from '../components/Button'
+import { describeLead } from '../components/describeLead'
 import DuePicker from '../components/DuePicker'
 import Hint from '../components/Hint'
+import Reveal from '../components/Reveal'
 import Sheet from '../components/Sheet'
 import { useDueProblem } from '../components/useDueProblem'
-import { dueOf, isAhead } from '../domain/due'
+import { dueOf, isAhead, isSameDue } from '../domain/due'
 import { dotted } from '../i18n/phrases'
 import { changeCommitment } from '../redux/commitmentThunks'
 import { selectPendingAnswer } from '../redux/PendingAnswerSlice'
@@ -32,6 +34,8 @@ function RescheduleScreen({ commitment, navigation }) {
     return outcome
   })
 
+  const { note } = due && !isSameDue(due, commitment) ? describeLead(due, leadMin, watch, format) : {}
+
   const footer = (
     <Button mode='contained' onPress={() => submit(due)}>
       {t('common.save')}
@@ -45,13 +49,14 @@ function RescheduleScreen({ commitment, navigation }) {
         value={due}
         movedFrom={commitment}
         problem={problem}
-        leadMin={leadMin}
-        watch={watch}
         format={format}
         onChange={setDue}
         onQuickOption={submit}
         onUseTomorrow={submit}
       />
+      <Reveal cue={note}>
+        <Hint>{note}</Hint>
+      </Reveal>
     </Sheet>
   )
 }

@@ -27,6 +27,7 @@ export function createDevice() {
     files: createFiles(),
     install: createInstall(),
     keyValue,
+    loadReader: jest.fn(async () => require('commitment-reader')),
     platformSignIn: { available: async () => null },
     system: {
       share: jest.fn(async () => null),

@@ -1,11 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { Keyboard } from 'react-native'
 import { atTimeOfDay, timeOfDayOf } from '../../domain/time'
+import FieldButton from '../FieldButton'
+import { closedField } from './closedField'
 import { nextFullHour } from './nextFullHour'
-import Opener from './Opener'
 
 /** Android asks for the day and the time in two dialogs. Backing out of either changes nothing. */
-export default function MomentField({ label, mode = 'datetime', value, format, onChange }) {
+export default function MomentField({ label, mode = 'datetime', value, format, isError, onChange }) {
   const start = value ?? nextFullHour(format)
 
   const ask = (step, then) =>
@@ -22,8 +23,8 @@ export default function MomentField({ label, mode = 'datetime', value, format, o
   function open() {
     Keyboard.dismiss()
     if (mode === 'time') askTime(start)
-    else ask('date', askTime)
+    else ask('date', mode === 'date' ? onChange : askTime)
   }
 
-  return <Opener label={label} mode={mode} value={value} format={format} onPress={open} />
+  return <FieldButton label={label} isError={isError} onPress={open} {...closedField(mode, value, format)} />
 }

@@ -1,36 +1,38 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
 import { useState } from 'react'
-import { Keyboard, View } from 'react-native'
+import { Keyboard } from 'react-native'
 import { useTheme } from 'react-native-paper'
+import FieldButton from '../FieldButton'
+import Reveal from '../Reveal'
+import { closedField } from './closedField'
 import { nextFullHour } from './nextFullHour'
-import Opener from './Opener'
 
 /**
- * A date and time, or with `mode='time'` a time of day. `value` is a Luxon DateTime or null.
+ * A date and time, or by its `mode` a 'date' or a 'time' alone. `value` is a Luxon DateTime or null.
  * This is the iOS version, whose wheels open in place.
  */
-export default function MomentField({ label, mode = 'datetime', value, format, onChange }) {
+export default function MomentField({ label, mode = 'datetime', value, format, isError, onChange }) {
   const { dark } = useTheme()
-  const [isOpen, setIsOpen] = useState(false)
+  const [isAsked, setIsAsked] = useState(false)
+  const isOpen = isAsked && Boolean(value)
 
   function toggle() {
     Keyboard.dismiss()
     // The wheels report nothing until they are turned, so what they show at first has to be the value.
     if (!value) onChange(nextFullHour(format))
-    setIsOpen(!isOpen || !value)
+    setIsAsked(!isOpen)
   }
 
   return (
-    <View>
-      <Opener
+    <Reveal cue={isOpen}>
+      <FieldButton
         label={label}
-        mode={mode}
-        value={value}
-        format={format}
+        isError={isError}
+        isOpen={isOpen}
         onPress={toggle}
-        aria-expanded={isOpen}
+        {...closedField(mode, value, format)}
       />
-      {isOpen && value && (
+      {isOpen && (
         <DateTimePicker
           testID='wheels'
           mode={mode}
@@ -40,6 +42,6 @@ export default function MomentField({ label, mode = 'datetime', value, format, o
           onValueChange={(event, date) => onChange(format.local(date.getTime()).startOf('minute'))}
         />
       )}
-    </View>
+    </Reveal>
   )
 }

@@ -2,18 +2,27 @@ import { DateTime } from 'luxon'
 import { useState } from 'react'
 import { useTheme } from 'react-native-paper'
 import { dotted } from '../../i18n/phrases'
-import { font, radius, space } from '../../theme/tokens'
+import { font, space } from '../../theme/tokens'
+import Outlined, { FieldValue } from '../Outlined'
+import { closedField } from './closedField'
 
 const INPUTS = {
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm", max: '9999-12-31T23:59' },
+  date: { type: 'date', pattern: 'yyyy-MM-dd', max: '9999-12-31' },
   time: { type: 'time', pattern: 'HH:mm' },
 }
 
-/** The browser's own picker. A half-typed value is reported as null. */
-export default function MomentField({ label, mode = 'datetime', value, format, onChange }) {
+/**
+ * The browser's own picker. A half-typed value is reported as null.
+ * It has no weekday and orders day and month by its own language, so the app's words stand in for it until it has
+ * the focus, and then move to the label.
+ */
+export default function MomentField({ label, mode = 'datetime', value, format, isError, onChange }) {
   const { colors, dark, fonts } = useTheme()
+  const [isFocused, setIsFocused] = useState(false)
   const [isIncomplete, setIsIncomplete] = useState(false)
   const { type, pattern, max } = INPUTS[mode]
+  const closed = closedField(mode, value, format)
 
   function read({ target }) {
     const typed = DateTime.fromISO(target.value, { zone: format.zone, locale: 'en-US' })
@@ -21,21 +30,21 @@ export default function MomentField({ label, mode = 'datetime', value, format, o
     onChange(typed.isValid ? typed : null)
   }
 
-  const frame = {
-    display: 'flex',
-    flexDirection: 'column',
-    padding: `${space.s}px ${space.l}px ${space.xs}px`,
-    border: `1px solid ${colors.outline}`,
-    borderRadius: radius.chip,
-    color: colors.onSurfaceVariant,
-    font: `${fonts.bodySmall.fontSize}px ${font.regular}`,
+  function leave() {
+    setIsFocused(false)
+    setIsIncomplete(false)
   }
+
   const input = {
-    minWidth: 0,
-    minHeight: space.xxl,
-    padding: 0,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    boxSizing: 'border-box',
+    padding: `0 ${space.l}px`,
     border: 0,
+    outline: 'none',
     background: 'none',
+    opacity: isFocused ? 1 : 0,
     color: colors.onSurface,
     colorScheme: dark ? 'dark' : 'light',
     font: `${fonts.bodyLarge.fontSize}px ${font.regular}`,
@@ -43,18 +52,23 @@ export default function MomentField({ label, mode = 'datetime', value, format, o
   // A time of day has no empty state, so its last whole value must not be put back while it is being typed.
   const text = !value || (isIncomplete && mode === 'time') ? '' : value.toFormat(pattern)
   return (
-    <label style={frame}>
-      {/* The browser's field shows no weekday, and orders day and month by its own language. */}
-      {dotted(label, mode === 'datetime' && value && format.exact(value.toMillis()))}
+    <Outlined
+      label={dotted(label, isFocused && value && mode !== 'time' && closed.text)}
+      isError={isError}
+      isActive={isFocused}
+    >
+      <FieldValue aria-hidden style={{ opacity: isFocused ? 0 : 1 }} {...closed} />
       <input
         aria-label={label}
+        aria-invalid={isError}
         type={type}
         max={max}
         style={input}
         value={text}
         onChange={read}
-        onBlur={() => setIsIncomplete(false)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={leave}
       />
-    </label>
+    </Outlined>
   )
 }

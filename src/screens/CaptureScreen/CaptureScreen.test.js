@@ -1,7 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { iso } from '../testing/builders'
-import { add, doubleTap, field, happens, misses, pick, sees, tap, type, wait, write } from '../testing/person'
-import { openSignedIn } from '../testing/renderApp'
+import { iso } from '../../testing/builders'
+import {
+  add,
+  doubleTap,
+  field,
+  happens,
+  misses,
+  pick,
+  sees,
+  tap,
+  type,
+  wait,
+  write,
+} from '../../testing/person'
+import { openSignedIn } from '../../testing/renderApp'
 
 const WORDS = 'What did you promise?'
 const FALLBACK = "Couldn't read that — set details yourself"
@@ -74,9 +86,10 @@ test('with no date the picker is required, and Edit text leads back to the words
   expect(field(WORDS)).toHaveDisplayValue('Call mum')
   await tap('Interpret')
   await pick('Due', '2027-01-08T12:00Z')
+  await tap(/^Check in/)
   await tap('1 hour before', 'radio')
   await tap('Edit text')
-  await tap('Keep editing')
+  await tap('Interpret')
   await doubleTap('Confirm')
   expect(app.commitments()).toMatchObject([{ source: 'ai', nextCheckinAt: iso('2027-01-08T11:00Z') }])
 })

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { isSameDue } from '../../domain/due'
+import { quickOptions, tomorrowMorning } from '../../domain/quickOptions'
+import { capitalised } from '../../i18n/phrases'
+import { space } from '../../theme/tokens'
+import Choice from '../Choice'
+import InlineButton from '../InlineButton'
+import MomentField from '../MomentField'
+import Reveal from '../Reveal'
+import DueProblem from './DueProblem'
+import { useDayOrTime } from './useDayOrTime'
+
+const QUICK = {
+  hour: { label: 'picker.quick.hour', wording: 'soon' },
+  tomorrow: { label: 'picker.quick.tomorrow', wording: 'exactDay' },
+  nextWeek: { label: 'picker.quick.nextWeek', wording: 'exact' },
+}
+
+/**
+ * The quick options and the picker for a time or a whole day. `value` and `movedFrom` are dues, and `problem` is
+ * from useDueProblem.
+ */
+export default function DuePicker(props) {
+  const { value, movedFrom, problem, format, onChange, onQuickOption = onChange, onUseTomorrow } = props
+  const { t } = useTranslation()
+  const { now, zone } = format
+  const { isDay, pick, toggle } = useDayOrTime({ value, movedFrom, format, onChange })
+
+  return (
+    <View style={[styles.picker, props.style]}>
+      <View style={styles.options}>
+        {quickOptions({ now, zone, from: movedFrom }).map(({ key, due }) => (
+          <Choice
+            key={key}
+            label={t(QUICK[key].label)}
+            caption={capitalised(format[QUICK[key].wording](due))}
+            isChosen={Boolean(value) && isSameDue(due, value)}
+            onPress={() => onQuickOption(due)}
+          />
+        ))}
+      </View>
+      <View>
+        <Reveal cue={problem} style={styles.field}>
+          <MomentField
+            label={t('picker.label')}
+            mode={isDay ? 'date' : 'datetime'}
+            value={value && format.local(value)}
+            format={format}
+            isError={Boolean(problem)}
+            onChange={pick}
+          />
+          <DueProblem kind={problem?.kind} onUseTomorrow={() => onUseTomorrow(tomorrowMorning(now, zone))} />
+        </Reveal>
+        <InlineButton
+          role='checkbox'
+          aria-checked={isDay}
+          icon={isDay ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          label={t('picker.anyTime')}
+          onPress={toggle}
+        />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: space.s },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  field: { gap: space.xs },
+})
