@@ -32,6 +32,8 @@ const zones = [
 const NOT_IN_HERMES = [
   ...['toSorted', 'toRelative', 'toRelativeCalendar'].map(property => ({ property })),
   ...['Object', 'Map'].map(object => ({ object, property: 'groupBy' })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'RegExp', property: 'escape' },
   ...[
     'Segmenter',
     'supportedValuesOf',
@@ -66,7 +68,10 @@ module.exports = defineConfig([
     files: ['App.js', 'src/**', 'reader/**'],
     ignores: [...TESTS, '**/*.web.js'],
     rules: {
-      'no-restricted-globals': ['error', { name: 'crypto', message: 'Hermes lacks it.' }],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Iterator'].map(name => ({ name, message: 'Hermes lacks it.' })),
+      ],
       'no-restricted-properties': ['error', ...NOT_IN_HERMES],
       'no-restricted-syntax': ['error', CLASS_NAME],
     },

@@ -1,22 +1,32 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 import Hint from '../../components/Hint'
 import { dotted, questionFor } from '../../i18n/phrases'
 import { selectSettings } from '../../redux/SettingsSlice'
+import { chooseSettings } from '../../redux/settingsThunks'
 import { radius, space } from '../../theme/tokens'
 
-function Sample({ label, body, buttons = [], isChosen }) {
+function Sample({ label, body, buttons = [], lockPreview }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
+  const dispatch = useDispatch()
+  const isChosen = useSelector(selectSettings).lockPreview === lockPreview
   const caption = dotted(label, isChosen && t('onboarding.sample.chosen'))
   const look = {
     backgroundColor: colors.surfaceVariant,
     borderColor: isChosen ? colors.accent : 'transparent',
   }
   return (
-    <View accessible role='img' aria-label={[caption, body, ...buttons].join(', ')} style={styles.sample}>
+    // A thumb can choose by the picture; a screen reader uses the switch.
+    <Pressable
+      tabIndex={-1}
+      onPress={() => dispatch(chooseSettings({ lockPreview }))}
+      role='img'
+      aria-label={[caption, body, ...buttons].join(', ')}
+      style={styles.sample}
+    >
       <Hint variant='labelMedium' style={isChosen && { color: colors.accent }}>
         {caption}
       </Hint>
@@ -31,22 +41,21 @@ function Sample({ label, body, buttons = [], isChosen }) {
           ))}
         </View>
       </View>
-    </View>
+    </Pressable>
   )
 }
 
 /** Pictures of a check-in without previews and with them. */
 export default function SampleNotifications() {
   const { t } = useTranslation()
-  const isShown = useSelector(selectSettings).lockPreview === 'full'
   return (
     <View style={styles.samples}>
-      <Sample label={t('onboarding.sample.off')} body={t('notification.hidden')} isChosen={!isShown} />
+      <Sample label={t('onboarding.sample.off')} body={t('notification.hidden')} lockPreview='hidden' />
       <Sample
         label={t('onboarding.sample.on')}
         body={questionFor(t('onboarding.sample.title'))}
         buttons={[t('answer.done'), t('answer.not_yet')]}
-        isChosen={isShown}
+        lockPreview='full'
       />
     </View>
   )

@@ -7,6 +7,7 @@ import SettingRow from '../../components/SettingRow'
 import { FREE_NOT_YET, FREE_OPEN } from '../../domain/limits'
 import { capitalised, leadOf } from '../../i18n/phrases'
 import { selectEntitlement, selectHasPro } from '../../redux/EntitlementSlice'
+import { selectNotifies } from '../../redux/NotificationsSlice'
 import { selectFormat } from '../../redux/selectors'
 import { selectSettings } from '../../redux/SettingsSlice'
 import { chooseSettings } from '../../redux/settingsThunks'
@@ -20,6 +21,7 @@ export default function SettingsScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const settings = useSelector(selectSettings)
+  const notifies = useSelector(selectNotifies)
   const hasPro = useSelector(selectHasPro)
   const { expiresAt } = useSelector(selectEntitlement)
   const format = useSelector(selectFormat)
@@ -40,7 +42,7 @@ export default function SettingsScreen({ navigation }) {
         <SettingRow
           icon='bell-outline'
           title={t('settings.notifications')}
-          help={t(settings.notificationsOn ? 'settings.notificationsHelp' : 'notification.inAppOnly')}
+          help={t(notifies ? 'settings.notificationsHelp' : 'notification.inAppOnly')}
           isOn={settings.notificationsOn}
           onToggle={notificationsOn => choose({ notificationsOn })}
         />
