@@ -27,7 +27,7 @@ test('a damaged record is told of, and costs no other', async () => {
   await app.restart(() =>
     rows.forEach((text, key) => rows.set(key, text.replaceAll('"Call mum"', '"Call mum'))),
   )
-  sees(/One record couldn't be read/, 'Send the proposal')
+  sees(/^1 commitment was lost/, 'Send the proposal')
 })
 
 test('a failed save is shown until it succeeds', async () => {

@@ -22,6 +22,9 @@ export const commitmentAdvanced = createAction('commitments/commitmentAdvanced')
 export const commitmentAnnotated = createAction('commitments/commitmentAnnotated')
 export const commitmentRestored = createAction('commitments/commitmentRestored')
 export const commitmentDeleted = createAction('commitments/commitmentDeleted')
+export const commitmentsImported = createAction('commitments/commitmentsImported')
+/** Its stored history proved to be damaged. */
+export const commitmentLost = createAction('commitments/commitmentLost')
 
 const adapter = createEntityAdapter()
 
@@ -53,6 +56,9 @@ export default function reducer(state = adapter.getInitialState(), { type, paylo
       return put(state, [payload.after])
     case timePassed.type:
       return put(state, payload.asked)
+    case commitmentsImported.type:
+      return put(state, payload)
+    case commitmentLost.type:
     case commitmentDeleted.type:
       return remove(state, payload)
     default:

@@ -9,32 +9,23 @@ import { createKeyValue } from '../testing/fakeKeyValue'
 import {
   done,
   launch,
+  launchDamaged,
   launchWith,
+  lossOf,
   PREFIX,
   relaunch,
+  secondLine,
   someCommitments,
   storedText,
+  withFields,
   withNotes,
   withFakeTimers,
 } from '../testing/storedApp'
 import { settingsChosen } from '../redux/SettingsSlice'
+import { NO_LOSS } from '../redux/StorageSlice'
 
 withFakeTimers()
 
-const damagedCount = app => app.getState().storage.damagedCount
-
-function launchDamaged({ rows }, name, damage) {
-  const keyValue = createKeyValue(rows)
-  keyValue.rows.set(PREFIX + name, damage(rows.get(PREFIX + name)))
-  return launch(keyValue)
-}
-
-const secondLine = damage => page =>
-  page
-    .split('\n')
-    .map((line, index) => (index === 1 ? damage(line) : line))
-    .join('\n')
-const withFields = fields => text => JSON.stringify({ ...JSON.parse(text), ...fields })
 const withEvent = fields => line =>
   withFields({ events: [{ ...JSON.parse(line).events[0], ...fields }] })(line)
 
@@ -58,11 +49,13 @@ describe('a damaged commitment', () => {
   ])('is set aside once and costs no other: %s', async (_, damage) => {
     const app = await launchDamaged((await launchWith(all)).keyValue, 'page:1', secondLine(damage))
     const line = storedText(app.keyValue, 'page').split('\n')[1]
-    expect([app.all(), damagedCount(app)]).toEqual([[all[0], all[2]], 1])
+    expect([app.all(), lossOf(app)]).toEqual([[all[0], all[2]], { lost: 1 }])
     await app.flush()
     expect(storedText(app.keyValue, 'damaged')).toBe(line)
     const next = await relaunch(app.keyValue)
-    expect([next.all(), damagedCount(next)]).toEqual([[all[0], all[2]], 0])
+    await next.flush()
+    expect([next.all(), lossOf(next)]).toEqual([[all[0], all[2]], { lost: 1 }])
+    expect(storedText(next.keyValue, 'damaged')).toBe(line)
   })
 
   test.each([0, 1, 2])('is not lost if writes stop after %i', async writesLeft => {
@@ -110,7 +103,7 @@ describe('a damaged commitment', () => {
         return JSON.stringify(record)
       }
       const app = await launchDamaged(keyValue, 'page:1', secondLine(damage))
-      expect(app.all().length + damagedCount(app)).toBe(3)
+      expect(app.all().length + (lossOf(app).lost ?? 0)).toBe(3)
       planNotifications(app.all().filter(isOpen), later.settings, later.now)
       for (const one of app.all())
         timelineRows(advance(catchUp(one, {}, later), { type: 'not_yet' }, later), later)
@@ -128,17 +121,16 @@ test.each([
   const keyValue = createKeyValue((await launchWith(all)).keyValue.rows)
   keyValue.unreadable.add(PREFIX + name)
   const app = await launch(keyValue)
-  expect([app.all().length, damagedCount(app)]).toEqual([shown, 1])
+  expect([app.all().length, lossOf(app)]).toEqual([shown, { unread: 32 - shown }])
 
   const changed = done(app.all().at(-1))
   const added = aCommitment()
   app.put(changed)
   app.put(added)
   await app.flush()
-  expect((await relaunch(keyValue)).all()).toEqual([
-    ...all.map(one => (one.id === changed.id ? changed : one)),
-    added,
-  ])
+  const next = await relaunch(keyValue)
+  expect(lossOf(next)).toEqual({})
+  expect(next.all()).toEqual([...all.map(one => (one.id === changed.id ? changed : one)), added])
 })
 
 describe('other damaged rows', () => {
@@ -172,7 +164,7 @@ describe('other damaged rows', () => {
   ])('settings fall back to the private defaults: %s', async (_, damage, expected) => {
     const app = await launchWithDamaged('settings', damage)
     expect(app.getState().settings).toMatchObject(expected)
-    expect(damagedCount(app)).toBe(1)
+    expect(lossOf(app)).toEqual({ reset: 'settings' })
   })
 
   test.each([
@@ -185,7 +177,7 @@ describe('other damaged rows', () => {
       settings: chosen,
       entitlement: { isPro: false },
       notifications: { scheduled: [] },
-      storage: { damagedCount: 0 },
+      storage: { loss: NO_LOSS },
     })
   })
 })

@@ -1,11 +1,15 @@
-import { createEngine } from './engine'
+import { openEngine } from './engine'
 import { shareExport } from './exportFile'
 import { MIGRATIONS } from './migrations'
 
 /** Exports an account's data that is not open, and writes no row. Rejects as `shareExport` does. */
 export const exportStored = ({ keyPrefix, userId }, services) =>
   shareExport(async () => {
-    const engine = createEngine({ keyValue: services.keyValue, keyPrefix, userId, migrations: MIGRATIONS })
-    const { commitments } = await engine.read()
-    return { commitments, damaged: await engine.readDamaged() }
+    const engine = await openEngine({
+      keyValue: services.keyValue,
+      keyPrefix,
+      userId,
+      migrations: MIGRATIONS,
+    })
+    return { commitments: engine.state.commitments, damaged: await engine.readDamaged() }
   }, services)

@@ -4,6 +4,7 @@ import {
   done,
   launch,
   launchWith,
+  lossOf,
   relaunch,
   someCommitments,
   storedText,
@@ -61,7 +62,7 @@ async function live(steps) {
     const isSaved = await app.flush()
     for (const moment of moments) {
       const found = await relaunch(moment)
-      expect(found.getState().storage.damagedCount).toBe(0)
+      expect(lossOf(found)).toEqual({})
       for (const { id } of firsts) expect(allowed.map(one => one[id])).toContainEqual(entitiesOf(found)[id])
     }
 

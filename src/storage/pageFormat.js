@@ -1,5 +1,5 @@
 import { parseJson } from './records'
-import { MAX_ROW_LENGTH } from './rows'
+import { MAX_ROW_LENGTH, MIN_FILE_LENGTH } from './rows'
 import { isCommitment } from './shapes/commitment'
 
 /*
@@ -10,11 +10,7 @@ where that is too long, a JSON list of the names of the part rows that hold it.
 export const PAGE_SIZE = 16
 export const MAX_LINE_LENGTH = Math.floor(MAX_ROW_LENGTH / PAGE_SIZE) - 1
 
-// iOS keeps a value of up to 1,024 characters in a shared manifest. When a longer one shrinks to that,
-// it deletes the value's file before it saves the manifest, and a kill in between would lose the page.
-const MIN_PAGE_LENGTH = 1025
-
-export const joinPage = lines => (lines.length > 0 ? lines.join('\n').padEnd(MIN_PAGE_LENGTH) : null)
+export const joinPage = lines => lines.join('\n').padEnd(MIN_FILE_LENGTH)
 export const splitPage = text => text.trimEnd().split('\n')
 
 export const lineFor = partNames => JSON.stringify(partNames)

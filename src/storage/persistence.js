@@ -1,8 +1,9 @@
 import { persistReducer, persistStore } from 'redux-persist'
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2'
-import { createEngine, STORED_SLICES } from './engine'
+import { openEngine, refusal, STORED_SLICES } from './engine'
 import { MIGRATIONS } from './migrations'
 import { createSaver } from './saver'
+import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { selectStorage, writeEnded } from '../redux/StorageSlice'
 
 /**
@@ -10,8 +11,7 @@ import { selectStorage, writeEnded } from '../redux/StorageSlice'
  * redux-persist notices changes and rehydrates; the engine turns state into rows and back.
  */
 export function createPersistence({ keyValue, keyPrefix, userId, migrations = MIGRATIONS }) {
-  const engine = createEngine({ keyValue, keyPrefix, userId, migrations })
-  let stored, persistor, saver, closing
+  let stored, persistor, saver, closing, readDamaged
 
   const config = {
     key: 'account',
@@ -26,9 +26,12 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
   /** Rejects with an error whose `kind` is 'newer' or 'unreadable'. */
   async function load(store) {
     // redux-persist saves the initial state over a read that fails, so it starts only after a good one.
-    stored = await engine.read()
-    const isEmpty = !stored.settings && stored.commitments.ids.length === 0
-    if (closing) return { isEmpty }
+    const engine = await openEngine({ keyValue, keyPrefix, userId, migrations })
+    // The defaults would be saved over the user's choices.
+    if (!engine.areSettingsReadable) throw refusal(new Error('The settings cannot be read'))
+    if (closing) return { isEmpty: engine.isEmpty }
+    stored = engine.state
+    readDamaged = engine.readDamaged
     saver = createSaver(engine.write, isSaved => {
       if (selectStorage(store.getState()).writeFailed === isSaved) store.dispatch(writeEnded(isSaved))
     })
@@ -36,8 +39,9 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
       persistor = persistStore(store, null, resolve)
     })
     // Or a deleted commitment would stay in memory.
-    stored = null
-    return { isEmpty }
+    stored = engine.state = null
+    engine.strayIds.forEach(id => store.dispatch(commitmentDeleted(id)))
+    return { isEmpty: engine.isEmpty }
   }
 
   /** Saves now, and resolves to whether everything is saved. */
@@ -59,7 +63,7 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
     wrap: reducer => persistReducer(config, reducer),
     load,
     flush,
-    readDamaged: engine.readDamaged,
+    readDamaged: () => readDamaged(),
     close: () => (closing ??= finish()),
   }
 }

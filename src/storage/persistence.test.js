@@ -5,6 +5,7 @@ import {
   done,
   launch,
   launchWith,
+  lossOf,
   PREFIX,
   relaunch,
   someCommitments,
@@ -67,7 +68,7 @@ describe('saving', () => {
     await app.close()
     expect(writes.filter(key => !key.startsWith(PREFIX))).toEqual([])
     expect([...app.keyValue.rows]).toEqual(expect.arrayContaining(theirs))
-    expect(selectStorage((await launch(app.keyValue)).getState()).damagedCount).toBe(0)
+    expect(lossOf(await launch(app.keyValue))).toEqual({})
   })
 
   test('commitments belong to the user who opens them', async () => {

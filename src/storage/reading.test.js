@@ -5,6 +5,7 @@ import {
   done,
   launch,
   launchWith,
+  lossOf,
   PREFIX,
   relaunch,
   someCommitments,
@@ -39,11 +40,23 @@ test('a failed read writes nothing, and the next try finds everything', async ()
   expect((await launch(keyValue)).all()).toEqual(all)
 })
 
-test.each(['version', 'settings', 'page:1 page:2'])('unreadable rows (%s) fail the read', async names => {
+test.each(['settings', 'page:1 page:2'])('unreadable rows (%s) fail the read', async names => {
   const keyValue = await saved()
   keyValue.unreadable = new Set(names.split(' ').map(name => PREFIX + name))
   await expectRefusal(keyValue, 'unreadable')
 })
+
+test.each(['version', 'ledger', 'entitlement', 'notifications'])(
+  'an unreadable %s row is rebuilt',
+  async name => {
+    const keyValue = await saved()
+    keyValue.unreadable.add(PREFIX + name)
+    const writes = watchWrites(keyValue)
+    const app = await launch(keyValue)
+    expect([app.all(), lossOf(app), await app.flush()]).toEqual([all, {}, true])
+    expect(writes).toContain(PREFIX + name)
+  },
+)
 
 test('a slow read is waited for', async () => {
   const keyValue = await saved()
@@ -70,6 +83,12 @@ describe('data from a newer version', () => {
   test('is refused even with its version row damaged', async () => {
     const keyValue = await afterNextRelease()
     keyValue.rows.set(`${PREFIX}version`, '\0')
+    await expectRefusal(keyValue, 'newer')
+  })
+
+  test('is refused even with its version row unreadable', async () => {
+    const keyValue = await afterNextRelease()
+    keyValue.unreadable.add(`${PREFIX}version`)
     await expectRefusal(keyValue, 'newer')
   })
 

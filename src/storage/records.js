@@ -8,6 +8,19 @@ export function parseJson(text) {
 
 const isVersion = value => Number.isInteger(value) && value >= 1
 
+// A record that was damaged before is only that. A sound one that a step breaks stops the load, to keep it whole.
+function migrate(steps, kind, old, isSound) {
+  try {
+    const migrated = steps.reduce((value, step) => (step[kind] ? step[kind](value) : value), old)
+    if (!isSound(migrated)) throw new Error(`The migration of a ${kind} record failed`)
+    return migrated
+  } catch (error) {
+    const wasSound = steps[0].wasSound?.[kind] ?? isSound
+    if (wasSound(old)) throw error
+    return undefined
+  }
+}
+
 /**
  * Turns values into stored records and back, given the text of the version row.
  * Each record carries its own version as `v`, so a migration needs no write that a kill could leave half done.
@@ -27,7 +40,7 @@ export function createRecords(versionRow, migrations) {
   return {
     version,
     isVersionKnown,
-    encode: value => JSON.stringify({ v: version, ...value }),
+    encode: (value, replacer) => JSON.stringify({ v: version, ...value }, replacer),
 
     /** The value in the current format, or undefined if it is damaged. Throws if it must not be opened. */
     decode(kind, text, isSound) {
@@ -36,12 +49,7 @@ export function createRecords(versionRow, migrations) {
       // The version row is written before any record of that version, so against a sound one `v` is wrong.
       if (!isVersionKnown) refuseNewer(v)
       if (v >= version) return v === version && isSound(value) ? value : undefined
-
-      const migrated = migrations
-        .slice(v - 1)
-        .reduce((old, step) => (step[kind] ? step[kind](old) : old), value)
-      if (!isSound(migrated)) throw new Error(`The migration of a ${kind} record from format ${v} failed`)
-      return migrated
+      return migrate(migrations.slice(v - 1), kind, value, isSound)
     },
   }
 }

@@ -1,6 +1,10 @@
 // A UTF-16 unit takes at most 3 bytes of UTF-8, so a row of this length stays under 1 MB.
 export const MAX_ROW_LENGTH = 330_000
 
+// iOS keeps a value of up to 1,024 characters in a shared manifest. When a longer one shrinks to that,
+// it deletes the value's file before it saves the manifest, and a kill in between would lose the row.
+export const MIN_FILE_LENGTH = 1025
+
 const endsInsideEmoji = text => /[\ud800-\udbff]/.test(text.at(-1))
 
 /** The text in pieces that each fit a row. Half an emoji would not survive being stored as UTF-8. */
@@ -41,13 +45,14 @@ export function openRows(keyValue, keyPrefix) {
       return new Map(pairs.map(([key, text]) => [nameOf(key), text]))
     },
 
-    /** Applies a Map from name to text, or to null for removal. Removals go first, to make room. */
-    async write(changes) {
-      const pairs = [...changes].map(([name, text]) => [keyOf(name), text])
-      const removed = pairs.filter(([, text]) => text === null).map(([key]) => key)
-      const written = pairs.filter(([, text]) => text !== null)
-      if (removed.length > 0) await keyValue.multiRemove(removed)
-      if (written.length > 0) await keyValue.multiSet(written)
-    },
+    set: (name, text) => keyValue.setItem(keyOf(name), text),
+    remove: names => keyValue.multiRemove(names.map(keyOf)),
   }
 }
+
+/** For a write whose failure must not hold up the next. */
+export const succeeds = write =>
+  write().then(
+    () => true,
+    () => false,
+  )

@@ -2,7 +2,7 @@ const FIRST_RETRY_MS = 1000
 const LAST_RETRY_MS = 30_000
 
 /**
- * Calls `write` with the latest state, never twice at once, and again after a failure until it succeeds.
+ * Calls `write` with the latest state, never twice at once, and again until it resolves to true.
  * `report` hears whether each attempt saved.
  */
 export function createSaver(write, report) {
@@ -14,15 +14,10 @@ export function createSaver(write, report) {
   async function attempt() {
     queued = null
     clearTimeout(retryTimer)
-    try {
-      if (latest) await write(latest)
-      retryMs = FIRST_RETRY_MS
-      return true
-    } catch {
-      if (!isStopped) retryTimer = setTimeout(flush, retryMs)
-      retryMs = Math.min(retryMs * 2, LAST_RETRY_MS)
-      return false
-    }
+    const isSaved = !latest || (await write(latest))
+    if (!isSaved && !isStopped) retryTimer = setTimeout(flush, retryMs)
+    retryMs = isSaved ? FIRST_RETRY_MS : Math.min(retryMs * 2, LAST_RETRY_MS)
+    return isSaved
   }
 
   // Everything asked for during one attempt shares the next.

@@ -1,19 +1,44 @@
+import { MAX_ROW_LENGTH, succeeds } from './rows'
 import { isCaptureDraft } from './shapes/captureDraft'
 import { isObject } from './shapes/checks'
 import { isEntitlement, isNotifications } from './shapes/rebuilt'
 import { soundSettings } from './shapes/settings'
 import { isWordDrafts } from './shapes/wordDrafts'
 
-// Slices that are one record each, in a row of the same name.
-// The last two are rebuilt at each launch, so damage to them loses nothing that the user should hear of.
+// Twenty times what a commitment or a note can hold, and more pins than there can be notifications.
+export const MAX_DRAFT_LENGTH = 10_000
+const MAX_PINS = 2000
+const SHORTEST_CUT = 64
+
+const idsOf = list => list.map(({ commitmentId }) => commitmentId)
+
+/*
+Slices that are one record each, in a row of the same name.
+`loss` names what the user is told was reset; the others are rebuilt at each launch.
+A row that `followsPages` waits for the commitments: a draft stays until what it became is saved, and a
+check-in is logged before the record of its notification goes.
+*/
 const SLICES = {
-  settings: { isSound: isObject, salvage: soundSettings, isLoss: true },
-  captureDraft: { isSound: isCaptureDraft },
-  wordDrafts: { isSound: isWordDrafts },
+  settings: {
+    isSound: isObject,
+    salvage: soundSettings,
+    loss: 'settings',
+    pick: settings => ({ ...settings, pinned: settings.pinned.slice(0, MAX_PINS) }),
+    idsIn: ({ pinned = [] }) => idsOf(pinned),
+  },
+  captureDraft: { isSound: isCaptureDraft, loss: 'draft', followsPages: true },
+  wordDrafts: {
+    isSound: isWordDrafts,
+    loss: 'draft',
+    followsPages: true,
+    idsIn: ({ replies, notes }) => Object.keys({ ...replies, ...notes }),
+  },
   entitlement: { isSound: isEntitlement },
   notifications: {
     isSound: isNotifications,
+    followsPages: true,
     pick: ({ scheduled, usedButtons, installId }) => ({ scheduled, usedButtons, installId }),
+    idsIn: ({ scheduled, usedButtons }) => idsOf([...scheduled, ...usedButtons]),
   },
 }
 
@@ -22,29 +47,52 @@ export const SMALL_ROWS = Object.keys(SLICES)
 const whole = value => value
 const sizeOf = value => Object.keys(value).length
 
-/** Reads these slices from `texts`. `stage` then puts those that differ from their rows in the outbox. */
-export function openSmallRows({ texts, records, outbox, damage }) {
+// Anything can be pasted into a field. The longest texts are cut until the record fits its row.
+function encodeToFit(value, records, limit = MAX_DRAFT_LENGTH) {
+  const text = records.encode(value, (key, item) => (typeof item === 'string' ? item.slice(0, limit) : item))
+  const isDone = text.length <= MAX_ROW_LENGTH || limit / 2 < SHORTEST_CUT
+  return isDone ? text : encodeToFit(value, records, Math.floor(limit / 2))
+}
+
+/** Reads these slices from `texts` into `state`. `save` then writes those that differ from their rows. */
+export function openSmallRows(texts, { rows, records, damage, ledger }) {
   const state = {}
-  const staged = {}
+  const saved = {}
 
   for (const name of SMALL_ROWS) {
-    const text = (staged[name] = texts.get(name))
-    if (text === null) continue
-    const { isSound, salvage = whole, isLoss } = SLICES[name]
-    const value = records.decode(name, text, isSound)
+    const text = texts.get(name)
+    const { isSound, salvage = whole, loss } = SLICES[name]
+    const value = text && records.decode(name, text, isSound)
     if (value) state[name] = salvage(value)
-    if (value && sizeOf(state[name]) === sizeOf(value)) continue
-    damage.setAside(text)
-    if (isLoss) damage.count += 1
+    const isWhole = value && sizeOf(state[name]) === sizeOf(value)
+    saved[name] = { text, isCopied: text && !isWhole ? damage.setAside(text) : () => true }
+    const isLost = text === null ? ledger.expected[name] > 0 : !isWhole
+    if (isLost && loss) ledger.loss.reset = [...new Set([...ledger.loss.reset, loss])]
+    if (name === 'settings') ledger.hold(name, text === null ? 0 : 1)
   }
 
-  function stage(next) {
-    for (const name of SMALL_ROWS) {
-      const { pick = whole } = SLICES[name]
-      const text = records.encode(pick(next[name]))
-      if (text !== staged[name]) outbox.small.set(name, (staged[name] = text))
+  async function saveRow(name, value, arePagesSaved) {
+    const row = saved[name]
+    if (value === row.value) return true
+    const { pick = whole, followsPages } = SLICES[name]
+    if (!row.isCopied() || (followsPages && !arePagesSaved)) return false
+    const text = encodeToFit(pick(value), records)
+    if (text !== row.text) {
+      row.text = row.value = undefined
+      if (!(await succeeds(() => rows.set(name, text)))) return false
     }
+    Object.assign(row, { text, value })
+    if (name === 'settings') ledger.hold(name, 1)
+    return true
   }
 
-  return { state, stage }
+  /** Resolves to whether all are saved. One that fails holds up no other. */
+  async function save(slices, arePagesSaved) {
+    const results = []
+    for (const name of SMALL_ROWS) results.push(await saveRow(name, slices[name], arePagesSaved))
+    return results.every(Boolean)
+  }
+
+  const ids = Object.keys(state).flatMap(name => SLICES[name].idsIn?.(state[name]) ?? [])
+  return { state, save, ids: [...new Set(ids)] }
 }

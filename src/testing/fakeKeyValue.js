@@ -20,10 +20,17 @@ export function createKeyValue(rows = []) {
     })
   }
 
+  function hasRoom(key, value) {
+    if (keyValue.capacity === Infinity) return true
+    const growth = bytesOf(value) - bytesOf(keyValue.rows.get(key) ?? '')
+    return growth <= 0 || keyValue.usedBytes() + growth <= keyValue.capacity
+  }
+
   async function change(pairs) {
     await keyValue.writesWaitFor
     for (const [key, value] of pairs) {
       if (keyValue.failWrites || keyValue.writesLeft <= 0) throw new Error('Database or disk is full')
+      if (value !== null && !hasRoom(key, value)) throw new Error('Database or disk is full')
       keyValue.writesLeft -= 1
       if (value === null) keyValue.rows.delete(key)
       else keyValue.rows.set(key, value)
@@ -40,6 +47,9 @@ export function createKeyValue(rows = []) {
     unreadable: new Set(),
     /** How many more rows can be set or removed before every write fails. */
     writesLeft: Infinity,
+    /** The bytes that all rows may take. A write that does not grow its row always fits. */
+    capacity: Infinity,
+    usedBytes: () => [...keyValue.rows.values()].reduce((sum, text) => sum + bytesOf(text), 0),
     /** Promises that make reads or writes slow. */
     readsWaitFor: null,
     writesWaitFor: null,

@@ -68,3 +68,32 @@ export function watchWrites(keyValue) {
 
 export const storedText = ({ rows }, name = '') =>
   [...rows].flatMap(([key, text]) => (key.startsWith(PREFIX + name) ? [text] : [])).join('')
+
+/** What the app has to tell of: the commitments that are lost or unread, and whatever else it found. */
+export function lossOf(app) {
+  const { loss, unread } = app.getState().storage
+  const found = {
+    lost: loss.count,
+    unread: unread.count,
+    isUncounted: loss.isUncounted || unread.isUncounted,
+    reset: loss.reset.join(),
+  }
+  return Object.fromEntries(Object.entries(found).filter(([, value]) => value))
+}
+
+/** Launches on a copy of the rows in which one is changed, or with null removed. */
+export function launchDamaged({ rows }, name, damage) {
+  const keyValue = createKeyValue(rows)
+  const text = damage(rows.get(PREFIX + name))
+  if (text === null) keyValue.rows.delete(PREFIX + name)
+  else keyValue.rows.set(PREFIX + name, text)
+  return launch(keyValue)
+}
+
+export const secondLine = damage => page =>
+  page
+    .split('\n')
+    .map((line, index) => (index === 1 ? damage(line) : line))
+    .join('\n')
+
+export const withFields = fields => text => JSON.stringify({ ...JSON.parse(text), ...fields })

@@ -1,12 +1,34 @@
 import { useTranslation } from 'react-i18next'
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 import Notice from '../../components/Notice'
-import { selectStorage } from '../../redux/StorageSlice'
+import { lossDismissed, selectStorage, selectUnread } from '../../redux/StorageSlice'
 
-/** Says what the phone's storage has lost. */
+function sentencesOn({ count, isUncounted, reset }, unread, t) {
+  const lost = isUncounted ? t('storage.lostAtLeast', { count }) : t('storage.lost', { count })
+  return [
+    count > 0 ? lost : isUncounted && t('storage.lostUncounted'),
+    (count > 0 || isUncounted) && t('storage.wayBack'),
+    unread &&
+      (unread.isUncounted ? t('storage.unreadUncounted') : t('storage.unread', { count: unread.count })),
+    reset.includes('settings') && t('storage.settingsReset'),
+    reset.includes('draft') && t('storage.draftLost'),
+  ].filter(Boolean)
+}
+
+/** Says what the phone's storage has lost, at every launch until it is dismissed. */
 export default function StorageNotice() {
   const { t } = useTranslation()
-  const { damagedCount } = useSelector(selectStorage)
-  if (damagedCount === 0) return null
-  return <Notice isWarning icon='alert-outline' text={t('storage.damaged', { count: damagedCount })} />
+  const dispatch = useDispatch()
+  const { loss } = useSelector(selectStorage)
+  const sentences = sentencesOn(loss, useSelector(selectUnread), t)
+  if (sentences.length === 0) return null
+  return (
+    <Notice
+      isWarning
+      icon='alert-outline'
+      text={sentences.join(' ')}
+      action={t('storage.dismiss')}
+      onAction={() => dispatch(lossDismissed())}
+    />
+  )
 }

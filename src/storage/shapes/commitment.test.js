@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
 import { catchUp } from '../../domain/checkins'
-import { advance } from '../../domain/lifecycle'
+import { dueProblem } from '../../domain/due'
+import { advance, create } from '../../domain/lifecycle'
 import { annotate } from '../../domain/notes'
 import { DAY, toIso } from '../../domain/time'
 import { aCommitment, contextAt, firedAt, NOW } from '../../testing/builders'
@@ -32,4 +33,31 @@ test('nothing that the rules can make counts as damaged', () => {
     }
   })
   fc.assert(property, { seed: 1, numRuns: 200 })
+})
+
+test('every due that the rules accept is read back, in any zone and after any answer', () => {
+  const years = fc.oneof(
+    fc.constantFrom(2199, 2200, 9999, 10_000, 275_000),
+    fc.integer({ min: 2027, max: 2300 }),
+  )
+  const zones = fc.constantFrom('Pacific/Kiritimati', 'Etc/GMT+12', 'Europe/London')
+  const property = fc.property(
+    years,
+    fc.integer({ min: 0, max: 48 }),
+    zones,
+    fc.boolean(),
+    (year, hours, timezone, isDay) => {
+      const context = contextAt(NOW, { timezone })
+      const dueAt = toIso(Date.UTC(year, 11, 31, hours))
+      const due = { dueAt, dueDay: isDay ? dueAt.split('T')[0] : null }
+      const moved = advance(aCommitment(), { type: 'reschedule', ...due }, context)
+      const created = create({ rawText: 'Far off', leadMin: 0, source: 'manual', ...due }, context)
+      expect(created === null).toBe(dueProblem(due, NOW, timezone) !== null)
+      for (const one of [moved, created ?? moved]) {
+        const reopened = ['done', 'reopen'].reduce((next, type) => advance(next, { type }, context), one)
+        expect(isCommitment(JSON.parse(JSON.stringify(reopened)))).toBe(true)
+      }
+    },
+  )
+  fc.assert(property, { seed: 1, numRuns: 300 })
 })
