@@ -160,6 +160,7 @@ describe('other damaged rows', () => {
     ['cut short', text => text.slice(0, -5), { aiConsent: false, lockPreview: 'hidden', onboarded: false }],
     ['consent that is no flag', withFields({ aiConsent: 'false' }), { ...chosen, aiConsent: false }],
     ['endless quiet hours', withFields({ quietEnd: '22:00' }), noQuiet],
+    ['a zone that is none', withFields({ timezone: 'Nowhere' }), { ...chosen, timezone: 'UTC' }],
     ['a time that is none', withFields({ quietEnd: '25:00' }), noQuiet],
   ])('settings fall back to the private defaults: %s', async (_, damage, expected) => {
     const app = await launchWithDamaged('settings', damage)

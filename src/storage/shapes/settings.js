@@ -1,4 +1,5 @@
 import { MAX_LEAD_MIN } from '../../domain/lead'
+import { zoneNamed } from '../../domain/zone'
 import { isAmount, isFlag, isInstant, isText, isTimeOfDay, listOf, oneOf, orNull, shape } from './checks'
 
 // The two times stand or fall together. Quiet hours that end when they start would never end.
@@ -14,7 +15,7 @@ const SETTINGS = new Map(
     quietStart: isQuietTime,
     quietEnd: isQuietTime,
     defaultLeadMin: value => isAmount(value) && value <= MAX_LEAD_MIN,
-    timezone: isText,
+    timezone: value => isText(value) && zoneNamed(value).isValid,
     lastQuietHours: shape({ quietStart: isTimeOfDay, quietEnd: isTimeOfDay }),
     pinned: listOf(shape({ commitmentId: isText, key: isText, fireAt: isInstant })),
   }),
