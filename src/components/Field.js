@@ -38,7 +38,11 @@ export default function Field(props) {
   }
 
   return (
-    <Reveal cue={problem ? `${attempt} ${isOverLimit || error}` : isFocused} style={styles.field}>
+    <Reveal
+      cue={problem ? `${attempt} ${isOverLimit || error}` : isFocused}
+      keepsStart={!problem}
+      style={styles.field}
+    >
       <View>
         <TextInput
           mode='outlined'

@@ -3,8 +3,8 @@ import { Text, useTheme } from 'react-native-paper'
 import { radius, space } from '../theme/tokens'
 import Icon from './Icon'
 
-const HEIGHT = 56
-// Paper leaves this much above a text field for its label, so fields of both kinds stand evenly.
+// The measures of Paper's text field, so that fields of both kinds stand evenly.
+const HEIGHT = 50
 const LABEL_ROOM = 6
 
 /**
@@ -14,13 +14,15 @@ const LABEL_ROOM = 6
 export default function Outlined({ label, isError, isActive, children }) {
   const { colors } = useTheme()
   const accent = (isError && colors.error) || (isActive && colors.primary)
-  const line = { borderColor: accent || colors.outline, borderWidth: accent ? 2 : 1 }
+  const width = accent ? 2 : 1
+  const under = { borderColor: accent || colors.outline, borderBottomWidth: width }
+  const around = { ...under, borderTopWidth: width }
   return (
     <View style={styles.field}>
       {children}
       <View aria-hidden style={styles.outline}>
-        <View style={[line, styles.start]} />
-        <View style={[line, styles.gap]}>
+        <View style={[styles.start, around, { borderLeftWidth: width }]} />
+        <View style={[styles.gap, under]}>
           <Text
             variant='bodySmall'
             numberOfLines={1}
@@ -30,7 +32,7 @@ export default function Outlined({ label, isError, isActive, children }) {
             {label}
           </Text>
         </View>
-        <View style={[line, styles.end]} />
+        <View style={[styles.end, around, { borderRightWidth: width }]} />
       </View>
     </View>
   )
@@ -55,16 +57,14 @@ const styles = StyleSheet.create({
   outline: { ...StyleSheet.absoluteFill, flexDirection: 'row', pointerEvents: 'none' },
   start: {
     width: space.m,
-    borderRightWidth: 0,
     borderTopLeftRadius: radius.chip,
     borderBottomLeftRadius: radius.chip,
   },
-  gap: { flexShrink: 1, borderTopWidth: 0, borderLeftWidth: 0, borderRightWidth: 0 },
+  gap: { flexShrink: 1 },
   label: { paddingHorizontal: space.xs, transform: [{ translateY: '-50%' }] },
   end: {
     flexGrow: 1,
     minWidth: space.m,
-    borderLeftWidth: 0,
     borderTopRightRadius: radius.chip,
     borderBottomRightRadius: radius.chip,
   },

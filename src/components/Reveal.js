@@ -7,13 +7,15 @@ const ShowContext = createContext(null)
 function createScroller() {
   const parts = { frame: null, scroll: null, offset: 0, shown: null }
 
-  function show(target) {
-    parts.shown = target
+  function show(shown) {
+    parts.shown = shown
     parts.frame?.measureInWindow((frameX, frameTop, frameWidth, frameHeight) =>
-      target.current?.measureInWindow((x, top, width, height) => {
+      shown.view.current?.measureInWindow((x, top, width, height) => {
         const below = top + height + space.s - (frameTop + frameHeight)
-        // Where it cannot all be shown its end wins, since that is where an error stands.
-        const shift = Math.max(below, Math.min(top - space.s - frameTop, 0))
+        const above = top - space.s - frameTop
+        const shift = shown.keepsStart
+          ? Math.min(above, Math.max(below, 0))
+          : Math.max(below, Math.min(above, 0))
         if (height > 0 && shift !== 0) parts.scroll?.scrollTo({ y: Math.max(0, parts.offset + shift) })
       }),
     )
@@ -46,15 +48,18 @@ export function RevealingScroll({ style, children }) {
   )
 }
 
-/** Scrolls into view each time that `cue` takes a new value that is truthy. */
-export default function Reveal({ cue, ...props }) {
+/**
+ * Scrolls into view each time that `cue` takes a new value that is truthy. Where it is too tall its end is shown,
+ * since that is where an error stands, unless it `keepsStart`.
+ */
+export default function Reveal({ cue, keepsStart, ...props }) {
   const show = use(ShowContext)
   const view = useRef(null)
   useEffect(() => {
     if (!cue || !show) return
-    const frame = requestAnimationFrame(() => show(view))
+    const frame = requestAnimationFrame(() => show({ view, keepsStart }))
     return () => cancelAnimationFrame(frame)
-  }, [cue, show])
+  }, [cue, keepsStart, show])
   return <View ref={view} collapsable={false} {...props} />
 }
 
