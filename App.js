@@ -6,7 +6,6 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
 import Root from './src/navigation/Root'
 import { createSession } from './src/account/session'
-import { createAccounts } from './src/account/accountKeys'
 import { createApi } from './src/services/api'
 import { createBilling } from './src/services/billing'
 import { clock } from './src/services/clock'
@@ -29,7 +28,6 @@ const api = createApi({ baseUrl: serverUrl(Constants.expoConfig), fetch: (...req
 
 // The one place where the real services are chosen.
 const session = createSession({
-  accounts: createAccounts(AsyncStorage),
   ai: api.ai,
   api,
   appState,

@@ -1,13 +1,27 @@
+import { isAddress } from 'commitment-reader/address'
 import { lengthOf } from 'commitment-reader/wording'
 
 export const PASSWORD_LENGTH = { min: 8, max: 256 }
 
-/** What is wrong with each field of the sign-in form, if anything. */
-export function credentialProblems({ email, password }, isNewAccount) {
+/** An e-mail as the server stores it. */
+export const canonicalEmail = text => text.trim().toLowerCase().normalize()
+
+// An account from release 1.0.0 may have an address that a new one may not, so the server decides.
+const couldExist = email => /^[^\s@]+@[^\s@]+$/.test(email.trim())
+
+function passwordProblem(password, isNewAccount) {
   const length = lengthOf(password)
-  const isAllowed = length >= PASSWORD_LENGTH.min && length <= PASSWORD_LENGTH.max
-  return {
-    email: /^[^\s@]+@[^\s@]+$/.test(email.trim()) ? null : 'email',
-    password: isNewAccount && !isAllowed ? 'passwordLength' : length === 0 ? 'passwordMissing' : null,
-  }
+  if (length === 0 && !isNewAccount) return 'passwordMissing'
+  const isTooShort = isNewAccount && length < PASSWORD_LENGTH.min
+  return isTooShort || length > PASSWORD_LENGTH.max ? 'passwordLength' : null
 }
+
+/** What is wrong with each field of the sign-in form, if anything. */
+export const credentialProblems = ({ email, password }, isNewAccount) => ({
+  email: (isNewAccount ? isAddress : couldExist)(email) ? null : 'email',
+  password: passwordProblem(password, isNewAccount),
+})
+
+/** Whether the server's refusal is best explained by a slip in the e-mail. */
+export const blamesEmail = (refusal, email) =>
+  ['wrong_password', 'invalid_input'].includes(refusal) && !isAddress(email)

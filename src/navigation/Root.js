@@ -8,8 +8,9 @@ import DoubleTapGuard from '../components/DoubleTapGuard'
 import ErrorBoundary from '../components/ErrorBoundary'
 import Icon from '../components/Icon'
 import { KeyboardProvider } from '../components/keyboard'
+import MoveDataScreen from '../screens/MoveDataScreen'
 import StoppedScreen from '../screens/StoppedScreen'
-import WelcomeScreen from '../screens/WelcomeScreen'
+import WelcomeScreen from '../screens/WelcomeScreen/WelcomeScreen'
 import { darkTheme, lightTheme } from '../theme'
 import AccountNavigator from './AccountNavigator'
 import UntakenAnswer from './UntakenAnswer'
@@ -17,7 +18,8 @@ import UntakenAnswer from './UntakenAnswer'
 const PAPER_SETTINGS = { icon: props => <Icon {...props} /> }
 
 function Stage({ session, hasCrashed }) {
-  const { status, account, expiredUser, reason } = useSyncExternalStore(session.subscribe, session.getState)
+  const state = useSyncExternalStore(session.subscribe, session.getState)
+  const { status, account } = state
   // A link is for the account that was signed in, not for whoever signs in next.
   const [wasSignedOut, setWasSignedOut] = useState(false)
   if (status === 'signedOut' && !wasSignedOut) setWasSignedOut(true)
@@ -34,10 +36,16 @@ function Stage({ session, hasCrashed }) {
   }
   return (
     <>
-      {status === 'stopped' ? (
-        <StoppedScreen reason={reason} onRetry={session.start} />
-      ) : (
-        <WelcomeScreen session={session} expiredUser={expiredUser} />
+      {status === 'signedOut' && (
+        <WelcomeScreen key={state.expired?.userId} session={session} expired={state.expired} />
+      )}
+      {status === 'asking' && <MoveDataScreen email={state.email} onAnswer={state.answer} />}
+      {status === 'stopped' && (
+        <StoppedScreen
+          reason={state.reason}
+          onRetry={state.retry ?? session.start}
+          onSignOut={session.signOut}
+        />
       )}
       <UntakenAnswer onResponse={session.onResponse} />
     </>

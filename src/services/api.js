@@ -1,8 +1,11 @@
 const TIMEOUT_MS = 10_000
 const KNOWN_CODES = ['wrong_password', 'unauthorized', 'email_taken', 'rate_limited', 'invalid_input']
 
-/** Every failure has a `kind`: one of the known codes, or 'offline', 'insecure' or 'unknown'. */
-const failure = kind => Object.assign(new Error(`Request failed: ${kind}`), { kind })
+/**
+ * Every failure has a `kind`: one of the known codes, or 'offline', 'insecure' or 'unknown'.
+ * 'rate_limited' also has `retryAfterSeconds`, if the server said how long.
+ */
+const failure = (kind, details) => Object.assign(new Error(`Request failed: ${kind}`), { kind, ...details })
 
 /** The app's server. `baseUrl` is null in a build that has no address it may use. Nothing is retried. */
 export function createApi({ baseUrl, fetch }) {
@@ -25,7 +28,11 @@ export function createApi({ baseUrl, fetch }) {
       throw failure('unknown')
     })
     if (response.ok) return answer
-    throw failure(KNOWN_CODES.includes(answer?.error?.code) ? answer.error.code : 'unknown')
+    const { code, retryAfterSeconds } = answer?.error ?? {}
+    throw failure(
+      KNOWN_CODES.includes(code) ? code : 'unknown',
+      retryAfterSeconds > 0 && { retryAfterSeconds },
+    )
   }
 
   return {

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native'
-import { createAccounts } from '../account/accountKeys'
 import { createApi } from '../services/api'
 import { createBilling } from '../services/billing'
 import { createNotifier } from '../services/notifier'
@@ -50,7 +49,6 @@ export function createDevice() {
     billingMode: 'grant',
     services: () => ({
       ...lasting,
-      accounts: createAccounts(keyValue),
       api: createApi({ baseUrl: 'https://server.test', fetch: server.fetch }),
       billingFor: keyPrefix =>
         Object.defineProperty(createBilling({ keyValue, keyPrefix, clock }), 'mode', {

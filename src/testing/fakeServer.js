@@ -1,37 +1,62 @@
+import { createHash } from 'node:crypto'
 import { newId } from './builders'
 
 const answer = (status, body) => ({ status, ok: status < 300, json: async () => body })
-const refusal = (status, code) => answer(status, { error: { code, message: code } })
+const refusal = (status, code, more) => answer(status, { error: { code, message: code, ...more } })
+const proofOf = ({ password, salt }) => createHash('sha256').update(`${salt} ${password}`).digest('base64url')
+// Unlike any id in the frozen fixtures.
+const newUserId = () => `user-${newId()}`
+const canonical = email => email.trim().toLowerCase()
 
-/** The account endpoints behind a `fetch`, as docs/api.md describes them. The browser tests use the real server. */
+/**
+ * The account endpoints behind a `fetch`, as docs/api.md describes them. The browser tests use the real server.
+ * A platform's identity token is a name: "ada" is the subject whose e-mail is ada@example.com.
+ */
 export function createFakeServer() {
+  // A password account is keyed by its e-mail, and a platform account by "<provider>:<subject>".
   const accounts = new Map()
   const tokens = new Map()
+  const deletedWith = new Set()
 
-  function admit(user) {
+  function admit(key, more) {
     const token = newId()
-    tokens.set(token, user.email)
-    return answer(200, { user, token })
+    tokens.set(token, key)
+    return answer(200, { user: accounts.get(key).user, token, ...more })
   }
 
-  function register({ email, password }) {
-    if (accounts.has(email)) return refusal(409, 'email_taken')
-    accounts.set(email, { password, user: { id: newId(), email } })
-    return admit(accounts.get(email).user)
+  function admitByPassword(email, body) {
+    const deviceKey = (accounts.get(email).deviceKey ??= newId())
+    return admit(email, { deviceKey, ...(body.salt && { passwordProof: proofOf(body) }) })
   }
-
-  const withToken = handle => (body, token) =>
-    tokens.has(token) ? handle(token) : refusal(401, 'unauthorized')
 
   const routes = {
-    '/auth/signup': register,
-    '/auth/platform': ({ identityToken }) => register({ email: `${identityToken}@example.com` }),
-    '/auth/login': ({ email, password }) =>
-      accounts.get(email)?.password === password
-        ? admit(accounts.get(email).user)
-        : refusal(401, 'wrong_password'),
-    '/auth/logout': withToken(token => tokens.delete(token) && answer(204)),
-    '/account': withToken(token => accounts.delete(tokens.get(token)) && answer(204)),
+    '/auth/signup'(body) {
+      const email = canonical(body.email)
+      if (accounts.has(email)) return refusal(409, 'email_taken')
+      accounts.set(email, { password: body.password, user: { id: newUserId(), email } })
+      return admitByPassword(email, body)
+    },
+    '/auth/login'(body) {
+      const email = canonical(body.email)
+      if (server.locksFor) return refusal(429, 'rate_limited', { retryAfterSeconds: server.locksFor })
+      if (accounts.get(email)?.password !== body.password) return refusal(401, 'wrong_password')
+      return admitByPassword(email, body)
+    },
+    '/auth/platform'({ provider, identityToken }) {
+      const key = `${provider}:${identityToken}`
+      if (!accounts.has(key))
+        accounts.set(key, { user: { id: newUserId(), email: `${identityToken}@example.com` } })
+      return admit(key)
+    },
+    '/auth/logout': (body, token) => (tokens.delete(token) ? answer(204) : refusal(401, 'unauthorized')),
+    '/account'(body, token) {
+      if (!tokens.has(token) && !deletedWith.has(token)) return refusal(401, 'unauthorized')
+      const key = tokens.get(token)
+      accounts.delete(key)
+      tokens.forEach((owner, other) => owner === key && tokens.delete(other))
+      deletedWith.add(token)
+      return answer(204)
+    },
   }
 
   const server = {
@@ -39,13 +64,14 @@ export function createFakeServer() {
     tokens,
     requests: [],
     isReachable: true,
+    /** Requests are carried out, and their answers never arrive. */
+    losesAnswers: false,
+    /** The seconds that a sign-in is told to wait. */
+    locksFor: 0,
     /** A promise that keeps back the answer to a deletion. */
     holdsDeletionFor: null,
 
-    loseDatabase() {
-      accounts.clear()
-      tokens.clear()
-    },
+    loseDatabase: () => [accounts, tokens, deletedWith].forEach(table => table.clear()),
 
     async fetch(url, { method, headers, body }) {
       server.requests.push({ url, headers, body })
@@ -55,6 +81,7 @@ export function createFakeServer() {
         headers.authorization?.replace('Bearer ', ''),
       )
       if (method === 'DELETE') await server.holdsDeletionFor
+      if (server.losesAnswers) throw new TypeError('Network request failed')
       return response
     },
   }

@@ -1,3 +1,10 @@
+const RESET = "Whoever runs this app's server can reset it for you. The server sends no e-mail."
+const SUBSCRIPTION = 'A store subscription goes on until you cancel it in the store.'
+const SIGN_IN_ENDED =
+  'The server has ended this sign-in. If the account still exists, sign in again to delete it.'
+const SHARED =
+  'An earlier account with this e-mail shares its commitments, so they stay on this phone until that one is deleted or the app is removed.'
+
 export default {
   error: {
     email: 'Enter an e-mail address, like name@example.com',
@@ -6,11 +13,14 @@ export default {
     wrong_password: 'Wrong password',
     offline: 'No connection',
     email_taken: 'That e-mail already has an account. Sign in instead.',
-    rate_limited: 'Too many tries. Wait a few minutes.',
+    rate_limited: 'Too many tries. Try again later.',
+    wait_one: 'Too many tries. Try again in 1 minute.',
+    wait_other: 'Too many tries. Try again in {{count}} minutes.',
     invalid_input: "The server didn't accept that. Check the e-mail address.",
     unauthorized: "That sign-in wasn't accepted",
     insecure: 'This build has no secure (HTTPS) server address',
     unsaved: "Your latest changes aren't saved yet. Free some space on this phone and try again.",
+    diskFull: 'This phone has no room for the file. Free some space and try again.',
     unknown: 'Something went wrong. Try again.',
   },
   welcome: {
@@ -22,16 +32,34 @@ export default {
     signIn: 'Sign in',
     signUp: 'Create account',
     platform: { apple: 'Sign in with Apple', google: 'Sign in with Google' },
-    expired:
-      'You were signed out. Your commitments are still on this phone: sign in to see them. If the account is gone, create one with the same e-mail.',
+    expired: 'You were signed out',
+    paused: 'Check-ins are paused until you sign in',
+    stillHere:
+      'Your commitments are still on this phone: sign in to see them. If the account is gone, create one with the same e-mail.',
+    stillHereForPlatform:
+      'Your commitments are still on this phone: sign in with Apple or Google, as before, to see them.',
+    waysBack:
+      'Check the e-mail too, or tap “Forgot password?”. If the account is gone, create it again with the same e-mail and password.',
+    forgot: 'Forgot password?',
+    forgotHelp: `${RESET} Commitments on this phone stay as they are.`,
+    forgotHelpWithExport: `${RESET} Or export your commitments now, create an account with another e-mail, and import the file in Settings.`,
+  },
+  moveData: {
+    title: 'Move your commitments to this account?',
+    body: 'This phone has data from an earlier account for {{email}}, such as one made with Apple or Google. The account with this password is a separate one.',
+    help: 'If you move them, the earlier account no longer has them, and deleting this one erases them. If you leave them, this account starts empty.',
+    move: 'Move them',
+    leave: 'Leave them',
   },
   stopped: {
     unreadable: "Couldn't read your data",
+    notErased: "Couldn't finish erasing your data",
     elsewhere: 'The app is open in another tab',
     useHere: 'Use it here',
     help: {
       unreadable: 'Nothing was changed or erased. Try again, or restart the phone.',
       newer: 'It was saved by a newer version of the app. Nothing was changed. Update the app and try again.',
+      notErased: 'Some of it may still be on this phone. Try again.',
       elsewhere: 'It runs in one tab at a time, so that nothing is lost.',
     },
   },
@@ -40,17 +68,29 @@ export default {
     signOutTitle: 'Sign out?',
     signOutBody: 'Check-ins will stop until you sign in again. Your commitments stay on this phone.',
     stay: 'Stay signed in',
+    notSignedOut: "Couldn't sign out",
+    export: 'Export',
+    exporting: 'Exporting…',
+    notExported: "Couldn't export",
     deleteAccount: 'Delete account',
     deleteHelp: 'Erases the account and its commitments.',
+    deleteHelpShared: 'Erases the account.',
     deleting: 'Deleting…',
     deleteTitle: 'Delete your account?',
-    deleteBody:
-      'This erases your account and every commitment on this phone, for good. A store subscription goes on until you cancel it in the store.',
+    deleteBody: `This erases your account and all its commitments on this phone, for good. ${SUBSCRIPTION}`,
+    deleteBodyShared: `This erases your account for good. ${SHARED} ${SUBSCRIPTION}`,
     keepAccount: 'Keep account',
-    eraseTitle: "Erase this phone's data anyway?",
-    eraseBody:
-      "You are no longer signed in, so the server couldn't delete the account. Sign in again to delete it, or erase only the commitments on this phone.",
-    erase: 'Erase data',
+    unconfirmedTitle: 'Deletion not confirmed',
+    unconfirmedBody:
+      "The server didn't confirm deleting your account, so nothing on this phone was erased. The account may already be gone. Try again to finish.",
+    eraseAnywayTitle: "Erase this phone's data anyway?",
+    eraseAnywayBody: `${SIGN_IN_ENDED} Or erase only its commitments on this phone, for good.`,
+    eraseAnywayBodyShared: `${SIGN_IN_ENDED} ${SHARED}`,
     signInAgain: 'Sign in again',
+    eraseTitle: 'Erase your data on this phone?',
+    eraseBody: "This erases your commitments for good. It doesn't delete the account, if that still exists.",
+    eraseBodyShared: `This removes your account from this phone only. ${SHARED}`,
+    erase: 'Erase data',
+    keepData: 'Keep data',
   },
 }

@@ -1,39 +1,77 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAccount } from '../../account/AccountContext'
-import ConfirmDialog from '../../components/ConfirmDialog'
-import Hint from '../../components/Hint'
 import SettingRow from '../../components/SettingRow'
+import DialogWithExport from '../shared/DialogWithExport'
 import { useOverlayState } from '../shared/useOverlayState'
 
-const QUESTIONS = {
-  signOut: { confirm: 'signOut', decline: 'stay', onConfirm: 'signOut' },
-  delete: { confirm: 'deleteAccount', decline: 'keepAccount', onConfirm: 'deleteAccount' },
-  erase: { confirm: 'erase', decline: 'signInAgain', onConfirm: 'eraseData', onDecline: 'expire' },
-}
-
+/** Sign out and Delete account. Each failure is a dialog, since these rows end at the screen's edge. */
 export default function AccountRows() {
   const { t } = useTranslation()
   const account = useAccount()
-  const [asking, setAsking] = useOverlayState()
-  const [failure, setFailure] = useState(null)
+  const [dialog, setDialog] = useOverlayState()
   const [isDeleting, setIsDeleting] = useState(false)
-  const question = QUESTIONS[asking]
+  const close = () => setDialog(null)
 
-  async function run(step) {
-    setAsking(null)
-    setFailure(null)
-    setIsDeleting(step === 'deleteAccount')
-    try {
-      if (step) await account[step]()
-    } catch (error) {
-      if (error.kind === 'unauthorized') setAsking('erase')
-      else setFailure({ isSignOut: asking === 'signOut', message: t(`error.${error.kind ?? 'unknown'}`) })
-    }
+  const tellOf = title => error =>
+    setDialog({
+      title,
+      body: t(error.kind === 'unsaved' ? 'error.unsaved' : 'error.unknown'),
+      decline: t('common.close'),
+    })
+
+  const attempt = (step, onFailure) => () => {
+    close()
+    return step().catch(onFailure)
+  }
+
+  const askToSignOut = () =>
+    setDialog({
+      title: t('account.signOutTitle'),
+      body: t('account.signOutBody'),
+      confirm: t('account.signOut'),
+      decline: t('account.stay'),
+      onConfirm: attempt(account.signOut, tellOf(t('account.notSignedOut'))),
+    })
+
+  const askToErase = () =>
+    setDialog({
+      title: t('account.eraseAnywayTitle'),
+      body: t(account.isShared ? 'account.eraseAnywayBodyShared' : 'account.eraseAnywayBody'),
+      confirm: t('account.erase'),
+      decline: t('account.signInAgain'),
+      onConfirm: attempt(account.eraseData, tellOf(t('stopped.notErased'))),
+      onDecline: attempt(account.expire, tellOf(t('account.notSignedOut'))),
+    })
+
+  const askToRetry = ({ kind }) =>
+    setDialog({
+      title: t(kind === 'offline' ? 'error.offline' : 'account.unconfirmedTitle'),
+      body: t('account.unconfirmedBody'),
+      confirm: t('common.retry'),
+      decline: t('common.close'),
+      onConfirm: deleteAccount,
+    })
+
+  async function deleteAccount() {
+    setIsDeleting(true)
+    close()
+    await account
+      .deleteAccount()
+      .catch(error => (error.kind === 'unauthorized' ? askToErase() : askToRetry(error)))
     setIsDeleting(false)
   }
 
-  const problem = failure && <Hint isError>{failure.message}</Hint>
+  const askToDelete = () =>
+    setDialog({
+      title: t('account.deleteTitle'),
+      body: t(account.isShared ? 'account.deleteBodyShared' : 'account.deleteBody'),
+      confirm: t('account.deleteAccount'),
+      decline: t('account.keepAccount'),
+      onConfirm: deleteAccount,
+    })
+
+  const deleteHelp = t(account.isShared ? 'account.deleteHelpShared' : 'account.deleteHelp')
 
   return (
     <>
@@ -41,29 +79,16 @@ export default function AccountRows() {
         icon='logout'
         title={t('account.signOut')}
         help={account.user.email}
-        onPress={() => setAsking('signOut')}
-      >
-        {failure?.isSignOut && problem}
-      </SettingRow>
+        onPress={askToSignOut}
+      />
       <SettingRow
         icon='delete-outline'
         title={t('account.deleteAccount')}
-        help={t(isDeleting ? 'account.deleting' : 'account.deleteHelp')}
+        help={isDeleting ? t('account.deleting') : deleteHelp}
         isDestructive
-        onPress={() => isDeleting || setAsking('delete')}
-      >
-        {!failure?.isSignOut && problem}
-      </SettingRow>
-      {question && (
-        <ConfirmDialog
-          title={t(`account.${asking}Title`)}
-          body={t(`account.${asking}Body`)}
-          confirm={t(`account.${question.confirm}`)}
-          decline={t(`account.${question.decline}`)}
-          onConfirm={() => run(question.onConfirm)}
-          onDecline={() => run(question.onDecline)}
-        />
-      )}
+        onPress={() => isDeleting || askToDelete()}
+      />
+      {dialog && <DialogWithExport exportFile={account.exportFile} onDecline={close} {...dialog} />}
     </>
   )
 }

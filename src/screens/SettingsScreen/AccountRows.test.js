@@ -129,7 +129,7 @@ test('deleting the account erases every key, but only once the server has confir
   sees('No connection')
   expect(app.commitments()).toHaveLength(1)
   app.server.isReachable = true
-  await choose('Delete account')
+  await tap('Try again')
   sees('Create account')
   expect([[...app.keyValue.rows], app.phone.pending(), app.savedToken, app.server.accounts.size]).toEqual([
     [],
@@ -151,3 +151,43 @@ test.each([
   misses('Something went wrong. Try again.')
   expect([...app.keyValue.rows.values()].join().includes('Send the proposal')).toBe(keepsData)
 })
+
+test('a deletion whose answer was lost claims nothing, and the next try finishes it', async () => {
+  const app = await openSettings()
+  app.server.losesAnswers = true
+  await choose('Delete account')
+  sees(/nothing on this phone was erased. The account may already be gone/)
+  app.server.losesAnswers = false
+  await tap('Try again')
+  sees('Create account')
+  expect([...app.keyValue.rows.keys()]).toEqual([])
+})
+
+test('data that could not be erased is said to be there, until a later try erases it', async () => {
+  const app = await openSettings()
+  app.keyValue.failWrites = true
+  await choose('Delete account')
+  sees("Couldn't finish erasing your data")
+  app.keyValue.failWrites = false
+  await tap('Try again')
+  sees('Create account')
+  expect([...app.keyValue.rows.keys()]).toEqual([])
+})
+
+test.each(['Sign out', 'Delete account'])(
+  '"%s" offers Export first, and takes the copy along',
+  async action => {
+    const app = await openSettings()
+    await tap(new RegExp(`^${action}`))
+    app.files.isDiskFull = true
+    await confirm('Export')
+    sees(/no room for the file/)
+    await confirm('Back')
+    app.files.isDiskFull = false
+    await confirm('Export')
+    expect(app.files.copy.text).toMatch('Send the proposal')
+    await confirm(action)
+    sees('Create account')
+    expect(app.files.copy).toBeNull()
+  },
+)
