@@ -36,7 +36,8 @@ export default function LeadField({ due, value, description, onChange, renderOpe
   return (
     <Reveal cue={isOpen || (note !== noteOnArrival && note)} style={styles.field}>
       {renderOpener({ label, words, icon: isOpen ? 'menu-up' : 'menu-down', isOpen, onPress: toggle })}
-      {isOpen ? <LeadPicker label={label} due={due} value={value} onChange={choose} /> : <Hint>{note}</Hint>}
+      {isOpen && <LeadPicker label={label} due={due} value={value} onChange={choose} />}
+      <Hint>{note}</Hint>
     </Reveal>
   )
 }

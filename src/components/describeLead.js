@@ -1,5 +1,6 @@
 import { dueToStore } from '../domain/due'
 import { leadFor } from '../domain/lead'
+import { needsYou } from '../domain/lifecycle'
 import { nextAsk, previewCheckin } from '../domain/nextAsk'
 import { toMs } from '../domain/time'
 import i18n from '../i18n'
@@ -19,31 +20,37 @@ function wordsFor(due, leadMin, at, format) {
   return t('form.leadAt', { lead: leadOf(leadMin, due), time: format.time(at) })
 }
 
+function held(fireAt, isPastDue, format) {
+  const when = format.when(fireAt)
+  return { words: when, note: t(isPastDue ? 'picker.held' : 'form.leadHeld', { when }) }
+}
+
+const passed = (due, leadMin, at, format) => ({
+  words: wordsFor(due, 0, at, format),
+  note: t('form.leadPassed', { lead: capitalised(leadOf(leadMin, due)) }),
+})
+
 /** For a due and a lead that saving would set. */
 export function describeLead(due, chosenLead, watch, format) {
   const leadMin = leadFor(due, chosenLead)
   const checkin = previewCheckin(due, leadMin, watch)
   if (!checkin) return { words: leadOf(leadMin, due) }
-  if (checkin.fireAt > checkin.at) {
-    const when = format.when(checkin.fireAt)
-    return { words: when, note: t(checkin.isHeldPastDue ? 'picker.held' : 'form.leadHeld', { when }) }
-  }
-  const hasPassed = leadMin > 0 && checkin.at === toMs(dueToStore(due, watch.now, format.zone).dueAt)
-  return {
-    words: wordsFor(due, hasPassed ? 0 : leadMin, checkin.at, format),
-    note: hasPassed ? t('form.leadPassed', { lead: capitalised(leadOf(leadMin, due)) }) : undefined,
-  }
+  const { at, fireAt, isHeldPastDue } = checkin
+  if (fireAt > at) return held(fireAt, isHeldPastDue, format)
+  const hasPassed = leadMin > 0 && at === toMs(dueToStore(due, watch.now, format.zone).dueAt)
+  return hasPassed ? passed(due, leadMin, at, format) : { words: wordsFor(due, leadMin, at, format) }
 }
 
 /** For a commitment whose check-in saving would leave where it is, which may be put off or under way. */
 export function describeStandingLead(commitment, leadMin, watch, format) {
-  const { kind, about, at, heldFrom } = nextAsk(commitment, watch)
-  const isAsSet = kind === 'first' && (about === 'lead' || about === 'due') && !heldFrom
-  if (isAsSet) return { words: wordsFor(commitment, leadMin, at, format) }
-  const words = leadOf(leadMin, commitment)
-  if (at === null) return { words, note: t('form.waiting') }
+  if (needsYou(commitment)) return { words: leadOf(leadMin, commitment), note: t('form.waiting') }
+  const { kind, about, at, heldFrom, isHeldPastDue } = nextAsk(commitment, watch)
+  if (kind === 'reminder' || about === 'notYet') {
+    return { words: format.when(kind === 'reminder' ? commitment.nextCheckinAt : at), note: t('form.putOff') }
+  }
+  if (heldFrom) return held(at, isHeldPastDue, format)
+  if (about === 'leadPassed') return passed(commitment, leadMin, at, format)
   return {
-    words,
-    note: t(kind === 'reminder' ? 'form.nextReminder' : 'form.nextCheckin', { when: format.when(at) }),
+    words: about === 'lead' || about === 'due' ? wordsFor(commitment, leadMin, at, format) : format.when(at),
   }
 }

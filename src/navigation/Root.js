@@ -68,4 +68,5 @@ export default function Root({ session }) {
   )
 }
 
-const styles = StyleSheet.create({ root: { flex: 1 } })
+// The stack enlarges the screen behind the one in front, which would make a web page wider than the window.
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } })

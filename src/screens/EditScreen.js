@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import CommitmentForm, { haveChanged } from '../components/CommitmentForm'
 import { describeLead, describeStandingLead } from '../components/describeLead'
 import DuePicker from '../components/DuePicker'
 import { isSameDue } from '../domain/due'
@@ -12,7 +11,7 @@ import { toMs } from '../domain/time'
 import { changeCommitment } from '../redux/commitmentThunks'
 import { selectFormat, selectWatch } from '../redux/selectors'
 import { space } from '../theme/tokens'
-import AccountPage from './shared/AccountPage'
+import CommitmentForm, { haveChanged } from './shared/CommitmentForm'
 import { useDiscardGuard } from './shared/useDiscardGuard'
 import { useOnlyWhileOpen } from './shared/useOnlyWhileOpen'
 import { withCommitment } from './shared/withCommitment'
@@ -37,28 +36,27 @@ function EditScreen({ commitment, navigation }) {
   // Only what was touched, so that a check-in answered meanwhile is not overwritten.
   const [edits, setEdits] = useState({})
   const fields = { ...saved, ...edits }
-  const leave = () => navigation.goBack()
   const { question, unasked } = useDiscardGuard(isOpen(commitment) && haveChanged(fields, saved))
   useOnlyWhileOpen(commitment)
 
   function save(chosen) {
     const outcome = dispatch(changeCommitment(id, { type: 'edit', ...chosen }))
-    if (outcome === 'changed' || outcome === 'unchanged') unasked(leave)
+    if (outcome === 'changed' || outcome === 'unchanged') unasked(() => navigation.goBack())
     return outcome
   }
 
   return (
-    <AccountPage title={t('edit.title')} onBack={leave}>
-      <CommitmentForm
-        fields={fields}
-        lead={describeEditedLead(commitment, fields, watch, format)}
-        saveLabel={t('common.save')}
-        onChange={changes => setEdits(earlier => ({ ...earlier, ...changes }))}
-        onSave={save}
-        renderBelow={picker => <DuePicker movedFrom={due} format={format} style={styles.due} {...picker} />}
-      />
+    <CommitmentForm
+      heading={t('edit.title')}
+      fields={fields}
+      lead={describeEditedLead(commitment, fields, watch, format)}
+      saveLabel={t('common.save')}
+      onChange={changes => setEdits(earlier => ({ ...earlier, ...changes }))}
+      onSave={save}
+      renderBelow={picker => <DuePicker movedFrom={due} format={format} style={styles.due} {...picker} />}
+    >
       {question}
-    </AccountPage>
+    </CommitmentForm>
   )
 }
 

@@ -23,7 +23,7 @@ export default {
     wholeDay: '{{day}}, any time',
     fromWords: 'From your words, read on this phone',
     notTaken: 'From your words. Due is still {{when}}',
-    repeats: 'Repeats are tracked only once: this is the first time.',
+    repeats: 'Your words repeat, but this is tracked only once',
     lead: 'Check in {{lead}}',
   },
   ai: {
@@ -39,8 +39,7 @@ export default {
     leadAt: '{{lead}}, {{time}}',
     leadHeld: 'Quiet hours hold the check-in until {{when}}',
     leadPassed: '“{{lead}}” has already passed',
-    nextCheckin: 'The next check-in is {{when}}',
-    nextReminder: 'The next reminder is {{when}}',
+    putOff: 'Put off by “Not yet”',
     waiting: 'The check-in is waiting for your answer',
   },
   confirm: {

@@ -49,7 +49,7 @@ export default function CaptureScreen({ navigation }) {
   const { problem, submit } = useDueProblem(due, save, due && dueProblem(due, format.now, format.zone))
 
   function type(next) {
-    ai.drop()
+    ai.forget()
     setIsTextMissing(false)
     change({ text: next, typedAt: format.now })
   }

@@ -31,11 +31,16 @@ export function useInterpret({ text, typedAt, due, forWhom, leadMin, reading }) 
   const read = () =>
     reading?.rawText === text ? show(reading) : send(() => interpret(text.trim(), typedAt), show)
 
+  function forget() {
+    drop()
+    setHasFailed(false)
+  }
+
   function pickByHand() {
     drop()
     Keyboard.dismiss()
     setIsManual(true)
   }
 
-  return { aiStatus, isManual, isWaiting, hasFailed, read, drop, pickByHand }
+  return { aiStatus, isManual, isWaiting, hasFailed, read, forget, pickByHand }
 }

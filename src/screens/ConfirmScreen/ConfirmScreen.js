@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector, useStore } from 'react-redux'
 import Button from '../../components/Button'
-import CommitmentForm, { haveChanged } from '../../components/CommitmentForm'
 import { describeLead } from '../../components/describeLead'
 import Hint from '../../components/Hint'
 import { dueProblem } from '../../domain/due'
 import { confirmationLeft, readingCorrected, selectToConfirm } from '../../redux/CaptureDraftSlice'
 import { selectFormat, selectWatch } from '../../redux/selectors'
 import { font } from '../../theme/tokens'
-import AccountPage from '../shared/AccountPage'
+import CommitmentForm, { haveChanged } from '../shared/CommitmentForm'
 import { useCapture } from '../shared/useCapture'
 import { useDiscardGuard } from '../shared/useDiscardGuard'
 import DueCard from './DueCard'
@@ -33,27 +32,28 @@ function Confirmation({ rawText, source, repeats, isDraft, fields: offered, navi
   }
 
   return (
-    <AccountPage title={t('confirm.title')} onBack={() => navigation.goBack()}>
-      <CommitmentForm
-        fields={fields}
-        lead={describeLead(fields.due, fields.leadMin, watch, format)}
-        knownProblem={dueProblem(offered.due, format.now, format.zone)}
-        saveLabel={t('confirm.confirm')}
-        onChange={change}
-        onSave={chosen => unasked(() => capture({ ...chosen, rawText, source }))}
-        renderAbove={picker => (
-          <>
-            <Hint numberOfLines={3} style={styles.words}>
-              {t('confirm.words', { text: rawText.trim() })}
-            </Hint>
-            <DueCard repeats={repeats} format={format} {...picker} />
-          </>
-        )}
-      >
-        {isDraft && <Button onPress={() => navigation.popTo('Capture')}>{t('confirm.editText')}</Button>}
-      </CommitmentForm>
+    <CommitmentForm
+      heading={t('confirm.title')}
+      fields={fields}
+      lead={describeLead(fields.due, fields.leadMin, watch, format)}
+      knownProblem={dueProblem(offered.due, format.now, format.zone)}
+      saveLabel={t('confirm.confirm')}
+      onChange={change}
+      onSave={chosen => unasked(() => capture({ ...chosen, rawText, source }))}
+      renderAbove={picker => (
+        <>
+          <Hint numberOfLines={3} style={styles.words}>
+            {t('confirm.words', { text: rawText.trim() })}
+          </Hint>
+          <DueCard repeats={repeats} format={format} {...picker} />
+        </>
+      )}
+      otherButton={
+        isDraft && <Button onPress={() => navigation.popTo('Capture')}>{t('confirm.editText')}</Button>
+      }
+    >
       {question}
-    </AccountPage>
+    </CommitmentForm>
   )
 }
 

@@ -1,15 +1,17 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { isSameDue } from '../domain/due'
-import { leadFor } from '../domain/lead'
-import { isBlank, MAX_LENGTH } from '../domain/text'
-import { space } from '../theme/tokens'
-import Button from './Button'
-import Field, { isTooLong } from './Field'
-import FormScroll from './FormScroll'
-import LeadField from './LeadField'
-import { useDueProblem } from './useDueProblem'
-import WhoForField from './WhoForField'
+import { isSameDue } from '../../domain/due'
+import { leadFor } from '../../domain/lead'
+import { isBlank, MAX_LENGTH } from '../../domain/text'
+import { space } from '../../theme/tokens'
+import Button from '../../components/Button'
+import Field, { isTooLong } from '../../components/Field'
+import FormScroll from '../../components/FormScroll'
+import LeadField from '../../components/LeadField'
+import { useDueProblem } from '../../components/useDueProblem'
+import WhoForField from '../../components/WhoForField'
+import AccountPage from './AccountPage'
 
 /** Whether two sets of the form's fields differ in anything that the user can see. */
 export const haveChanged = (fields, first) =>
@@ -19,12 +21,14 @@ export const haveChanged = (fields, first) =>
   (fields.due && first.due ? !isSameDue(fields.due, first.due) : fields.due !== first.due)
 
 /**
- * Title, who for, due and lead, over buttons that stay in view. `onChange` gets the fields that changed.
+ * The page of Confirm and Edit: title, who for, due and lead, over buttons that stay in view.
+ * `onChange` gets the fields that changed.
  * The screen draws the due, above the words or below them, given `{ value, problem, onChange, onUseTomorrow }`.
  */
 export default function CommitmentForm(props) {
-  const { fields, lead, knownProblem, saveLabel, onChange, onSave, renderAbove, renderBelow, children } =
-    props
+  const { heading, fields, lead, knownProblem, saveLabel, onChange, onSave } = props
+  const { renderAbove, renderBelow, otherButton, children } = props
+  const navigation = useNavigation()
   const { t } = useTranslation()
   const { title, forWhom, due, leadMin } = fields
   const set = name => value => onChange({ [name]: value })
@@ -38,8 +42,17 @@ export default function CommitmentForm(props) {
   const { problem, attempt, submit } = useDueProblem(due, save, knownProblem)
   const picker = { value: due, problem, onChange: set('due'), onUseTomorrow: submit }
 
+  const footer = (
+    <View style={styles.buttons}>
+      <Button mode='contained' onPress={() => submit(due)}>
+        {saveLabel}
+      </Button>
+      {otherButton}
+    </View>
+  )
+
   return (
-    <>
+    <AccountPage title={heading} onBack={() => navigation.goBack()} footer={footer}>
       <FormScroll style={styles.form}>
         {renderAbove?.(picker)}
         <Field
@@ -56,13 +69,8 @@ export default function CommitmentForm(props) {
         {renderBelow?.(picker)}
         <LeadField due={due} value={leadMin} description={lead} onChange={set('leadMin')} />
       </FormScroll>
-      <View style={styles.buttons}>
-        <Button mode='contained' onPress={() => submit(due)}>
-          {saveLabel}
-        </Button>
-        {children}
-      </View>
-    </>
+      {children}
+    </AccountPage>
   )
 }
 
