@@ -1,16 +1,5 @@
 import { isSameDue } from './due'
 import { eventsAsOf, isCheckin } from './events'
-import { MINUTE, toMs } from './time'
-
-// An answer given within minutes of the check-in at the due time is not late.
-export const GRACE = 15 * MINUTE
-
-/** How an instant stands to a due time: 'early', 'onTime' or 'late'. */
-export function punctuality(at, dueAt) {
-  const lateBy = toMs(at) - toMs(dueAt)
-  if (Math.abs(lateBy) <= GRACE) return 'onTime'
-  return lateBy > 0 ? 'late' : 'early'
-}
 
 const dueOnSide = side => (event, other) => ({
   dueAt: event.changes?.dueAt ? event.changes.dueAt[side] : other.dueAt,
@@ -21,16 +10,32 @@ const dueOnSide = side => (event, other) => ({
 export const dueBefore = dueOnSide('from')
 export const dueAfter = dueOnSide('to')
 
+/** `{ from, to }` if an event that left this due moved it, or null. A change that cannot be seen is no move. */
+export function moveOf(event, to) {
+  if (event.kind === 'created' || !(event.changes?.dueAt || event.changes?.dueDay)) return null
+  const from = dueBefore(event, to)
+  return isSameDue(from, to) ? null : { from, to }
+}
+
+/** Whether the due that held at `events[index]` was set by Reopen, and so is none that the user chose. */
+export function isDueFromReopening(events, index, due) {
+  for (let earlier = index; earlier > 0; earlier--) {
+    if (moveOf(events[earlier], due)) return events[earlier].kind === 'reopened'
+    due = dueBefore(events[earlier], due)
+  }
+  return false
+}
+
 /** What the events add up to. */
 export function summarise(commitment, now) {
   const [created, ...later] = eventsAsOf(commitment, now)
   let due = dueAfter(created, { dueDay: null })
-  const summary = { firstDue: due, moves: 0, checkins: 0 }
+  const summary = { firstDue: due, moves: 0, checkins: 0, wasReopened: false }
   for (const event of later) {
+    due = dueAfter(event, due)
     if (isCheckin(event)) summary.checkins++
-    const next = dueAfter(event, due)
-    if ((next.dueAt !== due.dueAt || next.dueDay !== due.dueDay) && !isSameDue(next, due)) summary.moves++
-    due = next
+    if (moveOf(event, due)) summary.moves++
+    if (event.kind === 'reopened') summary.wasReopened = true
   }
   return summary
 }

@@ -1,58 +1,74 @@
+import { dueOf } from './due'
 import { eventsAsOf, isAnswer, isCheckin } from './events'
-import { isOpen } from './lifecycle'
+import { dueBefore, moveOf } from './history'
+import { isOpen, needsYou } from './lifecycle'
 import { nextAsk } from './nextAsk'
-import { takesNote } from './notes'
+import { verdictOnTap } from './outcome'
 import { calendarDay, inZone, toMs } from './time'
+
+const ENDINGS = ['done', 'cancelled']
+const SHOWN_EDITS = ['title', 'forWhom', 'leadMin', 'doneAt']
 
 const nextRow = (commitment, watch) => ({
   type: 'next',
   key: 'next',
-  leadMin: commitment.leadMin,
+  due: dueOf(commitment),
+  isUnanswered: needsYou(commitment),
   ...nextAsk(commitment, watch),
 })
 
-function* entries(events, dueAt, unfolded) {
+// Release 1.0.0 logged edits that changed nothing but hidden seconds.
+const saysNothing = ({ event, move }) =>
+  event.kind === 'edited' && !move && !event.note && !SHOWN_EDITS.some(field => event.changes[field])
+
+function* pastRows(commitment, { now, settings, isUnfolded }) {
+  const events = eventsAsOf(commitment, now)
   const newestAnswer = events.findLastIndex(isAnswer)
-  let dueThen = dueAt
-  const entry = index => {
+  let due = dueOf(commitment)
+
+  function eventRow(index) {
     const event = events[index]
-    const offersNote = index === newestAnswer && takesNote(event) && !event.note
-    return { type: 'event', key: event.id, at: toMs(event.at), event, dueThen, offersNote }
+    return {
+      type: 'event',
+      key: event.id,
+      at: toMs(event.at),
+      event,
+      due,
+      move: moveOf(event, due),
+      verdict: ENDINGS.includes(event.kind) ? verdictOnTap(events, index, due, settings.timezone) : null,
+      isInForce: index === newestAnswer && commitment.state === 'active',
+    }
   }
 
   for (let newest = events.length - 1; newest >= 0; newest--) {
     let oldest = newest
-    while (isCheckin(events[newest]) && isCheckin(events[oldest - 1])) oldest--
+    while (oldest > 0 && isCheckin(events[newest]) && isCheckin(events[oldest - 1])) oldest--
     if (oldest === newest) {
-      yield entry(newest)
-      dueThen = events[newest].changes?.dueAt?.from ?? dueThen
+      const row = eventRow(newest)
+      if (!saysNothing(row)) yield row
+      due = dueBefore(row.event, due)
       continue
     }
     const key = `run-${events[oldest].id}`
-    const isUnfolded = unfolded.includes(key)
-    yield {
-      type: 'run',
-      key,
-      at: toMs(events[newest].at),
-      since: toMs(events[oldest].at),
-      count: newest - oldest + 1,
-      isAnswered: newestAnswer > newest,
-      isUnfolded,
-    }
-    if (isUnfolded) for (let index = newest; index >= oldest; index--) yield entry(index)
+    const run = { count: newest - oldest + 1, isAnswered: newestAnswer > newest, isUnfolded: isUnfolded(key) }
+    yield { type: 'run', key, at: toMs(events[newest].at), since: toMs(events[oldest].at), ...run }
+    if (run.isUnfolded)
+      for (let index = newest; index >= oldest; index--) yield { ...eventRow(index), isInRun: true }
     newest = oldest
   }
 }
 
 /**
  * The rows of a commitment's timeline: what comes next, then what happened, newest first under day headings.
- * Events keep their logged order whatever their times say. `unfolded` lists the keys of opened runs, and
- * `limit` stops early, so that a long history costs no more to open than a short one.
+ * Events keep their logged order whatever their times say, each with the `due` that it left. `isUnfolded` tells
+ * by its key whether a run of check-ins is open, and `limit` stops early, so that a long history costs no more
+ * to open than a short one.
  */
-export function timelineRows(commitment, { settings, notifies, now, unfolded = [], limit = Infinity }) {
+export function timelineRows(commitment, options) {
+  const { settings, notifies, now, isUnfolded = () => false, limit = Infinity } = options
   const rows = isOpen(commitment) ? [nextRow(commitment, { settings, notifies, now })] : []
   let headedDay
-  for (const row of entries(eventsAsOf(commitment, now), commitment.dueAt, unfolded)) {
+  for (const row of pastRows(commitment, { now, settings, isUnfolded })) {
     if (rows.length >= limit) break
     const day = calendarDay(inZone(row.at, settings.timezone))
     if (day !== headedDay) rows.push({ type: 'day', key: `day-${row.key}`, at: row.at })

@@ -1,70 +1,46 @@
-import { GRACE } from './history'
+import { deadlineOf, dueOf, isSameDue } from './due'
 import { isOpen } from './lifecycle'
-import { toMs } from './time'
+import { outcomeOf } from './outcome'
+import { toMs, wholeMinute } from './time'
 
-const LABEL_GAP = 10
-const MARK_GAP = 18
+const instantMark = (kind, ms) => ({ kind, at: wholeMinute(ms), moment: ms })
 
-/** The marks in time order. `kind` is created, firstDue, due, and then now, done or cancelled. */
-export function trackMarks(commitment, firstDueAt, now) {
-  const { createdAt, dueAt, resolvedAt, state } = commitment
-  const later = [
-    ...(firstDueAt === dueAt ? [] : [{ kind: 'firstDue', at: toMs(firstDueAt) }]),
-    { kind: 'due', at: toMs(dueAt) },
-    isOpen(commitment) ? { kind: 'now', at: now } : { kind: state, at: toMs(resolvedAt) },
-  ]
-  // Created stays first even if the phone's clock was set back since.
-  return [{ kind: 'created', at: toMs(createdAt) }, ...later.sort((a, b) => a.at - b.at)]
-}
+// A day with no time stands at its last moment.
+const dueMark = (kind, due, zone) => ({ kind, at: deadlineOf(due, zone) - (due.dueDay ? 1 : 0), moment: due })
 
-/** The stretch after each mark but the last: `tone` is elapsed, overdue or ahead; `isMoved` spans the two due times. */
-export function trackStretches(marks) {
-  const place = (...kinds) => marks.findIndex(mark => kinds.includes(mark.kind))
-  const [firstDue, due, end] = [place('firstDue'), place('due'), place('now', 'done', 'cancelled')]
-  const isOnTime = marks[end].kind !== 'now' && marks[end].at - marks[due].at <= GRACE
-  return marks.slice(1).map((mark, index) => ({
-    tone: index >= end ? 'ahead' : index >= due && !isOnTime ? 'overdue' : 'elapsed',
-    isMoved: firstDue > 0 && index >= Math.min(firstDue, due) && index < Math.max(firstDue, due),
-  }))
-}
-
-// Pushes positions rightwards until each clears its neighbour, and each label the one before it in its lane.
-function spread(positions, labels, lanes) {
-  const placed = []
-  positions.forEach((position, index) => {
-    const { before } = labels[index]
-    const afterMark = index > 0 ? placed[index - 1] + MARK_GAP : 0
-    const afterLabel = index >= lanes ? placed[index - lanes] + labels[index - lanes].after + LABEL_GAP : 0
-    placed.push(Math.max(position, afterMark, afterLabel + before))
-  })
-  return placed
+// The last mark, and the tone of the stretch to it from a due that lies before it.
+function endOf(commitment, now, zone) {
+  const { state, createdAt, resolvedAt } = commitment
+  if (isOpen(commitment)) return [instantMark('now', now), 'overdue']
+  if (state === 'cancelled') return [instantMark(state, toMs(resolvedAt)), 'unknown']
+  const { verdict, at, isDatable } = outcomeOf(commitment, zone)
+  const isOnlyMarked = isDatable && (at !== commitment.doneAt || toMs(at) < wholeMinute(toMs(createdAt)))
+  if (isOnlyMarked) return [instantMark('marked', toMs(resolvedAt)), 'unknown']
+  return [instantMark('done', toMs(at)), verdict === 'late' ? 'overdue' : 'elapsed']
 }
 
 /**
- * Where each mark and its label go: `{ x, labelLeft, lane }`. Marks stand in proportion to time and move
- * only as far as their labels need. Labels too wide for one line alternate between lanes.
+ * A commitment's life on one line.
+ *   marks      `{ kind, at, moment }` in time order: created, firstDue, due, and now, done, marked or cancelled
+ *   stretches  `{ tone, isMoved }` after each mark but the last. `tone` is elapsed, overdue, ahead, or unknown
+ *              where nothing says that it was late; `isMoved` spans the two due times
  */
-export function layOutTrack(marks, labelWidths, width) {
-  const last = marks.length - 1
-  const labels = labelWidths.map((labelWidth, index) => {
-    const before = labelWidth * (index === 0 ? 0 : index === last ? 1 : 0.5)
-    return { before, after: labelWidth - before }
-  })
-  const packed = marks.map(() => 0)
-  const fits = count => spread(packed, labels, count).every((x, index) => x + labels[index].after <= width)
-  let lanes = 1
-  while (lanes <= last && !fits(lanes)) lanes++
+export function trackOf(commitment, firstDue, now, zone) {
+  const [endMark, toneAfterDue] = endOf(commitment, now, zone)
+  const deadline = dueMark('due', dueOf(commitment), zone)
+  const later = [
+    ...(isSameDue(firstDue, commitment) ? [] : [dueMark('firstDue', firstDue, zone)]),
+    deadline,
+    endMark,
+  ]
+  // Created stays first even if the phone's clock was set back since.
+  const marks = [instantMark('created', toMs(commitment.createdAt)), ...later.sort((a, b) => a.at - b.at)]
 
-  const span = Math.max(1, marks[last].at - marks[0].at)
-  const byTime = marks.map((mark, index) =>
-    index === last ? width : (width * (mark.at - marks[0].at)) / span,
-  )
-  // The same push from the other end brings back what was pushed over the edge.
-  const mirror = positions => positions.map(x => width - x).reverse()
-  const mirroredLabels = labels.map(({ before, after }) => ({ before: after, after: before })).reverse()
-  return mirror(spread(mirror(spread(byTime, labels, lanes)), mirroredLabels, lanes)).map((x, index) => ({
-    x,
-    labelLeft: x - labels[index].before,
-    lane: index % lanes,
+  const [due, end] = [marks.indexOf(deadline), marks.indexOf(endMark)]
+  const first = marks.findIndex(mark => mark.kind === 'firstDue')
+  const stretches = marks.slice(1).map((mark, index) => ({
+    tone: index >= end ? 'ahead' : index >= due && endMark.at > deadline.at ? toneAfterDue : 'elapsed',
+    isMoved: first > 0 && index >= Math.min(first, due) && index < Math.max(first, due),
   }))
+  return { marks, stretches }
 }

@@ -41,6 +41,8 @@ export function createFormat({ now, zone, uses24h, isLasting = false }) {
     exact,
     /** today, 23:30; Mon 4 Jan, 10:00 */
     when,
+    /** As `when`, and also: yesterday, 08:10 */
+    moment: (at, isDay) => timed(nearDay(at) || day(at), ', ', at, isDay),
     /** Tomorrow 07:00; Mon 4 Jan, 10:00 */
     stamp: (at, isDay) => (nearDay(at) ? timed(capitalised(nearDay(at)), ' ', at, isDay) : exact(at, isDay)),
     /** Fri 10:00, within six days */
@@ -62,5 +64,5 @@ export function createFormat({ now, zone, uses24h, isLasting = false }) {
     return { span: spanOf(distance), sign: Math.sign(distance.count) || 0 }
   }
 
-  return { now, zone, uses24h, local, between, ...Object.fromEntries(forMoments) }
+  return { now, zone, uses24h, isLasting, local, between, ...Object.fromEntries(forMoments) }
 }

@@ -72,7 +72,11 @@ export default function AccountNavigator({ startsAtHome }) {
             <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
               <Stack.Screen name='Capture' component={CaptureScreen} />
               <Stack.Screen name='Reschedule' component={RescheduleScreen} getId={byCommitment} />
-              <Stack.Screen name='Note' component={NoteScreen} getId={({ params }) => params.eventId} />
+              <Stack.Screen
+                name='Note'
+                component={NoteScreen}
+                getId={({ params }) => params.eventId ?? params.id}
+              />
             </Stack.Group>
           </>
         ) : (

@@ -1,8 +1,21 @@
+import { getStateFromPath } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
+
+const OVER_DETAIL = ['Edit', 'Note', 'Reschedule']
+
+// These screens change a commitment and then leave, so after a reload its Detail has to lie under them.
+function withDetailBeneath(path, config) {
+  const state = getStateFromPath(path, config)
+  const top = state?.routes.at(-1)
+  if (!OVER_DETAIL.includes(top?.name)) return state
+  const routes = [...state.routes.slice(0, -1), { name: 'Detail', params: { id: top.params.id } }, top]
+  return { ...state, routes, index: routes.length - 1 }
+}
 
 /** Addresses hold ids only, never a user's words. Whatever a link opens, Back leads to the tabs. */
 export const linking = () => ({
   prefixes: [createURL('/')],
+  getStateFromPath: withDetailBeneath,
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -16,7 +29,7 @@ export const linking = () => ({
       CheckIn: 'commitment/:id/check-in',
       Edit: 'commitment/:id/edit',
       Reschedule: 'commitment/:id/reschedule',
-      Note: 'commitment/:id/note/:eventId',
+      Note: 'commitment/:id/note/:eventId?',
     },
   },
 })

@@ -1,35 +1,50 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 import Button from '../components/Button'
 import Field, { isTooLong } from '../components/Field'
 import Sheet from '../components/Sheet'
 import { takesNote } from '../domain/notes'
 import { MAX_LENGTH } from '../domain/text'
 import { writeNote } from '../redux/commitmentThunks'
-import { useDiscardGuard } from './shared/useDiscardGuard'
+import { NEW_NOTE, noteDraftDropped, noteTyped, selectNoteDrafts } from '../redux/WordDraftsSlice'
+import { titleOfKind } from './DetailScreen/describeEvent'
 import { withCommitment } from './shared/withCommitment'
 
+/** The note of an entry, or with no `eventId` a new one. Whatever is typed stays as a draft until it is saved. */
 function NoteScreen({ commitment, navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { eventId } = route.params
-  const event = commitment.events.find(one => one.id === eventId && takesNote(one))
-  const note = event?.note ?? ''
-  const [text, setText] = useState(note)
+  const { id, eventId } = route.params
+  const key = eventId ?? NEW_NOTE
+  const drafts = useSelector(state => selectNoteDrafts(state, id))
+  // Kept as it was on arrival, since saving changes or removes it while the sheet fades.
+  const [event] = useState(commitment.events.find(one => one.id === eventId && takesNote(one)))
+  const saved = event?.note ?? ''
+  const [text, setText] = useState(Object.hasOwn(drafts, key) ? drafts[key] : saved)
+  const isGone = Boolean(eventId) && !event
   const leave = () => navigation.goBack()
-  const { question, unasked } = useDiscardGuard(text.trim() !== note)
 
   // A link can name an entry that is gone.
   useEffect(() => {
-    if (!event) navigation.popTo('Detail', { id: commitment.id })
-  }, [event, navigation, commitment.id])
-  if (!event) return null
+    if (isGone) navigation.popTo('Detail', { id })
+  }, [isGone, navigation, id])
+  if (isGone) return null
+
+  function type(next) {
+    setText(next)
+    dispatch(next.trim() === saved ? noteDraftDropped({ id, key }) : noteTyped({ id, key, text: next }))
+  }
 
   function save(next) {
-    if (isTooLong(next, MAX_LENGTH.note)) return
-    dispatch(writeNote(commitment.id, eventId, next))
-    unasked(leave)
+    if (isTooLong(next, MAX_LENGTH.note) || !navigation.isFocused()) return
+    dispatch(writeNote(id, eventId, next))
+    leave()
+  }
+
+  function discard() {
+    dispatch(noteDraftDropped({ id, key }))
+    leave()
   }
 
   const footer = (
@@ -37,26 +52,25 @@ function NoteScreen({ commitment, navigation, route }) {
       <Button mode='contained' onPress={() => save(text)}>
         {t('common.save')}
       </Button>
-      {note !== '' && <Button onPress={() => save('')}>{t('note.remove')}</Button>}
+      {saved !== '' && text.trim() !== saved && <Button onPress={discard}>{t('note.discard')}</Button>}
+      {saved !== '' && <Button onPress={() => save('')}>{t('note.remove')}</Button>}
     </>
   )
-  const title = t('note.title', { entry: t(`timeline.kind.${event.kind}`) })
+  const titleOfEntry = () =>
+    event.kind === 'note' ? t('note.edit') : t('note.on', { entry: titleOfKind(event.kind) })
 
   return (
-    <>
-      <Sheet title={title} onClose={leave} footer={footer}>
-        <Field
-          label={t('note.label')}
-          value={text}
-          limit={MAX_LENGTH.note}
-          onChangeText={setText}
-          multiline
-          autoFocus
-          ground='raised'
-        />
-      </Sheet>
-      {question}
-    </>
+    <Sheet title={event ? titleOfEntry() : t('timeline.addNote')} onClose={leave} footer={footer}>
+      <Field
+        label={t('note.label')}
+        value={text}
+        limit={MAX_LENGTH.note}
+        onChangeText={type}
+        multiline
+        autoFocus
+        ground='raised'
+      />
+    </Sheet>
   )
 }
 

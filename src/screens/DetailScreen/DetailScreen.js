@@ -1,12 +1,15 @@
-import { useCallback, useMemo } from 'react'
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import ConfirmDialog from '../../components/ConfirmDialog'
-import { summarise } from '../../domain/history'
 import { isOpen } from '../../domain/lifecycle'
+import { promisedAgain } from '../../domain/promiseAgain'
+import { confirmationAsked } from '../../redux/CaptureDraftSlice'
 import { commitmentDeleted } from '../../redux/CommitmentsSlice'
+import { selectCanAdd } from '../../redux/commitmentThunks'
 import { selectHasPro } from '../../redux/EntitlementSlice'
 import { selectFormat, selectWatch } from '../../redux/selectors'
+import { selectNoteDrafts } from '../../redux/WordDraftsSlice'
 import AccountPage from '../shared/AccountPage'
 import { useAnswer } from '../shared/useAnswer'
 import { useOverlayState } from '../shared/useOverlayState'
@@ -24,11 +27,12 @@ function DetailScreen({ commitment, navigation }) {
   const format = useSelector(selectFormat)
   const watch = useSelector(selectWatch)
   const hasPro = useSelector(selectHasPro)
+  const canAdd = useSelector(selectCanAdd)
   const { id } = commitment
+  const drafts = useSelector(state => selectNoteDrafts(state, id))
   const handOver = useSystem()
   const answer = useAnswer(id)
   const leave = () => navigation.goBack()
-  const summary = useMemo(() => summarise(commitment, watch.now), [commitment, watch.now])
   const [isDeleting, setIsDeleting] = useOverlayState()
   const openNote = useCallback(eventId => navigation.navigate('Note', { id, eventId }), [navigation, id])
 
@@ -36,6 +40,12 @@ function DetailScreen({ commitment, navigation }) {
     // Back to the list, past a Check-in that would have nothing left to ask about.
     navigation.popToTop()
     dispatch(commitmentDeleted(id))
+  }
+
+  function promiseAgain() {
+    if (!canAdd) return navigation.navigate('Paywall', { reason: 'save' })
+    dispatch(confirmationAsked(promisedAgain(commitment, format.now, format.zone)))
+    navigation.navigate('Confirm')
   }
 
   const actions = (
@@ -55,16 +65,19 @@ function DetailScreen({ commitment, navigation }) {
     >
       <Timeline
         commitment={commitment}
+        drafts={drafts}
         watch={watch}
         format={format}
         onOpenNote={openNote}
         header={
           <Overview
             commitment={commitment}
-            summary={summary}
             hasPro={hasPro}
+            watch={watch}
             format={format}
             onAnswer={answer}
+            onPromiseAgain={promiseAgain}
+            onOpenPerson={() => navigation.navigate('Search', { forWhomOf: id })}
           />
         }
       />

@@ -14,14 +14,8 @@ import {
   type,
   wait,
 } from '../../testing/person'
+import { openDetail } from '../../testing/openDetail'
 import { openSignedIn } from '../../testing/renderApp'
-
-async function openDetail(dueAt, fields) {
-  const app = await openSignedIn()
-  await app.has('Send the proposal', dueAt, fields)
-  await tap(/Send the proposal/)
-  return app
-}
 
 test.each([['Done'], ['Cancel it'], ['Not yet'], ['Reschedule', /Next week/]])(
   'Undo after %s restores the commitment and its notifications exactly',
@@ -64,7 +58,7 @@ test('a double tap on +1 h moves the date once', async () => {
   const app = await openDetail()
   await tap('Reschedule')
   await doubleTap(/\+1 h/)
-  sees('Due tomorrow, 11:00', 'First due tomorrow, 10:00 · moved once')
+  sees('Due tomorrow, 11:00 · moved once', 'First due', 'Tomorrow, 10:00')
   expect(app.kinds()).toEqual(['created', 'rescheduled'])
 })
 
@@ -73,12 +67,12 @@ test('a resolved commitment is read-only, but takes notes', async () => {
   await tap('Done')
   sees('Done 1 day before it was due')
   expect(screen.queryByRole('button', { name: /^(Edit|Not yet|Reschedule)$/ })).toBeNull()
-  await tap(/^Done, .*Add a note, today$/)
+  await tap(/^Done, .*today$/)
   await type('Note', 'Sent <b>twice</b> {{count}} $t(appName)')
   await tap('Save')
   sees('Sent <b>twice</b> {{count}} $t(appName)')
-  misses('Add a note')
-  await tap(/early, Sent <b>twice<\/b> {{count}} \$t\(appName\), today$/)
+  await tap(/^Done, .*early, today$/)
+  expect(field('Note')).toHaveDisplayValue('Sent <b>twice</b> {{count}} $t(appName)')
   await type('Note', 'x'.repeat(501))
   await tap('Save')
   sees('Too long: 501 of 500 characters')
@@ -93,7 +87,7 @@ test('it stays true while open: at midnight, when the check-in comes due, and in
   await wait(MINUTE)
   sees('Due today, 00:01', 'Yesterday')
   await wait(MINUTE)
-  sees('Needs you', 'Did you send the proposal?', 'Next: asking again')
+  sees('Needs you', 'Next: asking again')
   expect(screen.getAllByTestId('eased-in')).toHaveLength(1)
   app.clock.timezone = 'Asia/Tokyo'
   await happens(() => app.appState.emit(true))
@@ -160,4 +154,49 @@ test('a link opens it directly, and an unknown id gets a message and a way back'
   sees("This commitment isn't here")
   await tap('Back to Active')
   sees('1 of 5 free commitments used')
+})
+
+test.each([['edit'], ['note'], ['reschedule']])('after a link to %s, leaving leads to Detail', async page => {
+  const app = await openSignedIn()
+  await app.has('Send the proposal')
+  const link = `commitments://commitment/${app.latest().id}/${page}`
+  await app.restart(() => jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(link))
+  await tap(page === 'edit' ? 'Back' : 'Close')
+  sees('Timeline')
+})
+
+test('Share leaves Undo in place, also when it has news of its own, and does not prolong it', async () => {
+  const app = await openDetail()
+  app.system.share.mockResolvedValue('copied')
+  const share = async () => {
+    await tap('More options')
+    await tap('Share', 'menuitem')
+  }
+  await tap('Done')
+  await share()
+  sees('Marked as done · Copied as text')
+  await tap('Undo')
+  expect(app.kinds()).toEqual(['created'])
+  await tap('Done')
+  await share()
+  await wait(6000)
+  misses('Undo')
+  sees('Copied as text')
+})
+
+test('after an early Not yet, the snackbar and the top promise the reminder and no lead', async () => {
+  await openDetail('2027-01-06T17:00Z', { leadMin: 180 })
+  sees('Check in 3 hours before')
+  misses(/“not yet” used/)
+  await tap('Not yet')
+  sees('Reminding you today, 14:00', 'Next: reminder', '1 of 3 “not yet” used')
+  misses('Check in 3 hours before')
+})
+
+test("the person's name opens the search for them", async () => {
+  const app = await openDetail(undefined, { forWhom: 'Sarah' })
+  await app.has('Return the drill', '2027-01-08T10:00Z', { forWhom: 'Sarah' })
+  await tap('For Sarah')
+  expect(screen.getByDisplayValue('Sarah')).toBeOnTheScreen()
+  sees('Return the drill')
 })

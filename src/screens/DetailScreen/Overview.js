@@ -1,62 +1,66 @@
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Divider, useTheme } from 'react-native-paper'
+import Button from '../../components/Button'
 import Heading from '../../components/Heading'
 import StatusChips from '../../components/StatusChips'
-import TintedCard from '../../components/TintedCard'
+import { summarise } from '../../domain/history'
 import { isOpen } from '../../domain/lifecycle'
-import { questionFor } from '../../i18n/phrases'
 import { space } from '../../theme/tokens'
 import ReplyBox from '../shared/ReplyBox'
-import { checkinFact, dueFact, outcomeOf, whomFact } from './describeCommitment'
-import Fact from './Fact'
+import Facts from './Facts'
+import LinkedText from './LinkedText'
 import OutcomeCard from './OutcomeCard'
-import OwnWords from './OwnWords'
 import Track from './Track'
 
-/** Everything above the timeline's rows. */
-export default function Overview({ commitment, summary, hasPro, format, onAnswer }) {
+const LONG_TITLE = 60
+
+/** Everything above the timeline. */
+export default function Overview({
+  commitment,
+  hasPro,
+  watch,
+  format,
+  onAnswer,
+  onPromiseAgain,
+  onOpenPerson,
+}) {
   const { t } = useTranslation()
-  const { colors } = useTheme()
-  const { title, state, rawText, source } = commitment
-  const facts = [dueFact(commitment, summary, format), whomFact(commitment), checkinFact(commitment, hasPro)]
+  const summary = useMemo(() => summarise(commitment, watch.now), [commitment, watch.now])
+  const story = { commitment, summary, format }
 
   return (
-    <>
-      <View style={styles.overview}>
-        <View style={styles.title}>
-          <Heading variant={title.length > 60 ? 'titleLarge' : 'headlineSmall'}>{title}</Heading>
+    <View style={styles.overview}>
+      <View style={styles.top}>
+        <Heading variant={commitment.title.length > LONG_TITLE ? 'titleLarge' : 'headlineSmall'}>
+          <LinkedText text={commitment.title} />
+        </Heading>
+        {isOpen(commitment) ? (
           <StatusChips commitment={commitment} format={format} />
-        </View>
-        {!isOpen(commitment) && (
-          <OutcomeCard
-            isDone={state === 'done'}
-            {...outcomeOf(commitment, summary, format)}
-            onReopen={() => onAnswer({ type: 'reopen' })}
-          />
+        ) : (
+          <>
+            <OutcomeCard {...story} onDate={doneAt => onAnswer({ type: 'date_deed', doneAt })} />
+            <View style={styles.buttons}>
+              <Button mode='outlined' onPress={onPromiseAgain} style={styles.button}>
+                {t('detail.promiseAgain')}
+              </Button>
+              <Button mode='outlined' onPress={() => onAnswer({ type: 'reopen' })} style={styles.button}>
+                {t('answer.reopen')}
+              </Button>
+            </View>
+          </>
         )}
-        <View style={styles.facts}>
-          {facts.map(fact => fact && <Fact key={fact.icon} {...fact} />)}
-          <OwnWords text={rawText} source={source} />
-        </View>
-        <Track commitment={commitment} firstDueAt={summary.firstDue.dueAt} format={format} />
-        {state === 'needs_checkin' && (
-          <TintedCard>
-            <Heading style={{ color: colors.onPrimaryContainer }}>{questionFor(title)}</Heading>
-            <ReplyBox commitment={commitment} ground='primaryContainer' />
-          </TintedCard>
-        )}
-        {state === 'active' && <ReplyBox commitment={commitment} ground='page' />}
+        <Facts {...story} hasPro={hasPro} watch={watch} onOpenPerson={onOpenPerson} />
       </View>
-      <Divider bold />
-      <Heading style={styles.timeline}>{t('timeline.title')}</Heading>
-    </>
+      <Track {...story} />
+      <ReplyBox commitment={commitment} ground='page' />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  overview: { padding: space.l, paddingBottom: space.xl, gap: space.l },
-  title: { gap: space.s },
-  facts: { gap: space.m },
-  timeline: { padding: space.l, paddingBottom: space.s },
+  overview: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.xs },
+  top: { gap: space.s },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  button: { flexGrow: 1, minWidth: '45%' },
 })

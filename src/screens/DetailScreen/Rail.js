@@ -13,12 +13,13 @@ const HOLLOW = { fill: 'page', ink: 'primary', isHollow: true }
 
 const LOOKS = {
   created: { icon: 'flag-outline', ...BLUE },
-  checkin_sent: { icon: 'bell-ring-outline', ...GREY, isQuiet: true },
-  run: { icon: 'bell-ring-outline', ...GREY },
+  checkin_sent: { icon: 'bell-ring-outline', ...BLUE },
+  inRun: { icon: 'bell-ring-outline', ...GREY, isQuiet: true },
+  note: { icon: 'note-text-outline', ...GREY },
   done: { icon: 'check', fill: 'accent', ink: 'onAccent' },
   not_yet: { icon: 'clock-outline', fill: 'cautionContainer', ink: 'caution' },
   rescheduled: { icon: 'calendar-arrow-right', ...BLUE },
-  cancelled: { icon: 'close', fill: 'onSurfaceVariant', ink: 'page' },
+  cancelled: { icon: 'cancel', fill: 'onSurfaceVariant', ink: 'page' },
   edited: { icon: 'pencil-outline', ...GREY },
   reopened: { icon: 'restore', ...BLUE },
   next: { icon: 'bell-outline', ...HOLLOW },

@@ -1,23 +1,60 @@
-import { useCallback, useMemo, useState } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, Animated, FlatList, Platform, StyleSheet, View } from 'react-native'
+import { Divider, useTheme } from 'react-native-paper'
+import Button from '../../components/Button'
 import { renderKeyboardScroll } from '../../components/FormScroll'
+import Heading from '../../components/Heading'
+import { RevealingScroll } from '../../components/Reveal'
 import { timelineRows } from '../../domain/timeline'
+import { NEW_NOTE } from '../../redux/WordDraftsSlice'
 import { space } from '../../theme/tokens'
-import DayRow from './DayRow'
-import EaseIn from './EaseIn'
-import EntryRow from './EntryRow'
+import Rail from './Rail'
+import TimelineRow from './TimelineRow'
 
 const ROWS_AT_A_TIME = 100
+const EASING = { toValue: 1, duration: 300, useNativeDriver: Platform.OS !== 'web' }
 
-export default function Timeline({ commitment, watch, format, header, onOpenNote }) {
+/** Fades and slides its content into place, unless the user has reduced motion. */
+function EaseIn({ children }) {
+  const [progress] = useState(() => new Animated.Value(0))
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(isReduced =>
+      isReduced ? progress.setValue(1) : Animated.timing(progress, EASING).start(),
+    )
+  }, [progress])
+
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [-space.m, 0] })
+  return (
+    <Animated.View testID='eased-in' style={{ opacity: progress, transform: [{ translateY }] }}>
+      {children}
+    </Animated.View>
+  )
+}
+
+function DayRow({ text, isFirst }) {
+  const { colors } = useTheme()
+  return (
+    <View style={styles.dayRow}>
+      <Rail line={isFirst ? null : 'solid'} />
+      <Heading level={3} variant='labelMedium' style={[styles.day, { color: colors.onSurfaceVariant }]}>
+        {text}
+      </Heading>
+    </View>
+  )
+}
+
+/** The whole scrolling page: `header`, then the rows. `drafts` are the unsaved notes, by event id. */
+export default function Timeline({ commitment, drafts, watch, format, header, onOpenNote }) {
+  const { t } = useTranslation()
   const [unfolded, setUnfolded] = useState([])
   const [limit, setLimit] = useState(ROWS_AT_A_TIME)
-  const [countOnArrival] = useState(commitment.events.length)
+  const [idsOnArrival] = useState(() => new Set(commitment.events.map(event => event.id)))
   const rows = useMemo(
-    () => timelineRows(commitment, { ...watch, unfolded, limit }),
+    () => timelineRows(commitment, { ...watch, isUnfolded: key => unfolded.includes(key), limit }),
     [commitment, watch, unfolded, limit],
   )
-  const newIds = commitment.events.slice(countOnArrival).map(event => event.id)
 
   const toggleRun = useCallback(
     key => setUnfolded(keys => (keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key])),
@@ -26,29 +63,66 @@ export default function Timeline({ commitment, watch, format, header, onOpenNote
 
   function renderRow({ item: row, index }) {
     if (row.type === 'day') return <DayRow text={format.heading(row.at)} isFirst={index === 0} />
-    const isLast = row.event?.kind === 'created'
-    const entry = (
-      <EntryRow row={row} format={format} isLast={isLast} onOpenNote={onOpenNote} onToggleRun={toggleRun} />
+    const drawn = (
+      <TimelineRow
+        row={row}
+        format={format}
+        hasDraft={row.key in drafts}
+        onOpenNote={onOpenNote}
+        onToggleRun={toggleRun}
+      />
     )
-    return newIds.includes(row.key) ? <EaseIn>{entry}</EaseIn> : entry
+    return row.event && !idsOnArrival.has(row.key) ? <EaseIn>{drawn}</EaseIn> : drawn
   }
 
+  const top = (
+    <>
+      {header}
+      <Divider bold />
+      <View style={styles.title}>
+        <Heading>{t('timeline.title')}</Heading>
+        <Button compact icon={NEW_NOTE in drafts ? 'pencil-outline' : 'plus'} onPress={() => onOpenNote()}>
+          {t(NEW_NOTE in drafts ? 'timeline.finishNote' : 'timeline.addNote')}
+        </Button>
+      </View>
+    </>
+  )
+
   return (
-    <FlatList
-      data={rows}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
-      renderScrollComponent={renderKeyboardScroll}
-      keyboardShouldPersistTaps='handled'
-      contentContainerStyle={styles.list}
-      // Android would detach the reply box, and its focus, when it scrolls out of view.
-      removeClippedSubviews={false}
-      initialNumToRender={8}
-      windowSize={5}
-      onEndReached={() => rows.length >= limit && setLimit(limit + ROWS_AT_A_TIME)}
-      onEndReachedThreshold={2}
-    />
+    <RevealingScroll style={styles.frame}>
+      {({ ref, ...scroll }) => (
+        <FlatList
+          {...scroll}
+          ref={list => ref(list?.getScrollResponder())}
+          data={rows}
+          renderItem={renderRow}
+          ListHeaderComponent={top}
+          renderScrollComponent={renderKeyboardScroll}
+          keyboardShouldPersistTaps='handled'
+          contentContainerStyle={styles.list}
+          // Android would detach the reply box, and its focus, when it scrolls out of view.
+          removeClippedSubviews={false}
+          initialNumToRender={8}
+          windowSize={5}
+          onEndReached={() => rows.length >= limit && setLimit(limit + ROWS_AT_A_TIME)}
+          onEndReachedThreshold={2}
+        />
+      )}
+    </RevealingScroll>
   )
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: space.l } })
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  list: { paddingBottom: space.l },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.l,
+    paddingRight: space.s,
+  },
+  dayRow: { flexDirection: 'row' },
+  day: { flex: 1, paddingBottom: space.xxs },
+})

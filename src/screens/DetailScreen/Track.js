@@ -1,12 +1,12 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import Hint from '../../components/Hint'
-import { calendarDay } from '../../domain/time'
-import { layOutTrack, trackMarks, trackStretches } from '../../domain/track'
+import { trackOf } from '../../domain/track'
 import { space } from '../../theme/tokens'
+import { describeTrack } from './describeCommitment'
 import Line from './Line'
+import { layOutTrack } from './trackLayout'
 
 const DOT = 12
 const LINE = 4
@@ -14,18 +14,22 @@ const LABEL_TOP = DOT + space.xs
 // Stands in for a label's size until it has been measured.
 const USUAL_LABEL = { width: 48, height: 32 }
 
-const STRETCH_COLORS = { elapsed: 'primary', overdue: 'error', ahead: 'outlineVariant' }
-const OUTCOME_COLORS = { done: 'accent', cancelled: 'onSurfaceVariant' }
+const STRETCH_COLORS = {
+  elapsed: 'primary',
+  overdue: 'error',
+  ahead: 'outlineVariant',
+  unknown: 'outlineVariant',
+}
+const OUTCOME_COLORS = { done: 'accent', marked: 'accent', cancelled: 'onSurfaceVariant' }
 
 /** From created, through first due and due, to now or the outcome. */
-export default function Track({ commitment, firstDueAt, format }) {
-  const { t } = useTranslation()
+export default function Track({ commitment, summary, format }) {
   const { colors } = useTheme()
   const width = useWindowDimensions().width - 2 * space.l
   const [sizes, setSizes] = useState({})
 
-  const marks = trackMarks(commitment, firstDueAt, format.now)
-  const stretches = trackStretches(marks)
+  const { marks, stretches } = trackOf(commitment, summary.firstDue, format.now, format.zone)
+  const words = describeTrack(marks, format)
   const labels = marks.map(({ kind }) => sizes[kind] ?? USUAL_LABEL)
   const places = layOutTrack(
     marks,
@@ -36,11 +40,6 @@ export default function Track({ commitment, firstDueAt, format }) {
   const laneCount = Math.max(...places.map(place => place.lane)) + 1
   // Dots stay whole at both ends.
   const dotLeft = index => (places[index].x / width) * (width - DOT)
-
-  const days = marks.map(({ at }) => calendarDay(format.local(at)))
-  const isOneDay = days.every(day => day === days[0])
-  const valueOf = index => format[isOneDay ? 'time' : 'date'](marks[index].at)
-  const sentence = marks.map(({ kind, at }) => `${t(`track.${kind}`)} ${format.when(at)}`).join('; ')
 
   function dotLook({ kind }, index) {
     const arrival = stretches[index - 1]?.tone
@@ -59,7 +58,7 @@ export default function Track({ commitment, firstDueAt, format }) {
     <View
       accessible
       role='img'
-      aria-label={sentence}
+      aria-label={words.map(({ spoken }) => spoken).join('; ')}
       style={[styles.track, { height: LABEL_TOP + laneCount * laneHeight }]}
     >
       {stretches.map(({ tone, isMoved }, index) => (
@@ -91,8 +90,8 @@ export default function Track({ commitment, firstDueAt, format }) {
             },
           ]}
         >
-          <Hint variant='bodySmall'>{t(`track.${kind}`)}</Hint>
-          <Text variant='labelMedium'>{valueOf(index)}</Text>
+          <Hint variant='bodySmall'>{words[index].name}</Hint>
+          <Text variant='labelMedium'>{words[index].value}</Text>
         </View>
       ))}
     </View>

@@ -1,6 +1,6 @@
-import { punctuality } from '../../domain/history'
 import i18n from '../../i18n'
-import { capitalised, dotted, leadOf } from '../../i18n/phrases'
+import { dotted } from '../../i18n/phrases'
+import { describeEvent } from './describeEvent'
 
 /*
 The words of a timeline row, for the screen, the screen reader and the shared text alike:
@@ -9,108 +9,56 @@ The words of a timeline row, for the screen, the screen reader and the shared te
 
 const { t } = i18n
 
-function sizeOfMove({ from, to }, between) {
-  const { span, sign } = between(from, to)
-  return t(sign > 0 ? 'timeline.later' : 'timeline.earlier', { span })
-}
-
-function editedFields(changes, when, between) {
-  const wordings = {
-    title: text => text,
-    forWhom: name => name ?? t('timeline.nobody'),
-    dueAt: instant => capitalised(when(instant)),
-    leadMin: minutes => capitalised(leadOf(minutes)),
-  }
-  return Object.entries(wordings)
-    .filter(([field]) => changes[field])
-    .map(([field, word]) => ({
-      label: t(`timeline.field.${field}`),
-      from: word(changes[field].from),
-      to: word(changes[field].to),
-      size: field === 'dueAt' && sizeOfMove(changes.dueAt, between),
-    }))
-}
-
-const moveOf = ({ dueAt }, when) =>
-  dueAt ? [{ from: capitalised(when(dueAt.from)), to: capitalised(when(dueAt.to)) }] : []
-
-const moveOrStay = ({ changes }, { dueThen, when, between }, how) => ({
-  changes: moveOf(changes, when),
-  details: changes.dueAt
-    ? [sizeOfMove(changes.dueAt, between), how]
-    : [t('timeline.stillDue', { when: when(dueThen) })],
-})
-
-function outcome({ kind, at }, { dueThen, between }) {
-  const timing = punctuality(at, dueThen)
-  return { details: [t(`timeline.${kind}.${timing}`, { span: between(dueThen, at).span })] }
-}
-
-const KINDS = {
-  created: ({ changes }, { when }) => ({ details: [t('due.at', { when: when(changes.dueAt.to) })] }),
-  checkin_sent: ({ changes }) => ({
-    details: [changes?.fireAt && t(changes.fireAt.to ? 'timeline.held' : 'timeline.inAppOnly')],
-  }),
-  not_yet: ({ changes }, { when }) => ({
-    details: [
-      t('timeline.askingAgain', { when: when(changes.nextCheckinAt.to) }),
-      t('timeline.dueUnchanged'),
-    ],
-  }),
-  rescheduled: (event, scene) => moveOrStay(event, scene, event.via === 'button' && t('timeline.byHand')),
-  reopened: (event, scene) => moveOrStay(event, scene, t('timeline.byReopening')),
-  edited: ({ changes }, { when, between }) => ({
-    changes: editedFields(changes, when, between),
-    details: [],
-  }),
-  done: outcome,
-  cancelled: outcome,
-}
-
-function describeEvent({ event, at, offersNote, dueThen }, format) {
-  // Under an earlier day's heading, "tomorrow" would be read from that day.
-  const when = format.isToday(at) ? format.when : format.exact
-  const { changes = [], details } = KINDS[event.kind](event, { dueThen, when, between: format.between })
-  const isReply = event.via === 'ai_reply'
-  return {
-    look: event.kind,
-    title: t(`timeline.kind.${event.kind}`),
-    time: format.time(at),
-    changes,
-    detail: dotted(...details, isReply && t('timeline.byReply')),
-    link: offersNote && t('timeline.addNote'),
-    note: isReply ? t('timeline.quoted', { text: event.note }) : event.note,
-  }
-}
-
 function describeRun({ at, since, count, isAnswered, isUnfolded }, format) {
   return {
-    look: 'run',
+    look: 'checkin_sent',
     title: t(isAnswered ? 'timeline.run.answered' : 'timeline.run.unanswered', { count }),
     time: format.time(at),
-    detail: t('timeline.run.since', { when: format.isToday(since) ? format.time(since) : format.day(since) }),
-    link: t(`timeline.run.${isUnfolded ? 'hide' : count === 2 ? 'showBoth' : 'showAll'}`),
+    detail: t('timeline.run.since', {
+      when: format.daysAway(since) === format.daysAway(at) ? format.time(since) : format.day(since),
+    }),
+    link: t(
+      isUnfolded ? 'timeline.run.hide' : count === 2 ? 'timeline.run.showBoth' : 'timeline.run.showAll',
+    ),
   }
 }
 
-const NEXT_TITLES = { first: 'checkin', again: 'again', reminder: 'reminder', waiting: 'waiting' }
+const NEXT_TITLES = {
+  first: 'timeline.next.checkin',
+  again: 'timeline.next.again',
+  reminder: 'timeline.next.reminder',
+  waiting: 'timeline.next.waiting',
+}
 
-function describeNext({ at, kind, about, leadMin, heldFrom, isHeldPastDue, inAppOnly }, format) {
-  const reasons = [
-    kind === 'again' && t('timeline.next.unanswered'),
-    about === 'notYet' && t('timeline.next.afterNotYet'),
-    about === 'lead' && t('timeline.next.lead', { lead: leadOf(leadMin) }),
-    about === 'leadPassed' && t('timeline.next.leadPassed'),
-    about === 'endOfDay' && t('timeline.next.endOfDay'),
-    heldFrom &&
-      t(isHeldPastDue ? 'timeline.next.heldPastDue' : 'timeline.next.held', { time: format.time(heldFrom) }),
-    inAppOnly && t('timeline.next.inAppOnly'),
-  ]
+// Measured from the time that the row shows, which quiet hours may have moved.
+function nearnessOf({ at, due }, format) {
+  const { span, sign } = format.between(at, due)
+  if (sign > 0) return t('timeline.next.beforeDue', { span })
+  if (sign < 0) return false
+  if (!due.dueDay) return t('timeline.next.dueThen')
+  return t(format.isToday(due) && !format.isLasting ? 'timeline.next.endOfToday' : 'timeline.next.endOfDay')
+}
+
+function reasonFor(row, format) {
+  const { kind, about, due, heldFrom, isUnanswered } = row
+  if (kind === 'again') return isUnanswered && t('timeline.next.unanswered')
+  if (about === 'notYet') return t('timeline.next.afterNotYet')
+  if (about === 'leadPassed' && !due.dueDay) return !heldFrom && t('timeline.next.leadPassed')
+  return (kind === 'reminder' || about === 'lead') && nearnessOf(row, format)
+}
+
+function describeNext(row, format) {
+  const { at, kind, about, heldFrom, isHeldPastDue, inAppOnly } = row
+  const held = isHeldPastDue ? 'timeline.next.heldPastDue' : 'timeline.next.held'
   return {
     look: heldFrom ? 'nextHeld' : inAppOnly ? 'nextInApp' : 'next',
-    title: t(`timeline.next.${about === 'notYet' ? 'again' : NEXT_TITLES[kind]}`),
+    title: t(NEXT_TITLES[about === 'notYet' ? 'again' : kind]),
     time: at && format.stamp(at),
-    detail: dotted(...reasons),
+    detail: dotted(
+      reasonFor(row, format),
+      heldFrom && t(held, { time: format.time(heldFrom) }),
+      inAppOnly && t('timeline.next.inAppOnly'),
+    ),
   }
 }
 
@@ -118,11 +66,11 @@ const TYPES = { event: describeEvent, run: describeRun, next: describeNext }
 
 export const describeRow = (row, format) => ({ changes: [], ...TYPES[row.type](row, format) })
 
-/** A described row as one sentence, in the words and the order that the screen shows. */
-export function sentenceOf({ title, time, changes, detail, note }) {
+/** A described row as one sentence, in the words and the order that the screen shows. Its note stands apart. */
+export function sentenceOf({ title, time, changes, detail }) {
   const moves = changes.flatMap(({ label, from, to, size }) => [
-    `${label ? `${label}: ` : ''}${from} → ${to}`,
+    `${label ? `${label}: ` : ''}${from ? `${from} → ` : ''}${to}`,
     size,
   ])
-  return [title, time, ...moves, detail.replaceAll(' · ', ', '), note].filter(Boolean).join(', ')
+  return [title, time, ...moves, detail.replaceAll(' · ', ', ')].filter(Boolean).join(', ')
 }

@@ -1,34 +1,8 @@
-import { catchUp } from '../../domain/checkins'
-import { advance } from '../../domain/lifecycle'
-import { afterQuietHours } from '../../domain/quietHours'
 import { timelineRows } from '../../domain/timeline'
-import { createFormat } from '../../i18n/format'
-import { aCommitment, contextAt, firedAt, iso, NOW } from '../../testing/builders'
-import { asPlainText } from './asPlainText'
-import { describeRow, sentenceOf } from './describeRow'
+import { aCommitment, contextAt, iso, NOW } from '../../testing/builders'
+import { lived, NIGHT, onDay, read } from '../../testing/stories'
 
-const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }
-
-/** Each step is [time, action], or [time, the repeats that fired]. */
-const lived = (steps, fields, settings) =>
-  steps.reduce((commitment, [time, action = []]) => {
-    const context = contextAt(time, settings)
-    const fireAt =
-      commitment.nextCheckinAt && afterQuietHours(Date.parse(commitment.nextCheckinAt), context.settings)
-    const awaited = firedAt([fireAt ?? 0], 'first').fired
-    if (Array.isArray(action)) return catchUp(commitment, { ...firedAt(action), awaited }, context)
-    return advance(catchUp(commitment, { awaited }, context), { ...commitment, ...action }, context)
-  }, aCommitment(fields))
-
-function read(commitment, time, { settings, ...options } = {}) {
-  const context = { ...contextAt(time, settings), ...options }
-  const format = createFormat({ now: context.now, zone: context.settings.timezone, uses24h: true })
-  return timelineRows(commitment, context).map(row =>
-    row.type === 'day' ? `# ${format.heading(row.at)}` : sentenceOf(describeRow(row, format)),
-  )
-}
-
-test('all eight kinds have words of their own, newest first under their days', () => {
+test("the app's eight kinds have words of their own, newest first under their days", () => {
   const commitment = lived([
     ['2027-01-07T10:06Z', { type: 'not_yet' }],
     [
@@ -54,7 +28,7 @@ test('all eight kinds have words of their own, newest first under their days', (
       'Due: Mon 11 Jan, 10:00 → Sun 10 Jan, 10:00, 1 day earlier, Check-in: At the due time → 1 hour before',
     '# Thu 7 Jan',
     'Rescheduled, 17:00, Thu 7 Jan, 10:00 → Mon 11 Jan, 10:00, 4 days later, from your reply, “push to monday”',
-    'Not yet, 10:06, Asking again Fri 8 Jan, 10:06, due date unchanged',
+    'Not yet, 10:06, Due date unchanged',
     'Check-in, 10:00',
     '# Wed 6 Jan',
     'Created, 10:00, Due Thu 7 Jan, 10:00',
@@ -81,6 +55,23 @@ describe('the next row', () => {
     )
   })
 
+  test('names a reminder', () => {
+    const postponed = lived([['2027-01-07T14:01Z', { type: 'not_yet' }]], {
+      dueAt: '2027-01-07T17:00Z',
+      leadMin: 180,
+    })
+    expect(next(postponed, '2027-01-07T14:01Z')).toBe('Next: reminder, Today 17:00, It is due then')
+    expect(next(lived([['2027-01-13T10:20Z']], onDay('2027-01-13')), '2027-01-13T10:20Z')).toBe(
+      'Next: reminder, Today 17:00, It is due by the end of today',
+    )
+  })
+
+  test('measures a held lead from when it comes', () => {
+    expect(next(aCommitment({ dueAt: '2027-01-07T09:00Z', leadMin: 180 }), NOW, { settings: NIGHT })).toBe(
+      'Next: check-in, Tomorrow 07:00, 2 hours before it is due, held from 06:00 by quiet hours',
+    )
+  })
+
   test('says why it asks again, and promises nothing that will not come', () => {
     const time = '2027-01-07T11:00Z'
     expect(next(lived([[time]]), time)).toBe(
@@ -103,8 +94,8 @@ describe('a run of check-ins', () => {
     const commitment = lived([ignored])
     const run = '3 check-ins, no answer yet, 10:00, Since Thu 7 Jan'
     expect(read(commitment, time).slice(1, 4)).toEqual(['# Today', run, '# Wed 6 Jan'])
-    const unfolded = [timelineRows(commitment, contextAt(time))[2].key]
-    expect(read(commitment, time, { unfolded }).slice(2, 8)).toEqual([
+    const isUnfolded = key => key === timelineRows(commitment, contextAt(time))[2].key
+    expect(read(commitment, time, { isUnfolded }).slice(2, 8)).toEqual([
       run,
       'Check-in, 10:00',
       '# Yesterday',
@@ -116,7 +107,7 @@ describe('a run of check-ins', () => {
 
   test('is answered by Done but not by a new title', () => {
     expect(read(lived([ignored, [time, { type: 'done' }]]), time).join()).toContain(
-      '3 check-ins before you answered',
+      '3 check-ins, 10:00, Since',
     )
     expect(read(lived([ignored, [time, { type: 'edit', title: 'New' }]]), time).join()).toContain(
       'no answer yet',
@@ -152,22 +143,51 @@ test('days and times follow the zone, and a move across a clock change keeps its
   expect(read(moved, time, { settings: { timezone: 'Asia/Tokyo' } })[1]).toBe('# Yesterday')
 })
 
-test('shared text has dates that stay true when it is read later', () => {
-  const commitment = lived([['2027-01-07T09:00Z', { type: 'done' }]], { forWhom: 'Priya' })
-  const watch = contextAt('2027-01-07T12:00Z')
-  expect(
-    asPlainText(commitment, watch, { now: watch.now, zone: 'Europe/London', uses24h: false }).split('\n'),
-  ).toEqual([
-    'Send the proposal',
-    'Done 1 hour before it was due',
-    'Open for 23 hours',
-    'Due Thu 7 Jan 2027, 10:00 AM',
-    'For Priya',
-    '',
-    'Timeline',
-    'Thu 7 Jan 2027',
-    '- Done, 9:00 AM, 1 hour early',
-    'Wed 6 Jan 2027',
-    '- Created, 10:00 AM, Due Thu 7 Jan 2027, 10:00 AM',
+test('Not yet says where it came from, and when it asks again only while that still holds', () => {
+  const postponed = ['2027-01-07T10:06Z', { type: 'not_yet', via: 'notification' }]
+  expect(read(lived([postponed]), '2027-01-07T11:00Z')).toContain(
+    'Not yet, 10:06, From the notification, asking again tomorrow, 10:06, due date unchanged',
+  )
+  expect(read(lived([postponed, ['2027-01-07T11:00Z', { type: 'done' }]]), '2027-01-07T11:00Z')).toContain(
+    'Not yet, 10:06, From the notification, due date unchanged',
+  )
+})
+
+test('a check-in that a clock set back has put in the future is not shown', () => {
+  const ahead = lived([['2027-02-06T10:00Z', ['2027-01-08T10:00Z', '2027-01-09T10:00Z']], [NOW]])
+  expect(read(ahead, NOW)).toEqual(read(aCommitment(), NOW))
+})
+
+test('a day with no time is shown with none, and a change of kind says so', () => {
+  const commitment = lived(
+    [
+      ['2027-01-07T08:00Z', { type: 'reschedule', ...onDay('2027-01-15') }],
+      ['2027-01-07T08:10Z', { type: 'edit', dueAt: iso('2027-01-15T17:00Z'), dueDay: null, leadMin: 60 }],
+    ],
+    onDay('2027-01-13'),
+  )
+  expect(read(commitment, '2027-01-07T09:00Z').slice(2)).toEqual([
+    'Edited, 08:10, Due: Fri 15 Jan, any time → Fri 15 Jan, 17:00, the same day, Check-in: That morning → 1 hour before',
+    'Rescheduled, 08:00, Wed 13 Jan, any time → Fri 15 Jan, any time, 2 days later, picked by hand',
+    '# Yesterday',
+    'Created, 10:00, Due Wed 13 Jan',
+  ])
+})
+
+test('what release 1.0.0 logged over hidden seconds is no move', () => {
+  const commitment = aCommitment()
+  const changes = { dueAt: { from: iso('2027-01-07T10:00:37Z'), to: commitment.dueAt } }
+  const logged = kind => ({
+    id: kind,
+    kind,
+    at: iso('2027-01-06T11:00Z'),
+    via: 'button',
+    note: null,
+    changes,
+  })
+  const events = [...commitment.events, logged('rescheduled'), logged('edited')]
+  expect(read({ ...commitment, events }, '2027-01-06T12:00Z').slice(2)).toEqual([
+    'Due date kept, 11:00, Still due tomorrow, 10:00',
+    'Created, 10:00, Due tomorrow, 10:00',
   ])
 })

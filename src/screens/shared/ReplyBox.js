@@ -1,71 +1,69 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator, Text, useTheme } from 'react-native-paper'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { useAccount } from '../../account/AccountContext'
-import Button from '../../components/Button'
 import Field, { isTooLong } from '../../components/Field'
 import Hint from '../../components/Hint'
 import IconButton from '../../components/IconButton'
-import { useAnnouncement } from '../../components/useAnnouncement'
+import { isAhead, isSameDue } from '../../domain/due'
+import { isOpen } from '../../domain/lifecycle'
 import { isBlank, MAX_LENGTH } from '../../domain/text'
-import { toMs } from '../../domain/time'
-import { selectNow } from '../../redux/ClockSlice'
+import { keepReplyAsNote } from '../../redux/commitmentThunks'
 import { selectAiStatus, selectFormat } from '../../redux/selectors'
 import { replyTyped, selectReplyDraft } from '../../redux/WordDraftsSlice'
 import { space, TOUCH_TARGET } from '../../theme/tokens'
+import ReplyResult from './ReplyResult'
 import { useAnswer } from './useAnswer'
 import { useLatestRequest } from './useLatestRequest'
 
-const PROBLEMS = { failed: 'ai.failed', unclear: 'reply.unclear', unchanged: 'reply.unchanged' }
+// A reading holds only for the words and the due that it was made of, and while its own time is ahead.
+const holds = ({ text, due, reading }, current, { now, zone }) =>
+  text === current.text && isSameDue(due, current.due) && (!reading.dueAt || isAhead(reading, now, zone))
 
-function Understood({ action, onApply }) {
-  const { t } = useTranslation()
-  const format = useSelector(selectFormat)
-  const meaning =
-    action.type === 'reschedule' && action.dueAt
-      ? t('reply.meaning.rescheduleTo', { when: format.soon(action) })
-      : t(`reply.meaning.${action.type}`)
-  const question = t('reply.understood', { meaning })
-  useAnnouncement(question)
-  return (
-    <View style={styles.box}>
-      <Text variant='bodyLarge' role='status'>
-        {question}
-      </Text>
-      <Button mode='contained-tonal' onPress={onApply}>
-        {t('reply.apply')}
-      </Button>
-    </View>
-  )
-}
-
-/** A reply in the user's own words, read back before anything changes. Absent without consent. */
+/**
+ * A reply in the user's own words, read back before anything changes. Without consent, or once the commitment is
+ * resolved, it is there only for words that it still holds.
+ */
 export default function ReplyBox({ commitment, ground }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const dispatch = useDispatch()
   const { readReply } = useAccount()
-  const status = useSelector(selectAiStatus)
-  const answer = useAnswer(commitment.id)
+  const { id } = commitment
+  const aiStatus = useSelector(selectAiStatus)
+  const format = useSelector(selectFormat)
+  const text = useSelector(state => selectReplyDraft(state, id))
+  const answer = useAnswer(id)
   const { isWaiting, send, drop } = useLatestRequest()
-  const text = useSelector(state => selectReplyDraft(state, commitment.id))
-  const now = useSelector(selectNow)
-  // A reading holds only for the words and the due time that it was made of, and while its own time is ahead.
   const [latest, setLatest] = useState(null)
-  const holds =
-    latest?.text === text && latest.dueAt === commitment.dueAt && !(toMs(latest.reading.dueAt) <= now)
-  const reading = holds ? latest.reading : null
-  const setReading = next => setLatest({ text, dueAt: commitment.dueAt, reading: next })
-  if (status === 'off') return null
+  const status = isOpen(commitment) ? aiStatus : 'off'
+  if (status === 'off' && isBlank(text)) return null
 
-  const canSend = status === 'ready' && !isBlank(text) && !isTooLong(text, MAX_LENGTH.note)
-  const read = () => canSend && send(() => readReply(commitment, text.trim()), setReading)
+  const asked = { text, due: commitment }
+  const reading = status !== 'off' && latest && holds(latest, asked, format) ? latest.reading : null
+  const setReading = next => setLatest({ ...asked, reading: next })
+  const isOverlong = isTooLong(text, MAX_LENGTH.note)
+  const canSend = status === 'ready' && !isBlank(text) && !isOverlong
+
+  function read() {
+    if (!canSend) return
+    // The keyboard would hide what comes back.
+    Keyboard.dismiss()
+    setLatest(null)
+    send(() => readReply(commitment, text.trim()), setReading)
+  }
 
   function type(next) {
     drop()
-    dispatch(replyTyped({ id: commitment.id, text: next }))
+    dispatch(replyTyped({ id, text: next }))
+  }
+
+  function keep() {
+    drop()
+    Keyboard.dismiss()
+    dispatch(keepReplyAsNote(id))
   }
 
   const trailing = isWaiting ? (
@@ -83,21 +81,24 @@ export default function ReplyBox({ commitment, ground }) {
   return (
     <View style={styles.box}>
       <Field
+        dense
         label={t('reply.label')}
         value={text}
         limit={MAX_LENGTH.note}
-        error={PROBLEMS[reading] && t(PROBLEMS[reading])}
         onChangeText={type}
         onSubmitEditing={read}
-        returnKeyType='send'
-        trailing={trailing}
+        returnKeyType={status === 'off' ? 'done' : 'send'}
+        trailing={status !== 'off' && trailing}
         ground={ground}
       />
       <Hint>{status === 'offline' && t('ai.offline')}</Hint>
-      {reading?.type && (
-        <Understood
-          action={reading}
+      {!isBlank(text) && (
+        <ReplyResult
+          reading={reading}
+          isOverlong={isOverlong}
+          format={format}
           onApply={() => answer(reading) === 'unchanged' && reading.dueAt && setReading('unchanged')}
+          onKeep={keep}
         />
       )}
     </View>
@@ -105,6 +106,6 @@ export default function ReplyBox({ commitment, ground }) {
 }
 
 const styles = StyleSheet.create({
-  box: { gap: space.s },
+  box: { gap: space.xs },
   progress: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 })

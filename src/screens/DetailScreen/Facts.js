@@ -1,0 +1,106 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { lengthOf, shorten } from 'commitment-reader/wording'
+import Hint from '../../components/Hint'
+import Icon from '../../components/Icon'
+import { font, iconSize, radius, space, TOUCH_TARGET } from '../../theme/tokens'
+import { describeDue, describeLead, describeNotYets, ownWordsOf } from './describeCommitment'
+import LinkedText from './LinkedText'
+
+const FOLDED_LENGTH = 100
+const FOLDED_LINES = 3
+const NAME = '\ufffc'
+
+function Fact({ icon, text, children = text && <Text variant='bodyLarge'>{text}</Text> }) {
+  const { colors } = useTheme()
+  if (!children) return null
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={iconSize.medium} color={colors.onSurfaceVariant} style={styles.icon} />
+      <View style={styles.words}>{children}</View>
+    </View>
+  )
+}
+
+function Person({ name, onPress }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const [before, after] = t('common.forWhom', { name: NAME }).split(NAME)
+  return (
+    <TouchableRipple
+      role='button'
+      accessibilityHint={t('detail.personHint')}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Fact icon='account-outline'>
+        <Text variant='bodyLarge'>
+          {before}
+          <Text style={[styles.name, { color: colors.primary }]}>{name}</Text>
+          {after}
+        </Text>
+      </Fact>
+    </TouchableRipple>
+  )
+}
+
+function OwnWords({ text }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const [isUnfolded, setIsUnfolded] = useState(false)
+  const isLong = lengthOf(text) > FOLDED_LENGTH || text.split('\n').length > FOLDED_LINES
+  return (
+    <>
+      <Fact icon='format-quote-open'>
+        <Hint style={styles.ownWords}>
+          <LinkedText text={isLong && !isUnfolded ? shorten(text, FOLDED_LENGTH) : text} />
+        </Hint>
+      </Fact>
+      {isLong && (
+        <TouchableRipple
+          role='button'
+          aria-expanded={isUnfolded}
+          onPress={() => setIsUnfolded(!isUnfolded)}
+          style={[styles.target, styles.fold]}
+        >
+          <Text variant='labelLarge' style={{ color: colors.primary }}>
+            {t(isUnfolded ? 'detail.showLess' : 'detail.showMore')}
+          </Text>
+        </TouchableRipple>
+      )}
+    </>
+  )
+}
+
+/** One line for each thing that there is to say of a commitment. */
+export default function Facts({ commitment, summary, hasPro, watch, format, onOpenPerson }) {
+  const words = ownWordsOf(commitment)
+  return (
+    <View style={styles.facts}>
+      <Fact icon='calendar' text={describeDue(commitment, summary, format)} />
+      {commitment.forWhom && <Person name={commitment.forWhom} onPress={onOpenPerson} />}
+      <Fact icon='bell-outline' text={describeLead(commitment, watch)} />
+      <Fact icon='clock-outline' text={describeNotYets(commitment, hasPro)} />
+      {words && <OwnWords text={words} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: space.s },
+  fact: { flexDirection: 'row', gap: space.m },
+  icon: { marginTop: space.xxs },
+  words: { flex: 1 },
+  // Tall enough for a thumb, while taking the room of one line.
+  target: {
+    minHeight: TOUCH_TARGET,
+    paddingVertical: space.m,
+    marginVertical: -space.m,
+    borderRadius: radius.chip,
+  },
+  name: { fontFamily: font.medium },
+  ownWords: { fontFamily: font.italic, marginTop: space.xxs },
+  fold: { alignSelf: 'flex-start', marginLeft: iconSize.medium, paddingHorizontal: space.m },
+})
