@@ -52,6 +52,7 @@ export default {
     notYetOf: '{{used}} of {{limit}} “not yet” used',
     noNotYet: 'No free “not yet” left',
     showMore: 'Show more',
+    showWords: 'Show all your words',
     showLess: 'Show less',
     promiseAgain: 'Promise again',
   },

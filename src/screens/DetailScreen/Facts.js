@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
-import { lengthOf, shorten } from 'commitment-reader/wording'
+import { lengthOf, oneLine, shorten } from 'commitment-reader/wording'
 import Hint from '../../components/Hint'
 import Icon from '../../components/Icon'
 import { font, iconSize, radius, space, TOUCH_TARGET } from '../../theme/tokens'
@@ -46,18 +46,21 @@ function Person({ name, onPress }) {
   )
 }
 
-function OwnWords({ text }) {
+function OwnWords({ text, title }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const [isUnfolded, setIsUnfolded] = useState(false)
   const isLong = lengthOf(text) > FOLDED_LENGTH || text.split('\n').length > FOLDED_LINES
+  const isFolded = isLong && !isUnfolded
+  // A title that was cut from the words already shows how they begin.
+  const isBegun = title.endsWith('…') && oneLine(text).startsWith(title.slice(0, -1))
   return (
     <>
-      <Fact icon='format-quote-open'>
+      {!(isFolded && isBegun) && (<Fact icon='format-quote-open'>
         <Hint style={styles.ownWords}>
-          <LinkedText text={isLong && !isUnfolded ? shorten(text, FOLDED_LENGTH) : text} />
+          <LinkedText text={isFolded ? shorten(text, FOLDED_LENGTH) : text} />
         </Hint>
-      </Fact>
+      </Fact>)}
       {isLong && (
         <TouchableRipple
           role='button'
@@ -66,7 +69,7 @@ function OwnWords({ text }) {
           style={[styles.target, styles.fold]}
         >
           <Text variant='labelLarge' style={{ color: colors.primary }}>
-            {t(isUnfolded ? 'detail.showLess' : 'detail.showMore')}
+            {t(isUnfolded ? 'detail.showLess' : isBegun ? 'detail.showWords' : 'detail.showMore')}
           </Text>
         </TouchableRipple>
       )}
@@ -83,7 +86,7 @@ export default function Facts({ commitment, summary, hasPro, watch, format, onOp
       {commitment.forWhom && <Person name={commitment.forWhom} onPress={onOpenPerson} />}
       <Fact icon='bell-outline' text={describeLead(commitment, watch)} />
       <Fact icon='clock-outline' text={describeNotYets(commitment, hasPro)} />
-      {words && <OwnWords text={words} />}
+      {words && <OwnWords text={words} title={commitment.title} />}
     </View>
   )
 }

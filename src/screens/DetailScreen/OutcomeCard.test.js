@@ -12,7 +12,7 @@ test('a late answer is only marked done, and can be dated and corrected', async 
   misses(/late|after it was due/)
 
   await tap('On time')
-  sees('Done on time', 'Marked done today, 08:10 · 1 check-in')
+  sees('Done on time', 'Marked done today, 08:10 · 2 check-ins')
   misses('When did you do it?')
 
   await tap('Change when you did it')
@@ -23,7 +23,7 @@ test('a late answer is only marked done, and can be dated and corrected', async 
   await pick('Done at', '2027-01-08T12:00Z')
   await tap('Save')
   sees('Done 1 day after it was due')
-  expect(app.kinds()).toEqual(['created', 'checkin_sent', 'done', 'edited', 'edited'])
+  expect(app.kinds()).toEqual(['created', 'checkin_sent', 'checkin_sent', 'done', 'edited', 'edited'])
 })
 
 test('a day with no time is not overdue until it has ended', async () => {

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingRight: space.l },
   tall: { minHeight: TOUCH_TARGET },
   note: { flex: 1, marginTop: -space.xxs, marginBottom: space.m, borderRadius: radius.chip },
-  underTitle: { marginTop: -space.s },
+  underTitle: { marginTop: -space.m },
   noteContent: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s },
   noteText: { flex: 1, minWidth: 0 },
   pencil: { marginTop: space.xxs },

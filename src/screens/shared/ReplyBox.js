@@ -81,7 +81,6 @@ export default function ReplyBox({ commitment, ground }) {
   return (
     <View style={styles.box}>
       <Field
-        dense
         label={t('reply.label')}
         value={text}
         limit={MAX_LENGTH.note}
