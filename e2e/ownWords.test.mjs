@@ -14,8 +14,8 @@ story('acceptance 3 and 8: a sentence becomes a commitment, and a reply moves it
   await person.tap('Apply')
   await person.openRow('Call mum')
   await person.sees(
-    'Due Fri 15 Jan, 10:00',
-    'Your words, interpreted',
+    'Due Fri 15 Jan, 10:00 · moved once',
+    'Call mum Sunday 6pm',
     '5 days later · from your reply',
     '“push to Friday 10am”',
   )

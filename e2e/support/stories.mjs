@@ -6,7 +6,7 @@ export async function liveTheProposal(person) {
   await person.interpret('told the client I’d send the proposal by thursday 5pm')
   await person.type('Who for', 'the client')
   await person.tap('Confirm')
-  await person.openRow('Send the proposal')
+  await person.openRow(/^Send the proposal/)
   await person.skipTo('2026-12-31T17:04:00Z')
   await person.reply('waiting on finance, push to monday 10')
   await person.tap('Apply')

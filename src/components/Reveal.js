@@ -10,7 +10,7 @@ function createScroller() {
   function show(shown) {
     parts.shown = shown
     parts.frame?.measureInWindow((frameX, frameTop, frameWidth, frameHeight) =>
-      shown.view.current?.measureInWindow((x, top, width, height) => {
+      shown.view?.current?.measureInWindow((x, top, width, height) => {
         const below = top + height + space.s - (frameTop + frameHeight)
         const above = top - space.s - frameTop
         const shift = shown.keepsStart
@@ -57,8 +57,13 @@ export default function Reveal({ cue, keepsStart, ...props }) {
   const view = useRef(null)
   useEffect(() => {
     if (!cue || !show) return
-    const frame = requestAnimationFrame(() => show({ view, keepsStart }))
-    return () => cancelAnimationFrame(frame)
+    const shown = { view, keepsStart }
+    const frame = requestAnimationFrame(() => show(shown))
+    return () => {
+      cancelAnimationFrame(frame)
+      // Once its cue is over, a change of room must not scroll back to it.
+      shown.view = null
+    }
   }, [cue, keepsStart, show])
   return <View ref={view} collapsable={false} {...props} />
 }

@@ -21,7 +21,13 @@ function DeedPicker({ commitment: { doneAt, resolvedAt }, color, format, onSave,
   const isTooLate = time?.toMillis() > toMs(resolvedAt)
   return (
     <>
-      <MomentField label={t('outcome.doneAt')} value={time} format={format} onChange={setTime} />
+      <MomentField
+        label={t('outcome.doneAt')}
+        value={time}
+        format={format}
+        isError={isTooLate}
+        onChange={setTime}
+      />
       <Hint isError>{isTooLate && t('outcome.tooLate', { when: format.moment(resolvedAt) })}</Hint>
       <View style={styles.buttons}>
         <Pill color={color} disabled={!time || isTooLate} onPress={() => onSave(toIso(time.toMillis()))}>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
+import Heading from '../../components/Heading'
 import Icon from '../../components/Icon'
 import { iconSize, space } from '../../theme/tokens'
 import Line from './Line'
@@ -56,8 +57,23 @@ export default function Rail({ look, line }) {
   )
 }
 
+/** A day's heading beside the rail. */
+export function DayRow({ text, isFirst }) {
+  const { colors } = useTheme()
+  return (
+    <View style={styles.dayRow}>
+      <Rail line={isFirst ? null : 'solid'} />
+      <Heading level={3} variant='labelMedium' style={[styles.day, { color: colors.onSurfaceVariant }]}>
+        {text}
+      </Heading>
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
   rail: { width: BADGE, alignItems: 'center', marginLeft: space.l, marginRight: space.m },
+  dayRow: { flexDirection: 'row' },
+  day: { flex: 1, paddingBottom: space.xxs },
   line: { position: 'absolute', top: 0, bottom: 0, width: 2 },
   belowBadge: { top: BADGE + space.xs, bottom: space.xs },
   badge: { borderRadius: BADGE / 2, alignItems: 'center', justifyContent: 'center' },

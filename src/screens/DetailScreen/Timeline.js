@@ -1,49 +1,20 @@
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, Animated, FlatList, Platform, StyleSheet, View } from 'react-native'
-import { Divider, useTheme } from 'react-native-paper'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { Divider } from 'react-native-paper'
 import Button from '../../components/Button'
 import { renderKeyboardScroll } from '../../components/FormScroll'
 import Heading from '../../components/Heading'
 import { RevealingScroll } from '../../components/Reveal'
+import { isOpen } from '../../domain/lifecycle'
 import { timelineRows } from '../../domain/timeline'
 import { NEW_NOTE } from '../../redux/WordDraftsSlice'
 import { space } from '../../theme/tokens'
-import Rail from './Rail'
+import EaseIn from './EaseIn'
+import { DayRow } from './Rail'
 import TimelineRow from './TimelineRow'
 
 const ROWS_AT_A_TIME = 100
-const EASING = { toValue: 1, duration: 300, useNativeDriver: Platform.OS !== 'web' }
-
-/** Fades and slides its content into place, unless the user has reduced motion. */
-function EaseIn({ children }) {
-  const [progress] = useState(() => new Animated.Value(0))
-
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isReduced =>
-      isReduced ? progress.setValue(1) : Animated.timing(progress, EASING).start(),
-    )
-  }, [progress])
-
-  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [-space.m, 0] })
-  return (
-    <Animated.View testID='eased-in' style={{ opacity: progress, transform: [{ translateY }] }}>
-      {children}
-    </Animated.View>
-  )
-}
-
-function DayRow({ text, isFirst }) {
-  const { colors } = useTheme()
-  return (
-    <View style={styles.dayRow}>
-      <Rail line={isFirst ? null : 'solid'} />
-      <Heading level={3} variant='labelMedium' style={[styles.day, { color: colors.onSurfaceVariant }]}>
-        {text}
-      </Heading>
-    </View>
-  )
-}
 
 /** The whole scrolling page: `header`, then the rows. `drafts` are the unsaved notes, by event id. */
 export default function Timeline({ commitment, drafts, watch, format, header, onOpenNote }) {
@@ -55,6 +26,13 @@ export default function Timeline({ commitment, drafts, watch, format, header, on
     () => timelineRows(commitment, { ...watch, isUnfolded: key => unfolded.includes(key), limit }),
     [commitment, watch, unfolded, limit],
   )
+
+  // The outcome, and the question that it may ask, stand at the top.
+  const list = useRef(null)
+  const isResolved = !isOpen(commitment)
+  useEffect(() => {
+    if (isResolved) list.current.scrollToOffset({ offset: 0 })
+  }, [isResolved])
 
   const toggleRun = useCallback(
     key => setUnfolded(keys => (keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key])),
@@ -93,7 +71,10 @@ export default function Timeline({ commitment, drafts, watch, format, header, on
       {({ ref, ...scroll }) => (
         <FlatList
           {...scroll}
-          ref={list => ref(list?.getScrollResponder())}
+          ref={drawn => {
+            list.current = drawn
+            ref(drawn?.getScrollResponder())
+          }}
           data={rows}
           renderItem={renderRow}
           ListHeaderComponent={top}
@@ -123,6 +104,4 @@ const styles = StyleSheet.create({
     paddingLeft: space.l,
     paddingRight: space.s,
   },
-  dayRow: { flexDirection: 'row' },
-  day: { flex: 1, paddingBottom: space.xxs },
 })
