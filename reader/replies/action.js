@@ -1,7 +1,7 @@
 import { anyOf, regex } from '../text/patterns.js'
 import { DAY_WORD, LINKING_WORD } from '../text/vocabulary.js'
-import { signalOf } from './signals.js'
-import { CLAUSE_BREAK, plainWording } from './wording.js'
+import { signalsOf } from './signals.js'
+import { plainWording } from './wording.js'
 
 const UNSURE = regex`\b(?:not (?:sure|certain|remember|recall|know)|unsure|no (?:idea|clue)|yes and no|depends
   |either\b.*\bor|maybe\b.*\bmaybe|think so|to (?:double )?check$|who knows|hard to say|let me (?:check|think
@@ -15,7 +15,8 @@ const PROPOSAL = /\b(?:ok|okay|fine|alright|possible|work)\W*$/
 const PLEASANTRY = String.raw`(?:\W|\b${anyOf(`thanks, thank you, thx, ta, sir, mate, finally, sorry, lol, haha, oops, earlier,
   yesterday, last night, this morning, i am, it is, all good, just now`)}\b)*`
 const ONLY_YES = regex`^${PLEASANTRY}(?:(?:yes|sure did|sure have|i have|of course|absolutely|indeed|check|correct)\b${PLEASANTRY})+$`
-const STARTS_WITH_NO = /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?:problem|prob|worries|need|longer|point))/
+const STARTS_WITH_NO =
+  /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?!i\b|not|sorry|but|still|sir|mate|was|it|have|did)\w)/
 const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
 const DISMISSES_THE_REMINDER =
   /^\W*(?:already )?done,|\bno need\W+(?:i )?already|\b(?:never mind|the reminder|stop|off (?:my|the) list)\b/
@@ -28,21 +29,19 @@ const FILLER = regex`^(?:${LINKING_WORD}|${DAY_WORD}|yes|do|make|say|be|get|go|c
 function withNewTime(found, wording, rest, terms) {
   const has = signal => found.includes(signal)
   const isPlanned = has('move') || has('keep') || MY_PLAN.test(wording)
+  // "Friday then" is a new time, and "nice weather today" is not.
+  const words = rest.replace(/\b(?:after|when|once)\b.*/, '').match(/[a-z]+/g) ?? []
+  const isOnlyATime = words.every(word => FILLER.test(word) || word === terms.plain)
   if (has('doubt') && !isPlanned) return 'unknown'
   // "Booked it for Friday" and "cancel, she is away next week" name a time without asking for it.
-  if (has('cancel')) return isPlanned ? 'reschedule' : 'cancel'
+  if (has('cancel')) return isPlanned || words.length === 0 ? 'reschedule' : 'cancel'
   if (found[0] === 'done' && /\bif\b/.test(rest)) return 'unknown'
-  if (has('done') && !has('not_yet')) return isPlanned || has('other') ? 'unknown' : 'done'
+  if (has('done') && !has('not_yet')) return isPlanned || has('other') || has('against') ? 'unknown' : 'done'
   if (isPlanned || has('not_yet')) return 'reschedule'
   if (ONLY_YES.test(wording)) return 'done'
   // On "Book the vet", "got a slot, 3pm Friday" names what was booked.
   if (terms.setsATime && /\b(?:got|slot|in for|they|appointment)\b/.test(wording)) return 'unknown'
-  // "Friday then" is a new time, and "nice weather today" is not.
-  return (rest.replace(/\b(?:after|when|once)\b.*/, '').match(/[a-z]+/g) ?? []).every(
-    word => FILLER.test(word) || word === terms.plain,
-  )
-    ? 'reschedule'
-    : 'unknown'
+  return isOnlyATime ? 'reschedule' : 'unknown'
 }
 
 function withCancel(found, wording) {
@@ -83,14 +82,6 @@ function withoutNewTime(found, wording) {
   if (/^yes\b(?!.*\b(?:but|will|not yet)\b)/.test(wording) && has('not_yet')) return 'unknown'
   if (has('not_yet') || has('keep') || fellShort || STARTS_WITH_NO.test(wording)) return 'not_yet'
   return ONLY_YES.test(wording) ? 'done' : 'unknown'
-}
-
-/** Each clause's signal, in order. A clause that opens with "but" and signals nothing else gives "but". */
-function signalsOf(wording, terms) {
-  const clauses = wording.replace(/\b(?:but|though|although|however)\b/g, '$& ~').split(CLAUSE_BREAK)
-  return clauses
-    .map(clause => signalOf(clause.replace('~', '').trim(), terms) ?? (clause.includes('~') && 'but'))
-    .filter(Boolean)
 }
 
 /** The action that a normalized reply asks for. Doubt gives "unknown". */

@@ -7,7 +7,7 @@ import { DAY_WORD, MOVE_VERB } from '../text/vocabulary.js'
 export const FINISHED_LATER = regex`\b(?:done|finished|sorted|sent|completed?|paid|submitted)(?: by (?:\d
   |${DAY_WORD}|the end|end|eod|noon|lunch|next|this)| tomorrow| next| in (?:\d|an? (?:hour|day|week|few)|half))`
 
-export const NEGATION = regex`\b(?:not|never|no(?! (?:problem|worries|prob|i|it)\b)|nothing|nobody|none|hardly
+export const NEGATION = regex`\b(?:not|never|(?<!with )no(?! (?:problem|worries|prob|i|it)\b)|nothing(?! else| more)|nobody|none|hardly
   |barely|nowhere|far from|yet to)\b`
 export const HEDGE = regex`\b(?:almost|nearly|half|halfway|partly|partially|partial|mostly|most of|some of|part
   |different|wrong|basically|practically|kind of|kinda|sort of|sorta|about done|just about|pretty much|close to
@@ -18,10 +18,9 @@ export const UNREAL = regex`\b(?:will|would|should|could|going to|about to|to be
   |said|says)\b|'d\b`
 
 export const UNFINISHED = regex`\b(?:not yet|yet to|still|working on|on it|in progress|wip|under ?way|ongoing
-  |pending|started|starting|(?<!never )forgot|forgotten|slipped my mind|waiting|blocked|stuck|busy|swamped
+  |pending|(?<!(?:before|after) .*)started|starting|(?:has|needs|got) to|must|(?<!never )forgot|forgotten|slipped my mind|waiting|blocked|stuck|busy|swamped
   |no time|no chance|running late|would have|was closed|ran out of time|behind|soon|shortly|later|in a (?:bit
-  |while|sec|moment)|getting (?:there|to it|round|around)|will do|about to|doing it|tried|trying|no (?:answer
-  |reply|luck|progress)|voicemail|left a message|^(?:i'm |im )?on my way|on my list|more time|bit longer|hold on|hang on|one sec
+  |while|sec|moment)|getting (?:there|to it|round|around)|will do|about to|doing it|tried|trying|no (?:reply|progress)|^(?:i'm |im )?on my way|on my list|more time|bit longer|hold on|hang on|one sec
   |(?<!good )to go|unfinished|incomplete|undone|outstanding|\w{2,}ing (?:\w+ )?now|left to do|meant to|drafted
   |finishing|wrapping up|i will|need to|have to|going to|i wish|(?:afraid|sadly|unfortunately|course
   |definitely) not|negative)\b`
@@ -59,9 +58,9 @@ export const BESIDE_THE_POINT =
   /^(?:i )?(?:did not (?:forget|think|expect)|(?:almost|nearly) forgot|(?:just )?forgot to (?:tick|mark|say|tell you|update)|no need to (?:remind|ask|check|worry)|do not worry$)|^(?:never again|no (?:\w+ )?(?:errors|issues|problems?|drama|complaints)\b.*)$/
 
 // A try that failed, or a step that is still ahead.
-export const SETBACK = regex`\b(?:bounced|came back|failed|rejected|declined|crashed|broke|jammed|timed out|(?:is|was|'s|are|were) (?:down|out|shut
-  |closed|missing|engaged|full|red|blank|empty)|sold out|out of stock|on hold|cut off|rang out|no (?:1|one|slots?)|nobody (?:answered|picked|was)|ran out|wrong
-  |(?:has|needs?|got) to|must|awaiting|remaining|(?:\d+(?: \w+)?|few|bit|some|lots?|\w+s) left|\d more|more (?:tomorrow|to)|timing out|died|next$|ready to|outbox|to do$|made a (?:dent|start|note)|getting there|in (?:my )?drafts
+export const SETBACK = regex`\b(?:bounced|came back|failed|rejected|declined|crashed|jammed|timed out|(?:is|was|'s|are|were) (?:down|out|shut
+  |closed|missing|engaged|full|red|blank|asleep|busy|napping|driving)|sold out|out of stock|on hold|no (?:answer|luck|joy)|voicemail|left a message|rang and rang|cut off|rang out|no (?:1 (?:answered|picked|was|in|home)|slots?)|nobody (?:answered|picked|was)|ran out|wrong
+  |awaiting|remaining|(?:\d+(?: \w+)?|few|bit|some|lots?|\w+s) left|\d more|more (?:tomorrow|to)|timing out|died|next$|ready to|outbox|made a (?:dent|start|note)|getting there|in (?:my )?drafts
   |left (?:it|them) (?:on|at|in) (?:the|my|home|work)|(?:is|'s|are|'re) (?:checking|looking into|reviewing)|skimmed|chipping|putting (?:it )?off|procrastinat\w+
   |slammed|flat out|snowed under|in (?:line|the queue)|(?:pulled|dragged) into|called away|distracted|sidetracked|on the (?:to ?do )?list|ask(?:ed)? for (?:an extension|more))\b`
 
@@ -70,5 +69,5 @@ export const CONDITION = /\b(?:if|unless|might|may|thinking|forgot|before)\b|^no
 export const PART_WAY = regex`\b(?:almost|nearly|halfway|partly|partially|half|mostly|kinda|kind of|sort of)\b
   |\bnumber (?:there|through|of)|^number\b|\ba (?:3th|quarter) of|about it$|\b(?:of the way|getting close|at least|a start)\b|\b\d+ (?:out )?of (?:the )?\d|\b1th (?:coat|draft|pass|part|few)|\bnot$|^(?!keep|leav)\w{3,}ing it$`
 export const UNDONE = regex`\b(?:have|has|did|could|can|will) not\b(?! (?:believe|wait
-  |mind))(?!(?<=can not) do it$)|\bnot (?:so far|quite|really|now|today|ready|there|at all|this|right)|\bnothing\b
+  |mind))(?!(?<=can not) do it$)|\bnot (?:so far|quite|really|now|today|ready|there|at all|this|right)|\bnothing\b(?! else| more)
   |\bnever got\b`

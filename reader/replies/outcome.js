@@ -21,10 +21,10 @@ const LIGHT =
 const AN_OBJECT_OR_NONE =
   anyOf(`it, them, this, that, her, him, all, both, everything, one, and, in, on, at, off, up, out, over,
   back, to, with, by, via, for, from, through, across, round, last, earlier, yesterday, today, already, just, now, ages, finally,
-  thanks, lol, \\d+(?::| minutes| hours| days), \\w+day, \\w+ly, an hour, a (?:while|week|few|minute), so, mate, dear, too, as, before, first thing, sir`)
+  thanks, lol, \\d+(?::| minutes| hours| days), \\w+day, \\w+ly, an hour ago, a (?:while|week|few|minute), so, mate, dear, too, as, before, first thing, sir`)
 const ABOUT_THE_TASK = regex`^(?:$|${AN_OBJECT_OR_NONE}\b)`
 const ANOTHER_OBJECT =
-  /^(?:(?:her|him|them|up|off|out|in) )?(?:the|an?|my|some|our) (?!morning|afternoon|evening|end|lot|whole|last|rest|post|hour|while|few)/
+  /^(?:(?:her|him|them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!morning|afternoon|evening|end|lot|whole|last|rest|post|hour|minute|day|week|while|few)/
 
 function isAboutTheTask(rest, { names, ongoing }) {
   const words = rest.join(' ')
@@ -53,6 +53,8 @@ export function outcomeOf(clause, terms) {
       !words.some(terms.names)
     )
       return false
+    // On "Send the essay", "the essay is finished" is one step short.
+    if (FINISHES.has(word) && terms.past.has('sent') && subject.some(terms.names)) return false
     return (
       !isDoneToMe &&
       subject.every(each => LIGHT.has(each) || terms.names(each) || reports(each)) &&

@@ -62,6 +62,7 @@ table('"done" needs words about this task, and no clause against them', about('R
   ]),
   ...all('not_yet', [
     'rang but he was out',
+    'rang him, no joy',
     'rang the bank instead',
     'I was called away',
     'ringing now',
@@ -77,7 +78,8 @@ table('"done" needs words about this task, and no clause against them', about('R
     'drop it for now',
     'rang the bank',
     'rang to ask the time',
-    'rang him, no joy',
+    'rang him, need to ring the bank',
+    'rang him but still waiting',
     'rang him, waiting for a reply',
     'yes, waiting on him',
     'not ringing',
@@ -93,6 +95,7 @@ table('"done" needs words about this task, and no clause against them', about('R
 
 table("the title's own words are no cues", about('Send the draft for review'), {
   'sent the draft for review': 'done',
+  'the draft is finished': 'unknown',
   'sent her the invoice': 'unknown',
   'not doing it yet': 'not_yet',
 })

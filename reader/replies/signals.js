@@ -1,5 +1,6 @@
 import * as cues from './cues.js'
 import { outcomeOf } from './outcome.js'
+import { CLAUSE_BREAK } from './wording.js'
 
 function signalOfDropping(clause, { isNegated, isHedged }) {
   if (cues.CONDITION.test(clause)) return 'doubt'
@@ -12,12 +13,13 @@ function signalOfDropping(clause, { isNegated, isHedged }) {
  * What one clause of a reply signals about the task whose `terms` are given:
  *
  *   done, not_yet, move, cancel
+ *   setback   a "not_yet" that also undoes a "done": "rang, no answer"
  *   keep      a refused cancel
  *   doubt     a hedged cancel
  *   other     something else was finished
  *   against   a negative, which may or may not be about the task
  */
-export function signalOf(clause, terms) {
+function signalOf(clause, terms) {
   // On "Send the draft", "sent the draft" is no hedge: the title's own words are no cues.
   const neutral = clause.replace(/[a-z]+/g, word =>
     terms.names(word) && word !== terms.plain ? 'thing' : word,
@@ -35,11 +37,25 @@ export function signalOf(clause, terms) {
   if (has(cues.NOT_WANTED)) return has(cues.FOR_NOW) ? 'not_yet' : 'cancel'
   if (has(cues.SAYS_MOVE) && !isNegated) return 'move'
   const isUnderWay = clause.split(' ').some(word => terms.ongoing.includes(word)) && outcome !== 'task'
-  if (isUnderWay && isNegated && !has(cues.UNFINISHED)) return 'doubt'
-  if (has(cues.UNFINISHED) || has(cues.SETBACK) || isUnderWay) return 'not_yet'
+  if (isUnderWay && isNegated && !has(cues.FOR_NOW)) return 'doubt'
+  if (has(cues.SETBACK)) return 'setback'
+  if (has(cues.UNFINISHED) || isUnderWay) return 'not_yet'
   if (outcome && !isFact) return 'not_yet'
   if (outcome === 'task') return 'done'
   // "He can't come" says nothing of whether he was told.
   if (has(cues.PART_WAY) || (has(cues.UNDONE) && !/^(?:she|he|they|it does) /.test(clause))) return 'not_yet'
   return outcome ?? (isNegated ? 'against' : undefined)
+}
+
+/** Each clause's signal, in order. A clause that opens with "but" and signals nothing else gives "but". */
+export function signalsOf(wording, terms) {
+  const found = []
+  for (const clause of wording.replace(/\b(?:but|though|although|however)\b/g, '$& ~').split(CLAUSE_BREAK)) {
+    const isContrast = clause.includes('~')
+    const signal = signalOf(clause.replace('~', '').trim(), terms) ?? (isContrast && 'but')
+    // In "ordered, need to collect it" what remains may be another task.
+    const mayBeAnotherTask = signal === 'not_yet' && !isContrast && found.includes('done')
+    if (signal) found.push(mayBeAnotherTask ? 'against' : signal === 'setback' ? 'not_yet' : signal)
+  }
+  return found
 }
