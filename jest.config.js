@@ -9,6 +9,8 @@ const project = (platform, ignored) => ({
   testMatch: ['**/*.test.js'],
   testPathIgnorePatterns: ignored,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/setup.js'],
+  // Jest misreads the two-star pattern in chrono-node's exports, which Node and Metro resolve.
+  moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES}))`],
 })
 

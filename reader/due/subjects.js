@@ -44,8 +44,10 @@ export function isSubject({ said, before, after, hasOwnVerb }) {
   const isStart =
     before.endsWith('from ') && ('hour' in said || /^ ?(?:to|until|-|on(?:wards)?\W*$)/.test(after))
   const isRoughTime = 'hour' in said && before.endsWith(' about ')
-  if (isStart || isRoughTime) return false
-  const isBookedFor = 'month' in said && BOOKED_FOR.test(before)
+  // "Remind me to check if the oven is off at 10" asks for a time, and this is the only kind it can be.
+  const isAskedFor = before.includes('remind me to') && (!namesADay(said) || said.fromToday >= 0) && !after
+  if (isStart || isRoughTime || isAskedFor) return false
+  const isBookedFor = 'month' in said && !('hour' in said) && BOOKED_FOR.test(before)
   return (
     isBookedFor ||
     /^ off\b/.test(after) ||

@@ -26,7 +26,7 @@ const EVERYDAY_MARKS = [
   ['(?:at|by|before) (?:dawn|sunrise)', 'dawn'],
   ['before lunch(?: ?time)?', 'late morning'],
   [
-    '(?:at|by|over|during|around|until) lunch|lunch ?time|(?:on|in|during|at) (?:my |the )?lunch (?:break|hour)',
+    '(?:at|by|over|during|around|until) lunch|(?<=by \\w+(?:day|row) )lunch|lunch ?time|(?:on|in|during|at) (?:my |the )?lunch (?:break|hour)',
     'lunch',
   ],
   ['after lunch(?: ?time)?', 'early afternoon'],

@@ -100,6 +100,7 @@ table('parts of the day', due(), {
   'this morning': '2027-03-10 11:59',
   'in the morning': '2027-03-11 09:00',
   'after lunch': '2027-03-10 13:00',
+  'by Friday lunch': '2027-03-12 12:00',
   'over lunch': '2027-03-10 12:00',
   'evening at 8': '2027-03-10 20:00',
   'before bed': '2027-03-10 22:00',

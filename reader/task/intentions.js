@@ -1,4 +1,5 @@
 import { caseless } from '../text/patterns.js'
+import { isTaskVerb, NOUNS_TOO } from './verbs.js'
 
 const WHO = String.raw`(?:[^\s,]+ ){0,4}?`
 const I_WOULD = String.raw`(?:that )?(?:i|we)(?:['’]?d|['’]ll| would| will| was going to| could)`
@@ -11,15 +12,27 @@ const INTENDS = String.raw`(?:
   |${WHO}(?:asked|wants|needs|told|expects) me to
   |${I}${ADVERB}(?:(?:need|have|got|ought|want|like|plan|planning|going|about|supposed|intend|aim|try)(?: you)? to|gotta|gonna
     |wanna|must|should|need 2)
-  |(?:i|we)(?:['’]ll|['’]d| will| shall| would| can)|ill|will(?! (?:is|has|and|needs|wants|said|from|\w{3,}ing)\b)|let me(?! know| forget)|be able to|can(?! (?:of|opener|we|i|you|u)\b)
-  |(?:can|could|will|would) (?:you|u)
+  |(?:i|we)(?:['’]ll|['’]d| will| shall| would| can)
+  |(?:can|could|will|would) (?:you|u)|be able to
   )(?= )`
 
+// With no subject these may be names or nouns: "Will's party", "can opener". They need a verb after them.
+const BARE = '(?:will|can|ill|let me(?! know| forget))'
+const BARE_LEAD = caseless`^${BARE} ${ADVERB}(?=([a-z-]+)( (?:the|it|them|my|your?)\b)?)`
+
 /** Tests the words before a task: they end by stating an intention. */
-export const INTENTION = caseless`\b(?:${INTENDS}|to) (?:(?:please|just|also|definitely|probably|really|actually) )*$`
+export const INTENTION = caseless`\b(?:${INTENDS}|${BARE}|to) (?:(?:please|just|also|definitely|probably|really|actually) )*$`
 
 const LEADS_IN = caseless`^(?:(?:${INTENDS}|please|kindly|(?:remember|remind me|be sure|make sure|(?:don['’]?t|do not
   |mustn['’]t|not)(?: let me)? forget) to) )+`
 
 /** "I'll call mum", "I told Noor I'd call mum" and "remind me to call mum" all give "call mum". */
-export const withoutIntention = words => words.replace(LEADS_IN, '')
+export function withoutIntention(words) {
+  const task = words.replace(LEADS_IN, '')
+  const [lead, next = '', object] = BARE_LEAD.exec(task.toLowerCase()) ?? []
+  const isVerb =
+    isTaskVerb(next) ||
+    NOUNS_TOO.has(next) ||
+    (object && !/^(?:is|has|at|on|in|of|to|and|with|needs|wants)$/.test(next))
+  return isVerb ? withoutIntention(task.slice(lead.length)) : task
+}

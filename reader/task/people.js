@@ -71,4 +71,4 @@ export const NOT_NAMES =
   conference audit release sprint retro gym yoga football kitchen garden house office bathroom business
   insurance budget everything something anything sale fun real dessert tea date college uni print repair
   service speed date bike fence car plants lawn bins oven boiler room desk laptop parcel package letter storage archive cloud
-  charity recycling dump tip airport station printer folder list group thread channel portal system everyone guys sir round around`)
+  charity recycling dump tip airport station printer folder list group thread channel portal system everyone i'm i've we'll we're guys sir round around`)

@@ -46,6 +46,7 @@ function proofOfCare({ before, after }) {
 }
 
 function proofAfterTo({ before, after }) {
+  if (before.endsWith('go to ')) return undefined
   if (
     GOES_SOMEWHERE.test(before) ||
     AN_OBJECT.test(after) ||

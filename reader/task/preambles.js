@@ -7,19 +7,19 @@ const CHATTER =
   google(?= (?:please|set|remind|add|schedule)), note to self, (?:well|right|no|wait|urgent|important|to-?do)(?=[,:!]| -|$)`)
 const CALENDAR = String.raw`(?:(?:my|the|our) )?(?:\w+ )?(?:calend[ae]r|diary|reminders|to-? ?do list)`
 const ABOUT = String.raw`(?: (?:for me|up|(?:in|on|to) ${CALENDAR}))*(?: (?:to|that|about|of|for|saying|called)\b)?`
-const ASK_FOR = String.raw`(?:(?:set|make|create|add|put|schedule|open|need|want|like)(?: up| me)?|(?:send|give) me)`
+const ASK_FOR = String.raw`(?:(?:set|make|create|add|put|schedule|open|keep|need|want|like)(?: up| me)?|(?:send|give) me)`
 
 /** Words that are addressed to the app. They are removed from the start of a task, again and again. */
 const OPENERS = [
   /^(?:[\s,.:;!?*•>)–—-]|\p{Extended_Pictographic}\ufe0f? (?=[iI]\b))+/u,
   caseless`^${CHATTER}(?![^\s,.:;!?])`,
-  caseless`^(?:be (?:reminded|notified)|(?:remind|alert|notify|tell|ping) me|remind(?= (?:to|about) )|let me know(?= (?:of|about|the) )
+  caseless`^(?:be (?:reminded|notified)|(?:remind|alert|notify|inform|tell|ping) me|help me remember|is it possible to(?= remind)|remind(?= (?:to|about) )|let me know(?= (?:of|about|the) )
     |send me (?:a )?notice|(?:don'?t|do not)(?: let me)? forget|(?:remember|note|write down)(?= that )|make sure(?: that)? i)
     (?: again)?${ABOUT}(?![^\s,.:])`,
   // Only the app is asked for "a reminder" with no more said. One "to Robin" is sent, and "the alarm" is set.
-  caseless`^(?:(?:i(?:'d| would)? )?${ASK_FOR} )?(?:an? )?(?:new |calendar |event )?(?:reminder(?: notification)?|notification)
+  caseless`^(?:(?:i(?:'d| would)? )?${ASK_FOR} )?(?:an? )?(?:new |calendar |event |repeating )?(?:reminder(?: notification)?|notification)
     (?! (?:e-?mail|text|letter|call|(?:on|in) (?!my )))${ABOUT}(?![^\s,.:])`,
-  caseless`^(?:i )?${ASK_FOR} (?:an? )?(?:new |calendar )?(?:alert|alarm|timer|entry|event)(?=$|[,:.]| (?:for|to|that|about|(?:in|on) my) )
+  caseless`^(?:i )?${ASK_FOR} (?:an? )?(?:new |calendar )?(?:alert|alarm|timer|entry|event|note(?= to ))(?=$|[,:.]| (?:for|to|that|about|called|(?:in|on) my) )
     ${ABOUT}(?![^\s,.:])`,
   caseless`^(?:(?:add|put)(?: it| this)? (?:to|in|on)|mark|in|on) ${CALENDAR}(?: put)?${ABOUT}(?![^\s,.:])`,
   caseless`^(?:(?:i|we)(?:'ve got| have got| have)|there(?:'s| is))(?= (?:an?|the|my) )`,

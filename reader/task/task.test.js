@@ -41,6 +41,9 @@ table('a title keeps every other word', title, {
   "print slides for Monday's review by Friday": "Print slides for Monday's review",
   'brunch with Noor on Sunday': 'Brunch with Noor',
   'I owe Imran a coffee': 'I owe Imran a coffee',
+  'Will birthday Friday': 'Will birthday',
+  'will countersign the lease Friday': 'Countersign the lease',
+  'Will has the keys': 'Will has the keys',
   'iPad repair Friday': 'iPad repair',
   'remind me in an hour': 'Remind me in an hour',
 })

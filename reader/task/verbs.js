@@ -8,10 +8,10 @@ export const TASK_VERBS =
   clear close collect come compare compile complete configure confirm congratulate connect contact continue
   convert cook copy correct courier create cut decide declutter decorate defrost delete deliver deploy descale
   dig disable discuss dispute dm do donate download draft draw drink drive drop e-mail eat edit email empty
-  enable enrol enroll enter escalate explain export facetime feed fetch figure file fill finalise finalize find
+  enable enrol enroll enter escalate explain export facetime feed fetch file fill finalise finalize find
   finish fix fly fold follow forward freeze gather get give go grab hand hang have help hire hoover host import
-  inform inspect install introduce investigate invite iron join keep learn leave lend let listen lock lodge log
-  look mail make mark measure meditate meet mend merge message migrate mop move mow msg notify nudge offer open
+  inform inspect install introduce investigate invite join keep learn leave lend let listen lock lodge log
+  look mail make measure meditate meet mend merge message migrate mop move mow msg notify nudge offer open
   order organise organize outline pack paint pay phone pick ping plan play polish pop post postpone practise
   pray prep prepare prepone present print proofread provide prune publish pull purchase push put qa raise reach
   read reconcile record recycle refactor refill refund register reimburse remember remind remove renew repair
@@ -31,7 +31,7 @@ export const TASK_VERBS =
 /** As often nouns: "board the ferry", but "board pack". They are verbs only before an object or a particle. */
 export const NOUNS_TOO =
   wordSet(`address audit back bill board bump cash chair dress intro lift roast shift surprise tip trade welcome chat clock coach count cover demo deposit design dry
-  dust film finance fit form fund grade head heat hold interview invoice issue label launch lead light list load
+  dust figure film iron mark finance fit form fund grade head heat hold interview invoice issue label launch lead light list load
   map name note oil park pass patch pitch place plant plug practice price process quote release rent report
   research roll score service shop shut slack source stock store support swim tag tax test
   tick touch track train tune type warm weed work`)
@@ -44,17 +44,18 @@ export const isTaskVerb = word =>
 
 const OBJECT =
   /^(?:(?:the|an?|my|our|your|his|her|their|some|all|both|\S+['’]s) (?!\d+(?:st|nd|rd|th)|day|week|next)|(?:it|him|them|up|out|off|down|through)\b(?![-'’]))/
-const LIKE_A_VERB = /^(?:re|de|un)[a-z]{3}|(?:i[sz]e|ify|ate)$/
+const LIKE_A_VERB = /^(?:re|de|un)[a-z]{3,}(?<!er|ry|al|ist|ion)$|(?:i[sz]e|ify|ate)$/
 // "Book club", "pay day", "order is due", "call with Sam", "reply from the bank".
 const MAKES_A_NOUN =
   /^(?:club|day|date|night|party|fair|group|class|lesson|session|deadline|due|is|was|has|of|from|launch|rehearsal|bill$)(?![\w'’-])/
 const AN_EVENT =
-  /^(?:(?:call|review|phone call|drink|visit|order|present|message|post|plan|update|record|transfer|repair) (?:with|w\/|at|for|on)|(?:review|phone|check-?in|draft) (?:meeting|call|interview)|water (?:bill|meter|filter|rates)|phone (?:bill|contract|repair)|paint for|book for|open (?:house|evening|mic)|pack of|(?:drop|pick|check)[ -]?(?:off|up|in) (?:is|time))(?= |$)/
+  /^(?:(?:call|review|phone call|drink|visit|order|present|message|post|plan|update|record|transfer|repair) (?:with|w\/|at|for|on)|(?:review|phone|check-?in|draft) (?:meeting|call|interview)|water (?:bill|meter|filter|rates)|phone (?:bill|contract|repair)|(?:post|print|record) (?:office|shop)|hand cream|paint for|book for|open (?:house|evening|mic)|pack of|(?:drop|pick|check)[ -]?(?:off|up|in) (?:is|time))(?= |$)/
 
 /** Whether the words open with a verb in its plain form, so that they can follow "Did you". In doubt, no. */
 export function opensWithVerb(words) {
   const lower = words.toLowerCase()
   const [, first = '', rest = ''] = /^([a-z-]+)(?: (.*)|$)/.exec(lower) ?? []
+  if (lower.startsWith('work on ')) return true
   if (isTaskVerb(first)) return !MAKES_A_NOUN.test(rest) && !AN_EVENT.test(lower)
   return (NOUNS_TOO.has(first) || LIKE_A_VERB.test(first)) && OBJECT.test(rest)
 }

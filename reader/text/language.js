@@ -20,7 +20,7 @@ const FOREIGN_GRAMMAR =
 const SHARED = wordSet('a i w do in on so no me an as re café résumé fiancé fiancée crèche')
 
 const ENGLISH = regex`^(?:${LINKING_WORD}|pm|of|up|out|off|me|\w+day|tomorrow|tonight|\w{3,}(?:ing|ment|tion))$`
-const OTHER_SCRIPT = /[^\P{L}a-z\u00df-\u024f]/u
+const OTHER_SCRIPT = /(?![a-z\u00df-\u024f])\p{L}/u
 
 /** Whether the text is in another language, or names its day in one. Its digits alone would give a wrong day. */
 export function isForeign(text) {

@@ -29,9 +29,10 @@ export const tidy = text =>
     .trim()
 
 // Keeps every position. Accented letters become plain ones, or "\b" would find "mon" in "démon".
+// Hermes misreads \P inside a class, hence the look-ahead.
 const fold = text =>
   text
-    .replace(/[^\P{L}a-zA-Z]/gu, letter => 'x'.repeat(letter.length))
+    .replace(/(?![a-zA-Z])\p{L}/gu, letter => 'x'.repeat(letter.length))
     .replace(/[‐‑‒–—−]/g, '-')
     .replaceAll('\n', ';')
     .toLowerCase()
