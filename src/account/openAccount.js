@@ -7,6 +7,7 @@ import { connectionChanged } from '../redux/NetworkSlice'
 import { signedInWithoutData } from '../redux/StorageSlice'
 import { createStore, rootReducer } from '../redux/store'
 import { shareExport } from '../storage/exportFile'
+import { chooseExport } from '../storage/importFile'
 import { createPersistence } from '../storage/persistence'
 import { keepTime } from './keepTime'
 
@@ -67,6 +68,7 @@ export async function openAccount({ user, keyPrefix, isSignIn, wasCleared, how }
     flush,
     /** Hands the user a file of all commitments, saved or not. Rejects with the `kind` 'diskFull' or 'unknown'. */
     exportFile: () => shareExport(readContents, services),
+    chooseExport: () => chooseExport(services.files),
     askPermission: sync.askPermission,
     followResponses: listener => followResponses({ ...watch, sync, flush }, listener),
     getPlan: billing.getPlan,

@@ -11,6 +11,7 @@ import CheckInScreen from '../screens/CheckInScreen/CheckInScreen'
 import ConfirmScreen from '../screens/ConfirmScreen/ConfirmScreen'
 import DetailScreen from '../screens/DetailScreen/DetailScreen'
 import EditScreen from '../screens/EditScreen'
+import ImportScreen from '../screens/ImportScreen/ImportScreen'
 import NoteScreen from '../screens/NoteScreen'
 import OnboardingScreen from '../screens/OnboardingScreen/OnboardingScreen'
 import PaywallScreen from '../screens/PaywallScreen'
@@ -67,6 +68,7 @@ export default function AccountNavigator({ startsAtHome }) {
                 getId={({ params }) => params?.forWhomOf}
               />
               <Stack.Screen name='Confirm' component={ConfirmScreen} />
+              <Stack.Screen name='Import' component={ImportScreen} />
               <Stack.Screen name='Paywall' component={PaywallScreen} />
             </Stack.Group>
             <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>

@@ -24,6 +24,7 @@ export const linking = () => ({
       Capture: 'add',
       Confirm: 'confirm',
       Search: 'search',
+      Import: 'import',
       Paywall: 'pro',
       Detail: 'commitment/:id',
       CheckIn: 'commitment/:id/check-in',

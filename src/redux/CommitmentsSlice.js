@@ -9,6 +9,7 @@ import { timePassed } from './ClockSlice'
     [id]: {
       id, userId, rawText, title, forWhom, dueAt, dueDay, leadMin, nextCheckinAt (null once resolved),
       state, source, snoozeCount, createdAt, updatedAt, resolvedAt, doneAt,
+      noteEdits: [{ id, eventId }], one for each time that an entry's note was set or removed, if any was,
       events: [{ id, commitmentId, at, kind, note, via, changes }] in the order they happened
     }
   }
@@ -66,7 +67,7 @@ export default function reducer(state = adapter.getInitialState(), { type, paylo
   }
 }
 
-const { selectAll } = adapter.getSelectors(state => state.commitments)
+export const { selectAll: selectAllCommitments } = adapter.getSelectors(state => state.commitments)
 
 /** Ids also come from links and notifications, so "constructor" must find nothing. */
 export const selectCommitment = ({ commitments: { entities } }, id) =>
@@ -76,7 +77,7 @@ const haveSameItems = (a, b) => a.length === b.length && a.every((item, index) =
 
 // The list stays the same array while its items do, so a change elsewhere sorts and draws nothing again.
 const selectWhere = isWanted =>
-  createSelector([selectAll], all => all.filter(isWanted), {
+  createSelector([selectAllCommitments], all => all.filter(isWanted), {
     memoizeOptions: { resultEqualityCheck: haveSameItems },
   })
 

@@ -7,6 +7,7 @@ import {
   commitmentCaptured,
   commitmentDeleted,
   commitmentRestored,
+  commitmentsImported,
 } from './CommitmentsSlice'
 
 /*
@@ -41,6 +42,7 @@ const slice = createSlice({
       .addCase(commitmentAdvanced, (state, { payload }) => reportOn(payload))
       .addCase(commitmentAnnotated, (state, { payload }) => reportOnNote(payload))
       .addCase(commitmentRestored, () => ({ kind: 'undone' }))
+      .addCase(commitmentsImported, () => null)
       .addCase(commitmentDeleted, () => null),
 })
 

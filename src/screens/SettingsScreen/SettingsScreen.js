@@ -15,6 +15,7 @@ import AccountPage from '../shared/AccountPage'
 import { AiRow, ExactAlarmsRow, PreviewsRow } from '../shared/settingRows'
 import PermissionNotice from '../shared/PermissionNotice'
 import AccountRows from './AccountRows'
+import FileRows from './FileRows'
 import QuietHoursRow from './QuietHoursRow'
 
 export default function SettingsScreen({ navigation }) {
@@ -69,6 +70,7 @@ export default function SettingsScreen({ navigation }) {
           value={t(hasPro ? 'settings.pro' : 'settings.free')}
           onPress={() => navigation.navigate('Paywall')}
         />
+        <FileRows />
         <AccountRows />
       </ScrollView>
     </AccountPage>

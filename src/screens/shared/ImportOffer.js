@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import Notice from '../../components/Notice'
+import Button from '../../components/Button'
+import Hint from '../../components/Hint'
 import { selectOffersImport } from '../../redux/StorageSlice'
+import { space } from '../../theme/tokens'
 
 /** Explains an empty Active to someone whose commitments are on another phone. */
 export default function ImportOffer() {
@@ -10,11 +13,16 @@ export default function ImportOffer() {
   const navigation = useNavigation()
   if (!useSelector(selectOffersImport)) return null
   return (
-    <Notice
-      icon='cellphone-arrow-down'
-      text={t('storage.elsewhere')}
-      action={t('importing.title')}
-      onAction={() => navigation.navigate('Import')}
-    />
+    <View style={styles.offer}>
+      <Hint style={styles.words}>{t('storage.elsewhere')}</Hint>
+      <Button mode='outlined' onPress={() => navigation.navigate('Import')}>
+        {t('importing.title')}
+      </Button>
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  offer: { alignItems: 'center', gap: space.m, paddingHorizontal: space.xl },
+  words: { textAlign: 'center' },
+})

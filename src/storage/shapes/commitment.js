@@ -2,7 +2,7 @@ import { EVENT_KINDS, VIAS } from '../../domain/events'
 import { isOpen, ON_TIME, STATES } from '../../domain/lifecycle'
 import { isAmount, isDate, isId, isInstant, isObject, isText, listOf, oneOf, orNull, shape } from './checks'
 
-const CHANGING_FIELDS = {
+export const CHANGING_FIELDS = {
   title: isText,
   forWhom: orNull(isText),
   dueAt: isInstant,
@@ -44,6 +44,7 @@ const hasCommitmentFields = shape({
   source: orNull(isText),
   createdAt: isInstant,
   updatedAt: isInstant,
+  noteEdits: orNull(listOf(shape({ id: isText, eventId: isText }))),
   events: listOf(isEvent),
 })
 

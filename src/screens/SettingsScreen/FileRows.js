@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
+import { useAccount } from '../../account/AccountContext'
+import ConfirmDialog from '../../components/ConfirmDialog'
+import SettingRow from '../../components/SettingRow'
+import { useExportAttempt } from '../shared/useExportAttempt'
+
+export default function FileRows() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const { start, isBusy, failure, dismiss } = useExportAttempt(useAccount().exportFile)
+  return (
+    <>
+      <SettingRow
+        icon='export-variant'
+        title={t('exporting.title')}
+        help={t(isBusy ? 'exporting.busy' : 'exporting.help')}
+        onPress={start}
+      />
+      <SettingRow
+        icon='import'
+        title={t('importing.title')}
+        help={t('importing.help')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      {failure && (
+        <ConfirmDialog
+          title={t('exporting.failed')}
+          body={failure}
+          decline={t('common.close')}
+          onDecline={dismiss}
+        />
+      )}
+    </>
+  )
+}
