@@ -39,7 +39,8 @@ export async function arrive(site, { time = '2027-01-06T10:00:00Z', ...options }
   // A second tap at one place within 400 ms is a double tap, and nobody means two things by that.
   let lastPlace
   async function press(locator) {
-    await locator.click({ trial: true })
+    // Not a trial click, which the app's guard can hear and take for the first of two.
+    await locator.hover()
     const { x, y, width, height } = await locator.boundingBox()
     const place = { x: x + width / 2, y: y + height / 2 }
     if (lastPlace && Math.hypot(place.x - lastPlace.x, place.y - lastPlace.y) < 40)
