@@ -1,4 +1,4 @@
-import { commitmentsImported, selectCommitment } from '../redux/CommitmentsSlice'
+import { importCommitments } from '../redux/importThunks'
 import { isAny } from '../redux/StorageSlice'
 import { openEngine } from '../storage/engine'
 import { MIGRATIONS } from '../storage/migrations'
@@ -12,14 +12,9 @@ export async function mergeReturned({ store, flush }, signIn, { accounts, keyVal
   for (const dataId of await accounts.toMerge(signIn)) {
     const place = { keyValue, keyPrefix: keyPrefixOf(dataId), userId: signIn.user.id }
     const { state, readDamaged } = await openEngine({ ...place, migrations: MIGRATIONS })
-    const returned = Object.values(state.commitments.entities)
-    store.dispatch(commitmentsImported(returned.filter(({ id }) => !selectCommitment(store.getState(), id))))
+    store.dispatch(importCommitments(Object.values(state.commitments.entities)))
     // Rows that could not be read this time get another try at the next launch.
     if (!(await flush()) || isAny(state.storage.unread)) continue
-    const isHere = ({ id, events }) =>
-      events.every(event =>
-        selectCommitment(store.getState(), id).events.some(other => other.id === event.id),
-      )
-    await accounts.merged(signIn, dataId, returned.every(isHere) && (await readDamaged()).length === 0)
+    await accounts.merged(signIn, dataId, (await readDamaged()).length === 0)
   }
 }

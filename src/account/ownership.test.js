@@ -106,6 +106,16 @@ test('hidden data that is damaged keeps its rows after a merge, until the accoun
   expect([...rows.keys()]).toEqual([])
 })
 
+test('a damaged row of owners costs the signed-in account nothing', async () => {
+  const phone = await withDrill('signUp', 'get401')
+  phone.server.loseDatabase()
+  await phone.signUp()
+  await phone.restart(() => phone.keyValue.rows.set(`owners:${phone.account().signIn.dataId}`, '[{"id'))
+  await phone.signOut()
+  await phone.logIn()
+  expect(phone.titles()).toEqual(DRILL)
+})
+
 test.each([
   ['signUp', 'signOut'],
   ['signUp', 'get401'],

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'center', padding: space.xl },
   dialog: { zIndex: 1, borderRadius: radius.sheet, padding: space.xl, paddingBottom: space.m, gap: space.m },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.s },
-  stacked: { flexDirection: 'column', alignItems: 'flex-end', gap: 0 },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end', gap: 0 },
 })

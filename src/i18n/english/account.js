@@ -33,7 +33,7 @@ export default {
     signUp: 'Create account',
     platform: { apple: 'Sign in with Apple', google: 'Sign in with Google' },
     expired: 'You were signed out',
-    paused: 'Check-ins are paused until you sign in',
+    paused: 'Check-ins are paused',
     stillHere:
       'Your commitments are still on this phone: sign in to see them. If the account is gone, create one with the same e-mail.',
     stillHereForPlatform:
@@ -69,9 +69,6 @@ export default {
     signOutBody: 'Check-ins will stop until you sign in again. Your commitments stay on this phone.',
     stay: 'Stay signed in',
     notSignedOut: "Couldn't sign out",
-    export: 'Export',
-    exporting: 'Exporting…',
-    notExported: "Couldn't export",
     deleteAccount: 'Delete account',
     deleteHelp: 'Erases the account and its commitments.',
     deleteHelpShared: 'Erases the account.',

@@ -29,7 +29,7 @@ export default function ExpiredCard({ email, arePaused, isShared, exportFile, er
       <View style={styles.actions}>
         <Button onPress={() => exporting.isBusy || setIsAsking(true)}>{t('account.erase')}</Button>
         <Button loading={exporting.isBusy} onPress={exporting.start}>
-          {t('account.export')}
+          {t('exporting.title')}
         </Button>
       </View>
       {isAsking && (

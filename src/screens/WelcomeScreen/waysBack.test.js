@@ -2,7 +2,7 @@ import { GOOGLE } from '../../testing/accountPhone'
 import { confirm, enter, field, happens, misses, sees, tap } from '../../testing/person'
 import { openApp, openSignedIn } from '../../testing/renderApp'
 
-const PAUSED = 'Check-ins are paused until you sign in'
+const PAUSED = 'Check-ins are paused'
 
 const LEAVE = {
   'a 401': app => happens(app.account().expire),

@@ -9,7 +9,7 @@ export default function DialogWithExport({ exportFile, ...question }) {
   if (failure) {
     return (
       <ConfirmDialog
-        title={t('account.notExported')}
+        title={t('exporting.failed')}
         body={failure}
         decline={t('common.back')}
         onDecline={dismiss}
@@ -21,7 +21,7 @@ export default function DialogWithExport({ exportFile, ...question }) {
       {...question}
       // The data must outlast the export that is reading it.
       onConfirm={() => isBusy || question.onConfirm()}
-      other={exportFile && { label: t(isBusy ? 'account.exporting' : 'account.export'), onPress: start }}
+      other={exportFile && { label: t(isBusy ? 'exporting.busy' : 'exporting.title'), onPress: start }}
     />
   )
 }
