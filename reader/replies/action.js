@@ -1,56 +1,53 @@
-import { anyOf, regex } from '../text/patterns.js'
+import { anyOf, phrases, regex } from '../text/patterns.js'
 import { DAY_WORD, LINKING_WORD } from '../text/vocabulary.js'
 import { signalsOf } from './signals.js'
 import { plainWording } from './wording.js'
 
-const UNSURE = regex`\b(?:not (?:sure|certain|remember|recall|know)|unsure|no (?:idea|clue)|yes and no|depends
-  |either\b.*\bor|maybe\b.*\bmaybe|think so|to (?:double )?check$|who knows|hard to say|let me (?:check|think
-  |see)|we will see|yes right)\b(?! when)`
-const GUESS =
-  /\b(?:maybe|perhaps|probably|possibly|might|(?<!did not )think|guess|believe|pretty sure|apparently|suppose)\b/
-const QUESTION = regex`^(?:(?:what|how)(?! about| a )|why|who|where|when(?! i )|which|whats
-  |(?:is|was|are|has|does) (?:it|this|that|there|she|he|they)|(?:did|have|do|should|am) (?:i|we|you)|did (?:she|he|they))\b`
+const UNSURE = phrases`not (?:sure|certain|remember|recall|know)(?! (?:to )?when), no (?:idea|clue)(?! when),
+  unsure, yes and no, depends, either\b.*\bor, think so, who knows, hard to say, let me (?:check|think|see)`
+const GUESS = phrases`maybe, perhaps, probably, possibly, might, (?<!did not )think, guess, believe, pretty sure,
+  apparently, suppose`
+const QUESTION = phrases`^(?:what|how)(?! about| a ), ^(?:why|who|where|when(?! i )|which|whats),
+  ^(?:is|was|are|has|does|did) (?:it|this|that|there|she|he|they), ^(?:did|have|do|should|am) (?:i|we|you)`
 const PROPOSAL = /\b(?:ok|okay|fine|alright|possible|work)\W*$/
 
-const PLEASANTRY = String.raw`(?:\W|\b${anyOf(`thanks, thank you, thx, ta, sir, mate, finally, sorry, lol, haha, oops, earlier,
-  yesterday, last night, this morning, i am, it is, all good, just now`)}\b)*`
-const ONLY_YES = regex`^${PLEASANTRY}(?:(?:yes|sure did|sure have|i have|of course|absolutely|indeed|check|correct)\b${PLEASANTRY})+$`
+const PLEASANTRY = anyOf(`thanks, thank you, thx, ta, sir, mate, finally, sorry, lol, haha, oops, earlier,
+  yesterday, last night, this morning, i am, it is, all good, just now`)
+const YES = anyOf('yes, sure did, sure have, i have, of course, absolutely, indeed, check, correct')
+const ONLY_YES = regex`^(?=.*\b${YES}\b)(?:\W|\b(?:${YES}|${PLEASANTRY})\b)+$`
 const STARTS_WITH_NO =
-  /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?!i\b|not|sorry|but|still|sir|mate|was|it|have|did)\w)/
+  /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?!i\b|not|sorry|but|still|was|it|have|did)\w)/
 const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
-const DISMISSES_THE_REMINDER =
-  /^\W*(?:already )?done,|\bno need\W+(?:i )?already|\b(?:never mind|the reminder|stop|off (?:my|the) list)\b/
-const MY_PLAN = regex`\b(?:(?<!she |he |they |it )will|going to|rest|instead|remind me|try|do it|finish|let's|make it|how about|can (?:we|i)
-  |ask me|(?<!covered |valid |good |not )until|expect|hoping|hopefully|wants it|needs it|give (?:me|it)|should be|leave it|again|going|(?<=\w me) in)\b`
-const FILLER = regex`^(?:${LINKING_WORD}|${DAY_WORD}|yes|do|make|say|be|get|go|check|same|time|better|best|good|fine|how|what|can|could|me|us|need|more
-  |another|gimme|perhaps|aim|just|like|sounds?|suits?|um+|hmm|ugh|oops|actually|rather|am|s|m|d|free|back|later|earlier|ready|due|deadline
-  |new|date|possible|alright|realistic|likely|looks|safer|easier|earliest|job|agreed|reckon|first|\w+ing)$`
+const WAS_AN_EFFORT =
+  /\b(?:took|hard|tough|tricky|easy|late|awkward|pain|forgot|think|close|painful)\b.*\bbut\b/
+const MY_PLAN = phrases`(?<!she |he |they |it )will, going, rest, instead, (?:remind|ask) me, try, do it, finish,
+  let's, make it, how about, can (?:we|i), (?<!covered |valid |good |not )until, expect, hop(?:ing|efully), again,
+  (?:wants|needs|leave|give) it, give me, should be, (?<=\w me) in`
+const FILLER = regex`^(?:${LINKING_WORD}|${DAY_WORD}|yes|do|make|say|be|get|go|check|same|time|better|best|fine|how
+  |what|can|could|me|us|more|another|gimme|perhaps|aim|just|like|sounds?|suits?|um+|hmm|ugh|oops|actually|rather
+  |am|s|m|d|free|back|later|earlier|ready|due|deadline|new|date|possible|realistic|likely|looks|safer|easier
+  |earliest|job|agreed|reckon|good(?! until)|\w+ing)$`
 
 function withNewTime(found, wording, rest, terms) {
   const has = signal => found.includes(signal)
   const isPlanned = has('move') || has('keep') || MY_PLAN.test(wording)
-  // "Friday then" is a new time, and "nice weather today" is not.
-  const words = rest.replace(/\b(?:after|when|once)\b.*/, '').match(/[a-z]+/g) ?? []
-  const isOnlyATime = words.every(word => FILLER.test(word) || word === terms.plain)
   if (has('doubt') && !isPlanned) return 'unknown'
   // "Booked it for Friday" and "cancel, she is away next week" name a time without asking for it.
-  if (has('cancel')) return isPlanned || words.length === 0 ? 'reschedule' : 'cancel'
+  if (has('cancel')) return isPlanned || !/[a-z]/.test(rest) ? 'reschedule' : 'cancel'
   if (found[0] === 'done' && /\bif\b/.test(rest)) return 'unknown'
-  if (has('done') && !has('not_yet')) return isPlanned || has('other') || has('against') ? 'unknown' : 'done'
+  if (has('done') && !has('not_yet')) return isPlanned || found.at(-1) !== 'done' ? 'unknown' : 'done'
   if (isPlanned || has('not_yet')) return 'reschedule'
-  if (ONLY_YES.test(wording)) return 'done'
-  // On "Book the vet", "got a slot, 3pm Friday" names what was booked.
-  if (terms.setsATime && /\b(?:got|slot|in for|they|appointment)\b/.test(wording)) return 'unknown'
-  return isOnlyATime ? 'reschedule' : 'unknown'
+  // On "Book the vet", "got a slot, 3pm Friday" may name what was booked.
+  if (terms.setsATime && /[,.] /.test(wording)) return 'unknown'
+  // "Friday then" is a new time, and "nice weather today" is not.
+  const words = rest.replace(/\b(?:after|when|once)\b.*/, '').match(/[a-z]+(?: until)?/g) ?? []
+  return words.every(word => FILLER.test(word) || word === terms.plain) ? 'reschedule' : 'unknown'
 }
 
 function withCancel(found, wording) {
-  const has = signal => found.includes(signal)
-  if (has('keep') || has('move') || wording.endsWith('?')) return 'unknown'
-  if (has('done')) {
-    if (DISMISSES_THE_REMINDER.test(wording)) return 'done'
-    return /\b(?:cancel|no need|no longer|not needed)\b/.test(wording) ? 'cancel' : 'unknown'
-  }
+  if (found.includes('keep') || found.includes('move')) return 'unknown'
+  if (found.includes('done'))
+    return /\bdone,|\balready\b|\bstop\b|\blist\b/.test(wording) ? 'done' : 'unknown'
   return found.lastIndexOf('not_yet') > found.lastIndexOf('cancel') ? 'unknown' : 'cancel'
 }
 
@@ -58,28 +55,23 @@ function withCancel(found, wording) {
 function withDone(found, wording) {
   const since = found.slice(found.lastIndexOf('done'))
   if (since.includes('not_yet'))
-    return /\b(?:repl(?:y|ied)|heard|response|waiting)\b/.test(wording) ? 'unknown' : 'not_yet'
-  const isOvercome = /\b(?:but|now|finally|then)\b/.test(wording)
-  const isContradicted =
-    since.includes('against') ||
-    found.includes('move') ||
-    (found.includes('not_yet') && !isOvercome) ||
-    STARTS_WITH_NO.test(wording) ||
-    wording.endsWith('?') ||
-    wording.includes('instead')
-  return isContradicted || since.includes('but') ? 'unknown' : 'done'
+    return /\b(?:reply|heard|response|waiting)\b/.test(wording) ? 'unknown' : 'not_yet'
+  const isStillTrouble = found.includes('not_yet') && !/\b(?:but|now|finally|then)\b/.test(wording)
+  const isContradicted = since.includes('against') || since.includes('but') || found.includes('move')
+  return isStillTrouble || isContradicted || STARTS_WITH_NO.test(wording) ? 'unknown' : 'done'
 }
 
 function withoutNewTime(found, wording) {
   const has = signal => found.includes(signal)
   const endsIt = has('done') || has('cancel')
   if (has('doubt') || (GUESS.test(wording) && (endsIt || !has('not_yet')))) return 'unknown'
-  if (endsIt && TAKES_IT_BACK.test(wording)) return has('not_yet') ? 'not_yet' : 'unknown'
+  if (endsIt && (TAKES_IT_BACK.test(wording) || wording.endsWith('?'))) return 'unknown'
   if (has('cancel')) return withCancel(found, wording)
   if (has('done')) return withDone(found, wording)
   if (has('move')) return 'reschedule'
-  const fellShort = has('other') && (has('against') || has('but') || wording.includes('instead'))
   if (/^yes\b(?!.*\b(?:but|will|not yet)\b)/.test(wording) && has('not_yet')) return 'unknown'
+  // A step and then "but" is a step that fell short, whatever the words: "went round but they had left".
+  const fellShort = has('but') && !WAS_AN_EFFORT.test(wording)
   if (has('not_yet') || has('keep') || fellShort || STARTS_WITH_NO.test(wording)) return 'not_yet'
   return ONLY_YES.test(wording) ? 'done' : 'unknown'
 }

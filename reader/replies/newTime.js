@@ -5,15 +5,16 @@ import { isExactDelay, resolve } from '../due/resolve.js'
 import { findMentions } from '../phrases/findMentions.js'
 import { namesADay } from '../phrases/join.js'
 import { dateOrder } from '../phrases/regions.js'
-import { regex } from '../text/patterns.js'
+import { phrases } from '../text/patterns.js'
 import { MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
 import { CLAUSE_BREAK, plainWording } from './wording.js'
 
-const LOOKS_AHEAD = regex`\b(?:will(?! not)|should be|expect|(?:done|finished|sorted|sent|paid) by|(?<!was )going to|extension|(?:swapped|switched) (?:it )?to|agreed|not before|leave it
-  |(?:${MOVE_VERB}|rebooked)(?: \w+){0,3} (?:to|by|for|until)|remind|try|ask me|rest|(?:not|wait)(?: \w+){0,3} until)\b`
-const LOOKS_BACK = regex`\b(?:was|were|meant|supposed|forgot|been|already|said|done|(?!${MOVE_VERB})${PAST_VERB})\b`
-const IS_IMPOSSIBLE = regex`\b(?:not|no time|no good|no way|busy|away|swamped|sick|ill|closed|shut|packed|bad|is out|on (?:leave|vacation|holiday)
-  |(?:is|'s|'m|am|day) off|travell?ing|too (?:soon|early|late))\b`
+const LOOKS_AHEAD = phrases`will(?! not), should be, expect, (?:done|finished|sorted|sent|paid) by, extension, rest,
+  (?<!was )going to, (?:swapped|switched) (?:it )?to, agreed, not before, leave it, remind, try, ask me,
+  (?:${MOVE_VERB}|rebooked)(?: \w+){0,3} (?:to|by|for|until), (?:not|wait)(?: \w+){0,3} until`
+const LOOKS_BACK = phrases`was, were, meant, supposed, forgot, been, already, said, done, (?!${MOVE_VERB})${PAST_VERB}`
+const IS_IMPOSSIBLE = phrases`not, no (?:time|good|way), busy, away, swamped, sick, ill, closed, shut, packed, bad,
+  is out, on (?:leave|vacation|holiday), (?:is|'s|'m|am|day) off, travell?ing, too (?:soon|early|late)`
 const OPENING_NO = /^(?:no|not yet|not done|not now)\b/
 const ABOUT_ANOTHER_TIME = /\b(?:if|as|when|once|after)\b.*|\bnot (?:\w+day|tomorrow|.*\d)\b/
 
@@ -39,8 +40,8 @@ function offeredOf(mentions) {
   return offered.some(isPlan) ? offered.filter(isPlan) : offered
 }
 
-const KEEPS_THE_DAY = regex`\b(?:${MOVE_VERB}|make (?:it|that)|instead|later|earlier|back|forward)\b`
-const POSTPONES = /\b(?:push|postpon|delay|defer|extend|snooze)(?!.*\b(?:forward|up|earlier)\b)/
+const KEEPS_THE_DAY = phrases`${MOVE_VERB}, make (?:it|that), instead, later, earlier, back, forward`
+const POSTPONES = /\b(?:push|bump|postpon|delay|defer|extend|snooze)(?!.*\b(?:forward|up|earlier)\b)/
 
 function commitmentSetting({ dueAt, dueDay }, zone, text) {
   const currentDue = new Date(dueAt ?? Number.NaN)

@@ -2,13 +2,6 @@ import * as cues from './cues.js'
 import { outcomeOf } from './outcome.js'
 import { CLAUSE_BREAK } from './wording.js'
 
-function signalOfDropping(clause, { isNegated, isHedged }) {
-  if (cues.CONDITION.test(clause)) return 'doubt'
-  // "No need to cancel" and "no longer needed cancel it" differ only in their punctuation, if at all.
-  if (isNegated) return cues.NOT_WANTED.test(clause) ? 'doubt' : 'keep'
-  return isHedged || cues.FOR_NOW.test(clause) || cues.DROPS_SOMETHING_ELSE.test(clause) ? 'doubt' : 'cancel'
-}
-
 /**
  * What one clause of a reply signals about the task whose `terms` are given:
  *
@@ -24,27 +17,31 @@ function signalOf(clause, terms) {
   const neutral = clause.replace(/[a-z]+/g, word =>
     terms.names(word) && word !== terms.plain ? 'thing' : word,
   )
-  const has = cue => cue.test(neutral)
+  const has = (...some) => some.some(cue => cue.test(neutral))
   if (has(cues.BESIDE_THE_POINT)) return undefined
-  if (has(cues.KEEP_IT)) return 'keep'
+  if (has(/^(?:(?:actually|no) )*keep (?:it|this|that)\b/)) return 'keep'
+  if (has(/\bleave it$/)) return 'doubt'
   const isNegated = has(cues.NEGATION)
-  const isHedged = has(cues.HEDGE)
-  const isFact = !isNegated && !isHedged && !has(cues.UNREAL)
   const outcome = outcomeOf(clause, terms)
 
   if (has(cues.FINISHED_LATER)) return isNegated ? 'not_yet' : 'move'
-  if (has(cues.SAYS_DROP_IT)) return signalOfDropping(clause, { isNegated, isHedged })
+  if (has(cues.DROP_IT) && outcome !== 'task') {
+    // "No need to cancel" and "no longer needed cancel it" differ only in their punctuation, if at all.
+    if (isNegated) return has(cues.NOT_WANTED, cues.NO_PLAIN_CANCEL) ? 'doubt' : 'keep'
+    return has(cues.NO_PLAIN_CANCEL, cues.PART_WAY, cues.HEDGE, cues.FOR_NOW) ? 'doubt' : 'cancel'
+  }
   if (has(cues.NOT_WANTED)) return has(cues.FOR_NOW) ? 'not_yet' : 'cancel'
-  if (has(cues.SAYS_MOVE) && !isNegated) return 'move'
+  if (has(cues.MOVE_IT) && !isNegated) return 'move'
   const isUnderWay = clause.split(' ').some(word => terms.ongoing.includes(word)) && outcome !== 'task'
   if (isUnderWay && isNegated && !has(cues.FOR_NOW)) return 'doubt'
-  if (has(cues.SETBACK)) return 'setback'
-  if (has(cues.UNFINISHED) || isUnderWay) return 'not_yet'
-  if (outcome && !isFact) return 'not_yet'
+  if (has(cues.SETBACK, cues.PART_WAY)) return 'setback'
+  if (has(cues.STILL_AHEAD) || isUnderWay || outcome === 'decoy') return 'not_yet'
+  if (outcome && (isNegated || has(cues.HEDGE)))
+    return outcome === 'task' || isNegated ? 'not_yet' : 'against'
+  if (outcome && has(cues.UNREAL)) return 'not_yet'
   if (outcome === 'task') return 'done'
-  // "He can't come" says nothing of whether he was told.
-  if (has(cues.PART_WAY) || (has(cues.UNDONE) && !/^(?:she|he|they|it does) /.test(clause))) return 'not_yet'
-  return outcome ?? (isNegated ? 'against' : undefined)
+  if (isNegated) return has(cues.UNDONE) ? 'not_yet' : 'against'
+  return outcome
 }
 
 /** Each clause's signal, in order. A clause that opens with "but" and signals nothing else gives "but". */
@@ -52,10 +49,12 @@ export function signalsOf(wording, terms) {
   const found = []
   for (const clause of wording.replace(/\b(?:but|though|although|however)\b/g, '$& ~').split(CLAUSE_BREAK)) {
     const isContrast = clause.includes('~')
-    const signal = signalOf(clause.replace('~', '').trim(), terms) ?? (isContrast && 'but')
+    const signal = signalOf(clause.replace('~', '').trim(), terms)
     // In "ordered, need to collect it" what remains may be another task.
-    const mayBeAnotherTask = signal === 'not_yet' && !isContrast && found.includes('done')
-    if (signal) found.push(mayBeAnotherTask ? 'against' : signal === 'setback' ? 'not_yet' : signal)
+    if (signal === 'not_yet' && !isContrast && found.includes('done')) found.push('against')
+    else if (signal === 'setback' || (signal === 'against' && isContrast)) found.push('not_yet')
+    else if (isContrast && (!signal || signal === 'other')) found.push('but')
+    else if (signal) found.push(signal)
   }
   return found
 }

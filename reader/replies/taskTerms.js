@@ -1,32 +1,28 @@
 import { withoutIntention } from '../task/intentions.js'
 import { opensWithVerb } from '../task/verbs.js'
-import { wordSet } from '../text/patterns.js'
+import { glossary, regex, wordSet } from '../text/patterns.js'
+import { MOVE_VERB } from '../text/vocabulary.js'
 
-// Each line has verbs that do the same job, and the past forms that report it.
-const FAMILIES =
-  `send email e-mail mail post forward share deliver: sent emailed mailed posted forwarded shared delivered shipped
-  call ring phone speak talk: called rang rung phoned spoke spoken talked chatted
-  tell text message inform ask reply respond answer notify ping let: told texted messaged informed asked replied responded answered emailed pinged
-  pay transfer repay settle: paid transferred settled wired
-  buy order get pick collect fetch: bought ordered got purchased picked collected grabbed
-  book reserve schedule arrange: booked reserved scheduled confirmed
-  submit file hand lodge upload apply: submitted filed handed lodged uploaded sent
-  return drop give take bring lend: returned dropped gave given took taken brought handed lent
-  fix repair mend: fixed repaired mended patched
-  write draft: wrote written
-  meet see visit go attend: met saw seen visited went attended
-  reschedule postpone push rebook delay: moved pushed rescheduled postponed rebooked
-  make: made
-  feed: fed
-  run: ran
-  sell: sold
-  find: found
-  build: built
-  hang: hung`
-    .split('\n')
-    .map(line => line.split(':').map(wordSet))
+// Verbs that do the same job, and the past forms that report it.
+const FAMILIES = [
+  ['send email e-mail mail post forward share deliver', 'sent emailed mailed posted forwarded shared'],
+  ['call ring phone speak talk', 'called rang rung phoned spoke spoken talked chatted'],
+  [
+    'tell text message inform ask reply answer notify ping let',
+    'told texted messaged informed replied emailed',
+  ],
+  ['pay transfer repay settle', 'paid transferred settled wired'],
+  ['buy order get pick collect fetch', 'bought ordered got purchased picked collected grabbed'],
+  ['book reserve schedule arrange', 'booked reserved scheduled confirmed'],
+  ['submit file hand lodge upload apply', 'submitted filed handed lodged uploaded sent'],
+  ['return drop give take bring lend', 'returned dropped gave given took taken brought handed lent'],
+  ['fix repair mend', 'fixed repaired mended patched'],
+  ['meet see visit go attend', 'met saw seen visited went attended'],
+  ['reschedule postpone push rebook delay', 'moved pushed rescheduled postponed rebooked'],
+].map(family => family.map(wordSet))
 
-const UNCHANGED = wordSet('read put set cut')
+const IRREGULAR = glossary(`write: wrote written; make: made; feed: fed; run: ran; sell: sold; find: found;
+  build: built; hang: hung; sweep: swept; read: read; put: put; set: set; cut: cut`)
 const SETS_A_TIME = wordSet('book reserve schedule arrange reschedule rebook order make')
 const SMALL_WORDS = wordSet('the and for with about from that this our his her their not off out back')
 
@@ -40,38 +36,32 @@ function formsOf(verb, ending) {
 /**
  * The words by which a reply can speak of this task:
  *
- *   plain   its verb, and `ongoing`, its -ing forms
- *   past    the past forms of that verb and of those that do the same job
- *   setsATime  whether doing it fixes some other time, as booking does
- *   names   whether a word is one of the title's own
+ *   plain        its verb, and `ongoing`, its -ing forms
+ *   past         the past forms of that verb and of those that do the same job
+ *   names        whether a word is one of the title's own
+ *   setsATime    whether doing it fixes some other time, as booking does
+ *   isOpenEnded  whether it leaves its object open, as "buy a present" does
  */
 export function termsOf(title) {
   const task = withoutIntention(title).toLowerCase()
   const words = task.match(/[\p{L}\d'-]+/gu) ?? []
-  const nouns = new Set(
-    words
-      .slice(1)
-      .filter(word => !SMALL_WORDS.has(word))
-      .concat(words[0] ?? [])
-      .map(stem),
-  )
-  const names = word => word.length > 2 && nouns.has(stem(word))
+  const nouns = new Set(words.filter(word => !SMALL_WORDS.has(word)).map(stem))
   // "Descale kettle" opens with a verb that no list has, so any first word gets its regular forms.
   const [verb = ''] = words
   const family = FAMILIES.find(([verbs]) => verbs.has(verb))?.[1] ?? []
-  const past = new Set([...formsOf(verb, 'ed'), ...family, ...(UNCHANGED.has(verb) ? [verb] : [])])
+  const irregular = [...IRREGULAR.keys()].filter(form => IRREGULAR.get(form) === verb)
   return {
     plain: opensWithVerb(task) ? verb : undefined,
     ongoing: formsOf(verb, 'ing'),
-    past,
-    names,
+    past: new Set([...formsOf(verb, 'ed'), ...family, ...irregular]),
+    names: word => word.length > 2 && nouns.has(stem(word)),
     setsATime: SETS_A_TIME.has(verb),
+    isOpenEnded: /^(?:buy|get|order|find)\b|\b(?:an?|something) /.test(task),
   }
 }
 
 // Verbs that would otherwise be taken as said to the app: "cancel", "push", "drop".
-const ALSO_A_COMMAND =
-  /^(?:cancel|delete|remove|scrap|drop|move|push|postpone|reschedule|change|extend|shift|delay|defer|rebook)$/
+const ALSO_A_COMMAND = regex`^(?:cancel|delete|remove|scrap|drop|skip|rebook|${MOVE_VERB})$`
 
 /** On "Cancel the gym", "I'll cancel it" is "I'll do it", and "cancelled it" is "accomplished it". */
 export function inTaskTerms(text, { plain, ongoing, past }) {

@@ -1,46 +1,19 @@
-import { wordSet } from '../text/patterns.js'
+import { glossary, regex, wordSet } from '../text/patterns.js'
 import { intendedWord } from '../text/typos.js'
 
-export const CLAUSE_BREAK =
-  /[,;!?()]|\.(?!\d)| - |\b(?:but|so(?! far)|because|though|although|however|and(?= (?:i|it|will|then|she|he|they|now|the)\b))\b/
+export const CLAUSE_BREAK = regex`[,;!?()]|\.(?!\d)| - |\b(?:but|so(?! far)|because|though|although|however
+  |and(?= (?:i|it|will|then|she|he|they|now|the)\b))\b`
 
-const SHORT_FORMS = new Map(
-  Object.entries({
-    done: 'doen dnoe dne dun donee doone odne donw dine donr',
-    have: 'hav',
-    sent: 'snet',
-    paid: 'payed piad',
-    push: 'psuh puhs',
-    move: 'mvoe mv',
-    yes: 'y ya yea yeah yeh yep yup yas yess aye yse',
-    no: 'n nope nah naw noo nop',
-    not: 'nto nt',
-    yet: 'yte yt',
-    'never mind': 'nvm nevermind',
-    'do not know': 'idk dunno',
-    'going to': 'gonna',
-    'any more': 'anymore',
-    'i will': 'imma',
-    reschedule: 'resched',
-    cancelled: 'canceled',
-    cancel: 'cxl cncl',
-  }).flatMap(([full, forms]) => forms.split(' ').map(form => [form, full])),
-)
+const SHORT_FORMS =
+  glossary(`done: doen dnoe dne dun donee odne donw; have: hav; sent: snet; paid: payed piad;
+  push: psuh; move: mvoe; yes: y ya yea yeah yeh yep yup yas yess aye; no: n nope nah naw noo; not: nto nt;
+  yet: yte yt; never mind: nvm nevermind; do not know: idk dunno; going to: gonna; any more: anymore;
+  already: alr; reschedule: resched; cancel: cxl cncl`)
 
 const OFTEN_MISTYPED = [
-  'cancel',
-  'cancelled',
-  'finished',
-  'completed',
-  'reschedule',
-  'postpone',
-  'already',
-  'submitted',
-  'sorted',
+  ...wordSet('cancel cancelled finished completed reschedule postpone submitted sorted'),
 ]
-const NOT_TYPOS = wordSet(
-  'cancer cancels finishes finisher complete completes rescheduled postponed sorter sported sored',
-)
+const NOT_TYPOS = wordSet('cancer cancels finishes finisher complete rescheduled postponed sorter sported')
 
 const spellOut = word =>
   SHORT_FORMS.get(word) ??

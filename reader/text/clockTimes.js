@@ -22,7 +22,8 @@ const DAY_AFTER = regex`^,? (?:on |this |next |in the |at )?(?:${DAY_WORD}|${PAR
 const YEAR_POSITION = regex`(?:\b${MONTH}|\bby|\bbefore|\buntil|\bfrom|\d(?:st|nd|rd|th)?),? $`
 const ABOUT_MONEY =
   /\b(?:pay|owe|transfer|lend|refund|venmo|repay|send|give|deposit|charge|price|costs?|sell|owes|paid|bill|fee|buy|update|upgrade|install)\b/
-const NEW_TIME = /(?:^|\b(?:push|move|reschedule|change|snooze)(?: it)?(?: to)? |\b(?:alarm|reminder) for )$/
+const NEW_TIME =
+  /(?:^|\. |\b(?:push|move|reschedule|change|snooze)(?: it)?(?: to)? |\b(?:alarm|reminder) for )$/
 
 const ENDS_A_TASK = /[a-z]{3}(?<!\b(?:for|than|and|the|about)) $/
 

@@ -9,7 +9,19 @@ export const caseless = (...template) => new RegExp(sourceOf(...template), 'i')
 /** "a, b c" gives the pattern "(?:a|b c)". */
 export const anyOf = list => `(?:${list.trim().split(/,\s+/).join('|')})`
 
+/** A regular expression that finds any phrase of such a list, as whole words. */
+export const phrases = (...template) => regex`\b${anyOf(String.raw(...template))}\b`
+
 export const wordSet = words => new Set(words.trim().split(/\s+/))
+
+/** "yes: y yep; no: nah" gives a Map from each of y, yep and nah to the name before its colon. */
+export const glossary = entries =>
+  new Map(
+    entries.split(';').flatMap(entry => {
+      const [name, words] = entry.split(':')
+      return [...wordSet(words)].map(word => [word, name.trim()])
+    }),
+  )
 
 const REACH = 60
 
