@@ -45,6 +45,7 @@ for (const colorScheme of ['light', 'dark']) {
 
       await person.tap('Edit')
       await person.type('Who for', 'Priya')
+      await person.openRow(/^Check in/)
       await person.tap('1 hour before', 'radio')
       await person.tap('Save')
       await says(

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   // A phone's field grows with its text by itself, and ignores this.
   growing: { fieldSizing: 'content' },
   box: { maxHeight: 2 * TEXT_BOX_HEIGHT },
-  beforeTrailing: { paddingRight: TOUCH_TARGET + space.xs },
+  beforeTrailing: { marginRight: TOUCH_TARGET - space.m },
   trailing: { position: 'absolute', right: space.xs, bottom: 1 },
 })

@@ -53,27 +53,25 @@ function OwnWords({ text, title }) {
   const isLong = lengthOf(text) > FOLDED_LENGTH || text.split('\n').length > FOLDED_LINES
   const isFolded = isLong && !isUnfolded
   // A title that was cut from the words already shows how they begin.
-  const isBegun = title.endsWith('…') && oneLine(text).startsWith(title.slice(0, -1))
+  const isHidden = isFolded && title.endsWith('…') && oneLine(text).startsWith(title.slice(0, -1))
   return (
-    <>
-      {!(isFolded && isBegun) && (<Fact icon='format-quote-open'>
-        <Hint style={styles.ownWords}>
-          <LinkedText text={isFolded ? shorten(text, FOLDED_LENGTH) : text} />
-        </Hint>
-      </Fact>)}
+    <Fact icon='format-quote-open'>
+      <Hint style={styles.ownWords}>
+        {!isHidden && <LinkedText text={isFolded ? shorten(text, FOLDED_LENGTH) : text} />}
+      </Hint>
       {isLong && (
         <TouchableRipple
           role='button'
           aria-expanded={isUnfolded}
           onPress={() => setIsUnfolded(!isUnfolded)}
-          style={[styles.target, styles.fold]}
+          style={styles.target}
         >
-          <Text variant='labelLarge' style={{ color: colors.primary }}>
-            {t(isUnfolded ? 'detail.showLess' : isBegun ? 'detail.showWords' : 'detail.showMore')}
+          <Text variant='labelLarge' style={[styles.fold, { color: colors.primary }]}>
+            {t(isHidden ? 'detail.showWords' : isFolded ? 'detail.showMore' : 'detail.showLess')}
           </Text>
         </TouchableRipple>
       )}
-    </>
+    </Fact>
   )
 }
 
@@ -105,5 +103,5 @@ const styles = StyleSheet.create({
   },
   name: { fontFamily: font.medium },
   ownWords: { fontFamily: font.italic, marginTop: space.xxs },
-  fold: { alignSelf: 'flex-start', marginLeft: iconSize.medium, paddingHorizontal: space.m },
+  fold: { marginTop: space.xxs },
 })

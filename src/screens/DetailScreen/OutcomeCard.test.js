@@ -8,11 +8,17 @@ test('a late answer is only marked done, and can be dated and corrected', async 
   await app.skipTo('2027-01-09T08:10Z')
   sees('Overdue by 2 days')
   await tap('Done')
-  sees('Marked done today, 08:10', 'When did you do it?', '2 days after the due date', 'Marked')
+  sees(
+    'Marked done today, 08:10',
+    'Open for 3 days · 2 check-ins',
+    'When did you do it?',
+    '2 days after the due date',
+    'Marked',
+  )
   misses(/late|after it was due/)
 
   await tap('On time')
-  sees('Done on time', 'Marked done today, 08:10 · 2 check-ins')
+  sees('Done on time', 'Marked done today, 08:10')
   misses('When did you do it?')
 
   await tap('Change when you did it')

@@ -61,6 +61,6 @@ export default function Overview({
 const styles = StyleSheet.create({
   overview: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.xs },
   top: { gap: space.s },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, marginBottom: space.xs },
   button: { flexGrow: 1, minWidth: '45%' },
 })

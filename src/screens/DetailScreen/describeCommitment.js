@@ -58,11 +58,12 @@ export function describeOutcome(commitment, { checkins, wasReopened }, format) {
   const { span, sign } = format.between(createdAt, resolvedAt)
   return {
     headline: headlineOf(commitment, outcome, format),
-    figures: dotted(
-      doneAt && t('outcome.marked', { when: format.moment(resolvedAt) }),
-      !doneAt && sign >= 0 && t(wasReopened ? 'outcome.resolvedAfter' : 'outcome.openFor', { span }),
-      checkins > 0 && t('outcome.checkins', { count: checkins }),
-    ),
+    figures: doneAt
+      ? t('outcome.marked', { when: format.moment(resolvedAt) })
+      : dotted(
+          sign >= 0 && t(wasReopened ? 'outcome.resolvedAfter' : 'outcome.openFor', { span }),
+          checkins > 0 && t('outcome.checkins', { count: checkins }),
+        ),
     isDatable: outcome.isDatable,
   }
 }

@@ -81,6 +81,7 @@ export default function ReplyBox({ commitment, ground }) {
   return (
     <View style={styles.box}>
       <Field
+        wraps
         label={t('reply.label')}
         value={text}
         limit={MAX_LENGTH.note}
