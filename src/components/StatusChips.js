@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Chip, useTheme } from 'react-native-paper'
@@ -13,7 +14,7 @@ const LOOKS = {
   ahead: { ink: 'onSurfaceVariant' },
 }
 
-function StatusChip({ look, text }) {
+const StatusChip = memo(function StatusChip({ look, text }) {
   const { colors, fonts } = useTheme()
   const { fill, ink } = LOOKS[look]
   return (
@@ -30,7 +31,7 @@ function StatusChip({ look, text }) {
       {text}
     </Chip>
   )
-}
+})
 
 /** The state, unless it is plainly active, and how far off an open one is. `isSingle` keeps the more pressing. */
 export default function StatusChips({ commitment, format, isSingle }) {
@@ -45,8 +46,8 @@ export default function StatusChips({ commitment, format, isSingle }) {
   }
   return (
     <View style={styles.row}>
-      {chips.map(chip => (
-        <StatusChip key={chip.look} {...chip} />
+      {chips.map((chip, place) => (
+        <StatusChip key={place} {...chip} />
       ))}
     </View>
   )

@@ -15,6 +15,8 @@ const Tab = createBottomTabNavigator()
 
 const BAR_HEIGHT = 58
 const MAX_BADGE = 99
+// Clear of the flag, which has its colour, and growing away from it.
+const BADGE_PLACE = { start: 25, end: 'auto' }
 
 const TABS = [
   { name: 'Active', component: ActiveScreen, title: 'active.title', icon: 'flag' },
@@ -30,6 +32,8 @@ export default function Tabs() {
   const badge = count > 0 && {
     tabBarBadge: count > MAX_BADGE ? `${MAX_BADGE}+` : count,
     tabBarBadgeStyle: {
+      ...BADGE_PLACE,
+      fontSize: fonts.labelSmall.fontSize,
       backgroundColor: colors.primary,
       color: colors.onPrimary,
       fontFamily: fonts.labelMedium.fontFamily,

@@ -22,7 +22,10 @@ export default function Question({ commitment, onDetails }) {
   const noted = events.findLast(({ note }) => note)
   return (
     <View style={styles.question}>
-      <Heading variant={question.length > LONG_QUESTION ? 'titleLarge' : 'headlineMedium'}>
+      <Heading
+        maxFontSizeMultiplier={1.5}
+        variant={question.length > LONG_QUESTION ? 'titleLarge' : 'headlineMedium'}
+      >
         {question}
       </Heading>
       <Hint variant='bodyLarge'>

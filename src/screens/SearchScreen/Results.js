@@ -1,6 +1,6 @@
-import { useEffect, useMemo, useRef } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import CommitmentList from '../../components/CommitmentList/CommitmentList'
@@ -13,6 +13,10 @@ import { useIndex } from './useIndex'
 
 const REASONS = { note: 'search.note', words: 'search.words' }
 
+// A keystroke draws only the rows in sight, and rewords them rather than making new ones.
+const SCREENS_DRAWN = { atTop: 1, scrolled: 5 }
+const byPlace = (commitment, place) => `${place}`
+
 export default function Results({ query }) {
   const { t } = useTranslation()
   const view = useSelector(selectListView)
@@ -20,6 +24,7 @@ export default function Results({ query }) {
   const resolved = useIndex(useSelector(selectResolvedList))
   const openRow = useOpenRow()
   const terms = useMemo(() => termsOf(query), [query])
+  const [isScrolled, setIsScrolled] = useState(false)
   const list = useRef(null)
   useEffect(() => {
     list.current.getScrollResponder()?.scrollTo({ y: 0, animated: false })
@@ -53,7 +58,10 @@ export default function Results({ query }) {
       lineOf={lineOf}
       onOpen={openRow}
       ListEmptyComponent={instead()}
-      keyboardDismissMode='on-drag'
+      keyExtractor={byPlace}
+      windowSize={isScrolled ? SCREENS_DRAWN.scrolled : SCREENS_DRAWN.atTop}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps='handled'
     />
   )
