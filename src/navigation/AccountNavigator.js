@@ -62,11 +62,7 @@ export default function AccountNavigator({ startsAtHome }) {
               <Stack.Screen name='Detail' component={DetailScreen} getId={byCommitment} />
               <Stack.Screen name='CheckIn' component={CheckInScreen} getId={byCommitment} />
               <Stack.Screen name='Edit' component={EditScreen} getId={byCommitment} />
-              <Stack.Screen
-                name='Search'
-                component={SearchScreen}
-                getId={({ params }) => params?.forWhomOf}
-              />
+              <Stack.Screen name='Search' component={SearchScreen} />
               <Stack.Screen name='Confirm' component={ConfirmScreen} />
               <Stack.Screen name='Import' component={ImportScreen} />
               <Stack.Screen name='Paywall' component={PaywallScreen} />

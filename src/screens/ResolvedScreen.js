@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -9,13 +10,25 @@ import { selectListView, selectResolvedList } from '../redux/selectors'
 import { space } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
 import SearchButton from './shared/SearchButton'
+import { useHeld } from './shared/useHeld'
 import { useOpenRow } from './shared/useOpenRow'
 
 const FILTERS = { all: 'resolved.all', done: 'state.done', cancelled: 'state.cancelled' }
 
-export default function ResolvedScreen() {
+const NONE = []
+
+// Behind another tab the list waits, so that an answer given there sorts and draws nothing here.
+function useResolvedList(route) {
+  const isShown = useNavigationState(({ routes, index }) => routes[index].key === route.key)
+  return useHeld(
+    useSelector(state => (isShown ? selectResolvedList(state) : NONE)),
+    !isShown,
+  )
+}
+
+export default function ResolvedScreen({ route }) {
   const { t } = useTranslation()
-  const resolved = useSelector(selectResolvedList)
+  const resolved = useResolvedList(route)
   const view = useSelector(selectListView)
   const [filter, setFilter] = useState('all')
   const shown = useMemo(

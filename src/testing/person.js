@@ -43,7 +43,7 @@ export async function tap(name, role) {
 
 /** Two taps 100 ms apart. The second lands on `then`, by default the same button, and `apart` dp from the first. */
 export async function doubleTap(name, { then, apart = 5 } = {}) {
-  const button = control(name)
+  const [button] = screen.getAllByRole('button', { name })
   touch(button, PLACE)
   await wait(100)
   touch(then?.() ?? button, { ...PLACE, y: PLACE.y + apart })

@@ -4,6 +4,7 @@ import { FAB, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import CommitmentList from '../../components/CommitmentList/CommitmentList'
 import MessageCard from '../../components/MessageCard'
+import { FREE_OPEN } from '../../domain/limits'
 import { selectCanAdd } from '../../redux/commitmentThunks'
 import { selectActiveSections, selectListView } from '../../redux/selectors'
 import { space } from '../../theme/tokens'
@@ -17,6 +18,8 @@ import PlanNotice from './PlanNotice'
 import RowAnswers from './RowAnswers'
 
 const ADD_HEIGHT = 56
+// The free plan's rows, and a heading and a foot for each section.
+const FIRST_CELLS = FREE_OPEN + 2 * 4
 
 const SECTIONS = {
   needsYou: { heading: 'active.needsYou', Actions: RowAnswers },
@@ -59,6 +62,7 @@ export default function ActiveScreen({ navigation }) {
             <ImportOffer />
           </>
         }
+        initialNumToRender={FIRST_CELLS}
         contentContainerStyle={styles.clearOfAdd}
       />
       <FAB

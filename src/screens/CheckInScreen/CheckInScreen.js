@@ -9,6 +9,7 @@ import { space } from '../../theme/tokens'
 import AccountPage from '../shared/AccountPage'
 import ReplyBox from '../shared/ReplyBox'
 import { useAnswer } from '../shared/useAnswer'
+import { useHeld } from '../shared/useHeld'
 import { useOnlyWhileOpen } from '../shared/useOnlyWhileOpen'
 import { withCommitment } from '../shared/withCommitment'
 import NotYetButton from './NotYetButton'
@@ -31,8 +32,7 @@ function CheckInScreen({ commitment, navigation }) {
   )
 
   // While it slides away, it stays the question that was answered.
-  const [asked, setAsked] = useState(commitment)
-  if (!isAnswered && asked !== commitment) setAsked(commitment)
+  const asked = useHeld(commitment, isAnswered)
 
   return (
     <AccountPage title={t('checkIn.title')} onBack={() => navigation.goBack()}>
