@@ -1,18 +1,7 @@
 import assert from 'node:assert/strict'
-import { assertAccessible, assertFits, doubleTextSize } from './support/checks.mjs'
+import { assertAccessible, assertFits, assertInView, doubleTextSize } from './support/checks.mjs'
 import { liveTheProposal, PROPOSAL_BEGINS } from './support/stories.mjs'
 import { story } from './support/suite.mjs'
-
-/** Whether both its top and its bottom edge can be touched, without any scrolling by the test. */
-async function assertInView({ page }, locator) {
-  await locator.waitFor()
-  await page.waitForTimeout(700)
-  const isInView = await locator.evaluate(element => {
-    const { left, top, bottom, width } = element.getBoundingClientRect()
-    return [top + 2, bottom - 2].every(y => element.contains(document.elementFromPoint(left + width / 2, y)))
-  })
-  assert.ok(isInView, `${locator} is not in view`)
-}
 
 const scrollTo = (locator, block) =>
   locator.evaluate((element, at) => element.scrollIntoView({ block: at }), block)

@@ -48,3 +48,14 @@ export async function assertFits({ page }) {
   })
   assert.deepEqual(faults, [])
 }
+
+/** Whether both its top and its bottom edge can be touched, without any scrolling by the test. */
+export async function assertInView({ page }, locator) {
+  await locator.waitFor()
+  await page.waitForTimeout(700)
+  const isInView = await locator.evaluate(element => {
+    const { left, top, bottom, width } = element.getBoundingClientRect()
+    return [top + 2, bottom - 2].every(y => element.contains(document.elementFromPoint(left + width / 2, y)))
+  })
+  assert.ok(isInView, `${locator} is not in view`)
+}
