@@ -29,8 +29,9 @@ export default function Tabs() {
   const { colors, fonts } = useTheme()
   const { bottom } = useSafeAreaInsets()
   const count = useSelector(selectNeedsYouCount)
-  const badge = count > 0 && {
-    tabBarBadge: count > MAX_BADGE ? `${MAX_BADGE}+` : count,
+  const badge = count > MAX_BADGE ? `${MAX_BADGE}+` : count
+  const counted = count > 0 && {
+    tabBarBadge: badge,
     tabBarBadgeStyle: {
       ...BADGE_PLACE,
       fontSize: fonts.labelSmall.fontSize,
@@ -38,7 +39,7 @@ export default function Tabs() {
       color: colors.onPrimary,
       fontFamily: fonts.labelMedium.fontFamily,
     },
-    tabBarAccessibilityLabel: t('active.tab', { count }),
+    tabBarAccessibilityLabel: t('active.tab', { count, badge }),
   }
   return (
     <Tab.Navigator
@@ -62,7 +63,7 @@ export default function Tabs() {
           component={component}
           options={{
             title: t(title),
-            ...(name === 'Active' && badge),
+            ...(name === 'Active' && counted),
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} color={color} />
             ),

@@ -11,8 +11,8 @@ export default {
     overdue: 'Overdue',
     today: 'Today',
     later: 'Later',
-    tab_one: 'Active, 1 needs you',
-    tab_other: 'Active, {{count}} need you',
+    tab_one: '1 active commitment needs you',
+    tab_other: '{{badge}} active commitments need you',
   },
   resolved: {
     title: 'Resolved',

@@ -43,15 +43,15 @@ test.each([
 ])('%s on a row takes one tap, lowers the count on the tab, and has Undo', async (answer, result) => {
   const app = await withTwoAsking()
   const before = app.commitments()
-  screen.getByLabelText('Active, 2 need you')
+  screen.getByLabelText('2 active commitments need you')
   await confirm(answer)
   expect(states(app)).toEqual([['needs_checkin', 0], result])
-  screen.getByLabelText('Active, 1 needs you')
+  screen.getByLabelText('1 active commitment needs you')
   await tap('Undo')
   expect(app.commitments()).toEqual(before)
   await confirm(answer)
   await confirm(answer)
-  expect(screen.queryByLabelText(/^Active, \d/)).toBeNull()
+  expect(screen.queryByLabelText(/active commitment/)).toBeNull()
   misses(/^Needs you/)
 })
 

@@ -1,4 +1,3 @@
-import { useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
@@ -31,13 +30,9 @@ export default function NotYetButton({ commitment, onPress }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const consequence = useConsequence(commitment)
-  const id = useId()
   return (
     <TouchableRipple
       role='button'
-      aria-label={t('answer.not_yet')}
-      aria-describedby={id}
-      accessibilityHint={consequence}
       borderless
       onPress={onPress}
       style={[styles.button, { borderColor: colors.outline }]}
@@ -46,7 +41,7 @@ export default function NotYetButton({ commitment, onPress }) {
         <Text variant='labelLarge' style={[styles.text, { color: colors.primary }]}>
           {t('answer.not_yet')}
         </Text>
-        <Hint id={id} variant='bodySmall' style={styles.text}>
+        <Hint variant='bodySmall' style={styles.text}>
           {consequence}
         </Hint>
       </View>

@@ -47,12 +47,12 @@ test('a row leads to its check-in and back, where the results have followed the 
 test("on Detail, the person's name opens it, and again after the words were changed", async () => {
   await withSarah()
   await tap(/Send the invoice/)
-  await tap(/Sàrah/, 'link')
+  await tap(/^For Sàrah/)
   expect(field(FIELD)).toHaveDisplayValue('Sàrah')
   sees('Still open · 2', 'Resolved · 1')
   await type(FIELD, 'invoice')
   await tap(/Send the invoice/)
-  await tap(/Sàrah/, 'link')
+  await tap(/^For Sàrah/)
   expect(field(FIELD)).toHaveDisplayValue('Sàrah')
 })
 
