@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { isSameDue } from '../../domain/due'
-import { quickOptions, tomorrowMorning } from '../../domain/quickOptions'
-import { capitalised } from '../../i18n/phrases'
+import { tomorrowMorning } from '../../domain/quickOptions'
 import { space } from '../../theme/tokens'
-import Choice from '../Choice'
 import InlineButton from '../InlineButton'
 import MomentField from '../MomentField'
 import Reveal from '../Reveal'
 import DueProblem from './DueProblem'
+import QuickOptions from './QuickOptions'
 import { useDayOrTime } from './useDayOrTime'
-
-const QUICK = {
-  hour: { label: 'picker.quick.hour', wording: 'soon' },
-  tomorrow: { label: 'picker.quick.tomorrow', wording: 'exactDay' },
-  nextWeek: { label: 'picker.quick.nextWeek', wording: 'exact' },
-}
 
 /**
  * The quick options and the picker for a time or a whole day. `value` and `movedFrom` are dues, and `problem` is
@@ -29,17 +21,7 @@ export default function DuePicker(props) {
 
   return (
     <View style={[styles.picker, props.style]}>
-      <View style={styles.options}>
-        {quickOptions({ now, zone, from: movedFrom }).map(({ key, due }) => (
-          <Choice
-            key={key}
-            label={t(QUICK[key].label)}
-            caption={capitalised(format[QUICK[key].wording](due))}
-            isChosen={Boolean(value) && isSameDue(due, value)}
-            onPress={() => onQuickOption(due)}
-          />
-        ))}
-      </View>
+      <QuickOptions value={value} movedFrom={movedFrom} format={format} onChoose={onQuickOption} />
       <View>
         <Reveal cue={problem} style={styles.field}>
           <MomentField
@@ -66,6 +48,5 @@ export default function DuePicker(props) {
 
 const styles = StyleSheet.create({
   picker: { gap: space.s },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   field: { gap: space.xs },
 })

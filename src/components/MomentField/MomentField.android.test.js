@@ -8,11 +8,11 @@ import MomentField from '.'
 
 const format = createFormat({ now: NOW, zone: 'Europe/London', uses24h: true })
 
-async function choose(timeAnswer) {
+async function choose(timeAnswer, mode) {
   nativeDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp: toMs('2027-07-20T10:00Z') })
   nativeTimePicker.open.mockResolvedValue(timeAnswer)
   const onChange = jest.fn()
-  render(<MomentField label='Due' value={null} format={format} onChange={onChange} />)
+  render(<MomentField label='Due' mode={mode} value={null} format={format} onChange={onChange} />)
   await act(async () => fireEvent.press(screen.getByRole('button')))
   return onChange.mock.calls.map(([moment]) => moment.toISO())
 }
@@ -24,4 +24,10 @@ test("the time step, which answers with today's date, keeps the chosen day and i
 
 test('backing out of the time step changes nothing', async () => {
   expect(await choose({ action: 'dismissedAction' })).toEqual([])
+})
+
+test('a day alone needs only the first dialog', async () => {
+  nativeTimePicker.open.mockClear()
+  expect(await choose(null, 'date')).toEqual([expect.stringMatching(/^2027-07-20/)])
+  expect(nativeTimePicker.open).not.toHaveBeenCalled()
 })

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import DuePicker from '../../components/DuePicker'
@@ -32,8 +32,9 @@ export default function CaptureScreen({ navigation }) {
   const found = useWordsDue(draft, format, ai.isManual)
   const [attempt, setAttempt] = useState(0)
   const [isTextMissing, setIsTextMissing] = useState(false)
-  const change = changes => dispatch(captureDrafted(changes))
-  const choose = chosen => change({ due: chosen })
+  // These stay the same, so that a typed letter does not work out the options and the lead again.
+  const change = useCallback(changes => dispatch(captureDrafted(changes)), [dispatch])
+  const choose = useCallback(chosen => change({ due: chosen }), [change])
 
   function checkText() {
     setAttempt(attempt + 1)

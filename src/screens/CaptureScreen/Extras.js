@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
@@ -10,7 +10,7 @@ import { selectFormat, selectWatch } from '../../redux/selectors'
 import { space } from '../../theme/tokens'
 
 /** Who for and the lead, each one tap away. */
-export default function Extras({ forWhom, due, leadMin, attempt, onChange }) {
+function Extras({ forWhom, due, leadMin, attempt, onChange }) {
   const { t } = useTranslation()
   const watch = useSelector(selectWatch)
   const format = useSelector(selectFormat)
@@ -54,6 +54,8 @@ export default function Extras({ forWhom, due, leadMin, attempt, onChange }) {
     </View>
   )
 }
+
+export default memo(Extras)
 
 const styles = StyleSheet.create({
   extras: { marginTop: -space.s },
