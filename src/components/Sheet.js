@@ -34,7 +34,7 @@ export default function Sheet({ title, onClose, footer, children }) {
         style={[styles.sheet, { backgroundColor: colors.raised, paddingBottom: insets.bottom + space.l }]}
       >
         <View style={styles.top}>
-          <Heading variant='titleLarge' style={styles.screen}>
+          <Heading variant='titleLarge' maxFontSizeMultiplier={1.4} style={styles.screen}>
             {title}
           </Heading>
           <IconButton
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingTop: space.s,
   },
-  content: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.s },
+  content: { paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.s, gap: space.s },
   footer: { paddingHorizontal: space.l, paddingTop: space.s, gap: space.xs },
 })

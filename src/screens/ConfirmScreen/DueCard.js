@@ -9,7 +9,7 @@ import Reveal from '../../components/Reveal'
 import TintedCard from '../../components/TintedCard'
 import { isAhead } from '../../domain/due'
 import { dotted } from '../../i18n/phrases'
-import { space } from '../../theme/tokens'
+import { space, TOUCH_TARGET } from '../../theme/tokens'
 
 function distanceTo(due, format, t) {
   const { span, sign } = format.between(format.now, due)
@@ -46,7 +46,7 @@ export default function DueCard({ repeats, format, ...picker }) {
             )}
           </View>
           {!problem && (
-            <Button compact onPress={toggle}>
+            <Button compact style={styles.change} onPress={toggle}>
               {t(isOpen ? 'confirm.hide' : 'confirm.change')}
             </Button>
           )}
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: space.m, paddingRight: space.s },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   date: { flexShrink: 1 },
+  change: { minWidth: TOUCH_TARGET },
   picker: { marginBottom: -space.s },
 })
