@@ -1,4 +1,5 @@
 import { createDamage } from './damage'
+import { createLateEvents } from './lateEvents'
 import { openLedger } from './ledger'
 import { createPageWriter } from './pageWriter'
 import { readPages } from './readPages'
@@ -20,7 +21,7 @@ function openVersionRow(text, { rows, records, damage }) {
   }
 }
 
-async function open({ keyValue, keyPrefix, userId, migrations }) {
+async function open({ keyValue, keyPrefix, userId, migrations, onLost }) {
   const rows = openRows(keyValue, keyPrefix)
   const names = await rows.list()
   const series = Object.fromEntries(SERIES.map(name => [name, findSeries(name, names)]))
@@ -28,12 +29,15 @@ async function open({ keyValue, keyPrefix, userId, migrations }) {
   const records = createRecords(texts.get('version'), migrations)
   const damage = createDamage(rows, series.damaged)
   const ledger = openLedger(texts.get('ledger'), { rows, records })
-  const parts = { rows, series, records, damage, ledger, userId }
+  const lateEvents = createLateEvents({ records, userId })
+  const parts = { rows, series, records, damage, ledger, lateEvents, userId, onLost }
 
   const saveVersion = openVersionRow(texts.get('version'), parts)
   const found = readPages(texts, parts)
   const small = openSmallRows(texts, parts)
   const pages = createPageWriter(found, parts)
+  // Or every row would stay in memory for as long as a commitment has events to read.
+  texts.clear()
 
   // The order makes a kill harmless, and lets a deletion through when nothing else has room.
   async function write({ commitments, storage, ...slices }) {
@@ -54,12 +58,16 @@ async function open({ keyValue, keyPrefix, userId, migrations }) {
   return {
     state: { ...small.state, commitments: found.commitments, storage: ledger.report() },
     isEmpty: !names.some(name => name === 'settings' || name === 'ledger' || name.startsWith('page:')),
-    areSettingsReadable: texts.get('settings') !== undefined,
+    areSettingsReadable: small.areSettingsReadable,
     /** Ids that other rows still name, of commitments that are gone. */
     strayIds: found.isComplete ? small.ids.filter(id => !Object.hasOwn(found.commitments.entities, id)) : [],
     /** Resolves to whether all is saved. Calls must not overlap. What one left unwritten goes out with the next. */
     write: state => write(state).catch(() => false),
-    readDamaged: damage.readAll,
+    readSomeEvents: lateEvents.readSome,
+    readDamaged() {
+      lateEvents.readSome(Infinity)
+      return damage.readAll()
+    },
   }
 }
 
@@ -68,5 +76,8 @@ export function refusal(cause) {
   return Object.assign(new Error(`The stored data was not opened: ${cause?.message}`), { kind, cause })
 }
 
-/** Reads an account's rows into `state`, and from then on can `write` the rows that a new state changes. */
+/**
+ * Reads an account's rows into `state`, and from then on can `write` the rows that a new state changes.
+ * With `onLost` it may leave events for later, and calls it with the id of a commitment whose events prove damaged.
+ */
 export const openEngine = options => open(options).catch(cause => Promise.reject(refusal(cause)))

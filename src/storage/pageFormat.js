@@ -11,7 +11,16 @@ export const PAGE_SIZE = 16
 export const MAX_LINE_LENGTH = Math.floor(MAX_ROW_LENGTH / PAGE_SIZE) - 1
 
 export const joinPage = lines => lines.join('\n').padEnd(MIN_FILE_LENGTH)
-export const splitPage = text => text.trimEnd().split('\n')
+
+/** Where each line is, as `{ page, start, end }`. Cutting them all out would copy every byte of the account. */
+export function spansOf(text) {
+  const page = text.endsWith('}') ? text : text.trimEnd()
+  const spans = []
+  let start = 0
+  for (let end; (end = page.indexOf('\n', start)) >= 0; start = end + 1) spans.push({ page, start, end })
+  spans.push({ page, start, end: page.length })
+  return spans
+}
 
 export const lineFor = partNames => JSON.stringify(partNames)
 export const partNamesIn = line => (line.startsWith('["part:') && parseJson(line)) || []

@@ -1,7 +1,7 @@
-import { encodeCommitment, joinPage, PAGE_SIZE } from './pageFormat'
+import { joinPage, PAGE_SIZE } from './pageFormat'
 import { createParts } from './parts'
-import { countHeld } from './readPages'
 import { succeeds } from './rows'
+import { countHeld, lineOf } from './slots'
 
 /**
  * Takes over the pages that `readPages` found, and writes each by itself, so that one without room holds up no
@@ -10,22 +10,28 @@ import { succeeds } from './rows'
 export function createPageWriter({ commitments, pages, leftovers }, { rows, series, records, ledger }) {
   const parts = createParts(leftovers, { rows, series, records })
   // A deleted commitment keeps its slot until the next launch, in case it is restored.
-  const placed = new Set(commitments.ids)
+  const added = new Set()
+  const isPlaced = id => Object.hasOwn(commitments.entities, id) || added.has(id)
   let placedIds = commitments.ids
   let settled = null
 
-  const lineOf = ({ line, commitment }) => line ?? encodeCommitment(commitment, records)
   const differs = ({ id, saved }, { entities }) =>
     id === undefined ? Boolean(saved?.isCopied) : saved?.commitment !== entities[id]
   const isGone = ({ id, saved }, { entities }) => (id === undefined ? saved?.isCopied?.() : !entities[id])
   const withoutDeleted = ({ slots }, next) => slots.map(slot => (isGone(slot, next) ? null : slot.saved))
+
+  // Every answer asks this of every page.
+  function hasDifference(slots, next) {
+    for (let at = 0; at < slots.length; at++) if (differs(slots[at], next)) return true
+    return false
+  }
 
   function addSlot(id) {
     if (pages.length === 0 || pages.at(-1).slots.length >= PAGE_SIZE) {
       pages.push({ name: series.page.nextName(), slots: [] })
     }
     pages.at(-1).slots.push({ id, saved: null })
-    placed.add(id)
+    added.add(id)
   }
 
   // A write that fails may still have landed, so the page is in doubt and keeps every part that it may name.
@@ -34,7 +40,7 @@ export function createPageWriter({ commitments, pages, leftovers }, { rows, seri
     const needed = partsOf(entries)
     const mayName = [...(page.doubtfulParts ?? partsOf(page.slots.map(slot => slot.saved))), ...needed]
     page.doubtfulParts = [...new Set(mayName)]
-    const lines = entries.filter(Boolean).map(lineOf)
+    const lines = entries.filter(Boolean).map(entry => lineOf(entry, records))
     await (lines.length > 0 ? rows.set(page.name, joinPage(lines)) : rows.remove([page.name]))
     page.slots.forEach((slot, index) => (slot.saved = entries[index]))
     parts.discard(page.doubtfulParts.filter(name => !needed.includes(name)))
@@ -58,9 +64,9 @@ export function createPageWriter({ commitments, pages, leftovers }, { rows, seri
     /** The pages that differ from these commitments. The other calls take this list. */
     changedBy(next) {
       if (next === settled) return []
-      if (next.ids !== placedIds) next.ids.filter(id => !placed.has(id)).forEach(addSlot)
+      if (next.ids !== placedIds) next.ids.filter(id => !isPlaced(id)).forEach(addSlot)
       placedIds = next.ids
-      return pages.filter(page => page.doubtfulParts || page.slots.some(slot => differs(slot, next)))
+      return pages.filter(page => page.doubtfulParts || hasDifference(page.slots, next))
     },
 
     announceDeletions(changed, next) {

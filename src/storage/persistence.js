@@ -3,15 +3,19 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2'
 import { openEngine, refusal, STORED_SLICES } from './engine'
 import { MIGRATIONS } from './migrations'
 import { createSaver } from './saver'
-import { commitmentDeleted } from '../redux/CommitmentsSlice'
+import { commitmentDeleted, commitmentLost } from '../redux/CommitmentsSlice'
 import { selectStorage, writeEnded } from '../redux/StorageSlice'
+
+// Events that the launch left are read soon after it, in batches short enough for a frame.
+const FIRST_BATCH_MS = 1000
+const BATCH_SIZE = 50
 
 /**
  * Keeps one account's state in `keyValue`, under keys that start with `keyPrefix`. See docs/storage.md.
  * redux-persist notices changes and rehydrates; the engine turns state into rows and back.
  */
 export function createPersistence({ keyValue, keyPrefix, userId, migrations = MIGRATIONS }) {
-  let stored, persistor, saver, closing, readDamaged
+  let stored, persistor, saver, closing, readDamaged, batchTimer
 
   const config = {
     key: 'account',
@@ -26,7 +30,9 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
   /** Rejects with an error whose `kind` is 'newer' or 'unreadable'. */
   async function load(store) {
     // redux-persist saves the initial state over a read that fails, so it starts only after a good one.
-    const engine = await openEngine({ keyValue, keyPrefix, userId, migrations })
+    // Events can first be read while a screen is drawn, when nothing may be dispatched.
+    const onLost = id => Promise.resolve(commitmentLost(id)).then(store.dispatch)
+    const engine = await openEngine({ keyValue, keyPrefix, userId, migrations, onLost })
     // The defaults would be saved over the user's choices.
     if (!engine.areSettingsReadable) throw refusal(new Error('The settings cannot be read'))
     if (closing) return { isEmpty: engine.isEmpty }
@@ -41,7 +47,13 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
     // Or a deleted commitment would stay in memory.
     stored = engine.state = null
     engine.strayIds.forEach(id => store.dispatch(commitmentDeleted(id)))
+    readEventsLater(engine, FIRST_BATCH_MS)
     return { isEmpty: engine.isEmpty }
+  }
+
+  function readEventsLater(engine, ms) {
+    if (closing || !engine.readSomeEvents(0)) return
+    batchTimer = setTimeout(() => engine.readSomeEvents(BATCH_SIZE) && readEventsLater(engine, 0), ms)
   }
 
   /** Saves now, and resolves to whether everything is saved. */
@@ -54,6 +66,7 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
 
   async function finish() {
     const saving = flush()
+    clearTimeout(batchTimer)
     persistor?.pause()
     saver?.stop()
     return saving

@@ -87,6 +87,7 @@ describe('a failed write', () => {
     app.keyValue.failWrites = false
     await wait(30_000)
     expect(selectStorage(app.getState()).writeFailed).toBe(false)
+    await wait(10)
     expect(jest.getTimerCount()).toBe(0)
     expect((await relaunch(app.keyValue)).all()).toHaveLength(1)
   })

@@ -1,55 +1,27 @@
 import { isAny } from '../redux/StorageSlice'
-import { decodeCommitment, partNamesIn, splitPage } from './pageFormat'
+import { spansOf } from './pageFormat'
+import { countHeld, createSlotReader, isUnreadableIn } from './slots'
 
-/*
-A page is { name, slots }. A slot is { id, saved }, where `saved` is what the page's row has in that place:
-  { commitment, partNames }  and its `line`, if that is not simply the commitment's record
-  { line, partNames }        a commitment whose parts cannot be read just now
-  { line, isCopied }         damaged text, which stays until it has been set aside
-*/
+// Below about 500 commitments, reading and checking everything at once takes no time that anyone would notice.
+export const LATE_FROM_PAGES = 32
 
-export const countHeld = entries => entries.filter(entry => entry && !entry.isCopied).length
-
-export const asDamaged = (line, damage) => ({ line, partNames: [], isCopied: damage.setAside(line) })
-
-/** The commitments in `texts`, the pages that hold them, and the part rows that no line names. */
-export function readPages(texts, { series, records, userId, damage, ledger }) {
-  const commitments = { ids: [], entities: {} }
-  const places = new Map()
+/** The commitments in `texts`, the pages `{ name, slots }` that hold them, and the part rows that no line names. */
+export function readPages(texts, parts) {
+  const { series, damage, ledger, onLost } = parts
   const { expected, loss, unread } = ledger
-  const isUnreadable = name => texts.has(name) && texts.get(name) == null
+  const { commitments, read, readLate } = createSlotReader(texts, parts)
+  const isUnreadable = isUnreadableIn(texts)
+  const isLarge = Boolean(onLost) && series.page.names.length >= LATE_FROM_PAGES
 
-  function readSlot(line) {
-    const partNames = partNamesIn(line)
-    if (partNames.some(isUnreadable)) {
-      unread.count += 1
-      return { saved: { line, partNames } }
-    }
-    const isInParts = partNames.length > 0
-    const text = isInParts ? partNames.map(name => texts.get(name)).join('') : line
-    const commitment = decodeCommitment(text, records, userId)
-    if (!commitment) return { saved: asDamaged(line, damage) }
-    return place({ id: commitment.id, saved: { commitment, partNames, line: isInParts ? line : null } }, line)
-  }
-
-  // An import can add a commitment again while its page is unreadable. Of two, the one changed last stays.
-  function place(slot, line) {
-    const { id, saved } = slot
-    const twin = places.get(id)
-    if (twin && twin.slot.saved.commitment.updatedAt >= saved.commitment.updatedAt) {
-      return { saved: asDamaged(line, damage) }
-    }
-    if (twin) Object.assign(twin.slot, { id: undefined, saved: asDamaged(twin.line, damage) })
-    else commitments.ids.push(id)
-    commitments.entities[id] = saved.commitment
-    places.set(id, { slot, line })
-    return slot
+  function readPage(name) {
+    const spans = spansOf(texts.get(name))
+    // A page that the ledger has doubts about is checked at once, so that no loss is counted twice.
+    const mayReadLate = isLarge && spans.length === expected[name]
+    return { name, slots: spans.map(mayReadLate ? readLate : read) }
   }
 
   const unreadable = series.page.names.filter(isUnreadable)
-  const pages = series.page.names
-    .filter(name => !isUnreadable(name))
-    .map(name => ({ name, slots: splitPage(texts.get(name)).map(readSlot) }))
+  const pages = series.page.names.filter(name => !isUnreadable(name)).map(readPage)
   if (unreadable.length > 0 && pages.length === 0) throw new Error('No commitments can be read')
 
   let hasLoss = false

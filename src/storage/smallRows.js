@@ -94,5 +94,5 @@ export function openSmallRows(texts, { rows, records, damage, ledger }) {
   }
 
   const ids = Object.keys(state).flatMap(name => SLICES[name].idsIn?.(state[name]) ?? [])
-  return { state, save, ids: [...new Set(ids)] }
+  return { state, save, ids: [...new Set(ids)], areSettingsReadable: texts.get('settings') !== undefined }
 }

@@ -1,8 +1,7 @@
-import { Buffer } from 'node:buffer'
-
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024
 
-export const bytesOf = text => Buffer.byteLength(text)
+export const bytesOf = text => new TextEncoder().encode(text).length
+const isOver = (text, bytes) => text.length * 3 > bytes && bytesOf(text) > bytes
 
 /**
  * AsyncStorage in memory, with the worse half of each phone: a row over 2 MB can be written but not read
@@ -15,7 +14,7 @@ export function createKeyValue(rows = []) {
     return keys.map(key => {
       const value = keyValue.rows.get(key) ?? null
       if (keyValue.unreadable.has(key)) throw new Error('The row cannot be read')
-      if (bytesOf(value ?? '') > keyValue.maxRowBytes) throw new Error('Row too big to fit into CursorWindow')
+      if (isOver(value ?? '', keyValue.maxRowBytes)) throw new Error('Row too big to fit into CursorWindow')
       return [key, value]
     })
   }

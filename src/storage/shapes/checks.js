@@ -7,8 +7,13 @@ export const isObject = value => typeof value === 'object' && value !== null && 
 export const isText = value => typeof value === 'string'
 export const isFlag = value => typeof value === 'boolean'
 export const isAmount = value => Number.isFinite(value) && value >= 0
+// A launch checks tens of thousands, and on Hermes a regular expression takes twice as long as the parsing.
 export const isInstant = value =>
-  isText(value) && /^\d{4}-\d\d-\d\dT/.test(value) && !Number.isNaN(toMs(value))
+  typeof value === 'string' &&
+  value[4] === '-' &&
+  value[10] === 'T' &&
+  value[0] <= '9' &&
+  !Number.isNaN(Date.parse(value))
 export const isDate = value => isText(value) && /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(toMs(value))
 export const isTimeOfDay = value => isText(value) && /^([01]\d|2[0-3]):[0-5]\d$/.test(value)
 // Ids are the keys of a plain object.
@@ -20,7 +25,12 @@ export const listOf = check => value => Array.isArray(value) && value.every(chec
 
 export function shape(checks) {
   const fields = Object.keys(checks)
-  return value => isObject(value) && fields.every(field => checks[field](value[field]))
+  const tests = Object.values(checks)
+  return value => {
+    if (!isObject(value)) return false
+    for (let at = 0; at < fields.length; at++) if (!tests[at](value[fields[at]])) return false
+    return true
+  }
 }
 
 export const recordOf = check => value => isObject(value) && Object.values(value).every(check)

@@ -17,9 +17,15 @@ export const CHANGING_FIELDS = {
 
 const CHANGES = new Map(Object.entries({ ...CHANGING_FIELDS, fireAt: orNull(isInstant) }))
 
-function isChange([field, change]) {
-  const check = CHANGES.get(field) ?? (() => true)
-  return isObject(change) && (change.from === null || check(change.from)) && check(change.to)
+function areChanges(changes) {
+  if (!isObject(changes)) return false
+  for (const field in changes) {
+    const change = changes[field]
+    const check = CHANGES.get(field)
+    if (!isObject(change)) return false
+    if (check && !((change.from === null || check(change.from)) && check(change.to))) return false
+  }
+  return true
 }
 
 const hasEventFields = shape({
@@ -28,7 +34,7 @@ const hasEventFields = shape({
   kind: oneOf(EVENT_KINDS),
   note: orNull(isText),
   via: orNull(oneOf(VIAS)),
-  changes: orNull(changes => isObject(changes) && Object.entries(changes).every(isChange)),
+  changes: orNull(areChanges),
 })
 
 const isEvent = value =>
@@ -45,10 +51,13 @@ const hasCommitmentFields = shape({
   createdAt: isInstant,
   updatedAt: isInstant,
   noteEdits: orNull(listOf(shape({ id: isText, eventId: isText }))),
-  events: listOf(isEvent),
 })
 
+/** All but the events. */
+export const hasSoundFields = value =>
+  hasCommitmentFields(value) && (isOpen(value) ? value.nextCheckinAt : value.resolvedAt) != null
+
+const areEvents = listOf(isEvent)
+
 export const isCommitment = value =>
-  hasCommitmentFields(value) &&
-  isCreation(value.events[0]) &&
-  (isOpen(value) ? value.nextCheckinAt : value.resolvedAt) != null
+  hasSoundFields(value) && areEvents(value.events) && isCreation(value.events[0])
