@@ -2,22 +2,22 @@ import assert from 'node:assert/strict'
 import { story } from './support/suite.mjs'
 
 const PHONE = { hasTouch: true, viewport: { width: 375, height: 667 } }
-const TOUCH_SECONDS = 0.04
 
-/** A finger whose touches bring their own times, 40 ms apart, so that a slow machine cannot part them. */
+/** A finger whose taps are 100 ms apart on the page's clock, which stands still so that load cannot part them. */
 async function fingerOf({ context, page }) {
   const browser = await context.newCDPSession(page)
-  let timestamp
-  const touch = (type, ...touchPoints) =>
-    browser.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += TOUCH_SECONDS) })
+  const touch = (type, ...touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints })
+  await context.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000)
   const finger = {
     async rest() {
-      await page.waitForTimeout(800)
-      timestamp = Date.now() / 1000
+      await page.waitForTimeout(500)
+      await context.clock.runFor(1000)
     },
     async tap(place) {
       await touch('touchStart', place)
       await touch('touchEnd')
+      await page.waitForTimeout(500)
+      await context.clock.runFor(100)
     },
     async dragUp({ x, y }, distance) {
       for (let moved = 0; moved <= distance; moved += 20)

@@ -32,7 +32,7 @@ story('without consent the only request is the sign-up', async person => {
   await person.add('Secret surprise', '2027-01-07T10:00')
   await person.skipTo('2027-01-07T10:05:00Z')
   await person.openRow('Secret surprise')
-  await person.tap('Not yet')
+  await person.openRow('Not yet')
   await person.sees('Undo')
   assert.deepEqual(sent, ['/auth/signup'])
 })
