@@ -19,7 +19,7 @@ const TAKES_THAT_LONG =
 
 const MOVES_DUE = regex`\b(?:(?!snooze)${MOVE_VERB}|back|add|forward|out)\b(?: \w+){0,3} $`
 const MOVES_EARLIER = /\b(?:earlier|sooner|bring\b.*\bforward)\b/
-const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|needs?|snooze(?: it)?(?: for)?|wait|be
+const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|leave it|needs?|snooze(?: it)?(?: for)?|wait|be
   |take|for)\b ?)${ROUGHLY}(?:another |an extra )?$`
 
 /** In a reply a duration needs no "in": "45m", "give me an hour", "push it back a day". */

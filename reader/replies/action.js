@@ -1,5 +1,5 @@
 import { anyOf, phrases, regex } from '../text/patterns.js'
-import { DAY_WORD, LINKING_WORD } from '../text/vocabulary.js'
+import { DAY_WORD, LINKING_WORD, PAST_VERB } from '../text/vocabulary.js'
 import { signalsOf } from './signals.js'
 import { plainWording } from './wording.js'
 
@@ -18,11 +18,11 @@ const ONLY_YES = regex`^(?=.*\b${YES}\b)(?:\W|\b(?:${YES}|${PLEASANTRY})\b)+$`
 const STARTS_WITH_NO =
   /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?!i\b|not|sorry|but|still|was|it|have|did)\w)/
 const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
-const WAS_AN_EFFORT =
-  /\b(?:took|hard|tough|tricky|easy|late|awkward|pain|forgot|think|close|painful)\b.*\bbut\b/
+// A step and then "but" is a step that fell short, whatever follows: "went round but they had left".
+const STEP_AND_BUT = regex`^(?!.*\b(?:took|hard|tough|easy|late|forgot|think)\b.*\bbut\b).*\b${PAST_VERB}\b.*\bbut\b`
 const MY_PLAN = phrases`(?<!she |he |they |it )will, going, rest, instead, (?:remind|ask) me, try, do it, finish,
   let's, make it, how about, can (?:we|i), (?<!covered |valid |good |not )until, expect, hop(?:ing|efully), again,
-  (?:wants|needs|leave|give) it, give me, should be, (?<=\w me) in`
+  (?:wants|needs|leave|give|put) it, give me, should be, (?<=\w me) in`
 const FILLER = regex`^(?:${LINKING_WORD}|${DAY_WORD}|yes|do|make|say|be|get|go|check|same|time|better|best|fine|how
   |what|can|could|me|us|more|another|gimme|perhaps|aim|just|like|sounds?|suits?|um+|hmm|ugh|oops|actually|rather
   |am|s|m|d|free|back|later|earlier|ready|due|deadline|new|date|possible|realistic|likely|looks|safer|easier
@@ -70,8 +70,7 @@ function withoutNewTime(found, wording) {
   if (has('done')) return withDone(found, wording)
   if (has('move')) return 'reschedule'
   if (/^yes\b(?!.*\b(?:but|will|not yet)\b)/.test(wording) && has('not_yet')) return 'unknown'
-  // A step and then "but" is a step that fell short, whatever the words: "went round but they had left".
-  const fellShort = has('but') && !WAS_AN_EFFORT.test(wording)
+  const fellShort = has('but') && STEP_AND_BUT.test(wording)
   if (has('not_yet') || has('keep') || fellShort || STARTS_WITH_NO.test(wording)) return 'not_yet'
   return ONLY_YES.test(wording) ? 'done' : 'unknown'
 }

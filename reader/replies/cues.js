@@ -13,19 +13,20 @@ export const BESIDE_THE_POINT = phrases`did not (?:forget|think|expect), (?:almo
   ^(?:no|zero) (?:\w+ )?(?:errors|issues|problems?|drama|complaints|failed)(?! \w+ing)`
 
 // These three say that the task is open: a part of it is done, it is still ahead, or a try has failed.
-export const PART_WAY = phrases`almost, nearly, half, halfway, partly, partial(?:ly)?, mostly, most of, some of,
+export const PART_WAY = phrases`almost, nearly, half, halfway, partly, partially, barely, hardly, mostly, most of, some of,
   (?:kind|sort) of, kinda, sorta, just about, pretty much, at least, so far, except, apart from, other than,
-  the rest, the other(?:s|'s| \d|$), remaining, (?:\d+(?: \w+)?|few|bit|some|lots?|\w+s) left, \d more,
+  the rest, the other(?:s|'s| [2-9]|$), remaining, (?:\d+(?: \w+)?|few|bit|some|lots?|\w+s) left, \d more,
   (?<!good )to go, left to do, \d+ (?:out )?of, a (?:3th|quarter) of, of the way, getting (?:there|close),
-  number (?:done|there|through|of), ^number, a (?:start|dent), 1th (?:part|bit|coat|draft|pass|few|round),
-  (?:the|a) draft, drafted, about it$, for (?:checking|review|approval|sign off|signature|comments)`
-export const HEDGE = phrases`basically, practically, about done, close to, as good as, ish, part, a bit, minus,
-  (?<!day |morning |now )only, consider, well done, for (?:today|now), 1th$, different`
+  number (?:done|there|through|of), ^number$, only (?:got|managed), a (?:start|dent), 1th (?:part|bit|coat|draft|pass|few|round),
+  (?:the|a) draft, drafted, that'?s about it, does (?:that|it) count,
+  for (?:checking|review|approval|sign off|signature|comments)`
+export const HEDGE = phrases`basically, practically, about done, close to, as good as, ish, part(?:ial)?, a bit,
+  (?<!day |morning |now )only, consider, well done, for (?:today|now), 1th$, different, minus, all i`
 export const STILL_AHEAD = phrases`yet, still, working on, ^(?:i'?m |i am )?on (?:it|my way), in progress, wip,
   under ?way, ongoing, pending, (?<!(?:before|after) .*)started, starting, finishing, wrapping up, a?waiting,
-  (?:has|have|needs?|got|going|about|meant|ready) to, must, i will, will do, i wish, soon, shortly, later, next$,
-  in a (?:bit|while|sec|moment), more time, bit longer, hold on, hang on, doing it, \w{2,}ing (?:\w+ )?now, trying,
-  ^(?!keep|leav)\w{3,}ing it$, un(?:finished|done|touched|opened|sent|paid|signed|read), incomplete, outstanding,
+  (?:has|have|needs?|got|going|about|meant|meaning|ready) to, must, i will, will do, i wish, soon, shortly, later, next$,
+  in a (?:bit|while|sec|moment), more time, bit longer, hold on, hang on, doing it, (?!morning|evening|\w*thing)\w{2,}ing (?:\w+ )?now, trying,
+  (?:^|is |are )(?!keep|leav|lov)\w{3,}ing it$, un(?:finished|done|touched|opened|sent|paid|signed|read), incomplete, outstanding,
   on (?:my|the) (?:to ?do )?list, in (?:my |the )?(?:drafts|outbox|cart|basket|queue|line), sitting (?:in|on),
   (?:is|'s|are|'re) (?:checking|looking into|reviewing|thinking), ask(?:ed|ing)? for (?:an extension|more)`
 export const SETBACK = phrases`tried, bounced, (?:came|sent) back, failed, rejected, declined, refused, crashed,
@@ -38,7 +39,7 @@ export const SETBACK = phrases`tried, bounced, (?:came|sent) back, failed, rejec
 
 /** A negative about something that was to happen, and not about how things are ("it does not leak"). */
 export const UNDONE = phrases`(?:have|has|had|did|could|can|will|would) not(?! believe| wait| mind| even be),
-  not (?:so far|quite|really|now|today|ready|there|at all|this|right|\w{3,}(?:ed|ing|en)|work|fit), not?$,
+  not (?:so far|quite|really|now|today|ready|there|at all|this|right|(?!even)\w{2,}(?:ed|ing|[ew]n)|work|fit), not?$,
   nothing(?! else| more), never (?:got|\w+ed)`
 
 export const DROP_IT = phrases`cancel(?:led|ling)?, scrap(?:ped)?, delete, remove[d]?, abort, nix, axed?, binned,
@@ -47,7 +48,7 @@ export const DROP_IT = phrases`cancel(?:led|ling)?, scrap(?:ped)?, delete, remov
   call(?:ed|ing)?(?: it| this| that)? off, \w+(?:'s| is) off(?! sick| work| today| until), g[ia]v(?:e|ing) up,
   fell through, let it go, killed, shelved, canned, changed (?:my|our) minds?, some(?:one|body) else(?:'s| is),
   get rid, irrelevant, obsolete, moot, pointless, (?:backed|pulled) out, stop (?:tracking|reminding|asking),
-  (?<!(?:crossed|ticked|checked)(?: \w+)? )off (?:my|the) list, decided against, duplicate,
+  (?<!(?:crossed|ticked|checked)(?: \w+)? )off (?:my|the) list, decided against, duplicate, off the hook,
   (?:added|created)(?: \w+)? by mistake`
 const WANTED = '(?:need(?:ed|s)?|necessary|required|relevant|happening|applicable|matters?|interested)'
 export const NOT_WANTED = phrases`never mind, no point, no use, no need(?! to (?:cancel|move|resched)),

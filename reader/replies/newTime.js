@@ -12,8 +12,9 @@ import { CLAUSE_BREAK, plainWording } from './wording.js'
 const LOOKS_AHEAD = phrases`will(?! not), should be, expect, (?:done|finished|sorted|sent|paid) by, extension, rest,
   (?<!was )going to, (?:swapped|switched) (?:it )?to, agreed, not before, leave it, remind, try, ask me,
   (?:${MOVE_VERB}|rebooked)(?: \w+){0,3} (?:to|by|for|until), (?:not|wait)(?: \w+){0,3} until`
-const LOOKS_BACK = phrases`was, were, meant, supposed, forgot, been, already, said, done, (?!${MOVE_VERB})${PAST_VERB}`
-const IS_IMPOSSIBLE = phrases`not, no (?:time|good|way), busy, away, swamped, sick, ill, closed, shut, packed, bad,
+const LOOKS_BACK = phrases`was, were, meant, supposed, forgot, been, already, said, done, next 1,
+  (?<!'ve |have )(?!${MOVE_VERB})${PAST_VERB}`
+const IS_IMPOSSIBLE = phrases`not, no (?:time|good|way|chance), busy, away, swamped, sick, ill, closed, shut, packed, bad,
   is out, on (?:leave|vacation|holiday), (?:is|'s|'m|am|day) off, travell?ing, too (?:soon|early|late)`
 const OPENING_NO = /^(?:no|not yet|not done|not now)\b/
 const ABOUT_ANOTHER_TIME = /\b(?:if|as|when|once|after)\b.*|\bnot (?:\w+day|tomorrow|.*\d)\b/
@@ -35,9 +36,10 @@ function isOffered(mention) {
 /** "The party is Saturday, I'll do it Friday": where one time is the user's plan, the others are its reasons. */
 function offeredOf(mentions) {
   const offered = mentions.filter(isOffered)
+  const concludes = ({ before }) => /\bso (?:\w+ ){0,3}$/.test(before)
   const isPlan = mention =>
     LOOKS_AHEAD.test(clauseAround(mention)[0]) || !/\w{3}/.test(clauseAround(mention).join(''))
-  return offered.some(isPlan) ? offered.filter(isPlan) : offered
+  return [offered.filter(concludes), offered.filter(isPlan)].find(some => some.length > 0) ?? offered
 }
 
 const KEEPS_THE_DAY = phrases`${MOVE_VERB}, make (?:it|that), instead, later, earlier, back, forward`

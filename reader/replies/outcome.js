@@ -3,8 +3,8 @@ import { anyOf, phrases, regex, wordSet } from '../text/patterns.js'
 // These end any task. The second kind ends most, whatever its verb: "Finish the report", "sent".
 const FINISHES = wordSet('done did finished complete completed sorted handled resolved accomplished managed')
 const HANDS_IT_OVER =
-  wordSet(`sent paid submitted delivered shipped posted mailed filed fixed returned renewed booked bought
-  ordered uploaded merged published deployed transferred collected dropped handed`)
+  wordSet(`sent paid submitted delivered shipped posted mailed filed fixed returned renewed
+  uploaded merged published deployed transferred handed`)
 
 const IDIOM = phrases`dealt with, (?:taken|took) care of, all set, (?:tick|check|cross)(?:ed)?(?: it| that)? off,
   wrapped(?: it| that)? up, hit send, got a?round to it, (?:nailed|smashed) it, out of the way,
@@ -21,11 +21,11 @@ const LIGHT =
 const AN_OBJECT_OR_NONE =
   anyOf(String.raw`it, them, this, that, her, him, all, both, everything, and, in, on, at,
   off, up, out, over, back, to, with, by, via, for, from, through, across, round, last, earlier, already, just,
-  now, ages, finally, thanks, lol, \d+(?::| minutes| hours| days), \w+day, \w+ly, an hour ago, so, mate, dear, too,
+  now, ages, finally, thanks, lol, \d+(?::| min| minutes| hours| days), \w+day, \w+ly, an hour ago, so, mate, dear, too,
   a (?:while|week|few|minute), as, before, sir`)
 const ABOUT_THE_TASK = regex`^(?:$|${AN_OBJECT_OR_NONE}\b)`
-const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|the)|away|everything else|(?:(?:her|him|them|up|off|out|in) )?
-  (?:the|an?|my|some|our|\d) (?!morning|afternoon|evening|end|lot|whole|last|rest|post|hour|minute|day|week
+const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|the|next|\w+day|\d)|away|everything else|(?:(?:her|him|them|up|off|out|in) )?
+  (?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last|rest|post|hour|day|week
   |while|few))`
 const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| \w+ ago)|his|everything else)\b/
 

@@ -12,7 +12,7 @@ table('what a reply asks for', action, {
     'finsihed it',
     'sent it at 9',
     "wasn't easy but done",
-    'booked it for Friday',
+    'sent it for Friday',
   ]),
   ...all('not_yet', ["haven't started", 'on it', 'called but no answer', "can't today", 'sorry, forgot']),
   ...all('cancel', ['nvm', 'no longer needed', "won't do it", "cancel, she's away next week"]),

@@ -16,6 +16,7 @@ const FAMILIES = [
   ['book reserve schedule arrange', 'booked reserved scheduled confirmed'],
   ['submit file hand lodge upload apply', 'submitted filed handed lodged uploaded sent'],
   ['return drop give take bring lend', 'returned dropped gave given took taken brought handed lent'],
+  ['sort organise organize', 'booked bought ordered collected'],
   ['fix repair mend', 'fixed repaired mended patched'],
   ['meet see visit go attend', 'met saw seen visited went attended'],
   ['reschedule postpone push rebook delay', 'moved pushed rescheduled postponed rebooked'],
@@ -50,10 +51,12 @@ export function termsOf(title) {
   const [verb = ''] = words
   const family = FAMILIES.find(([verbs]) => verbs.has(verb))?.[1] ?? []
   const irregular = [...IRREGULAR.keys()].filter(form => IRREGULAR.get(form) === verb)
+  // In "do the stock count" and "get the tap fixed" the last word says what is done.
+  const deeds = /^(?:do|get|have)$/.test(verb) ? [verb, words.at(-1).replace(/ed$/, '')] : [verb]
   return {
     plain: opensWithVerb(task) ? verb : undefined,
     ongoing: formsOf(verb, 'ing'),
-    past: new Set([...formsOf(verb, 'ed'), ...family, ...irregular]),
+    past: new Set([...deeds.flatMap(deed => formsOf(deed, 'ed')), ...family, ...irregular]),
     names: word => word.length > 2 && nouns.has(stem(word)),
     setsATime: SETS_A_TIME.has(verb),
     isOpenEnded: /^(?:buy|get|order|find)\b|\b(?:an?|something) /.test(task),

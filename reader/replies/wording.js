@@ -8,7 +8,7 @@ const SHORT_FORMS =
   glossary(`done: doen dnoe dne dun donee odne donw; have: hav; sent: snet; paid: payed piad;
   push: psuh; move: mvoe; yes: y ya yea yeah yeh yep yup yas yess aye; no: n nope nah naw noo; not: nto nt;
   yet: yte yt; never mind: nvm nevermind; do not know: idk dunno; going to: gonna; any more: anymore;
-  already: alr; reschedule: resched; cancel: cxl cncl`)
+  already: alr; though: tho; reschedule: resched; cancel: cxl cncl`)
 
 const OFTEN_MISTYPED = [
   ...wordSet('cancel cancelled finished completed reschedule postpone submitted sorted'),
