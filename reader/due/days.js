@@ -20,17 +20,17 @@ function firstAhead(today, limit, dayAt) {
 function inWeek({ period: { unit, offset }, edge, weekday }, today) {
   const week = today.plus({ weeks: offset })
   if (weekday !== undefined) return inWeekOf(week, weekday)
-  if (unit === 'weekend')
-    return firstAhead(today, 1, step => inWeekOf(week, step || edge === 'end' ? SUNDAY : SATURDAY))
+  const saturday = inWeekOf(week, SATURDAY)
+  if (unit === 'weekend') return edge === 'end' || saturday < today ? inWeekOf(week, SUNDAY) : saturday
   const day = inWeekOf(week, WEEK_EDGES[edge ?? (offset === 0 ? 'end' : 'start')])
   if (day >= today || offset !== 0) return day
   return edge === 'start' || edge === 'middle' ? day.plus({ weeks: 1 }) : inWeekOf(week, SUNDAY)
 }
 
 /** The day that is meant in the month, quarter or year that starts on `first`. */
-function inSpan(first, unit, { day, weekday, nth, nthWeek, edge, workday }) {
+function inSpan(first, unit, { day, weekday, nth, edge, workday }) {
   if (day) return calendarDay(first.year, first.month, day)
-  if (nth || nthWeek) return nthWeekday(first, nth ?? nthWeek, weekday ?? MONDAY)
+  if (nth) return nthWeekday(first, nth, weekday ?? MONDAY)
   const last = lastDayOf(first, unit)
   if (edge === 'end') return workday ? plusWorkdays(last.plus({ days: 1 }), -1) : last
   if (edge === 'middle') return first.plus({ months: Math.floor((last.month - first.month) / 2), days: 14 })
@@ -50,15 +50,11 @@ function inYear(said, today, zone) {
     said.holiday ? said.holiday(year, zone) : inSpan(calendarDay(year, said.month, 1), 'month', said)
   if (said.year || said.period) return dayIn(said.year ?? today.year + said.period.offset)
   // A date just gone is a slip or the subject, far more often than the same date next year.
-  const isJustGone = day =>
-    day < today && day >= today.minus({ days: RECENT_DAYS[said.isTopic ? 'topic' : 'deadline'] })
-  if (said.day && !said.repeats && [0, -1].some(step => isJustGone(dayIn(today.year + step))))
-    return undefined
-  const isThisMonthAsAWhole =
-    said.month === today.month && !said.day && !said.edge && !said.nth && !said.nthWeek
-  return isThisMonthAsAWhole
-    ? lastDayOf(today, 'month')
-    : firstAhead(today, YEARS_AHEAD, step => dayIn(today.year + step))
+  const recently = today.minus({ days: said.isTopic ? RECENT_DAYS.topic : RECENT_DAYS.deadline })
+  const isJustGone = day => day < today && day >= recently
+  if (said.day && !said.repeats && [today.year, today.year - 1].map(dayIn).some(isJustGone)) return undefined
+  if (said.month === today.month && !said.day && !said.edge && !said.nth) return lastDayOf(today, 'month')
+  return firstAhead(today, YEARS_AHEAD, step => dayIn(today.year + step))
 }
 
 function dayOfMonth({ day, weekday }, today) {
@@ -104,9 +100,8 @@ export function candidateDays(said, today, zone) {
   // "Monday 5 June" is a mistake if that is a Tuesday, and there is no telling which half is right.
   const agrees = day => weekday === undefined || !(said.day || said.holiday) || day.weekday % 7 === weekday
   const isRepeatedOn = day => !said.weekdays || said.weekdays.includes(day.weekday % 7)
-  const days = namedDays(findsTheWeek ? named : said, today, zone).filter(
-    day => day?.isValid && agrees(day) && isRepeatedOn(day),
-  )
+  const fits = day => day?.isValid && agrees(day) && isRepeatedOn(day)
+  const days = namedDays(findsTheWeek ? named : said, today, zone).filter(fits)
   if (!shift || days.length === 0) return days
   const day = shifted(days[0], shift)
   if (!findsTheWeek) return [day]

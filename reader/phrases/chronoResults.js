@@ -32,10 +32,9 @@ function checkNumericDate(result, { before, after }, { order }) {
   if (/[a-z]$|\d[.:]$/.test(before)) return false
   if (first <= 12 && second <= 12 && first !== second && !order) result.start.assign('doubt', true)
   if (year !== undefined) return true
-  const looksLikeAFraction = first < second && second <= 4
-  if (DATE_CUE.test(before))
-    return !COUNTS_SOMETHING.test(after) && (!looksLikeAFraction || ENDS_PHRASE.test(after))
-  return ENDS_PHRASE.test(after) && (!looksLikeAFraction || /^,? (?:at )?\d\d?:/.test(after))
+  const isFraction = first < second && second <= 4
+  if (DATE_CUE.test(before)) return isFraction ? ENDS_PHRASE.test(after) : !COUNTS_SOMETHING.test(after)
+  return isFraction ? /^,? (?:at )?\d\d?:/.test(after) : ENDS_PHRASE.test(after)
 }
 
 function checkWrittenDate(result, { before, after }, { now }) {
@@ -50,12 +49,8 @@ function checkWrittenDate(result, { before, after }, { now }) {
     return true
   }
   // "give June 2 tickets"
-  return !(
-    /^[a-z]+ \d\d?$/.test(result.text) &&
-    !DATE_CUE.test(before) &&
-    before &&
-    COUNTS_SOMETHING.test(after)
-  )
+  const isNameAndCount = /^[a-z]+ \d\d?$/.test(result.text) && COUNTS_SOMETHING.test(after)
+  return !isNameAndCount || !before || DATE_CUE.test(before)
 }
 
 // The words that lead into a date tell its role in the sentence, so they must stay outside it.

@@ -1,4 +1,4 @@
-import { regex } from '../text/patterns.js'
+import { phrases, regex } from '../text/patterns.js'
 import { DAY_WORD, ENDS_PHRASE, MOVE_VERB } from '../text/vocabulary.js'
 import { DURATION, shiftOf } from './durations.js'
 import { parser } from './parser.js'
@@ -14,13 +14,16 @@ const AFTER_A_DATE = regex`^ (?:from|after)\b`
 const BRITISH_WEEK = regex`^ (?:on |this |next )?${DAY_WORD}\b`
 // "Laundry 40m" is a timer, and "yoga 40m" is not.
 const TIMER_NOTE = /^(?:[a-z]+:? ){1,3}$/
-const TAKES_THAT_LONG =
-  /\b(?:for|of|an?|run|walk|jog|swim|yoga|gym|read|study|practi[cs]e|meditat\w+|stretch|workout|exercise|piano|cardio|buy|order|get|book|block|meeting)\b/
+const TAKES_THAT_LONG = phrases`for, of, an?, run, walk, jog, swim, yoga, gym, read, study, practi[cs]e, meditat\w+, stretch, workout, exercise, piano, cardio, buy, order, get, book, block, meeting`
 
 const MOVES_DUE = regex`\b(?:(?!snooze)${MOVE_VERB}|back|add|forward|out)\b(?: \w+){0,3} $`
 const MOVES_EARLIER = /\b(?:earlier|sooner|bring\b.*\bforward)\b/
 const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|leave it|needs?|snooze(?: it)?(?: for)?|wait|be
   |take|for)\b ?)${ROUGHLY}(?:another |an extra )?$`
+// "Back in 10", "give me 5".
+const BARE_MINUTES = regex`\b(?<!\b(?:hand|turn|put|fill|send) )(in|another|give me|gimme|snooze(?: for)?) (\d?[05])(?=\W*$|,| please)`
+
+const fromNow = shift => ({ shift, origin: 'now' })
 
 /** In a reply a duration needs no "in": "45m", "give me an hour", "push it back a day". */
 function replyDelay(words, { before, after, text }) {
@@ -29,30 +32,26 @@ function replyDelay(words, { before, after, text }) {
   if (MOVES_DUE.test(before) || after.startsWith(' later')) return { shift: shiftOf(words, 1), origin: 'due' }
   const asksForTime = ASKS_FOR_TIME.test(before) || /another|more|extra/.test(words)
   const looksBack = /\b(?:been|was|were|took|spent|waited|worked)\b[^,.]*$/.test(before)
-  return asksForTime && !looksBack ? { shift: shiftOf(words, 1), origin: 'now' } : null
+  return asksForTime && !looksBack ? fromNow(shiftOf(words, 1)) : null
 }
 
 function delay({ groups: { words, direction = '' } }, { before, after: rest, text }, { isReply }) {
   const after = direction + rest
   if (LOOKS_BACK.test(before) && PERFECT_TENSE.test(before)) return null
-  const inReply =
-    isReply &&
-    !AFTER_A_DATE.test(after) &&
-    !BRITISH_WEEK.test(after) &&
-    replyDelay(words, { before, after, text })
+  const countsFromADate = AFTER_A_DATE.test(after) || BRITISH_WEEK.test(after)
+  const inReply = isReply && !countsFromADate && replyDelay(words, { before, after, text })
   if (inReply) return inReply
 
   const shift = shiftOf(words, 1)
   const isCued = FROM_NOW_BEFORE.test(before)
-  if (FROM_NOW_AFTER.test(after)) return { shift, origin: 'now' }
+  if (FROM_NOW_AFTER.test(after)) return fromNow(shift)
   if (!isCued && BEFORE_A_DATE.test(after)) return { shift: shiftOf(words, -1), origin: 'date' }
   if (AFTER_A_DATE.test(after) && !(isCued && shift.minutes)) return { shift, origin: 'date' }
   // "in 30 minute slots" describes the slots.
-  const describesANoun =
-    /\d (?:minute|hour|day|week)$/.test(words) && !/^1 /.test(words) && !ENDS_PHRASE.test(after)
-  if (isCued) return describesANoun && !direction ? null : { shift, origin: 'now' }
+  const describesANoun = /(?<!^1) (?:minute|hour|day|week)$/.test(words) && /^\d/.test(words) && !direction
+  if (isCued) return describesANoun && !ENDS_PHRASE.test(after) ? null : fromNow(shift)
   const isTimer = shift.minutes && !after && TIMER_NOTE.test(before) && !TAKES_THAT_LONG.test(before)
-  if (isTimer || words.endsWith('time')) return { shift, origin: 'now' }
+  if (isTimer || words.endsWith('time')) return fromNow(shift)
   const isWeeks = /week|fortnight/.test(words) && !before.endsWith('for ')
   return isWeeks && BRITISH_WEEK.test(after) ? { shift, origin: 'date' } : null
 }
@@ -60,17 +59,12 @@ function delay({ groups: { words, direction = '' } }, { before, after: rest, tex
 /** "in 45m", "an hour and a half from now", "a week on Tuesday", "two days before". */
 export const delayParsers = [
   parser(DURATION, delay),
-  parser(/\b(?:with)?in the (?:next )?hour\b/, () => ({ shift: { minutes: 60 }, origin: 'now' })),
+  parser(/\b(?:with)?in the (?:next )?hour\b/, () => fromNow({ minutes: 60 })),
   parser(/\bthe (?:day|night|evening|(week)) (before|after)\b(?! next)/, ([, week, side]) => ({
     shift: { days: (week ? 7 : 1) * (side === 'before' ? -1 : 1) },
     origin: 'date',
   })),
-  // A bare number of minutes: "back in 10", "give me 5".
-  parser(
-    /\b(in|another|give me|gimme|snooze(?: for)?) (\d\d?)(?=\W*$|,| please)/,
-    ([, cue, minutes], { before }, { isReply }) =>
-      minutes % 5 === 0 && (isReply || cue === 'in') && !/\b(?:hand|turn|put|fill|send) $/.test(before)
-        ? { shift: { minutes: Number(minutes) }, origin: 'now' }
-        : null,
+  parser(BARE_MINUTES, ([, cue, minutes], around, { isReply }) =>
+    isReply || cue === 'in' ? fromNow({ minutes: Number(minutes) }) : null,
   ),
 ]

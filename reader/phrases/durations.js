@@ -14,18 +14,14 @@ const UNITS = new Map(
   ].flatMap(([names, unit, size]) => names.split(', ').map(name => [name, { unit, size }])),
 )
 
-const FRACTIONS = [
+const WORDED_AMOUNTS = [
   [/^(?:3 quarters|3\/4)/, 0.75],
   [/quarter|1\/4/, 0.25],
   [/^(?:a )?half|1\/2/, 0.5],
+  [/couple/, 2],
+  [/few/, 3],
+  [/^a/, 1],
 ]
-const VAGUE = { couple: 2, few: 3 }
-
-function numberOf(amount) {
-  const fraction = FRACTIONS.find(([pattern]) => pattern.test(amount))?.[1]
-  const vague = Object.entries(VAGUE).find(([word]) => amount.includes(word))?.[1]
-  return fraction ?? vague ?? (amount.startsWith('a') ? 1 : Number.parseFloat(amount))
-}
 
 const AMOUNT =
   anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?half[ -](?:an? )?, [13]/[24] (?:an )?,
@@ -33,9 +29,8 @@ const AMOUNT =
 const UNIT = `(?:${[...UNITS.keys()].join('|')})`
 const TERM = String.raw`(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])( and a half|[0-5]\d\b| [0-5]\d$)?`
 const EACH_TERM = new RegExp(TERM, 'g')
-const DIRECTION = anyOf(
-  'from now, later, hence, before(?:hand)?, prior(?: to)?, ahead(?: of time| of)?, in advance, early, earlier, after',
-)
+const DIRECTION = anyOf(`from now, later, hence, before(?:hand)?, prior(?: to)?, ahead(?: of time| of)?,
+  in advance, early, earlier, after`)
 /** A length of time in `words`, and the `direction` that may follow it. */
 export const DURATION = regex`\b(?<words>(?:${TERM}(?:,? (?:and )?)?){1,3}(?<![ ,]|and)(?:'?s?'? time)?)
   (?<direction> ${DIRECTION}\b)?`
@@ -45,7 +40,7 @@ export function shiftOf(words, sign) {
   const shift = {}
   for (const [, amount, name, extra = ''] of words.matchAll(EACH_TERM)) {
     const { unit, size } = UNITS.get(name)
-    const whole = numberOf(amount)
+    const whole = WORDED_AMOUNTS.find(([pattern]) => pattern.test(amount))?.[1] ?? Number.parseFloat(amount)
     const half = (amount + extra).includes('and a half') ? 0.5 : 0
     const looseMinutes = size === 60 ? Number(extra) || 0 : 0
     shift[unit] = (shift[unit] ?? 0) + sign * ((whole + half) * size + looseMinutes)

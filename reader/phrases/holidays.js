@@ -8,7 +8,7 @@ const [SUNDAY, MONDAY, THURSDAY] = [0, 1, 4]
 
 const fixed = (month, day) => year => calendarDay(year, month, day)
 const nth = (count, weekday, month) => year => nthWeekday(calendarDay(year, month, 1), count, weekday)
-const after = (holiday, days) => year => holiday(year).plus({ days })
+const after = (feast, days) => year => feast(year).plus({ days })
 const local = (region, there, elsewhere) => (year, zone) => (isIn(region, zone) ? there : elsewhere)(year)
 
 const americanThanksgiving = nth(4, THURSDAY, 11)
@@ -23,19 +23,15 @@ const HOLIDAYS = [
   ["(?:st\\.? |saint )?valentine'?s?(?= day)|valentine'?s", fixed(2, 14)],
   ["(?:st\\.?|saint) (?:patrick|paddy)(?:'?s)?(?= day| 20)", fixed(3, 17)],
   ["april fool'?s?'?", fixed(4, 1)],
-  ["(?:international )?women'?s day", fixed(3, 8)],
-  ['groundhog day', fixed(2, 2)],
   ['earth day', fixed(4, 22)],
   ['anzac day', fixed(4, 25)],
   ['australia day', fixed(1, 26)],
   ['canada day', fixed(7, 1)],
-  ['bastille day', fixed(7, 14)],
   ["may day|(?:international )?workers'? day", fixed(5, 1)],
   ['cinco de mayo', fixed(5, 5)],
   ['juneteenth', fixed(6, 19)],
   ['independence day', local('India', fixed(8, 15), fixed(7, 4))],
   ["hallowe'?en", fixed(10, 31)],
-  ["all saints'? day", fixed(11, 1)],
   ['bonfire night|guy fawkes(?: night)?', fixed(11, 5)],
   ["(?:veteran'?s'?|remembrance|armistice) day", fixed(11, 11)],
   ['(?:mlk|martin luther king)(?: jr\\.?)? day', nth(3, MONDAY, 1)],
@@ -59,15 +55,13 @@ const HOLIDAYS = [
 const HOLIDAY = regex`\b(?:(?:the )?(?:next|this|following|coming) )?
   (?:${HOLIDAYS.map(([names]) => `(${names})`).join('|')})(?: day)?(?:,? (?:of |in )?(20\d\d))?(?![\w'])`
 
+function holiday([, ...groups], { before, after: rest }) {
+  const describesANoun = !ENDS_PHRASE.test(rest) || /^ (?:shop|present|order|book|wrap)/.test(rest)
+  // The weekday in "Black Friday deals" must be claimed, or it would be read as this Friday.
+  if (describesANoun || /\b(?:merry|happy|about) $/.test(before)) return { noDate: true }
+  const year = groups.at(-1)
+  return { holiday: HOLIDAYS[groups.findIndex(Boolean)][1], ...(year && { year: Number(year) }) }
+}
+
 /** Holidays by name. One that describes a noun, as in "Christmas cards", is no date. */
-export const holidayParsers = [
-  parser(HOLIDAY, ([, ...groups], { before, after: rest }) => {
-    const describesANoun =
-      !ENDS_PHRASE.test(rest) || /^ (?:shop|present|order|book|list|wrap|dress|break)/.test(rest)
-    // The weekday in "Black Friday deals" must be claimed, or it would be read as this Friday.
-    if (describesANoun || /\b(?:merry|happy|about) $/.test(before)) return { noDate: true }
-    const [, holiday] = HOLIDAYS[groups.findIndex(Boolean)]
-    const year = groups.at(-1)
-    return { holiday, ...(year && { year: Number(year) }) }
-  }),
-]
+export const holidayParsers = [parser(HOLIDAY, holiday)]

@@ -1,14 +1,7 @@
 import { anyOf, regex } from '../text/patterns.js'
 
-const DAY_PARTS = ['fromToday', 'holiday', 'period', 'month', 'day', 'weekday', 'weekdays', 'nthWeek']
-const EXCLUSIVE = [
-  ['fromToday', 'holiday'],
-  ['fromToday', 'period'],
-  ['fromToday', 'month'],
-  ['fromToday', 'day'],
-  ['holiday', 'month'],
-  ['holiday', 'day'],
-]
+const DAY_PARTS = ['fromToday', 'holiday', 'period', 'month', 'day', 'weekday', 'weekdays', 'nth']
+const EXCLUDES = { fromToday: ['holiday', 'period', 'month', 'day'], holiday: ['month', 'day'] }
 
 export const namesADay = said => DAY_PARTS.some(part => part in said)
 export const namesATime = said => 'hour' in said || 'partOfDay' in said
@@ -18,7 +11,7 @@ export const statedBy = ({ start }) =>
   Object.fromEntries(start.getCertainComponents().map(part => [part, start.get(part)]))
 
 function excludes(a, b, now) {
-  if (EXCLUSIVE.some(([one, other]) => one in a && other in b)) return true
+  if (Object.keys(a).some(part => EXCLUDES[part]?.some(other => other in b))) return true
   if (a.period && 'month' in b && a.period.unit !== 'year') return true
   if (a.origin && a.origin !== 'date') {
     if (a.shift.minutes) return namesADay(b) ? b.fromToday !== 0 : namesATime(b)
@@ -35,11 +28,9 @@ export function canCombine(a, b, now) {
   return !repeats && !partsClash && !excludes(a, b, now) && !excludes(b, a, now)
 }
 
-const FILLER =
-  anyOf(`at, on, by, of, the, in, around, about, from, for, before, after, this, sometime, some time,
-  say, like, is, until, due, starting, early, late, later, now, 's`)
+const FILLER = anyOf(`at, on, by, of, the, in, around, about, from, for, before, after, this, sometime,
+  some time, say, like, is, until, due, starting, early, late, later, now, 's`)
 const GAP = regex`^[\s,.()@-]*(?:${FILLER}[\s,]+){0,3}$`
-
 const OPENS_A_CLAUSE = /^(?:'s| (?:i|we|you|he|she|they|it|is|was|will|would|works|suits))\b/
 
 function belongTogether(left, right, { gap, after, isFirst }, now) {
@@ -47,14 +38,9 @@ function belongTogether(left, right, { gap, after, isFirst }, now) {
   // "By Friday. Next week I am away" and "on 17 May by Sunday" each hold two dates.
   if (/[.,]/.test(gap) && !isFirst && OPENS_A_CLAUSE.test(after)) return false
   if (left.repeats && gap.includes('until')) return false
-  const areBothDays = namesADay(left) && namesADay(right)
-  if (
-    areBothDays &&
-    (/\.|by/.test(gap) ||
-      ('day' in left && /before|after|until/.test(gap)) ||
-      (gap.includes('from') && !left.shift && !left.repeats))
-  )
-    return false
+  const isOtherDate = 'day' in left && /before|after|until/.test(gap)
+  const isSubject = gap.includes('from') && !left.shift && !left.repeats
+  if (namesADay(left) && namesADay(right) && (/\.|by/.test(gap) || isOtherDate || isSubject)) return false
   // In "for Friday by 5pm" and "at 5 for Friday", Friday is what the task is about.
   return !(/\b(?:for|about)\b/.test(gap) && !left.shift && namesADay(right))
 }

@@ -11,10 +11,10 @@ export const OWN_PHRASE = 'parser/rules'
  *   beside      "before" or "after", of a weekday next to the date
  *   period      { unit, offset }: "next week" is { unit: 'week', offset: 1 }
  *   edge        "start", "middle" or "end" of the period or month
- *   nth         which such weekday, or `nthWeek`, which week, of the month; -1 is the last
+ *   nth         which such weekday, or which week, of the month; -1 is the last
  *   holiday     a function from year and zone to a day
  *   shift       { months, days, workdays, minutes }, counted from `origin`: "now", "date" or "due"
- *   partOfDay   an entry of PARTS_OF_DAY
+ *   partOfDay   { at, until, half }
  *   zone        a zone named in the text
  *   workday     true if the day must not be in a weekend
  *   repeats     true for a repeat; `weekdays` lists its days, and `needsADay` marks one that is rarer than daily
@@ -29,7 +29,7 @@ export function parser(pattern, read) {
       // Chrono resumes on a slice of the text, where the middle of a word looks like the start of one.
       if (/\w\w/.test(text.slice(Math.max(0, match.index - 1), match.index + 1))) return null
       const said = read(match, surroundings(text, match.index, match.index + match[0].length), option)
-      return said && context.createParsingComponents(said).addTag(OWN_PHRASE)
+      return said ? context.createParsingComponents(said).addTag(OWN_PHRASE) : null
     },
   }
 }

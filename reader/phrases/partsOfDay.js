@@ -1,92 +1,69 @@
 import { regex } from '../text/patterns.js'
 import { DAY_WORD, ENDS_PHRASE, FOLLOWS_A_DATE, PART_OF_DAY } from '../text/vocabulary.js'
+import { shiftOf } from './durations.js'
 import { parser } from './parser.js'
 
 // `at` is the hour that a part stands for, `until` the hour when it is over, and `half` settles "at 7".
-const PARTS_OF_DAY = {
-  dawn: { at: 6, until: 7, half: 'am' },
-  'first thing': { at: 8, until: 10, half: 'am' },
-  morning: { at: 9, until: 12, half: 'am' },
-  'mid morning': { at: 10, until: 12, half: 'am' },
-  'late morning': { at: 11, until: 12, half: 'am' },
-  lunch: { at: 12, until: 14, half: 'pm' },
-  'early afternoon': { at: 13, until: 18, half: 'pm' },
-  afternoon: { at: 15, until: 18, half: 'pm' },
-  'late afternoon': { at: 16.5, until: 18, half: 'pm' },
-  'end of day': { at: 17, until: 24, half: 'pm' },
-  'early evening': { at: 18, until: 24, half: 'pm' },
-  evening: { at: 19, until: 24, half: 'pm' },
-  night: { at: 20, until: 24, half: 'night' },
-  'late night': { at: 22, until: 24, half: 'night' },
-}
+const part = (at, until) => ({ at, until, half: at < 12 ? 'am' : at < 20 ? 'pm' : 'night' })
+
+const [NIGHT, LATE_NIGHT, END_OF_DAY] = [part(20, 24), part(22, 24), part(17, 24)]
+const PLAIN_PARTS = { morning: part(9, 12), afternoon: part(15, 18), evening: part(19, 24), night: NIGHT }
+// The hours that "early" and "late" give them.
+const EARLY = { morning: 8, afternoon: 13, evening: 18 }
+const LATE = { morning: 11, afternoon: 16.5, night: 22 }
 
 const EVERYDAY_MARKS = [
-  ['1(?:st|th) thing(?: in the morning)?|start of (?:the )?(?:day|business|play)', 'first thing'],
-  ['(?:at|by|before|after|over|during) breakfast|breakfast ?time|before (?:work|school)', 'first thing'],
-  ['(?:at|by|before) (?:dawn|sunrise)', 'dawn'],
-  ['before lunch(?: ?time)?', 'late morning'],
-  [
-    '(?:at|by|over|during|around|until) lunch|(?<=by \\w+(?:day|row) )lunch|lunch ?time|(?:on|in|during|at) (?:my |the )?lunch (?:break|hour)',
-    'lunch',
-  ],
-  ['after lunch(?: ?time)?', 'early afternoon'],
-  ['after school', 'late afternoon'],
-  [
-    'eod|last thing(?! at night)|cob|eob|eop|(?:the )?(?:end|close)[ -]of[ -](?:the )?(?:work |working |business )?(?:day|business|play|work)',
-    'end of day',
-  ],
-  ['after work|before (?:dinner|supper)|tea ?time', 'early evening'],
-  ['(?:at|by|over|during) (?:dinner|supper)|(?:dinner|supper) ?time', 'evening'],
-  ['after (?:dinner|supper)', 'night'],
-  ['before (?:i go to )?(?:bed|sleep)|bed ?time|last thing at night', 'late night'],
+  [part(6, 7), '(?:at|by|before) (?:dawn|sunrise)'],
+  [part(8, 10), '1(?:st|th) thing(?: in the morning)?|start of (?:the )?(?:day|business|play)'],
+  [part(8, 10), '(?:at|by|before|after|over|during) breakfast|breakfast ?time|before (?:work|school)'],
+  [part(11, 12), 'before lunch(?: ?time)?'],
+  [part(12, 14), '(?:at|by|over|during|around|until) lunch|(?<=by \\w+(?:day|row) )lunch|lunch ?time'],
+  [part(12, 14), '(?:on|in|during|at) (?:my |the )?lunch (?:break|hour)'],
+  [part(13, 18), 'after lunch(?: ?time)?'],
+  [part(16.5, 18), 'after school'],
+  [END_OF_DAY, `eo[dbp]|cob|last thing(?! at night)|(?:the )?end of(?: the)?(?= ${DAY_WORD}\\b)`],
+  [END_OF_DAY, '(?:the )?(?:end|close)[ -]of[ -](?:the )?(?:work\\w* |business )?(?:day|business|play|work)'],
+  [part(18, 24), 'after work|before (?:dinner|supper)|tea ?time'],
+  [part(19, 24), '(?:at|by|over|during) (?:dinner|supper)|(?:dinner|supper) ?time'],
+  [NIGHT, 'after (?:dinner|supper)'],
+  [LATE_NIGHT, 'before (?:i go to )?(?:bed|sleep)|bed ?time|last thing at night'],
 ]
+const EVERYDAY_MARK = regex`\b(?:${EVERYDAY_MARKS.map(([, words]) => `(${words})`).join('|')})\b`
 
+const PLAIN_PART = regex`\b(?:(early|late|later|mid)[ -])?(?:(this|last|in the|during the|at|the) )?
+  (?:(early|late|mid)[ -])?(${PART_OF_DAY})\b`
 const AFTER_A_CLOCK = /(?:\d:\d\d(?:[ap]m)?|\bevery|\beach|\bby|\b(?:to|until)(?= $)),? $|^$/
 const BEFORE_A_CLOCK = regex`^ (?:(?:at |around |by )?\d\d?:|of\b)`
 
 function partOfDay([, degree, cue, innerDegree, name], { before, after }) {
-  const qualified = `${degree ?? innerDegree} ${name}`.replace('early morning', 'first thing')
-  const said = { partOfDay: PARTS_OF_DAY[qualified] ?? PARTS_OF_DAY[name] }
+  const at = { early: EARLY, mid: { morning: 10 }, late: LATE }[degree ?? innerDegree]?.[name]
+  const said = { partOfDay: { ...PLAIN_PARTS[name], ...(at && { at }) } }
   if (cue === 'this') return { ...said, fromToday: 0 }
   if (cue === 'last') return { ...said, fromToday: -1 }
   const isCued = /^(?:in|at|during)/.test(cue ?? '') || AFTER_A_CLOCK.test(before)
-  const isPlaced =
-    FOLLOWS_A_DATE.test(before) || (BEFORE_A_CLOCK.test(after) && (cue || !/\w $/.test(before)))
-  return isPlaced || (isCued && ENDS_PHRASE.test(after)) ? said : null
+  const opensATime = BEFORE_A_CLOCK.test(after) && (cue || !/\w $/.test(before))
+  return FOLLOWS_A_DATE.test(before) || opensATime || (isCued && ENDS_PHRASE.test(after)) ? said : null
 }
+
+function everydayMark([words, ...groups], { before, after }) {
+  const standsAlone = ENDS_PHRASE.test(after) && (words === 'eod' || !/\b(?:the|an?) $/.test(before))
+  return standsAlone && { partOfDay: EVERYDAY_MARKS[groups.findIndex(Boolean)][0] }
+}
+
+/** In a reply "the same time" is the commitment's own, which it keeps anyway. */
+const timeOfNow = ([words], around, { now: { hour, minute }, isReply }) =>
+  isReply && words !== 'this time' ? null : { hour, minute, meridiem: Number(hour >= 12) }
 
 /** "tonight", "in the morning", "after lunch", "EOD", "noon". */
 export const partOfDayParsers = [
-  parser(
-    regex`\b(?:(early|late|later|mid)[ -])?(?:(this|last|in the|during the|at|the) )?(?:(early|late
-  |mid)[ -])?(${PART_OF_DAY})\b`,
-    partOfDay,
-  ),
-  parser(/\b(late )?tonight\b/, ([, late]) => ({
-    fromToday: 0,
-    partOfDay: PARTS_OF_DAY[late ? 'late night' : 'night'],
-  })),
-  parser(
-    regex`\b(?:${EVERYDAY_MARKS.map(([phrases]) => `(${phrases})`).join('|')})\b`,
-    ([words, ...groups], { before, after }) =>
-      ENDS_PHRASE.test(after) && (words === 'eod' || !/\b(?:the|an?) $/.test(before))
-        ? { partOfDay: PARTS_OF_DAY[EVERYDAY_MARKS[groups.findIndex(Boolean)][1]] }
-        : null,
-  ),
-  parser(regex`\b(?:the )?end of(?: the)?(?= ${DAY_WORD}\b)`, () => ({
-    partOfDay: PARTS_OF_DAY['end of day'],
-  })),
+  parser(PLAIN_PART, partOfDay),
+  parser(/\b(late )?tonight\b/, ([, late]) => ({ fromToday: 0, partOfDay: late ? LATE_NIGHT : NIGHT })),
+  parser(EVERYDAY_MARK, everydayMark),
   parser(/\b(?:noon|midday)(?:-?ish| ?time)?\b/, () => ({ hour: 12, minute: 0, meridiem: 1 })),
   parser(/\b(?<=\b(?:this|same) time )next (week|month|year)\b/, ([, unit]) => ({
-    shift: { week: { days: 7 }, month: { months: 1 }, year: { months: 12 } }[unit],
+    shift: shiftOf(`1 ${unit}`, 1),
     origin: 'now',
   })),
   parser(/\bmidnight\b(?! (?:mass|snack|feast|oil|blue))/, () => ({ hour: 24, minute: 0 })),
-  parser(
-    /\b(this|(?:the )?same) time\b(?=,? (?:on |next |in )|,? \w+(?:day|morrow))/,
-    ([, which], around, { now, isReply }) =>
-      isReply && which !== 'this'
-        ? null
-        : { hour: now.hour, minute: now.minute, meridiem: Number(now.hour >= 12) },
-  ),
+  parser(/\b(?:this|(?:the )?same) time\b(?=,? (?:on |next |in |\w+day|tomorrow))/, timeOfNow),
 ]

@@ -1,5 +1,5 @@
 import { anyOf, regex } from '../text/patterns.js'
-import { ENDS_PHRASE, MONTH, monthNumber, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
+import { ENDS_PHRASE, MONTH, MONTHS, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
 import { parser } from './parser.js'
 
 const UNIT = anyOf('weekend, week, month, quarter, year')
@@ -9,7 +9,8 @@ const EDGE = anyOf(`start, beginning, early, top, 1(?:st|th) day, mid, middle, e
 const EDGE_OF = `(?:the )?(${EDGE})(?:[ -](?:of|in))?[ -]`
 
 const OFFSETS = { next: 1, following: 1, last: -1 }
-const SHORT_UNITS = { w: 'week', m: 'month', q: 'quarter', y: 'year' }
+const SHORT = { w: 'week', m: 'month', q: 'quarter', y: 'year' }
+const WEEKEND_CUE = /(?:^|\b(?:at|on|over|by|before|after|for|until|during|to) )$/
 
 function edgeOf(word) {
   if (!word) return {}
@@ -19,19 +20,14 @@ function edgeOf(word) {
 }
 
 function period([, edge, which, unit, afterNext], { before, after }) {
-  const isCuedWeekend =
-    unit === 'weekend' && /(?:^|\b(?:at|on|over|by|before|after|for|until|during|to) )$/.test(before)
+  const isCuedWeekend = unit === 'weekend' && WEEKEND_CUE.test(before)
   const isPartOfDate = /(?:\d(?:st|nd|rd|th)|day|week) of $/.test(before)
   const isCued = isCuedWeekend || isPartOfDate || before.endsWith('within ')
   if (!edge && !which && !afterNext && !isCued) return null
   const repeats = which === 'each' || which === 'every'
-  if (repeats && !edge && !isPartOfDate) return null
-  if (/^ of\b/.test(after)) return null
-  return {
-    period: { unit, offset: afterNext ? 2 : (OFFSETS[which] ?? 0) },
-    ...edgeOf(edge),
-    ...(repeats && { repeats }),
-  }
+  if ((repeats && !edge && !isPartOfDate) || /^ of\b/.test(after)) return null
+  const offset = afterNext ? 2 : (OFFSETS[which] ?? 0)
+  return { period: { unit, offset }, ...edgeOf(edge), ...(repeats && { repeats }) }
 }
 
 const MONTH_CUE = regex`\b(?:in|by|before|until|during|this|(?:reminder|calendar|it) (?:for|to)
@@ -40,33 +36,27 @@ const MONTH_CUE = regex`\b(?:in|by|before|until|during|this|(?:reminder|calendar
 function month([, edge, next, name, year], { before, after }) {
   const isCued = MONTH_CUE.test(before)
   if (!edge && !((isCued || next || year) && ENDS_PHRASE.test(after))) return null
-  return { month: monthNumber(name), ...(year && { year: Number(year) }), ...edgeOf(edge) }
+  return { month: MONTHS.indexOf(name.slice(0, 3)) + 1, ...(year && { year: Number(year) }), ...edgeOf(edge) }
 }
 
-const nthOf = word => (word === 'last' ? -1 : Number.parseInt(word, 10))
+function nthInMonth([, word, name]) {
+  const nth = word === 'last' ? -1 : Number.parseInt(word, 10)
+  if (name === 'week') return { nth }
+  return { nth, weekday: WEEKDAYS.indexOf(name === 'weekend' ? 'saturday' : name) }
+}
+
 const OF_A_MONTH = `(?= (?:of|in) (?:${MONTH}|(?:the |${WHICH} )+month)\\b| next month)`
 
 /** Weeks, months, quarters and years, and places in them: "early next week", "the first Monday of June". */
 export const periodParsers = [
-  parser(
-    regex`\b(?:${EDGE_OF})?(?:the )?(?:(${WHICH}) )?(?:work |working )?(${UNIT})( after next)?\b`,
-    period,
-  ),
+  parser(regex`\b(?:${EDGE_OF})?(?:the )?(?:(${WHICH}) )?(?:work\w* )?(${UNIT})( after next)?\b`, period),
   parser(/\b(?:eo([wmqy])|(month|quarter|year)(?:'s)?[ -]end)\b/, ([, letter, unit], { after }) =>
-    ENDS_PHRASE.test(after)
-      ? { period: { unit: unit ?? SHORT_UNITS[letter], offset: 0 }, edge: 'end' }
-      : null,
+    ENDS_PHRASE.test(after) ? { period: { unit: unit ?? SHORT[letter], offset: 0 }, edge: 'end' } : null,
   ),
   parser(regex`\b${EDGE_OF}q([1-4])\b`, ([, edge, quarter]) => {
     const place = edgeOf(edge)
     return { month: quarter * 3 - ['end', 'middle', 'start'].indexOf(place.edge), ...place }
   }),
   parser(regex`\b(?:${EDGE_OF})?(next )?(${MONTH})(?: (20\d\d))?\b`, month),
-  parser(
-    regex`\b(?:the )?([1-5](?:st|nd|rd|th)|last) (${WEEKDAY}|weekend|week)${OF_A_MONTH}`,
-    ([, nth, name]) => {
-      if (name === 'week') return { nthWeek: nthOf(nth) }
-      return { nth: nthOf(nth), weekday: WEEKDAYS.indexOf(name === 'weekend' ? 'saturday' : name) }
-    },
-  ),
+  parser(regex`\b(?:the )?([1-5](?:st|nd|rd|th)|last) (${WEEKDAY}|weekend|week)${OF_A_MONTH}`, nthInMonth),
 ]

@@ -1,15 +1,11 @@
 import { anyOf, regex } from '../text/patterns.js'
 
-const CANADA = anyOf(
-  `Canada/, America/${anyOf(`Toronto, Montreal, Vancouver, Edmonton, Winnipeg,
-  Halifax, Regina, St_Johns, Moncton, Whitehorse`)}`,
-)
-
+const CANADA = anyOf(`Canada/,
+  America/(?:Toronto|Montreal|Vancouver|Edmonton|Winnipeg|Halifax|Regina|St_Johns|Moncton|Whitehorse)`)
 const UNITED_STATES = anyOf(`US/, Pacific/Honolulu, Pacific/Guam, [ECMP]ST\\d[ECMP]DT,
-  America/${anyOf(`New_York, Chicago, Denver, Los_Angeles, Phoenix, Anchorage, Detroit, Boise, Juneau, Adak, Nome,
-  Sitka, Menominee, Indiana, Kentucky, Louisville, North_Dakota, Puerto_Rico`)}`)
-
-const EAST_ASIA = `Asia/${anyOf('Manila, Tokyo, Seoul, Shanghai, Taipei')}`
+  America/${anyOf(`New_York, Chicago, Denver, Los_Angeles, Phoenix, Anchorage, Detroit, Boise, Juneau, Adak,
+  Nome, Sitka, Menominee, Indiana, Kentucky, Louisville, North_Dakota, Puerto_Rico`)}`)
+const EAST_ASIA = 'Asia/(?:Manila|Tokyo|Seoul|Shanghai|Taipei)'
 
 const REGIONS = {
   Canada: regex`^${CANADA}`,

@@ -6,14 +6,7 @@ import { all, reply, table } from '../testing.js'
 const action = text => reply(text).action
 
 table('what a reply asks for', action, {
-  ...all('done', [
-    'Yup!',
-    '✅',
-    'finsihed it',
-    'sent it at 9',
-    "wasn't easy but done",
-    'sent it for Friday',
-  ]),
+  ...all('done', ['Yup!', '✅', 'finsihed it', 'sent it at 9', "wasn't easy but done", 'sent it for Friday']),
   ...all('not_yet', ["haven't started", 'on it', 'called but no answer', "can't today", 'sorry, forgot']),
   ...all('cancel', ['nvm', 'no longer needed', "won't do it", "cancel, she's away next week"]),
   ...all('unknown', [

@@ -10,9 +10,7 @@ const SHORT_FORMS =
   yet: yte yt; never mind: nvm nevermind; do not know: idk dunno; going to: gonna; any more: anymore;
   already: alr; though: tho; reschedule: resched; cancel: cxl cncl`)
 
-const OFTEN_MISTYPED = [
-  ...wordSet('cancel cancelled finished completed reschedule postpone submitted sorted'),
-]
+const OFTEN_MISTYPED = wordSet('cancel cancelled finished completed reschedule postpone submitted sorted')
 const NOT_TYPOS = wordSet('cancer cancels finishes finisher complete rescheduled postponed sorter sported')
 
 const spellOut = word =>

@@ -1,4 +1,4 @@
-import { regex } from './patterns.js'
+import { phrases, regex } from './patterns.js'
 import { rule } from './rewrite.js'
 import {
   AFTER_MONTH,
@@ -20,11 +20,9 @@ export function clock(hour, minute = 0, meridiem = '') {
 const CLOCK_CUE = regex`\b(?:at|by|around|before|until|from|between|make it|say|it's|${PART_OF_DAY})(?: about)? $`
 const DAY_AFTER = regex`^,? (?:on |this |next |in the |at )?(?:${DAY_WORD}|${PART_OF_DAY})\b`
 const YEAR_POSITION = regex`(?:\b${MONTH}|\bby|\bbefore|\buntil|\bfrom|\d(?:st|nd|rd|th)?),? $`
-const ABOUT_MONEY =
-  /\b(?:pay|owe|transfer|lend|refund|venmo|repay|send|give|deposit|charge|price|costs?|sell|owes|paid|bill|fee|buy|update|upgrade|install)\b/
+const ABOUT_MONEY = phrases`pay, owes?, transfer, lend, refund, venmo, repay, send, give, deposit, charge, price, costs?, sell, paid, bill, fee, buy, update, upgrade, install`
 const NEW_TIME =
   /(?:^|\. |\b(?:push|move|reschedule|change|snooze)(?: it)?(?: to)? |\b(?:alarm|reminder) for )$/
-
 const ENDS_A_TASK = /[a-z]{3}(?<!\b(?:for|than|and|the|about)) $/
 
 /** Whether digits that could be an amount stand where a clock time would. */
@@ -32,60 +30,53 @@ function standsAsClock({ before, after, text }, isRound, mayEndANote) {
   if (COUNTS_SOMETHING.test(after)) return false
   if (CLOCK_CUE.test(before)) return true
   if (NEW_TIME.test(before)) return ENDS_PHRASE.test(after)
-  if (mayEndANote && isRound && /^\W*$/.test(after) && ENDS_A_TASK.test(before))
-    return !ABOUT_MONEY.test(text)
+  const endsANote = mayEndANote && /^\W*$/.test(after) && ENDS_A_TASK.test(before)
   const besideADay = (FOLLOWS_A_DATE.test(before) && ENDS_PHRASE.test(after)) || DAY_AFTER.test(after)
-  return besideADay && isRound && !ABOUT_MONEY.test(text)
+  return (endsANote || besideADay) && isRound && !ABOUT_MONEY.test(text)
 }
 
 function withMeridiem([, hour, separator, minute, half], { before }) {
   // "march 5 10 am" and "table for 4 10am" hold two numbers, not one time.
-  const twoNumbers =
-    separator === ' ' &&
-    (AFTER_MONTH.test(before) || (minute >= 10 && minute <= 12 && !CLOCK_CUE.test(before)))
-  if (twoNumbers) return `${hour} ${clock(minute, 0, `${half}m`) ?? minute}`
-  return clock(hour, minute, `${half}m`)
+  const isAnHour = minute >= 10 && minute <= 12 && !CLOCK_CUE.test(before)
+  const areTwo = separator === ' ' && (AFTER_MONTH.test(before) || isAnHour)
+  return areTwo ? `${hour} ${clock(minute, 0, `${half}m`) ?? minute}` : clock(hour, minute, `${half}m`)
 }
 
 function fourDigits([digits, hour, minute, unit], around) {
   const isYear = /^(?:19|20)\d\d$/.test(digits) && YEAR_POSITION.test(around.before)
   const isCertain = hour.length === 2 && (unit || (hour[0] === '0' && ENDS_PHRASE.test(around.after)))
-  const isUncuedAmount =
-    !CLOCK_CUE.test(around.before) && DAY_AFTER.test(around.after) && /(?:00|50)$/.test(digits)
-  const isClock =
-    isCertain || (!isYear && !isUncuedAmount && minute % 5 === 0 && standsAsClock(around, minute % 15 === 0))
-  return isClock ? clock(hour, minute) : undefined
+  const isAmount = /[05]0$/.test(digits) && !CLOCK_CUE.test(around.before) && DAY_AFTER.test(around.after)
+  const isLikely = !isYear && !isAmount && minute % 5 === 0 && standsAsClock(around, minute % 15 === 0)
+  return (isCertain || isLikely) && clock(hour, minute)
 }
 
-/** Clock times written in digits: "730pm", "9.am", "14h30", "0900", "19.30". */
+function withLetter([words, hour, minute, half], around) {
+  const isClock = words.includes(':') || (hour <= 12 && standsAsClock(around, half === 'p' || hour > 5, true))
+  return isClock && clock(hour, minute, `${half}m`)
+}
+
+function withH([, hour, minute], around) {
+  const isDelay = /\b(?:in|within|for|another|me|back|need) $/.test(around.before)
+  const isClock = hour.length === 2 && minute ? !isDelay : hour > 6 && standsAsClock(around, true)
+  return isClock && (minute || around.before) && clock(hour, minute)
+}
+
+function withDotOrSpace([, hour, separator, minute], around) {
+  if (separator === ' ' && AFTER_MONTH.test(around.before)) return undefined
+  const mayEndANote = separator === '.' && minute > 0 && minute % 15 === 0
+  return standsAsClock(around, minute % 5 === 0, mayEndANote) && clock(hour, minute)
+}
+
+/** Clock times written in digits: "730pm", "9.am", "6:30p", "14h30", "0900", "19.30". */
 export const clockRules = [
   rule(/(?<=\b\d\d?)(?: : ?|: |,)(?=[0-5]\d ?[ap]\.?m\b)/, ':'),
   rule(/(?<=\d:\d\d):\d\d(?![\d.z+-])/, ' '),
   rule(/\b(\d\d?)(?::00)? ?o'? ?'?clock\b/, ([, hour]) => clock(hour)),
-  rule(
-    /(?<![\d:/.])\b(\d\d?)(?:([:.; ]?)([0-5]\d))?\.? {0,2}([ap])(?:\. ?| )?m\b(?:\.(?= |$))?/,
-    withMeridiem,
-  ),
-  rule(/\b(\d\d?)(?::?([0-5]\d))?([ap])\b/, ([words, hour, minute, half], around) =>
-    words.includes(':') || (hour <= 12 && standsAsClock(around, half === 'p' || hour > 5, true))
-      ? clock(hour, minute, `${half}m`)
-      : undefined,
-  ),
+  rule(/(?<![\d:/.])\b(\d\d?)(?:([:.; ]?)([0-5]\d))?\.? {0,2}([ap])\.? ?m\b(?:\.(?= |$))?/, withMeridiem),
+  rule(/\b(\d\d?)(?::?([0-5]\d))?([ap])\b/, withLetter),
   rule(/\b12(?::00)? ?(noon|midday|midnight)\b/, ([, name]) => name),
-  rule(/\b(\d\d?)h([0-5]\d)?\b/, ([, hour, minute], around) => {
-    const isDelay = /\b(?:in|within|for|another|me|back|need) $/.test(around.before)
-    const isClock = hour.length === 2 && minute ? !isDelay : hour > 6 && standsAsClock(around, true)
-    return isClock && (minute || around.before) ? clock(hour, minute) : undefined
-  }),
+  rule(/\b(\d\d?)h([0-5]\d)?\b/, withH),
   rule(/(?<![\d:/.,-])\b(\d\d?)([0-5]\d)( ?(?:hours|h))?\b(?![/:-]\d)/, fourDigits),
-  rule(/(?<![\d.])\b(\d\d?)\.([0-5]\d)(?:h\b|\b)/, ([, hour, minute], around) =>
-    standsAsClock(around, minute % 5 === 0, minute > 0 && minute % 15 === 0)
-      ? clock(hour, minute)
-      : undefined,
-  ),
-  rule(/(?<![\d:/.-])\b(\d\d?) ([0-5]\d)\b(?!:)/, ([, hour, minute], around) =>
-    !AFTER_MONTH.test(around.before) && standsAsClock(around, minute % 5 === 0)
-      ? clock(hour, minute)
-      : undefined,
-  ),
+  rule(/(?<![\d.])\b(\d\d?)(\.)([0-5]\d)h?\b/, withDotOrSpace),
+  rule(/(?<![\d:/.-])\b(\d\d?)( )([0-5]\d)\b(?!:)/, withDotOrSpace),
 ]

@@ -32,10 +32,10 @@ export function isForeign(text) {
     const plain = lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
     if (FOREIGN_TIME.has(plain) && (word === lower || word === typed[0] || word.length > 4)) return true
     if (SHARED.has(lower)) continue
-    if (ENGLISH.test(lower) || isTaskVerb(lower)) english++
     // A capital marks a name, which English text may take from anywhere.
-    else if (FOREIGN_GRAMMAR.has(word) || (plain !== lower && word === lower) || OTHER_SCRIPT.test(plain))
-      evidence++
+    const isAccented = plain !== lower && word === lower
+    if (ENGLISH.test(lower) || isTaskVerb(lower)) english++
+    else if (FOREIGN_GRAMMAR.has(word) || isAccented || OTHER_SCRIPT.test(plain)) evidence++
   }
   return evidence > english
 }

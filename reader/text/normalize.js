@@ -1,21 +1,12 @@
-import { bareHourRules } from './bareHours.js'
 import { clockRules } from './clockTimes.js'
 import { dateSpellingRules } from './dateSpellings.js'
-import { maskRules } from './masks.js'
 import { numberWordRules } from './numberWords.js'
 import { rewrite } from './rewrite.js'
+import { maskRules } from './shields.js'
 import { spellingRules } from './spelling.js'
-import { spokenClockRules } from './spokenClock.js'
+import { spokenRules } from './spokenClock.js'
 
-const RULES = [
-  ...spellingRules,
-  ...numberWordRules,
-  ...maskRules,
-  ...dateSpellingRules,
-  ...clockRules,
-  ...spokenClockRules,
-  ...bareHourRules,
-]
+const RULES = [spellingRules, numberWordRules, maskRules, dateSpellingRules, clockRules, spokenRules].flat()
 
 /** The user's words with plain spaces, apostrophes and digits. Line breaks stay. Titles are cut from this. */
 export const tidy = text =>

@@ -1,34 +1,27 @@
-import { anyOf, regex, wordSet } from './patterns.js'
+import { regex } from './patterns.js'
 import { rule } from './rewrite.js'
 
-const SMALL = [
-  ...wordSet(`zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
-    sixteen seventeen eighteen nineteen`),
-]
-const SMALL_ORDINALS = [
-  ...wordSet(`zeroth first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
-    thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`),
-]
+const numbered = words => Object.fromEntries(words.split(/\s+/).map((word, index) => [word, index + 1]))
+
+const SMALL = numbered(`one two three four five six seven eight nine ten eleven twelve thirteen fourteen
+  fifteen sixteen seventeen eighteen nineteen`)
+const ORDINALS = numbered(`first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth
+  thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`)
 const TENS = { twenty: 20, thirty: 30, forty: 40, fourty: 40, fifty: 50, sixty: 60, ninety: 90 }
-const ORDINALS = { ...numbered(SMALL_ORDINALS), twentieth: 20, thirtieth: 30 }
-const VALUES = { ...numbered(SMALL), ...TENS, ...ORDINALS }
+const VALUES = { zero: 0, ...SMALL, ...TENS, ...ORDINALS, thirtieth: 30 }
 
-function numbered(words) {
-  return Object.fromEntries(words.map((word, value) => [word, value]))
-}
-
-const patternOf = words => anyOf(words.join(', '))
-const UNIT = patternOf([...SMALL.slice(1, 10), ...SMALL_ORDINALS.slice(1, 10)])
-const ANY = patternOf(Object.keys(VALUES))
+const named = fits => Object.keys(VALUES).filter(fits).join('|')
+const [TEN, UNIT, ANY] = [word => word in TENS, word => VALUES[word] < 10, Boolean].map(named)
 
 function toDigits([, tens, unit, single, hyphen]) {
   const value = single ? VALUES[single] : TENS[tens] + VALUES[unit]
-  return `${value}${(single ?? unit) in ORDINALS ? 'th' : ''}${hyphen ? ' ' : ''}`
+  const isOrdinal = (single ?? unit) in ORDINALS || single === 'thirtieth'
+  return `${value}${isOrdinal ? 'th' : ''}${hyphen ? ' ' : ''}`
 }
 
 /** Dictated numbers as digits. Every ordinal ends in "th", which chrono accepts. */
 export const numberWordRules = [
-  rule(regex`\b(?:(${patternOf(Object.keys(TENS))})[ -]?(${UNIT})|(${ANY}))\b(-(?=${ANY}\b))?`, toDigits),
+  rule(regex`\b(?:(${TEN})[ -]?(${UNIT})|(${ANY}))\b(-(?=(?:${ANY})\b))?`, toDigits),
   rule(/\b2 thousand(?: and)? (\d\d?)\b/, ([, year]) => String(2000 + Number(year))),
   rule(/\b(0 )?(\d\d?) hundred\b/, ([, zero, hundreds]) => `${zero ? '0' : ''}${hundreds}00`),
   rule(/(?<=\d )(?:oh?|0) (\d)\b/, ([, digit]) => `0${digit}`),

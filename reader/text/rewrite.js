@@ -18,11 +18,7 @@ function applyRule(text, { pattern, replace }) {
     const words = replace(match, surroundings(text, match.index, end))
     if (!words || words === match[0]) continue
     result += text.slice(copied, match.index)
-    edits.push({
-      old: { start: match.index, end },
-      start: result.length,
-      end: result.length + words.length,
-    })
+    edits.push({ old: { start: match.index, end }, start: result.length, end: result.length + words.length })
     result += words
     copied = end
   }

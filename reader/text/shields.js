@@ -1,5 +1,6 @@
-import { regex } from './patterns.js'
-import { LINKING_WORD, PART_OF_DAY } from './vocabulary.js'
+import { anyOf, regex } from './patterns.js'
+import { rule } from './rewrite.js'
+import { LINKING_WORD, MONTH, PART_OF_DAY, WEEKDAY } from './vocabulary.js'
 
 const SHIELDED = [
   // Quotes. An apostrophe or an inch mark opens none, since it follows a letter or a digit.
@@ -17,3 +18,25 @@ const SHIELDED = [
 /** The text with an "x" for each character of a quote, link, file name or reference, whose dates are no deadline. */
 export const shield = text =>
   SHIELDED.reduce((open, pattern) => open.replace(pattern, words => 'x'.repeat(words.length)), text)
+
+const LABEL =
+  anyOf(`room, rm, flat, apt, apartment, suite, unit, gate, platform, terminal, floor, level, seat, row,
+  page, pages, chapter, chapters, section, exercise, exercises, question, questions, slide, slides, step, part,
+  episode, season, version, ver, issue, ticket, bug, pr, number, route, size, grade, sprint, phase, ratio,
+  score, verse, psalm, ext, pin, code, model, ios, python, node, windows`)
+
+const NOT_A_CLOCK_OR_DATE = String.raw`(?![\d:/]|[.h]\d| ?[ap]\.?m\b| o'? ?clock|st|nd|rd|th|-\d| ?ish
+  | ${MONTH}\b(?! \d\d?\b(?!:| ?[ap]m))| (?:minutes|hours|days|weeks|${WEEKDAY}'s))`
+
+const NUMBERS = [
+  /[$£€#] ?\d[\d.,]*(?<![.,])|\bv\d[\d.]*(?<!\.)|\b\d{1,6}(?:\.\d+)? ?[%€]/,
+  /\b(?:24\/7|50\/50|20\/20|7[ -]11(?! ?[ap]m)|1[ :-](?:(?:on|to)[ -])?1(?![\w:-]))\b/,
+  /\b(?:\d{3}[ -])?\d{3}-\d{4}\b|\b0\d{2,4} \d{3,6}\b/,
+  /(?<=\b(?:flight|bus|order|invoice|po) (?:[a-z]{2} )?)(?<! (?:at|by|on|in|is|to) )\d{3,4}\b/,
+  regex`(?<=\b${LABEL} )\d+(?:-\d+)?${NOT_A_CLOCK_OR_DATE}`,
+  regex`(?<=\b(?:version|section|chapter|ratio|score|psalm|verse|ios|python|release|rated|flat|unit|apt
+    |(?:read|study|memori[sz]e) (?:john|luke|mark|matthew|romans|genesis)) )\d+(?:[.:/]\d+)+\b`,
+]
+
+/** Hides numbers that are no date, so that no parser can take them for one. They stay in the title. */
+export const maskRules = NUMBERS.map(pattern => rule(pattern, 'number'))

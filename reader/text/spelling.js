@@ -1,67 +1,34 @@
-import { regex, wordSet } from './patterns.js'
+import { glossary, regex, wordSet } from './patterns.js'
 import { rule } from './rewrite.js'
 import { intendedWord } from './typos.js'
 import { DAY_WORD, DETERMINER, WEEKDAYS } from './vocabulary.js'
 
-const SHORT_FORMS = {
-  today: '2day tdy tday todya tody toady toda todat',
-  tomorrow: `tmrw tmr tmw tmrow tmro tmoro tmrrw tmmrw tmorow tomo tomoz tomm tomor tomoro tomorro tomrw tomrow
-    tommo tmz 2moro 2morrow 2morro 2morow 2mrw 2mro 2moz 2mor 2mr`,
-  tonight: '2nite 2night 2nyt tonite tnite tonyt tonght tngt',
-  yesterday: 'yday yest',
-  monday: 'mon mond',
-  tuesday: 'tue tues tus teus',
-  wednesday: 'wed weds wedn wensday wendsday wenesday',
-  thursday: 'thu thur thurs thrs thurday thusday',
-  friday: 'fri frid',
-  saturday: 'sat',
-  sunday: 'sun',
-  morning: 'morn mrng',
-  afternoon: 'arvo aft aftn',
-  evening: 'evng evenin',
-  night: 'nite',
-  next: 'nxt nex',
-  week: 'wk weke',
-  weeks: 'wks',
-  weekend: 'wknd wkend wkd',
-  month: 'mth mnth',
-  months: 'mths mnths',
-  minutes: 'mins minuts mintes',
-  hours: 'hrs huors',
-  before: 'b4',
-  until: 'til till untill',
-  christmas: 'xmas',
-  quarter: 'qtr',
-  'mid week': 'midweek',
-}
-const FULL_FORMS = new Map(
-  Object.entries(SHORT_FORMS).flatMap(([full, forms]) => [...wordSet(forms)].map(form => [form, full])),
-)
+const SHORT_FORMS = glossary(`today: 2day tdy tday todya tody toady toda todat; yesterday: yday yest;
+  tomorrow: tmrw tmr tmw tmrow tmro tmoro tmrrw tmmrw tmorow tomo tomoz tomm tomor tomoro tomrw tomrow tommo tmz 2moro 2morrow 2morro 2morow 2mrw 2mro 2moz 2mor 2mr; tonight: 2nite 2night 2nyt tonite tnite tonyt tngt;
+  monday: mon mond; tuesday: tue tues tus teus; wednesday: wed weds wedn wensday; thursday: thu thur thurs thrs;
+  friday: fri frid; saturday: sat; sunday: sun; morning: morn mrng; afternoon: arvo aft aftn; evening: evng;
+  night: nite; next: nxt nex; week: wk weke; weeks: wks; weekend: wknd wkend wkd; mid week: midweek;
+  month: mth mnth; months: mths mnths; quarter: qtr; minutes: mins; hours: hrs huors; before: b4;
+  until: til till untill; christmas: xmas`)
 
-const OFTEN_MISTYPED = [
-  ...WEEKDAYS,
-  ...wordSet(`tomorrow tonight morning afternoon evening midnight weekend minutes christmas january february
-    august september october november december`),
-]
-const BADLY_MISTYPED = ['tomorrow', 'tuesday', 'wednesday', 'thursday', 'saturday']
+const OFTEN_MISTYPED =
+  wordSet(`${WEEKDAYS.join(' ')} tomorrow tonight morning afternoon evening midnight weekend
+  minutes christmas january february august september october november december`)
+const BADLY_MISTYPED = wordSet('tomorrow tuesday wednesday thursday saturday')
 const NOT_TYPOS = wordSet(`frida sundae sundar sundry sunray moaning mourning mooring morphing minute minuets
-  augusta auguste augusto weakend`)
+  augusta auguste augusto weakend mornings afternoons evenings weekends`)
 
 function mendTypo(word) {
   if (word.length < 5 || NOT_TYPOS.has(word)) return undefined
   const looksLikeADay = word.length > 6 && /(?:y|ya|r+ow?)$/.test(word)
-  return (
-    intendedWord(word, OFTEN_MISTYPED) ?? (looksLikeADay ? intendedWord(word, BADLY_MISTYPED, 2) : undefined)
-  )
+  return intendedWord(word, OFTEN_MISTYPED) ?? (looksLikeADay && intendedWord(word, BADLY_MISTYPED, 2))
 }
 
 const PLURAL_DAY = regex`^(${DAY_WORD}|tomm?orr?ow|tmrw)s$`
-const PLURAL_PART = /^(?:morning|afternoon|evening|weekend)s$/
 
 function spellOut([word]) {
   const [, day] = PLURAL_DAY.exec(word) ?? []
-  if (day) return `${spellOut([day]) ?? day}'s`
-  return FULL_FORMS.get(word) ?? (PLURAL_PART.test(word) ? undefined : mendTypo(word))
+  return day ? `${spellOut([day]) || day}'s` : (SHORT_FORMS.get(word) ?? mendTypo(word))
 }
 
 const ORDINARY_WORD_BEFORE = regex`\b(?:${DETERMINER}|some|i|we|he|she|they|who|just|has|have|newly|c')\s?$`
@@ -72,15 +39,11 @@ export const spellingRules = [
   rule(/\b(?:sat|sun|wed|mon)\b/, (match, { before, after }) =>
     ORDINARY_WORD_BEFORE.test(before) || ORDINARY_WORD_AFTER.test(after) ? 'word' : undefined,
   ),
-  rule(/(?<=\b(?:mon|tues?|wed|thu|thurs?|fri|sat|sun))\.(?= ?\d| at\b)/, (match, { after }) =>
-    after.startsWith(' ') ? ',' : ' ',
-  ),
+  rule(/(?<=\b(?:mon|tues?|wed|thu|thurs?|fri|sat|sun))\. ?(?=\d|at\b)/, ', '),
   rule(/\b(\w{3,6}day|tomorrow|tmrw|at|by)(?=\d\d?(?:\b|[ap]m))/, ([word]) => `${word} `),
   rule(/(?<=\d)(?:mins|hrs|wks|mths)\b/, ([unit]) => ` ${unit}`),
   rule(/\b2?[a-z]+4?\b/, spellOut),
-  rule(/\b(?:to[ -]morrow|mid[ -](?:night|day)|week[ -]end|after noon)\b/, ([words]) =>
-    words.replaceAll('-', '').replaceAll(' ', ''),
-  ),
+  rule(/\b(?:mid[ -](?:night|day)|week[ -]end|after noon)\b/, ([words]) => words.replace(/[ -]/, '')),
   rule(/(?<=\b(?:this|next) )(week|month|morning|afternoon|evening)s\b/, ([, unit]) => `${unit}'s`),
   rule(/\beo[wm](?= (?:next|this) )/, 'end of'),
   rule(/ ?[@~] ?(?=\d|noon|midnight|lunch)/, ' at '),

@@ -11,6 +11,6 @@ function withinEdits(a, b, limit) {
 
 /** The one known word that is `limit` edits away. People rarely mistype the first letter, so it must agree. */
 export function intendedWord(word, knownWords, limit = 1) {
-  const near = knownWords.filter(known => known[0] === word[0] && withinEdits(word, known, limit))
+  const near = [...knownWords].filter(known => known[0] === word[0] && withinEdits(word, known, limit))
   return near.length === 1 ? near[0] : undefined
 }

@@ -7,8 +7,7 @@ export const WEEKDAY = anyOf(WEEKDAYS.join(', '))
 
 export const MONTH = anyOf(`jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?, july?,
   aug(?:ust)?, sep(?:t|tember)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?`)
-
-export const monthNumber = name => 'janfebmaraprmayjunjulaugsepoctnovdec'.indexOf(name.slice(0, 3)) / 3 + 1
+export const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ')
 
 export const ORDINAL = String.raw`\d{1,2}(?:st|nd|rd|th)`
 export const DAY_WORD = `(?:${WEEKDAY}|today|tomorrow|tonight)`
