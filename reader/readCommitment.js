@@ -1,8 +1,7 @@
 import { toWall } from './due/calendar.js'
 import { chooseDue } from './due/choose.js'
 import { isInDoubt } from './due/doubt.js'
-import { dueFields } from './due/dueFields.js'
-import { resolve } from './due/resolve.js'
+import { dueFields, resolve } from './due/resolve.js'
 import { withoutEnvelope } from './message/envelope.js'
 import { findPromise } from './message/promise.js'
 import { findMentions } from './phrases/findMentions.js'
@@ -39,10 +38,7 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
   )
   const choice = chooseDue(candidates, now)
   const isEnglish = !isForeign(shielded)
-  const isClear =
-    choice &&
-    isEnglish &&
-    !isInDoubt(choice, { text, mentions, asides: asides.flatMap(each => each.mentions) })
+  const isClear = choice && isEnglish && !isInDoubt(choice, { text, mentions, asides })
   const hints = kept.map(clause => clause.words.toLowerCase()).join(' ')
   const due = isClear ? resolve(choice.said, { instant, zone, now, text: hints }) : null
 

@@ -1,4 +1,4 @@
-import { dueFields } from './due/dueFields.js'
+import { dueFields } from './due/resolve.js'
 import { actionOf } from './replies/action.js'
 import { findNewTime } from './replies/newTime.js'
 import { inTaskTerms, termsOf } from './replies/taskTerms.js'

@@ -3,8 +3,7 @@ import { ROLE, roleOf } from './roles.js'
 
 const LIST_GAP = /^(?: ?[-/] ?|,? (?:or|and|to|until|through|thru)(?: maybe)? (?:on |at |by )?(?:the )?)$/
 const OPENS_A_TOPIC = /\b(?:about|re|because|if|whether|that|to (?:the|my|our))\b/
-const CORRECTION_GAP =
-  /^\W+(?:(?:no|wait|sorry|actually|i mean|make (?:it|that)|rather|or|scratch that)\W+)+(?:on |at |by )?$/
+const CORRECTION_GAP = /^\W+(?:(?:no|wait|sorry|actually|i mean|make \w+|scratch that)\W+)+(?:on |at |by )?$/
 const gapBetween = (a, b) => a.text.slice(Math.min(a.end, b.end), Math.max(a.start, b.start))
 
 const isCorrectedBy = (main, other) =>
@@ -22,23 +21,23 @@ function completes(main, other) {
   // "Call Jo at 3 about the party on Friday" is due at 3 today.
   const isTopic = day.start > time.start && day.role <= ROLE.topic && !namesADay(time.said)
   if (isTopic) return !(day.hasOwnVerb && OPENS_A_TOPIC.test(gap))
-  if (other.role === ROLE.label && !namesADay(other.said))
-    return main.role <= ROLE.plain && !OPENS_A_TOPIC.test(gap)
-  const bothNameDays = namesADay(main.said) && namesADay(other.said)
+  const isLabelledTime = other.role === ROLE.label && !namesADay(other.said)
+  if (isLabelledTime) return main.role <= ROLE.plain && !OPENS_A_TOPIC.test(gap)
   // "Ring them tomorrow to move it to 4" is not due at 4.
-  if (!bothNameDays)
-    return !(other.hasOwnVerb && other.role === ROLE.topic && /\b(?:for|to) $/.test(other.before))
+  const isAskedFor = other.hasOwnVerb && other.role === ROLE.topic && /\b(?:for|to) $/.test(other.before)
+  if (!namesADay(main.said) || !namesADay(other.said)) return !isAskedFor
   if (gap.includes(' and ') || (other.hasOwnVerb && other.role < ROLE.plain)) return false
   const parts = { ...main.said, ...other.said }
   return Boolean(parts.period) && ('weekday' in parts || 'day' in parts)
 }
 
-const defined = parts => Object.fromEntries(Object.entries(parts).filter(([, part]) => part !== undefined))
+const TIME_PARTS = ['hour', 'minute', 'meridiem', 'partOfDay']
 
-function uncorrected({ hour, minute, meridiem, partOfDay, ...day }, correction) {
-  if (correction.shift || (namesADay(correction) && namesATime(correction))) return {}
-  if (namesATime(correction)) return day.shift?.minutes ? {} : day
-  return defined({ hour, minute, meridiem, partOfDay })
+/** What a phrase takes from another: its time if it has none, and the other parts that it `shares`. */
+function borrowed(said, other, shares) {
+  const takes = part => (TIME_PARTS.includes(part) ? !namesATime(said) : shares(part))
+  const parts = Object.entries(other).filter(([part]) => takes(part))
+  return { ...(!said.shift && !other.shift?.minutes && Object.fromEntries(parts)), ...said }
 }
 
 /** "Before Friday" is Thursday, "after the weekend" is Monday, and "by Friday" on a Friday is today. */
@@ -69,24 +68,14 @@ export function chooseDue(found, now) {
       said = { ...other.said, ...said }
       used.push(other)
     } else if (isCorrectedBy(main, other)) {
-      // A correction replaces only what it names: "Friday at 3, no wait, Monday" is Monday at 3.
-      said = { ...uncorrected(other.said, said), ...said }
+      // "Friday at 3, no wait, Monday" is Monday at 3.
+      said = borrowed(said, other.said, () => !namesADay(main.said))
       used.push({ ...other, end: main.start })
     } else if (isListedAfter(main, other)) {
-      // Of "8am and 8pm" either may come first.
-      if (
-        !namesADay(other.said) &&
-        gapBetween(main, other).includes('and') &&
-        !main.before.endsWith('between ')
-      )
-        hasRival = true
-      // A range or a choice is due at its start.
-      // "Thursday or Friday next week at 3" shares its week and its time.
-      const { period, hour, minute, meridiem, partOfDay } = other.said
-      said = {
-        ...defined({ period, ...(!namesATime(said) && { hour, minute, meridiem, partOfDay }) }),
-        ...said,
-      }
+      // A range or a choice is due at its start, but of "8am and 8pm" either may come first.
+      const isSecondTime = !namesADay(other.said) && gapBetween(main, other).includes('and')
+      hasRival ||= isSecondTime && !main.before.endsWith('between ')
+      said = borrowed(said, other.said, part => part === 'period')
       used.push({ ...other, start: main.end })
     } else if (other.role === main.role && (!fits || namesADay(other.said))) {
       hasRival = true

@@ -3,20 +3,18 @@ import { regex } from '../text/patterns.js'
 import { LINKING_WORD, MONTH, TASK_VERB } from '../text/vocabulary.js'
 
 // What looks like a time or a date wherever it stands: "25:00", "on 13/13", "the week of the fair".
-const UNREAD = regex`\d:\d\d(?!\d)|\d ?[ap]m\b|\b(?:on|by|due) (?:the )?\d+(?:[-/.]\d|(?:st|nd|rd|th)\W*$)|\bweek (?:of|commencing|\d)
-  |\bw/c\b|\b(?:after next|next next)\b`
+const UNREAD = regex`\d:\d\d(?!\d)|\d ?[ap]m\b|\b(?:on|by|due) (?:the )?\d+(?:[-/.]\d|(?:st|nd|rd|th)\W*$)
+  |\bweek (?:of|commencing|\d)|\bw/c\b|\b(?:after next|next next)\b`
 
 // What may be the day, where only a time of day was read and today would be assumed: a number and
 // a word ("15 mars"), five words with no English among them, a feast that has no rule.
-const UNREAD_DAY = regex`\d[-/.]\d+\b(?! (?!at |by |from )[a-z])|\d(?:st|nd|rd|th)\b(?! [a-z]{3})|\b${MONTH}\.? \d|\d ${MONTH}\b|\b(?:on|by|next|this) (?:\S+ )?\w*day\b
-  |\b\d\d?\.? (?!at |by |to )[a-z]+,? $|^(?:(?!${LINKING_WORD} |${TASK_VERB} )[a-z]+ ){5,}$|\bnext\b|\b(?:day|night|week)s? (?:of|before|after|i|we)\b|\b(?:diwali|holi|eid|passover|hanukkah|ramadan|half term)\b`
+const UNREAD_DAY = regex`\d[-/.]\d+\b(?! (?!at |by |from )[a-z])|\d(?:st|nd|rd|th)\b(?! [a-z]{3})
+  |\b${MONTH}\.? \d|\d ${MONTH}\b|\b(?:on|by|next|this) (?:\S+ )?\w*day\b|\b\d\d?\.? (?!at |by |to )[a-z]+,? $
+  |^(?:(?!${LINKING_WORD} |${TASK_VERB} )[a-z]+ ){5,}$|\bnext\b|\b(?:day|night|week)s? (?:of|before|after|i
+  |we)\b|\b(?:diwali|holi|eid|passover|hanukkah|ramadan|half term)\b`
 
 const LOOSE_HOUR = /(?<!\b(?:for|of|to|buy|order|get|take|bring)) (?:[1-9]|1[0-2]) $/
-
-function unreadParts(text, mentions) {
-  const starts = [0, ...mentions.map(({ end }) => end)]
-  return starts.map((start, index) => text.slice(start, mentions[index]?.start))
-}
+const LOOSE_CLOCK = /^,? (?:1\d|2[0-3]|0?[6-9])[.]?(?:15|30|45)\b/
 
 /**
  * Whether a choice of `chooseDue` may be wrong, given the normalized text and all of its mentions.
@@ -24,13 +22,14 @@ function unreadParts(text, mentions) {
  */
 export function isInDoubt({ said, used, hasRival }, { text, mentions, asides = [] }) {
   if (hasRival || said.doubt) return true
-  const unread = unreadParts(text, mentions)
+  const starts = [0, ...mentions.map(({ end }) => end)]
+  const unread = starts.map((start, index) => text.slice(start, mentions[index]?.start))
   if (unread.some(part => UNREAD.test(part))) return true
   // In "gym 7 Friday" the number may be the hour or part of the task, and 9:00 would be a guess.
-  if (!namesATime(said)) return used.some(({ before }) => LOOSE_HOUR.test(before))
+  const hasLooseNumber = ({ before, after }) => LOOSE_HOUR.test(before) || LOOSE_CLOCK.test(after)
+  if (!namesATime(said)) return used.some(hasLooseNumber)
   if (namesADay(said) || said.shift) return false
   // "The recital is on Friday, leave at 2" is not today.
-  const mayBeTheDay = aside =>
-    namesADay(aside.said) && !(aside.said.fromToday <= 0) && aside.said.which !== 'last'
+  const mayBeTheDay = ({ said: day }) => namesADay(day) && !(day.fromToday <= 0) && day.which !== 'last'
   return said.needsADay || asides.some(mayBeTheDay) || unread.some(part => UNREAD_DAY.test(part))
 }

@@ -24,9 +24,9 @@ function wallTimes(said, days, { text, now, usualTime }) {
   }
   if (said.partOfDay) {
     // "In the morning", said at 10:00, is tomorrow's.
-    const isOver = day =>
-      !namesADay(said) && said.partOfDay.half === 'am' && day.set({ hour: said.partOfDay.at }) <= now
-    return days.filter(day => !isOver(day)).map(day => timeInPart(said.partOfDay, day, now))
+    const mustBeAhead = !namesADay(said) && said.partOfDay.half === 'am'
+    const open = days.filter(day => !mustBeAhead || day.set({ hour: said.partOfDay.at }) > now)
+    return open.map(day => timeInPart(said.partOfDay, day, now))
   }
   if (said.origin !== 'date' && said.shift?.minutes) return [shifted(now, said.shift)]
   // A weekday said on that day is a week on once its time has passed, unless it is "this Friday".
@@ -66,8 +66,11 @@ export function resolve(said, setting) {
   const isWholeDay = !namesATime(said) && !said.shift?.minutes
   for (const wall of wallTimes(said, days, there)) {
     const due = plusMinutes(toInstant(wall, zone), minutes)
-    if (due > instant && due.getUTCFullYear() <= there.now.year + 50)
-      return { instant: due, day: isWholeDay ? wall.toISODate() : undefined }
+    const isInRange = due > instant && wall.year <= there.now.year + 50
+    if (isInRange) return { instant: due, day: isWholeDay ? wall.toISODate() : undefined }
   }
   return null
 }
+
+/** A result of `resolve`, or null, as the `dueAt` and `dueDay` of an answer. */
+export const dueFields = due => ({ dueAt: due?.instant.toISOString() ?? null, dueDay: due?.day ?? null })

@@ -1,17 +1,15 @@
+import { DateTime } from 'luxon'
 import { namesADay } from '../phrases/join.js'
+import { phrases } from '../text/patterns.js'
 
 const NOON = 12 * 60
 const DAY = 24 * 60
 const SMALL_HOURS = 5 * 60
 
 const MORNING_HINT = /\b(?:wake|alarm|get up|breakfast|sunrise|morning|school run)\b/
-const EVENING_HINT =
-  /\b(?:dinner|supper|table for|restaurant|drinks|party|pub|movie|film|cinema|concert|gig|bed|sleep|evening|night|babysit)\b/
-
-function hintedHalf(text) {
-  if (MORNING_HINT.test(text)) return 'am'
-  return EVENING_HINT.test(text) ? 'pm' : undefined
-}
+const EVENING_HINT = phrases`dinner, supper, table for, restaurant, drinks, party, pub, movie, film, cinema,
+  concert, gig, bed, sleep, evening, night, babysit`
+const hintedHalf = text => (MORNING_HINT.test(text) ? 'am' : EVENING_HINT.test(text) ? 'pm' : undefined)
 
 /** In a reply, "at 7" is the evening for an evening commitment, and "at 6" the morning for an early one. */
 function halfNear(usualTime, early) {
@@ -31,15 +29,15 @@ export function candidateTimes(said, { text, now, usualTime }) {
   const early = stated % NOON
   const isExact = meridiem !== undefined || hour > 12 || hour === 0
 
-  const isLate = partOfDay?.at > 18
-  if (isLate && (isExact ? stated : early) < (partOfDay.half === 'night' || isExact ? SMALL_HOURS : 60)) {
-    return nightTimes(early, said)
-  }
+  const smallHoursEnd = partOfDay?.half === 'night' || isExact ? SMALL_HOURS : 60
+  if (partOfDay?.at > 18 && (isExact ? stated : early) < smallHoursEnd) return nightTimes(early, said)
   if (isExact) return [stated]
 
-  // "At 12:35" is not noon for someone who is going to bed, or who says it just after midnight.
-  const isStillUp = now.hour === 0 && now.minute < minute && !namesADay(said) && !text.includes('lunch')
-  if (hour === 12 && !partOfDay && (isStillUp || /\b(?:bed|sleep)\b/.test(text)))
+  // "At 12:35" is not noon for someone who is going to bed, nor "at 1:10" for one who is up at 00:30.
+  const wait = early - (now.hour * 60 + now.minute)
+  const isStillUp = now.hour < 3 && wait > 0 && wait <= 120 && !namesADay(said) && !text.includes('lunch')
+  const isBedtime = hour === 12 && /\b(?:bed|sleep)\b/.test(text)
+  if (!partOfDay && (isStillUp || isBedtime))
     return nightTimes(early, namesADay(said) ? said : { fromToday: 0 })
   const half = partOfDay?.half ?? (hour === 12 ? 'pm' : (hintedHalf(text) ?? halfNear(usualTime, early)))
   if (half === 'am' || (partOfDay?.at === 12 && hour === 11)) return [early]
@@ -53,6 +51,5 @@ export function timeInPart({ at, until }, day, now) {
   const usual = day.plus({ minutes: at * 60 })
   if (usual > now) return usual
   const lastMinute = day.plus({ minutes: until * 60 - 1 })
-  const inAnHour = now.plus({ hours: 1 }).startOf('minute')
-  return inAnHour < lastMinute ? inAnHour : lastMinute
+  return DateTime.min(now.plus({ hours: 1 }).startOf('minute'), lastMinute)
 }

@@ -6,8 +6,8 @@ const ENVELOPE = [
   // Mail headers and quoted lines.
   /^ ?(?:(?:From|To|Cc|Sent|Date|Subject): |> ).*\n|\n >.*/gm,
   // The signature, and the earlier mail under it.
-  caseless`\n (?:(?:(?:best|kind|warm|many|thanks (?:&|and)) )?(?:regards|wishes|best|thanks|cheers|sincerely)[,!]?\n
-    |on .{6,80} wrote:|--|sent from my |get outlook for )[^]*`,
+  caseless`\n (?:(?:(?:best|kind|warm|many|thanks (?:&|and)) )?(?:regards|wishes|best|thanks|cheers
+    |sincerely)[,!]?\n|on .{6,80} wrote:|--|sent from my |get outlook for )[^]*`,
   // Quotes around the whole.
   /^"(?=[^"]*"$)|(?<=^"[^"]*)"$/g,
 ]

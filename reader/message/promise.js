@@ -7,6 +7,7 @@ const FUTURE =
 // "It is due Friday" and "when I get in tonight" are about the task, though they are clauses of their own.
 const LENDS_ITS_DATE =
   /\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them|this))\b(?<!was due)|^(?:when|once|after|before|on|at|by|put it|make it|if not)\b/i
+const ATTENDS = /\b(?:schedule|attend|join|add|go to|calendar)\b/i
 
 const isDated = ({ mentions }) => mentions.length > 0
 
@@ -15,12 +16,8 @@ function describe(text, clause, mentions) {
   const spans = own.map(({ span }) => ({ start: span.start - clause.start, end: span.end - clause.start }))
   const words = text.slice(clause.start, clause.end)
   const isGreeting = /^(?:good )?(?:morning|afternoon|evening)(?: \w+)?$/i.test(words) && clause.start === 0
-  return {
-    ...clause,
-    words,
-    mentions: own,
-    kind: isGreeting ? 'pleasantry' : kindOf(withoutDue(words, spans)),
-  }
+  const kind = isGreeting ? 'pleasantry' : kindOf(withoutDue(words, spans))
+  return { ...clause, words, mentions: own, kind }
 }
 
 function mainClause(clauses) {
@@ -31,7 +28,7 @@ function mainClause(clauses) {
   const [promises, orders] = [ofKind('promise'), ofKind('order')]
   const holdsADate = clause => withContinuations(clause, clauses).some(isDated)
   const forecast = clauses.find(
-    clause => clause.kind !== 'pleasantry' && isDated(clause) && FUTURE.test(clause.words),
+    each => each.kind !== 'pleasantry' && isDated(each) && FUTURE.test(each.words),
   )
   return promises.find(holdsADate) ?? orders.find(isDated) ?? promises[0] ?? orders[0] ?? forecast
 }
@@ -43,11 +40,9 @@ function withContinuations(main, clauses) {
   let last = first
   while (continues(clauses[first - 1], ['empty'])) first--
   // Its date closes a promise; before that, a comma may only be part of a list.
-  const kinds = () =>
-    clauses[last].mentions.some(({ span }) => span.end >= clauses[last].end - 1)
-      ? ['empty']
-      : ['empty', 'phrase', 'order']
-  while (continues(clauses[last + 1], kinds())) last++
+  const isClosed = ({ mentions, end }) => mentions.some(({ span }) => span.end >= end - 1)
+  while (continues(clauses[last + 1], isClosed(clauses[last]) ? ['empty'] : ['empty', 'phrase', 'order']))
+    last++
   return clauses.slice(first, last + 1)
 }
 
@@ -64,13 +59,11 @@ function dueClauses(main, clauses, kept) {
     const [from, to] = [clause, main].map(each => clauses.indexOf(each)).sort((a, b) => a - b)
     return kept.includes(clause) || clauses.slice(from + 1, to).every(({ kind }) => kind === 'empty')
   }
-  const lends = clause =>
-    clause.kind === 'empty' ||
-    (main.mentions.length === 0 &&
-      (LENDS_ITS_DATE.test(clause.words) ||
-        (/\w then\b/.test(main.words) && clause.start < main.start) ||
-        (clause.kind !== 'statement' && kept.includes(clause))))
-  return clauses.filter(clause => clause === main || (lends(clause) && isNear(clause)))
+  const isMeantByThen = clause => /\w then\b/.test(main.words) && clause.start < main.start
+  const isPartOfIt = clause => clause.kind !== 'statement' && kept.includes(clause)
+  const lends = clause => LENDS_ITS_DATE.test(clause.words) || isMeantByThen(clause) || isPartOfIt(clause)
+  const counts = clause => clause.kind === 'empty' || (!isDated(main) && lends(clause))
+  return clauses.filter(clause => clause === main || (counts(clause) && isNear(clause)))
 }
 
 /**
@@ -78,7 +71,7 @@ function dueClauses(main, clauses, kept) {
  *
  *   kept       the clauses that make the title
  *   dated      those that may give the due time, each with its `mentions`
- *   asides     the other clauses, less pleasantries
+ *   asides     the mentions in other clauses, less pleasantries
  *   hasOwnVerb whether there is something to do ("print the slides"), and not only something that happens
  */
 export function findPromise(text, mentions) {
@@ -87,9 +80,7 @@ export function findPromise(text, mentions) {
   const main = mainClause(clauses)
   const kept = titleClauses(main, clauses)
   const dated = dueClauses(main, clauses, kept)
-  const asides = clauses.filter(clause => !dated.includes(clause) && clause.kind !== 'pleasantry')
-  const hasOwnVerb =
-    ['promise', 'order'].includes(main?.kind) &&
-    !/\b(?:schedule|attend|join|add|go to|calendar)\b/i.test(main.words)
-  return { kept, dated, asides, hasOwnVerb }
+  const others = clauses.filter(clause => !dated.includes(clause) && clause.kind !== 'pleasantry')
+  const hasOwnVerb = ['promise', 'order'].includes(main?.kind) && !ATTENDS.test(main.words)
+  return { kept, dated, asides: others.flatMap(clause => clause.mentions), hasOwnVerb }
 }

@@ -14,14 +14,16 @@ const AFTER_A_DATE = regex`^ (?:from|after)\b`
 const BRITISH_WEEK = regex`^ (?:on |this |next )?${DAY_WORD}\b`
 // "Laundry 40m" is a timer, and "yoga 40m" is not.
 const TIMER_NOTE = /^(?:[a-z]+:? ){1,3}$/
-const TAKES_THAT_LONG = phrases`for, of, an?, run, walk, jog, swim, yoga, gym, read, study, practi[cs]e, meditat\w+, stretch, workout, exercise, piano, cardio, buy, order, get, book, block, meeting`
+const TAKES_THAT_LONG = phrases`for, of, an?, run, walk, jog, swim, yoga, gym, read, study, practi[cs]e,
+  meditat\w+, stretch, workout, exercise, piano, cardio, buy, order, get, book, block, meeting`
 
 const MOVES_DUE = regex`\b(?:(?!snooze)${MOVE_VERB}|back|add|forward|out)\b(?: \w+){0,3} $`
 const MOVES_EARLIER = /\b(?:earlier|sooner|bring\b.*\bforward)\b/
-const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|leave it|needs?|snooze(?: it)?(?: for)?|wait|be
-  |take|for)\b ?)${ROUGHLY}(?:another |an extra )?$`
+const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|leave it|needs?|snooze(?: it)?(?: for)?
+  |wait|be|take|for)\b ?)${ROUGHLY}(?:another |an extra )?$`
 // "Back in 10", "give me 5".
-const BARE_MINUTES = regex`\b(?<!\b(?:hand|turn|put|fill|send) )(in|another|give me|gimme|snooze(?: for)?) (\d?[05])(?=\W*$|,| please)`
+const BARE_MINUTES = regex`\b(?<!\b(?:hand|turn|put|fill|send) )(in|another|give me|gimme
+  |snooze(?: for)?) (\d?[05])(?=\W*$|,| please)`
 
 const fromNow = shift => ({ shift, origin: 'now' })
 

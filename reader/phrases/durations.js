@@ -23,9 +23,9 @@ const WORDED_AMOUNTS = [
   [/^a/, 1],
 ]
 
-const AMOUNT =
-  anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?half[ -](?:an? )?, [13]/[24] (?:an )?,
-  (?:a )?couple (?:of )?, (?:a )?few , an? , another , \d{1,4}(?:\.\d+)?(?:(?:-| to | or )\d\d?)?(?: and a half)? ?`)
+const AMOUNT = anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?half[ -](?:an? )?,
+  [13]/[24] (?:an )?, (?:a )?couple (?:of )?, (?:a )?few , an? , another ,
+  \d{1,4}(?:\.\d+)?(?:(?:-| to | or )\d\d?)?(?: and a half)? ?`)
 const UNIT = `(?:${[...UNITS.keys()].join('|')})`
 const TERM = String.raw`(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])( and a half|[0-5]\d\b| [0-5]\d$)?`
 const EACH_TERM = new RegExp(TERM, 'g')

@@ -7,7 +7,8 @@ const AFTER_A_DETERMINER = regex`\b${DETERMINER} $`
 
 // "Mondays" has been spelled "monday's", since most who type it mean that.
 const A_WEEKDAY = `${WEEKDAY}(?:'s)?`
-const WEEKDAY_LIST = regex`\b(?:(?:every|each) (?:other |2th |2nd )?)?${A_WEEKDAY}(?:(?:,? (?:and|&) |, | ?/ ?| )${A_WEEKDAY})*`
+const WEEKDAY_LIST = regex`\b(?:(?:every|each) (?:other |2th |2nd )?)?${A_WEEKDAY}(?:(?:,? (?:and|&) |, | ?/ ?
+  | )${A_WEEKDAY})*`
 
 function weekdayList([words], { after }) {
   const weekdays = WEEKDAYS.flatMap((name, day) => (words.includes(name) ? [day] : []))
@@ -29,9 +30,10 @@ function interval([words], { before, after }) {
 export const repeatParsers = [
   parser(WEEKDAY_LIST, weekdayList),
   parser(
-    regex`\b(?:(?:every|each|(?:once|twice|\d times|\dx) (?:a|per)) ?(?:other |single |\d+ )?(?:week ?day|work(?:ing)? ?day|weekend|hour|day|week
-      |fortnight|month|quarter|year)s?|(?:every|each)(?= (?:morning|afternoon|evening|night))|weekdays|weekends
-      |monday ?(?:-|to) ?friday(?=,? (?:at )?\d\d?:)|(?:hour|dai|night|(?:bi)?week|fortnight|month|quarter|year|annual)ly)\b`,
+    regex`\b(?:(?:every|each|(?:once|twice|\d times|\dx) (?:a|per)) ?(?:other |single |\d+ )?(?:week ?day
+      |work(?:ing)? ?day|weekend|hour|day|week|fortnight|month|quarter|year)s?|(?:every|each)(?= (?:morning
+      |afternoon|evening|night))|weekdays|weekends|monday ?(?:-|to) ?friday(?=,? (?:at )?\d\d?:)|(?:hour|dai
+      |night|(?:bi)?week|fortnight|month|quarter|year|annual)ly)\b`,
     interval,
   ),
 ]

@@ -5,8 +5,8 @@ import { plainWording } from './wording.js'
 
 const UNSURE = phrases`not (?:sure|certain|remember|recall|know)(?! (?:to )?when), no (?:idea|clue)(?! when),
   unsure, yes and no, depends, either\b.*\bor, think so, who knows, hard to say, let me (?:check|think|see)`
-const GUESS = phrases`maybe, perhaps, probably, possibly, might, (?<!did not )think, guess, believe, pretty sure,
-  apparently, suppose`
+const GUESS = phrases`maybe, perhaps, probably, possibly, might, (?<!did not )think, guess, believe,
+  pretty sure, apparently, suppose`
 const QUESTION = phrases`^(?:what|how)(?! about| a ), ^(?:why|who|where|when(?! i )|which|whats),
   ^(?:is|was|are|has|does|did) (?:it|this|that|there|she|he|they), ^(?:did|have|do|should|am) (?:i|we|you)`
 const PROPOSAL = /\b(?:ok|okay|fine|alright|possible|work)\W*$/
@@ -19,14 +19,15 @@ const STARTS_WITH_NO =
   /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?!i\b|not|sorry|but|still|was|it|have|did)\w)/
 const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
 // A step and then "but" is a step that fell short, whatever follows: "went round but they had left".
-const STEP_AND_BUT = regex`^(?!.*\b(?:took|hard|tough|easy|late|forgot|think)\b.*\bbut\b).*\b${PAST_VERB}\b.*\bbut\b`
-const MY_PLAN = phrases`(?<!she |he |they |it )will, going, rest, instead, (?:remind|ask) me, try, do it, finish,
-  let's, make it, how about, can (?:we|i), (?<!covered |valid |good |not )until, expect, hop(?:ing|efully), again,
-  (?:wants|needs|leave|give|put) it, give me, should be, (?<=\w me) in`
-const FILLER = regex`^(?:${LINKING_WORD}|${DAY_WORD}|yes|do|make|say|be|get|go|check|same|time|better|best|fine|how
-  |what|can|could|me|us|more|another|gimme|perhaps|aim|just|like|sounds?|suits?|um+|hmm|ugh|oops|actually|rather
-  |am|s|m|d|free|back|later|earlier|ready|due|deadline|new|date|possible|realistic|likely|looks|safer|easier
-  |earliest|job|agreed|reckon|good(?! until)|\w+ing)$`
+const STEP_AND_BUT = regex`^(?!.*\b(?:took|hard|tough|easy|late|forgot
+  |think)\b.*\bbut\b).*\b${PAST_VERB}\b.*\bbut\b`
+const MY_PLAN = phrases`(?<!she |he |they |it )will, going, rest, instead, (?:remind|ask) me, try, do it,
+  finish, let's, make it, how about, can (?:we|i), (?<!covered |valid |good |not )until, expect,
+  hop(?:ing|efully), again, (?:wants|needs|leave|give|put) it, give me, should be, (?<=\w me) in`
+const FILLER = regex`^(?:${LINKING_WORD}|${DAY_WORD}|yes|do|make|say|be|get|go|check|same|time|better|best
+  |fine|how|what|can|could|me|us|more|another|gimme|perhaps|aim|just|like|sounds?|suits?|um+|hmm|ugh|oops
+  |actually|rather|am|s|m|d|free|back|later|earlier|ready|due|deadline|new|date|possible|realistic|likely
+  |looks|safer|easier|earliest|job|agreed|reckon|good(?! until)|\w+ing)$`
 
 function withNewTime(found, wording, rest, terms) {
   const has = signal => found.includes(signal)

@@ -9,13 +9,14 @@ import { phrases } from '../text/patterns.js'
 import { MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
 import { CLAUSE_BREAK, plainWording } from './wording.js'
 
-const LOOKS_AHEAD = phrases`will(?! not), should be, expect, (?:done|finished|sorted|sent|paid) by, extension, rest,
-  (?<!was )going to, (?:swapped|switched) (?:it )?to, agreed, not before, leave it, remind, try, ask me,
+const LOOKS_AHEAD = phrases`will(?! not), should be, expect, (?:done|finished|sorted|sent|paid) by, extension,
+  rest, (?<!was )going to, (?:swapped|switched) (?:it )?to, agreed, not before, leave it, remind, try, ask me,
   (?:${MOVE_VERB}|rebooked)(?: \w+){0,3} (?:to|by|for|until), (?:not|wait)(?: \w+){0,3} until`
 const LOOKS_BACK = phrases`was, were, meant, supposed, forgot, been, already, said, done, next 1,
   (?<!'ve |have )(?!${MOVE_VERB})${PAST_VERB}`
-const IS_IMPOSSIBLE = phrases`not, no (?:time|good|way|chance), busy, away, swamped, sick, ill, closed, shut, packed, bad,
-  is out, on (?:leave|vacation|holiday), (?:is|'s|'m|am|day) off, travell?ing, too (?:soon|early|late)`
+const IS_IMPOSSIBLE = phrases`not, no (?:time|good|way|chance), busy, away, swamped, sick, ill, closed, shut,
+  packed, bad, is out, on (?:leave|vacation|holiday), (?:is|'s|'m|am|day) off, travell?ing,
+  too (?:soon|early|late)`
 const OPENING_NO = /^(?:no|not yet|not done|not now)\b/
 const ABOUT_ANOTHER_TIME = /\b(?:if|as|when|once|after)\b.*|\bnot (?:\w+day|tomorrow|.*\d)\b/
 

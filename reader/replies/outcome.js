@@ -6,27 +6,28 @@ const HANDS_IT_OVER =
   wordSet(`sent paid submitted delivered shipped posted mailed filed fixed returned renewed
   uploaded merged published deployed transferred handed`)
 
-const IDIOM = phrases`dealt with, (?:taken|took) care of, all set, (?:tick|check|cross)(?:ed)?(?: it| that)? off,
-  wrapped(?: it| that)? up, hit send, got a?round to it, (?:nailed|smashed) it, out of the way,
-  mark (?:it |this )?(?:as )?(?:done|complete), went (?:out|through|(?:down )?(?:\w+ )?(?:well|great|fine)),
-  in (?:the (?:post|mail)|(?:her|his|their) inbox), (?:is|are|'s) (?:now )?live, just (?:hung up|got off the phone),
+const IDIOM = phrases`dealt with, (?:taken|took) care of, all set,
+  (?:tick|check|cross)(?:ed)?(?: it| that)? off, wrapped(?: it| that)? up, hit send, got a?round to it,
+  (?:nailed|smashed) it, out of the way, mark (?:it |this )?(?:as )?(?:done|complete),
+  went (?:out|through|(?:down )?(?:\w+ )?(?:well|great|fine)),
+  in (?:the (?:post|mail)|(?:her|his|their) inbox), (?:is|are|'s) (?:now )?live,
+  just (?:hung up|got off the phone),
   (?:she|he|they)(?: has| have|'s|'ve)? (?:got|has|have|received) (?:it|them)`
 
 // What may stand between the start of a clause and a verb that reports the user's own deed.
-const LIGHT =
-  wordSet(`i i've ive we we've we're it it's its that that's tis they're all both every everything is are was
-  were has have had been got get just already finally now yes and then also fully successfully actually oh ok
-  okay well the my our a this these them thing task job no problem worries sir lol haha totally definitely sure`)
+const LIGHT = wordSet(`i i've ive we we've we're it it's its that that's tis they're all both every everything
+  is are was were has have had been got get just already finally now yes and then also fully successfully
+  actually oh ok okay well the my our a this these them thing task job no problem worries sir lol haha totally
+  definitely sure`)
 
-const AN_OBJECT_OR_NONE =
-  anyOf(String.raw`it, them, this, that, her, him, all, both, everything, and, in, on, at,
-  off, up, out, over, back, to, with, by, via, for, from, through, across, round, last, earlier, already, just,
-  now, ages, finally, thanks, lol, \d+(?::| min| minutes| hours| days), \w+day, \w+ly, an hour ago, so, mate, dear, too,
-  a (?:while|week|few|minute), as, before, sir`)
+const AN_OBJECT_OR_NONE = anyOf(String.raw`it, them, this, that, her, him, all, both, everything, and, in, on,
+  at, off, up, out, over, back, to, with, by, via, for, from, through, across, round, last, earlier, already,
+  just, now, ages, finally, thanks, lol, \d+(?::| min| minutes| hours| days), \w+day, \w+ly, an hour ago, so,
+  mate, dear, too, a (?:while|week|few|minute), as, before, sir`)
 const ABOUT_THE_TASK = regex`^(?:$|${AN_OBJECT_OR_NONE}\b)`
-const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|the|next|\w+day|\d)|away|everything else|(?:(?:her|him|them|up|off|out|in) )?
-  (?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last|rest|post|hour|day|week
-  |while|few))`
+const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|the|next|\w+day|\d)|away|everything else|(?:(?:her|him
+  |them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last|rest
+  |post|hour|day|week|while|few))`
 const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| \w+ ago)|his|everything else)\b/
 
 function isOwnDeed(words, index, terms) {

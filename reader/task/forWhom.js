@@ -1,16 +1,14 @@
 import { caseless } from '../text/patterns.js'
 import { shield } from '../text/shields.js'
 import { couldBeAName, isKnownName, personAt, PROOF, splitIntoWords } from './names.js'
-import { FIRST_NAMES, ROLES } from './people.js'
-import { isPlaceOrProduct } from './places.js'
+import { FIRST_NAMES, isPlaceOrProduct, ROLES } from './people.js'
 import { POSITIONS } from './positions.js'
 
 const MAX_LENGTH = 80
 
 function inAPosition(words) {
   const lower = words.map(word => word.lower)
-  const upTo = (index, count) =>
-    index === 0 ? '' : `${lower.slice(Math.max(0, index - count), index).join(' ')} `
+  const upTo = (index, count) => [...lower.slice(Math.max(0, index - count), index), ''].join(' ')
   const cues = words.map((word, index) => upTo(index, 2))
   for (const { cue, proof: proofAt, isContacted } of POSITIONS) {
     for (let index = 0; index < words.length; index++) {
@@ -31,19 +29,18 @@ const asAnOwner = words =>
     return word.owns && isAName && !/^(?:at|the|my|from)$/.test(words[index - 1]?.lower)
   })?.typed
 
-const GREETING = caseless`(?:^|[.!?] )(?:hi|hiya|hello|hey|dear|happy \w+|(?:good )?(?:morning|afternoon|evening)|(?:\w+ ){0,2}thanks|thank you|cheers|sorry
-  |sure|ok(?:ay)?|yes|no (?:worries|problem)),? `
+const GREETING = caseless`(?:^|[.!?] )(?:hi|hiya|hello|hey|dear|happy \w+|(?:good )?(?:morning|afternoon
+  |evening)|(?:\w+ ){0,2}thanks|thank you|cheers|sorry|sure|ok(?:ay)?|yes|no (?:worries|problem)),? `
 
 /** The one whom a pasted message greets. */
 function asGreeted(message) {
   const greeting = GREETING.exec(message)
-  const words = greeting
-    ? splitIntoWords(`to ${message.slice(greeting.index + greeting[0].length, greeting.index + 70)}`)
-    : []
-  const isAddressed = words[1]?.ends || words[2]?.ends || (words[1] && isKnownName(words[1]))
-  return isAddressed && !/^(?:team|mate|sir|guys|folks)$/.test(words[1].lower)
-    ? personAt(words, 1, { proof: PROOF.capital })
-    : undefined
+  if (!greeting) return undefined
+  const words = splitIntoWords(`to ${message.slice(greeting.index + greeting[0].length).slice(0, 70)}`)
+  const [, first, second] = words
+  const isAddressed = first && (first.ends || second?.ends || isKnownName(first))
+  if (!isAddressed || /^(?:team|mate|sir|guys|folks)$/.test(first.lower)) return undefined
+  return personAt(words, 1, { proof: PROOF.capital })
 }
 
 /** The other party of a task, as the user wrote it, or null. `message` is the whole text that held the task. */

@@ -21,18 +21,17 @@ const BARE = '(?:will|can|ill|let me(?! know| forget))'
 const BARE_LEAD = caseless`^${BARE} ${ADVERB}(?=([a-z-]+)( (?:the|it|them|my|your?)\b)?)`
 
 /** Tests the words before a task: they end by stating an intention. */
-export const INTENTION = caseless`\b(?:${INTENDS}|${BARE}|to) (?:(?:please|just|also|definitely|probably|really|actually) )*$`
+export const INTENTION = caseless`\b(?:${INTENDS}|${BARE}|to) (?:(?:please|just|also|definitely|probably
+  |really|actually) )*$`
 
-const LEADS_IN = caseless`^(?:(?:${INTENDS}|please|kindly|(?:remember|remind me|be sure|make sure|(?:don['’]?t|do not
-  |mustn['’]t|not)(?: let me)? forget) to) )+`
+const LEADS_IN = caseless`^(?:(?:${INTENDS}|please|kindly|(?:remember|remind me|be sure|make sure|(?:don['’]?t
+  |do not|mustn['’]t|not)(?: let me)? forget) to) )+`
 
 /** "I'll call mum", "I told Noor I'd call mum" and "remind me to call mum" all give "call mum". */
 export function withoutIntention(words) {
   const task = words.replace(LEADS_IN, '')
   const [lead, next = '', object] = BARE_LEAD.exec(task.toLowerCase()) ?? []
-  const isVerb =
-    isTaskVerb(next) ||
-    NOUNS_TOO.has(next) ||
-    (object && !/^(?:is|has|at|on|in|of|to|and|with|needs|wants)$/.test(next))
+  const takesAnObject = object && !/^(?:is|has|at|on|in|of|to|and|with|needs|wants)$/.test(next)
+  const isVerb = isTaskVerb(next) || NOUNS_TOO.has(next) || takesAnObject
   return isVerb ? withoutIntention(task.slice(lead.length)) : task
 }

@@ -1,11 +1,20 @@
 import { regex, wordSet } from '../text/patterns.js'
 import { LINKING_WORD } from '../text/vocabulary.js'
-import { BUSINESSES, FIRST_NAMES, HONORIFICS, NOT_NAMES, ROLES, WORDS_TOO } from './people.js'
-import { isPlaceOrProduct } from './places.js'
+import {
+  BUSINESSES,
+  FIRST_NAMES,
+  HONORIFICS,
+  isPlaceOrProduct,
+  NOT_NAMES,
+  ROLES,
+  WORDS_TOO,
+} from './people.js'
 import { isTaskVerb, NOUNS_TOO } from './verbs.js'
 
 const DETERMINERS = wordSet('the my our a an his her their')
 const IS_LINKING = regex`^${LINKING_WORD}$`
+const ORDINARY_ENDING = /\w{3}(?:ing|tion|ment|ance|ness|ed|ly|age|ure|ity|[tpkgmx]s|xx)$/
+const A_GROUP = /^(?:team|council|client|customer|staff|board|company|bank|family)$/
 const WORD = /([$£€]?[\p{L}\d](?:[\p{L}\p{M}\d'&/_-]|\.(?=\w))*)(\.?)([,;:!?\n)"]?)/gu
 
 /** How much a place in the sentence says that a word there is a name. */
@@ -20,13 +29,9 @@ export function splitIntoWords(text) {
     const lower = word.toLowerCase()
     const isAbbreviated = dot && HONORIFICS.has(lower)
     const owns = word !== raw
-    return {
-      typed: isAbbreviated ? word + dot : word,
-      lower,
-      owns,
-      ends: Boolean(owns || mark || (dot && !isAbbreviated)),
-      hasCapital: capitalsTell && index > 0 && /^\p{Lu}['\p{Ll}]/u.test(word),
-    }
+    const ends = Boolean(owns || mark || (dot && !isAbbreviated))
+    const hasCapital = capitalsTell && index > 0 && /^\p{Lu}['\p{Ll}]/u.test(word)
+    return { typed: isAbbreviated ? word + dot : word, lower, owns, ends, hasCapital }
   })
 }
 
@@ -36,11 +41,8 @@ export const isKnownName = ({ lower, hasCapital }) =>
 export function couldBeAName(word) {
   if (!word) return false
   const { lower, hasCapital } = word
-  const isOrdinary =
-    NOT_NAMES.has(lower) ||
-    isTaskVerb(lower) ||
-    NOUNS_TOO.has(lower) ||
-    (!hasCapital && /\w{3}(?:ing|tion|ment|ance|ness|ed|ly|age|ure|ity|[tpkgmx]s|xx)$/.test(lower))
+  const isListed = NOT_NAMES.has(lower) || IS_LINKING.test(lower) || isTaskVerb(lower) || NOUNS_TOO.has(lower)
+  const isOrdinary = isListed || (!hasCapital && ORDINARY_ENDING.test(lower))
   return isKnownName(word) || (/^\p{L}[\p{L}\p{M}'-]+$/u.test(lower) && !isOrdinary)
 }
 
@@ -57,10 +59,7 @@ function roleAt(words, index, isContacted) {
   if (second && (isKnownName(second) || (second.hasCapital && couldBeAName(second)))) return second.typed
   // "The team jerseys" and "the client database" are things.
   const describesAThing =
-    !isContacted &&
-    second &&
-    /^(?:team|council|client|customer|staff|board|company|bank|family)$/.test(first.lower) &&
-    !IS_LINKING.test(second.lower)
+    !isContacted && second && A_GROUP.test(first.lower) && !IS_LINKING.test(second.lower)
   return describesAThing ? undefined : first.typed
 }
 
@@ -78,16 +77,14 @@ function isName(word, next, proof) {
   const isNumbered = !word.ends && /^\d/.test(next?.lower)
   if (WORDS_TOO.has(word.lower)) return proof === PROOF.any || (word.hasCapital && !isNumbered)
   if (!couldBeAName(word) || isPlaceOrProduct(word.lower)) return false
-  if (proof === PROOF.capital) return word.hasCapital && !isNumbered
-  return proof === PROOF.any
+  return proof === PROOF.any || (proof === PROOF.capital && word.hasCapital && !isNumbered)
 }
 
 /** The person whose name starts at `index`, if there is one. */
 export function personAt(words, index, { proof, isContacted }) {
   const [first, second] = words.slice(index, index + 2)
-  if (DETERMINERS.has(first.lower)) {
-    return roleAt(words, index + 1, isContacted) ?? (isContacted ? tradeAt(words, index + 1) : undefined)
-  }
+  const trade = isContacted ? tradeAt(words, index + 1) : undefined
+  if (DETERMINERS.has(first.lower)) return roleAt(words, index + 1, isContacted) ?? trade
   const runsOn = !first.ends && couldBeAName(second)
   if (HONORIFICS.has(first.lower) && runsOn) return both(first, second)
   const role = roleAt(words, index, isContacted)

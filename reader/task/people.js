@@ -5,19 +5,19 @@ export const HONORIFICS =
   grandma grandpa coach pastor rev nurse`)
 
 /** People and parties named by what they are to the writer. */
-export const ROLES =
-  wordSet(`mum mom mommy mummy mam mama mother dad daddy papa father parents folks nan nana nanna gran granny
-  pops pop nonna oma opa grandma grandmother grandad granddad grandpa grandfather grandparents sister sis
-  brother bro son daughter kid kids twins children wife husband hubby partner girlfriend boyfriend gf bf fiance
-  fiancee aunt auntie aunty uncle cousin niece nephew family in-laws mother-in-law father-in-law sister-in-law
-  brother-in-law friend friends mate neighbour neighbours neighbor neighbors roommate flatmate housemate boss
-  manager supervisor colleague colleagues coworker co-worker team crew staff board committee client clients
-  customer customers supplier vendor contractor investor investors recruiter intern assistant editor publisher
-  designer developer director ceo cfo cto vp hr qa legal finance marketing sales accounts accounting payroll
-  support ops landlord landlady tenant tenants agent plumber electrician builder gardener cleaner mechanic
-  painter roofer babysitter sitter nanny doctor doc gp dentist vet physio therapist optician pharmacist lawyer
-  solicitor attorney accountant adviser advisor broker teacher tutor professor coach trainer students caterer
-  florist photographer cook maid driver nurse bank council insurer company`)
+export const ROLES = wordSet(`mum mom mommy mummy mam mama mother dad daddy papa father parents folks nan nana
+  nanna gran granny pops pop nonna oma opa grandma grandmother grandad granddad grandpa grandfather
+  grandparents sister sis brother bro son daughter kid kids twins children wife husband hubby partner
+  girlfriend boyfriend gf bf fiance fiancee aunt auntie aunty uncle cousin niece nephew family in-laws
+  mother-in-law father-in-law sister-in-law brother-in-law friend friends mate neighbour neighbours neighbor
+  neighbors roommate flatmate housemate boss manager supervisor colleague colleagues coworker co-worker team
+  crew staff board committee client clients customer customers supplier vendor contractor investor investors
+  recruiter intern assistant editor publisher designer developer director ceo cfo cto vp hr qa legal finance
+  marketing sales accounts accounting payroll support ops landlord landlady tenant tenants agent plumber
+  electrician builder gardener cleaner mechanic painter roofer babysitter sitter nanny doctor doc gp dentist
+  vet physio therapist optician pharmacist lawyer solicitor attorney accountant adviser advisor broker teacher
+  tutor professor coach trainer students caterer florist photographer cook maid driver nurse bank council
+  insurer company`)
 
 /** Parties only when they are contacted: "call the garage", but not "clean the garage". */
 export const BUSINESSES =
@@ -25,28 +25,27 @@ export const BUSINESSES =
   insurance nursery daycare venue shop store library agency`)
 
 /** Lets a name be found without its capital, where the sentence alone cannot tell "fetch ella" from "fetch milk". */
-export const FIRST_NAMES =
-  wordSet(`aaron abby adam ahmed aisha alan alex ali alice amanda amir amy ana andrew andy anna anne arjun ava
-  barbara bea ben beth bob brad brian carl carla carlos carol charlie chen chloe chris claire dan dana daniel
-  danny dave david debbie diana diego ed elena eli ella ellie emily emma eric erin ethan eva fatima finn fiona
-  frank fred gary gemma george greg hana hannah harry hassan helen henry hugo ian isla ivan jack jake james
-  jamie jane jason jeff jen jenny jess jessica jill jim jo joe john jon jorge jose josh juan julia julie kai
-  karen kat kate katie kelly ken kevin kim kyle lara laura lauren leah lee lena leo liam lily linda lisa liz
-  lou lucas lucy luis luke marco marcus maria mark mona marta martin mary matt max maya meg megan mei mia michael
-  michelle mike mo molly nadia nat neil nick nina noah nora olga oliver olivia omar oscar owen pam paul pedro
-  pete peter phil priya rachel rahul raj ravi rebecca richard rick rita robert rosa ruth ryan sam sara
-  sarah scott sean simon sofia sophie stan steph steve susan tara ted tess theo tim tina toby tom tony vera
-  vic wei yuki zach zara zoe abdul adrian aiden alison amber amelia andre angela anita ann annie anthony arthur
-  ashley barry becky betty billy bobby brenda bruno caleb callum cam cameron carmen caroline cathy charles
-  charlotte cindy clara colin connor craig daisy darren dean deepak denise derek dom donna doug dylan eddie
-  edward elizabeth ellen erica evan evie felix freya gabe gabriel gail gavin gina glen gordon grace graham gus
-  heather holly imran ines irene isaac isabel jacob jan janet jay jean jennifer jeremy jerry jesse jimmy joan
-  joanna joel johnny jonathan jordan joseph judy julian justin kathy keith kirsty kofi larry lars laurie leila
-  lewis lila logan lola louis louise lynn maggie mandy margaret marie mario mason matthew mel melissa miguel
-  mila mohammed nancy naomi natalie nathan neha nico nicole nikhil ollie pablo patrick paula pierre
-  polly rex robin roger ron rosie ross roy ruby sally samantha samir sandra sandy sanjay sasha seb
-  shane sharon sonia stacy stella stephanie steven stuart suzy tanya terry thomas todd tommy tracy trevor tyler
-  val vanessa vicky victor vikram vince walter wendy william yasmin yusuf`)
+export const FIRST_NAMES = wordSet(`aaron abby adam ahmed aisha alan alex ali alice amanda amir amy ana andrew
+  andy anna anne arjun ava barbara bea ben beth bob brad brian carl carla carlos carol charlie chen chloe
+  chris claire dan dana daniel danny dave david debbie diana diego ed elena eli ella ellie emily emma eric
+  erin ethan eva fatima finn fiona frank fred gary gemma george greg hana hannah harry hassan helen henry hugo
+  ian isla ivan jack jake james jamie jane jason jeff jen jenny jess jessica jill jim jo joe john jon jorge
+  jose josh juan julia julie kai karen kat kate katie kelly ken kevin kim kyle lara laura lauren leah lee lena
+  leo liam lily linda lisa liz lou lucas lucy luis luke marco marcus maria mark mona marta martin mary matt
+  max maya meg megan mei mia michael michelle mike mo molly nadia nat neil nick nina noah nora olga oliver
+  olivia omar oscar owen pam paul pedro pete peter phil priya rachel rahul raj ravi rebecca richard rick rita
+  robert rosa ruth ryan sam sara sarah scott sean simon sofia sophie stan steph steve susan tara ted tess theo
+  tim tina toby tom tony vera vic wei yuki zach zara zoe abdul adrian aiden alison amber amelia andre angela
+  anita ann annie anthony arthur ashley barry becky betty billy bobby brenda bruno caleb callum cam cameron
+  carmen caroline cathy charles charlotte cindy clara colin connor craig daisy darren dean deepak denise derek
+  dom donna doug dylan eddie edward elizabeth ellen erica evan evie felix freya gabe gabriel gail gavin gina
+  glen gordon grace graham gus heather holly imran ines irene isaac isabel jacob jan janet jay jean jennifer
+  jeremy jerry jesse jimmy joan joanna joel johnny jonathan jordan joseph judy julian justin kathy keith
+  kirsty kofi larry lars laurie leila lewis lila logan lola louis louise lynn maggie mandy margaret marie
+  mario mason matthew mel melissa miguel mila mohammed nancy naomi natalie nathan neha nico nicole nikhil
+  ollie pablo patrick paula pierre polly rex robin roger ron rosie ross roy ruby sally samantha samir sandra
+  sandy sanjay sasha seb shane sharon sonia stacy stella stephanie steven stuart suzy tanya terry thomas todd
+  tommy tracy trevor tyler val vanessa vicky victor vikram vince walter wendy william yasmin yusuf`)
 
 /** Names that are ordinary words too. They need a capital, or a place where only a person fits. */
 export const WORDS_TOO = wordSet(
@@ -54,21 +53,37 @@ export const WORDS_TOO = wordSet(
 )
 
 /** Words that stand where a name could, and are none. */
-export const NOT_NAMES =
-  wordSet(`a an the my our your his her their its this that these those some any all both each every i i'd
-  i'll me you him it it's us them we we'd he she they myself everyone everybody someone somebody anyone people
-  to for with w about re at on in by of from off out up down over back into and or but so if when once as
-  before after again now later soon asap not no is are was be please more new old next last first one two three
-  home work school bed lunch dinner breakfast brunch coffee drinks class church town sleep rent bills bill tax
-  taxes money cash card cards fees invoice invoices report reports notes minutes slides deck photos docs files
-  papers draft email emails message messages reply feedback quote contract form forms link details results
-  update updates reminder calendar meeting meetings appointment event party birthday wedding trip holiday
-  vacation practice review approval prod production staging main master server website site app project
-  deadline sick free good sure ready homework laundry dishes groceries shopping milk food water gas car dog
-  dogs cat cats taxi cab uber resume cv time let let's today tomorrow tonight yesterday week month year monday
-  tuesday wednesday thursday friday saturday sunday mon tue tues wed thu thurs fri sat sun morning night
-  christmas easter halloween valentine there what who how here standup demo launch exam test interview
-  conference audit release sprint retro gym yoga football kitchen garden house office bathroom business
-  insurance budget everything something anything sale fun real dessert tea date college uni print repair
-  service speed date bike fence car plants lawn bins oven boiler room desk laptop parcel package letter storage archive cloud
-  charity recycling dump tip airport station printer folder list group thread channel portal system everyone i'm i've we'll we're guys sir round around`)
+export const NOT_NAMES = wordSet(`its these those some any all both i'd i'll me him it's us them we'd myself
+  everyone everybody someone somebody anyone people of off out up down back into later soon asap are more new
+  old last first one two three home work school bed lunch dinner breakfast brunch coffee drinks class church
+  town sleep rent bills taxes money card cards fees invoices reports notes minutes slides deck photos docs
+  files papers emails messages feedback contract forms link details results updates reminder calendar meeting
+  meetings appointment event party birthday wedding trip holiday vacation approval prod production staging
+  main master server website site app project deadline sick free good sure ready homework laundry dishes
+  groceries shopping milk food gas car dog dogs cat cats taxi cab uber resume cv time let's today tomorrow
+  tonight yesterday week month year monday tuesday wednesday thursday friday saturday sunday mon tue tues wed
+  thu thurs fri sat sun morning night christmas easter halloween valentine there what who how here standup
+  exam conference sprint retro gym yoga football kitchen garden house office bathroom business insurance
+  budget everything something anything sale fun real dessert tea date college uni speed bike fence plants lawn
+  bins oven boiler room desk laptop parcel package letter storage cloud charity recycling dump airport station
+  printer folder group thread channel portal system i'm i've we'll we're guys sir round`)
+
+const PLACES_AND_PRODUCTS = wordSet(`london leeds york bristol liverpool glasgow edinburgh cardiff belfast
+  dublin cork galway oxford cambridge newcastle bath reading paris lyon berlin munich vienna zurich geneva
+  rome milan madrid barcelona lisbon porto amsterdam brussels prague warsaw oslo stockholm copenhagen athens
+  istanbul dubai cairo lagos nairobi accra cape durban delhi mumbai chennai pune kolkata bangalore bengaluru
+  kochi goa noida singapore bangkok manila tokyo seoul beijing shanghai hong bali sydney melbourne perth
+  brisbane adelaide canberra hobart toronto vancouver montreal ottawa calgary chicago denver seattle dallas
+  austin atlanta miami phoenix vegas san los la nyc dc texas florida california ohio canada mexico brazil
+  spain france italy germany portugal greece wales boston houston india china japan kenya australia europe uk
+  us usa english spanish french german italian hindi mandarin thai indian chinese heathrow gatwick excel word
+  powerpoint outlook teams slack zoom jira trello notion figma github gitlab git docker kubernetes python java
+  rust react node postgres linux ubuntu windows android chrome google drive dropbox icloud gmail salesforce
+  xero quickbooks canva photoshop netflix spotify youtube instagram facebook linkedin ebay amazon paypal venmo
+  zelle ikea costco tesco aldi lidl walmart target bunnings goodwill diwali eid ramadan thanksgiving`)
+
+const LIKE_A_PLACE =
+  /\w{2}(?:bury|burgh?|borough|chester|mouth|ville|field|ford|[gnt]ham|[gph]ton|abad|rdam|pur|land|shire|port)$/
+
+/** Whether a lower-case word is a well-known place, language or product, or ends like the name of a town. */
+export const isPlaceOrProduct = word => PLACES_AND_PRODUCTS.has(word) || LIKE_A_PLACE.test(word)

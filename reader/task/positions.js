@@ -1,36 +1,42 @@
 import { anyOf, regex } from '../text/patterns.js'
 import { PROOF } from './names.js'
 
-const CONTACT =
-  anyOf(`(?:call|ring|text|pay)(?: back)?(?<!pay), phone, txt, e-?mail, message, msg, dm, ping, whatsapp, facetime, slack,
-  contact, tell, ask, thank, remind, chase(?: up)?, nudge, invite, congratulate, wish, meet, brief, owe, venmo, repay,
-  notify, inform, warn, (?:reply|respond|revert|back|talk|speak|write|apologi[sz]e|out|report) to,
-  (?:up|in|base|meet|meeting|chat|call|speak|talk) with`)
+const CONTACT = anyOf(
+  `(?:call|ring|text)(?: back)?, pay back, phone, txt, e-?mail, message, msg, dm, ping, whatsapp, facetime,
+    slack, contact, tell, ask, thank, remind, chase(?: up)?, nudge, invite, congratulate, wish, meet, brief,
+    owe, venmo, repay, notify, inform, warn,
+    (?:reply|respond|revert|back|talk|speak|write|apologi[sz]e|out|report) to,
+    (?:up|in|base|meet|meeting|chat|call|speak|talk) with`,
+)
 const GIVE = anyOf(
-  'send, forward, mail, post, hand, offer, give, pay, lend, wire, transfer, bring, buy, get, show, make, write, cook, bake, book, teach',
+  `send, forward, mail, post, hand, offer, give, pay, lend, wire, transfer, bring, buy, get, show, make,
+    write, cook, bake, book, teach`,
 )
 const LOOK_AFTER = anyOf(
-  `see, seeing, meeting, calling, visit, help, pick, pick up, collect, fetch, drop, drop off, take, drive, let, update, invoice, wake, interview, check on`,
+  `see, seeing, meeting, calling, visit, help, pick, pick up, collect, fetch, drop, drop off, take, drive,
+    let, invoice, wake, interview, check on`,
 )
 
-const HANDS_OVER = regex`\b(?:send|give|get|hand(?:over)?|return|ship|deliver|submit|forward|transfer|pay|lend|post|e?mail|courier|have
-  |present|invoice|back|over|round|text|bring|owe|explain|\w+s)\b`
-const GOES_SOMEWHERE = regex`\b(?:go|going|drive|fly|flights?|train|trip|travel|walk|move|switch|upgrade|upload|add|take|tickets?|head
-  |migrate|convert|export|save|push|deploy|up) (?:\S+ )*to $`
-const TOGETHER = regex`\b(?:share|discuss|confirm|review|check|go|sync|agree|lunch|dinner|brunch|breakfast|coffee|drinks?|date|meeting
-  |call|appointment|session|interview|tennis|walk|stay|book|schedule)\b`
+const HANDS_OVER = regex`\b(?:send|give|get|hand(?:over)?|return|ship|deliver|submit|forward|transfer|pay|lend
+  |post|e?mail|courier|have|present|invoice|back|over|round|text|bring|owe|explain|\w+s)\b`
+const GOES_SOMEWHERE = regex`\b(?:go|going|drive|fly|flights?|train|trip|travel|walk|move|switch|upgrade
+  |upload|add|take|tickets?|head|migrate|convert|export|save|push|deploy|up) (?:\S+ )*to $`
+const TOGETHER = regex`\b(?:share|discuss|confirm|review|check|go|sync|agree|lunch|dinner|brunch|breakfast
+  |coffee|drinks?|date|meeting|call|appointment|session|interview|tennis|walk|stay|book|schedule)\b`
 const FOR_A_PURPOSE =
   /\b(?:reminder|alarm|calendar|pack|register|sign up|apply|study|revise|tickets?|flights?|hotel|visa|pay) (?:\S+ )?for $/
 
 const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
+const ASKS = /^(?:\S+ ){1,2}(?:asked|wants|needs|expects) (?!to\b)/
+const ONLY_OF_A_PERSON = /^\S+ (?:know|(?:up )?from (?:school|nursery|daycare|practice))/
 const ENDS_THERE = /^\S*[^s\s]$/
+
+const anyIf = isCertain => (isCertain ? PROOF.any : PROOF.capital)
 
 function proofOfContact({ before, after }) {
   // In "email report to Jo" the report is what is sent.
   const mayBeTheThing = /\b(?:e-?mail|text|message|chase|chase up) $/.test(before) && !AN_OBJECT.test(after)
-  return mayBeTheThing && /^\S+ (?!about|re\b|and|back|to (?:ask|say))/.test(after)
-    ? PROOF.capital
-    : PROOF.any
+  return anyIf(!mayBeTheThing || !/^\S+ (?!about|re\b|and|back|to (?:ask|say))/.test(after))
 }
 
 function proofOfGift({ before, after }) {
@@ -38,44 +44,28 @@ function proofOfGift({ before, after }) {
   return AN_OBJECT.test(after) || isPaid ? PROOF.any : undefined
 }
 
-function proofOfCare({ before, after }) {
-  if (before.endsWith('update ')) return PROOF.known
-  return /^\S+ (?:know|(?:up )?from (?:school|nursery|daycare|practice))/.test(after)
-    ? PROOF.any
-    : PROOF.capital
-}
-
 function proofAfterTo({ before, after }) {
-  if (before.endsWith('go to ')) return undefined
-  if (
-    GOES_SOMEWHERE.test(before) ||
-    AN_OBJECT.test(after) ||
-    (/^(?:\S+ )?to $/.test(before) && !HANDS_OVER.test(before))
-  )
-    return PROOF.known
-  return HANDS_OVER.test(before) && ENDS_THERE.test(after) ? PROOF.any : PROOF.capital
+  const opensATask = AN_OBJECT.test(after) || (/^(?:\S+ )?to $/.test(before) && !HANDS_OVER.test(before))
+  if (opensATask || GOES_SOMEWHERE.test(before)) return PROOF.known
+  return anyIf(HANDS_OVER.test(before) && ENDS_THERE.test(after))
 }
 
-// Where the other party stands, the most telling place first. `cue` tests the two words before it. `proof` says
-// what a word needs there to count as a name, or gives nothing if the wider sentence does not fit.
+const proofOfAsking = ({ after }) => (ASKS.test(after) ? PROOF.any : undefined)
+const proofAfterWith = ({ before, after }) =>
+  TOGETHER.test(before) ? anyIf(ENDS_THERE.test(after)) : PROOF.known
+
+// Where the other party stands, the most telling place first. `cue` tests the two words before it. `proof`
+// says what a word needs there to count as a name, or gives nothing if the wider sentence does not fit.
 export const POSITIONS = [
   { cue: /\b(?:promised|told) $/, proof: () => PROOF.any, isContacted: true },
-  {
-    cue: /^$/,
-    proof: ({ after }) =>
-      /^(?:\S+ ){1,2}(?:asked|wants|needs|expects) (?!to\b)/.test(after) ? PROOF.any : undefined,
-  },
+  { cue: /^$/, proof: proofOfAsking },
   { cue: regex`\b${CONTACT} $`, proof: proofOfContact, isContacted: true },
   { cue: regex`\b${GIVE} $`, proof: proofOfGift },
-  { cue: /\bto $/, proof: proofAfterTo },
-  {
-    cue: /\b(?:with|w\/?) $/,
-    proof: ({ before, after }) =>
-      !TOGETHER.test(before) ? PROOF.known : ENDS_THERE.test(after) ? PROOF.any : PROOF.capital,
-  },
-  { cue: regex`\b${LOOK_AFTER} $`, proof: proofOfCare },
+  { cue: /(?<!\bgo )\bto $/, proof: proofAfterTo },
+  { cue: /\b(?:with|w\/?) $/, proof: proofAfterWith },
+  { cue: regex`\b${LOOK_AFTER} $`, proof: ({ after }) => anyIf(ONLY_OF_A_PERSON.test(after)) },
   // "Send Wojtek slides", but not "bring Prosecco" or "book dentist".
   { cue: /\b(?:send|give|pay|lend|show|teach) $/, proof: () => PROOF.capital },
-  { cue: /\b(?:bring|cook|bake) $/, proof: () => PROOF.known },
+  { cue: /\b(?:bring|cook|bake|update) $/, proof: () => PROOF.known },
   { cue: /\b(?:for|4) $/, proof: ({ before }) => (FOR_A_PURPOSE.test(before) ? PROOF.known : PROOF.capital) },
 ]

@@ -9,22 +9,17 @@ export function keptWords(source, clauses, spans) {
   let text = ''
   for (const { start, end } of clauses) {
     const from = source[start - 1] === '(' ? start - 1 : start
-    text =
-      text.slice(0, from).padEnd(from) +
-      source.slice(from, end) +
-      /^[ .,;:!?()\n–—-]*/.exec(source.slice(end))
+    const [punctuation] = /^[ .,;:!?()\n–—-]*/.exec(source.slice(end))
+    text = text.slice(0, from).padEnd(from) + source.slice(from, end) + punctuation
   }
-  const words = withoutDue(
-    text,
-    spans.filter(({ start, end }) => text.slice(start, end).trim()),
-  )
+  const keptSpans = spans.filter(({ start, end }) => text.slice(start, end).trim())
+  const words = withoutDue(text, keptSpans)
   const line = oneLine(words.replace(/(?<=[\p{L}\d]) *\n/gu, ','))
   return isShouted(source) ? line.toLowerCase() : line
 }
 
+const PLAIN_FIRST_LETTER = /^[a-zà-þ](?=[\p{Ll}'-]*(?:[\s,:]|$))/u
+const capitalized = words => words.replace(PLAIN_FIRST_LETTER, letter => letter.toUpperCase())
+
 /** Words as a title, with a capital unless the first is one like "iPhone" or a link. */
-export const asTitle = words =>
-  shorten(
-    words.replace(/^[a-zà-þ](?=[\p{Ll}'-]*(?:[\s,:]|$))/u, letter => letter.toUpperCase()),
-    MAX_TITLE_LENGTH,
-  )
+export const asTitle = words => shorten(capitalized(words), MAX_TITLE_LENGTH)

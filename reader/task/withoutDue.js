@@ -2,8 +2,9 @@ import { caseless } from '../text/patterns.js'
 import { BEFORE_A_NOUN } from '../text/vocabulary.js'
 
 const ROUGHLY = '(?:(?:about|around|like|approx|the|this|next|early|late|later|either|every|each) )*'
-const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|starting|latest|say|maybe|at some point) )*
-  (?:(?<word>on|at|by|for|in|within|before|b4|after|until|till?|from|to|over|during|around|between|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
+const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|starting|latest
+  |say|maybe|at some point) )*(?:(?<word>on|at|by|for|in|within|before|b4|after|until|till?|from|to|over
+  |during|around|between|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
 const TRAILS = caseless`^(?:'?s\b| (?:sharp|itself|onwards|at the latest|latest|or so|tops|is(?= \w))\b)+`
 
 // A small word leads into a date only if it fits that date. Otherwise it is the task's: "hand it in tomorrow".
@@ -18,8 +19,7 @@ const DETERMINER_BEFORE = /\b(?:the|my|our) $/i
 const TAKES_BY = /\b(?:drop|stop|come|pop|swing) $/i
 
 function wordsBefore(head, date) {
-  const reach = head.slice(-60)
-  const lead = LEADS_IN.exec(reach)
+  const lead = LEADS_IN.exec(head.slice(-60))
   if (!lead) return head
   const kept = head.slice(0, head.length - lead[0].length)
   const { word = '' } = lead.groups

@@ -17,10 +17,12 @@ export function clock(hour, minute = 0, meridiem = '') {
   return `${hour}:${String(minute).padStart(2, '0')}${is24Hour ? '' : meridiem}`
 }
 
-const CLOCK_CUE = regex`\b(?:at|by|around|before|until|from|between|make it|say|it's|${PART_OF_DAY})(?: about)? $`
+const CLOCK_CUE = regex`\b(?:at|by|around|before|until|from|between|make it|say|it's
+  |${PART_OF_DAY})(?: about)? $`
 const DAY_AFTER = regex`^,? (?:on |this |next |in the |at )?(?:${DAY_WORD}|${PART_OF_DAY})\b`
 const YEAR_POSITION = regex`(?:\b${MONTH}|\bby|\bbefore|\buntil|\bfrom|\d(?:st|nd|rd|th)?),? $`
-const ABOUT_MONEY = phrases`pay, owes?, transfer, lend, refund, venmo, repay, send, give, deposit, charge, price, costs?, sell, paid, bill, fee, buy, update, upgrade, install`
+const ABOUT_MONEY = phrases`pay, owes?, transfer, lend, refund, venmo, repay, send, give, deposit, charge,
+  price, costs?, sell, paid, bill, fee, buy, update, upgrade, install`
 const NEW_TIME =
   /(?:^|\. |\b(?:push|move|reschedule|change|snooze)(?: it)?(?: to)? |\b(?:alarm|reminder) for )$/
 const ENDS_A_TASK = /[a-z]{3}(?<!\b(?:for|than|and|the|about)) $/

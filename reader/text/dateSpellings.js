@@ -4,7 +4,8 @@ import { ENDS_PHRASE, MONTH, MONTHS, MOVES_SOMETHING, ORDINAL } from './vocabula
 
 const DATE_CUE = /\b(?:on|by|until|before|due) (?:the )?$/
 const NUMBER_CUE = /\b(?:to|at|is|of|with|(?:pay|owe|install|ship|release|deploy|update|upgrade)\b.*) $/
-const RANGE = regex`\b(?:from (?:the )?)?(${ORDINAL}) (?:to|until|and) (?:the )?${ORDINAL} (?:of )?(${MONTH})\b`
+const RANGE = regex`\b(?:from (?:the )?)?(${ORDINAL}) (?:to|until
+  |and) (?:the )?${ORDINAL} (?:of )?(${MONTH})\b`
 const WORDED_YEAR = regex`(?<=\b${MONTH}(?: \d\d?(?:th)?)?,? )(?:of 20|in 20|'|(?<=th )20 )([2-4]\d)\b`
 
 /** "By 15.3." is a date; "by 15.30" and "by 9.05" are clock times. */

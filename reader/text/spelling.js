@@ -4,12 +4,13 @@ import { intendedWord } from './typos.js'
 import { DAY_WORD, DETERMINER, WEEKDAYS } from './vocabulary.js'
 
 const SHORT_FORMS = glossary(`today: 2day tdy tday todya tody toady toda todat; yesterday: yday yest;
-  tomorrow: tmrw tmr tmw tmrow tmro tmoro tmrrw tmmrw tmorow tomo tomoz tomm tomor tomoro tomrw tomrow tommo tmz 2moro 2morrow 2morro 2morow 2mrw 2mro 2moz 2mor 2mr; tonight: 2nite 2night 2nyt tonite tnite tonyt tngt;
-  monday: mon mond; tuesday: tue tues tus teus; wednesday: wed weds wedn wensday; thursday: thu thur thurs thrs;
-  friday: fri frid; saturday: sat; sunday: sun; morning: morn mrng; afternoon: arvo aft aftn; evening: evng;
-  night: nite; next: nxt nex; week: wk weke; weeks: wks; weekend: wknd wkend wkd; mid week: midweek;
-  month: mth mnth; months: mths mnths; quarter: qtr; minutes: mins; hours: hrs huors; before: b4;
-  until: til till untill; christmas: xmas`)
+  tomorrow: tmrw tmr tmw tmrow tmro tmoro tmrrw tmmrw tmorow tomo tomoz tomm tomor tomoro tomrw tomrow tommo
+  tmz 2moro 2morrow 2morro 2morow 2mrw 2mro 2moz 2mor 2mr; tonight: 2nite 2night 2nyt tonite tnite tonyt tngt;
+  monday: mon mond; tuesday: tue tues tus teus; wednesday: wed weds wedn wensday;
+  thursday: thu thur thurs thrs; friday: fri frid; saturday: sat; sunday: sun; morning: morn mrng;
+  afternoon: arvo aft aftn; evening: evng; night: nite; next: nxt nex; week: wk weke; weeks: wks;
+  weekend: wknd wkend wkd; mid week: midweek; month: mth mnth; months: mths mnths; quarter: qtr;
+  minutes: mins; hours: hrs huors; before: b4; until: til till untill; christmas: xmas`)
 
 const OFTEN_MISTYPED =
   wordSet(`${WEEKDAYS.join(' ')} tomorrow tonight morning afternoon evening midnight weekend
@@ -32,8 +33,8 @@ function spellOut([word]) {
 }
 
 const ORDINARY_WORD_BEFORE = regex`\b(?:${DETERMINER}|some|i|we|he|she|they|who|just|has|have|newly|c')\s?$`
-const ORDINARY_WORD_AFTER = regex`^[ -](?:cream|screen|hat|block|lotion|lounger|room|nav|down|exams?|tests?|prep
-  |scores?|practice|results?|tutor|essay|registration|ami|cheri)\b`
+const ORDINARY_WORD_AFTER = regex`^[ -](?:cream|screen|hat|block|lotion|lounger|room|nav|down|exams?|tests?
+  |prep|scores?|practice|results?|tutor|essay|registration|ami|cheri)\b`
 
 export const spellingRules = [
   rule(/\b(?:sat|sun|wed|mon)\b/, (match, { before, after }) =>

@@ -25,25 +25,27 @@ export const PAST_VERB =
 
 export const MOVES_SOMETHING = regex`\b${MOVE_VERB}\b`
 
-export const LINKING_WORD =
-  anyOf(`at, on, in, by, to, for, from, with, about, re, and, or, but, so, if, then, that,
-  because, as, when, before, after, until, till, around, this, next, please, pls, plz, thanks, ok, okay, sharp,
-  latest, instead, is, was, will, would, works?, should, i, we, you, he, she, it, they, there, not, no, sorry,
-  every, each, daily, weekly, monthly, now, too, again, though, maybe, probably, sometime, tops, max, promise, need, must, without, via,
-  over, while, once, unless, since, near, regarding, either, hopefully, definitely, w, ${DETERMINER}`)
+export const LINKING_WORD = anyOf(`at, on, in, by, to, for, from, with, about, re, and, or, but, so, if, then,
+  that, because, as, when, before, after, until, till, around, this, next, please, pls, plz, thanks, ok, okay,
+  sharp, latest, instead, is, was, will, would, works?, should, i, we, you, he, she, it, they, there, not, no,
+  sorry, every, each, daily, weekly, monthly, now, too, again, though, maybe, probably, sometime, tops, max,
+  promise, need, must, without, via, over, while, once, unless, since, near, regarding, either, hopefully,
+  definitely, w, ${DETERMINER}`)
 
 /** Tests the text after a number or a name: it stands alone, and counts or describes no noun. */
 export const ENDS_PHRASE = regex`^(?:$|[.,:](?!\d)| ?[^\w\s.,:%/'$£€°+-]| -
   | (?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}|${TASK_VERB}|noon|midnight|\d\d?:\d\d[apm]*)\b)`
 
 /** Tests the text after a date: a word follows that the date may describe, as in "Tuesday email". */
-export const BEFORE_A_NOUN = regex`^ (?!(?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}s?|noon|starting)\b)[a-z]`
+export const BEFORE_A_NOUN = regex`^ (?!(?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}s?|noon
+  |starting)\b)[a-z]`
 
 /** Tests the text after a number: it counts something, or is part of an address. */
 export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:(?!(?:this|his|is|was|as|pls|thanks|works
-  |tops|plus|unless|class|sounds|suits|lets)\b)[a-z]+s(?!')|percent|per|people|children|each|more|of|k|kg|km|mph
-  |ft|feet|quid|grand|cent|star|minute|hour|day|week|month|year|(?:(?!${LINKING_WORD} )[a-z]+ ){1,2}(?:street|st
-  |road|rd|avenue|ave|lane|drive|way|close|place|square|court|blvd))\b)`
+  |tops|plus|unless|class|sounds|suits|lets)\b)[a-z]+s(?!')|percent|per|people|children|each|more|of|k|kg|km
+  |mph|ft|feet|quid|grand|cent|star|minute|hour|day|week|month|year
+  |(?:(?!${LINKING_WORD} )[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|drive|way|close|place|square|court
+  |blvd))\b)`
 
 export const AFTER_MONTH = regex`\b${MONTH}\.? $`
 export const AFTER_WEEKDAY = regex`\b${WEEKDAY},? $`
