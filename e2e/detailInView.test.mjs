@@ -76,6 +76,12 @@ for (const colorScheme of ['light', 'dark']) {
       await person.tap('Save')
       await holds('Done 1 day after it was due')
       await doubleTextSize(person)
+      // The track places its labels once it has measured them again.
+      await person.page.waitForFunction(() =>
+        [...document.querySelectorAll('[data-testid=track-label]')].every(
+          label => label.getBoundingClientRect().right <= window.innerWidth,
+        ),
+      )
       await assertFits(person)
     },
     { time: PROPOSAL_BEGINS, colorScheme, viewport: { width: 320, height: 1800 } },
