@@ -3,7 +3,7 @@ import { assertAccessible, assertFits, assertInView, doubleTextSize } from './su
 import { story } from './support/suite.mjs'
 
 const FIELD = 'Search commitments'
-const LONG = `Send the ${'W'.repeat(40)} photos and שלום עולם to everyone who asked Zoë for them`
+const LONG = `Send the photos from the party, ${'W'.repeat(40)} and שלום עולם to all who asked Zoë`
 
 const answerOn = ({ control }, title, answer) => control('group', title).getByRole('button', { name: answer })
 
@@ -45,7 +45,7 @@ for (const [width, height, colorScheme, isLarge] of [
       const [row, add] = await Promise.all([last.boundingBox(), control('button', 'Add').boundingBox()])
       assert.ok(row.y + row.height <= add.y, 'the last row clears Add')
 
-      await person.openRow('Send the W')
+      await person.openRow('Send the photos')
       await check(control('heading', 'Check-in'))
       await person.tap('Cancel commitment')
       await check(control('button', 'Undo'))
