@@ -18,6 +18,7 @@ import {
   someCommitments,
   storedText,
   withFields,
+  withValueAt,
   withNotes,
   withFakeTimers,
 } from '../testing/storedApp'
@@ -85,24 +86,13 @@ describe('a damaged commitment', () => {
     const later = contextAt(NOW + 2 * DAY)
     const victim = advance(catchUp(all[1], {}, later), { type: 'not_yet' }, later)
     const { keyValue } = await launchWith([all[0], victim, all[2]])
-    const places = holder =>
-      Object.entries(holder).flatMap(([key, value]) => [
-        [holder, key],
-        ...(value instanceof Object ? places(value) : []),
-      ])
     const junk = fc.oneof(
       fc.jsonValue({ maxDepth: 1 }),
       fc.constantFrom(undefined, null, '', -1, 'done', 'checkin_sent'),
     )
 
     const property = fc.asyncProperty(fc.nat(), junk, async (index, value) => {
-      const damage = line => {
-        const record = JSON.parse(line)
-        const [holder, key] = places(record).at(index % places(record).length)
-        holder[key] = value
-        return JSON.stringify(record)
-      }
-      const app = await launchDamaged(keyValue, 'page:1', secondLine(damage))
+      const app = await launchDamaged(keyValue, 'page:1', secondLine(withValueAt(index, value)))
       expect(app.all().length + (lossOf(app).lost ?? 0)).toBe(3)
       planNotifications(app.all().filter(isOpen), later.settings, later.now)
       for (const one of app.all())

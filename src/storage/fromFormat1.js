@@ -1,11 +1,11 @@
 import { afterQuietHours } from '../domain/quietHours'
 import { toIso, toMs } from '../domain/time'
-import { isInstant, isText, listOf, orNull, shape } from './shapes/checks'
+import { isAnyInstant, isInstant, isText, listOf, orNull, shape } from './shapes/checks'
 import { soundSettings } from './shapes/settings'
 
 // Release 1.0.0 took due dates past the year 9999. Their instants start with "+", and sort before all others.
 const LAST_INSTANT = '9999-12-31T00:00:00.000Z'
-const isFar = value => isText(value) && value.startsWith('+') && !Number.isNaN(toMs(value))
+const isFar = value => isAnyInstant(value) && value.startsWith('+')
 const near = instant => (isFar(instant) ? LAST_INSTANT : instant)
 
 const INSTANTS = ['dueAt', 'nextCheckinAt', 'fireAt']
@@ -68,7 +68,7 @@ export const fromFormat1 = {
   notifications,
   wasSound: {
     notifications: shape({
-      scheduled: listOf(shape({ commitmentId: isText, localId: isText, fireAt: isInstant })),
+      scheduled: listOf(shape({ commitmentId: isText, localId: isText, fireAt: isAnyInstant })),
     }),
   },
 }

@@ -1,5 +1,8 @@
 import * as fc from 'fast-check'
+import { planNotifications } from '../domain/notificationPlan'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
+import { notificationsScheduled } from '../redux/NotificationsSlice'
+import { NOW, settingsWith } from '../testing/builders'
 import { createKeyValue } from '../testing/fakeKeyValue'
 import {
   launch,
@@ -10,6 +13,7 @@ import {
   storedText,
   withFakeTimers,
   withFields,
+  withValueAt,
 } from '../testing/storedApp'
 import format1 from './fixtures/format1.json'
 
@@ -60,10 +64,12 @@ test('a due date past the year 9999 is read as the last day of that year', async
   )
   const dueAt = '9999-12-31T00:00:00.000Z'
   app.put({ ...app.all().at(-1) })
+  const { notifications: records } = planNotifications(app.all().slice(-1), settingsWith(), NOW)
+  app.dispatch(notificationsScheduled({ records, isRefused: false }))
   await app.flush()
   const next = await relaunch(app.keyValue)
   expect(next.all().at(-1)).toMatchObject({ id: drill.id, dueAt, nextCheckinAt: dueAt })
-  expect(lossOf(next)).toEqual({})
+  expect([lossOf(next), next.getState().notifications.scheduled]).toEqual([{}, records])
 })
 
 test.each([
@@ -83,21 +89,10 @@ test.each([
 })
 
 test('no damaged value in any record blocks the account or costs another commitment', async () => {
-  const placesIn = holder =>
-    Object.entries(holder).flatMap(([key, value]) => [
-      [holder, key],
-      ...(value instanceof Object ? placesIn(value) : []),
-    ])
   const row = fc.constantFrom(DRILL, 'settings', 'settings', 'notifications', 'entitlement')
   const junk = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.constantFrom(undefined, null, '', '25:00', '+1'))
   const property = fc.asyncProperty(row, fc.nat(), junk, async (name, index, value) => {
-    const app = await launchDamaged(released, name, text => {
-      const record = JSON.parse(text)
-      const places = placesIn(record)
-      const [holder, key] = places[index % places.length]
-      holder[key] = value
-      return JSON.stringify(record)
-    })
+    const app = await launchDamaged(released, name, withValueAt(index, value))
     expect(app.getState().commitments.ids).toEqual(expect.arrayContaining(ids.slice(0, -1)))
     expect(await app.flush()).toBe(true)
   })

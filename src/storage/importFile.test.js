@@ -59,6 +59,13 @@ test('whatever the rules can make goes out and comes back equal', () => {
   fc.assert(property, { seed: 1, numRuns: 300 })
 })
 
+test('10,000 commitments go out, come back equal, and are then all found to be here', () => {
+  const many = Array.from({ length: 10_000 }, () => advance(aCommitment(), { type: 'done' }, later))
+  const found = takenIn(textOf(many))
+  expect(found).toEqual(many)
+  expect(new Set(planImport(found, many).map(({ outcome }) => outcome))).toEqual(new Set(['same']))
+})
+
 const reversed = (key, value) =>
   value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value
 const plain = textOf([aCommitment({ rawText: 'Call Zoë' }), all[1]])

@@ -1,3 +1,4 @@
+import { REFILL } from '../domain/notificationPlan'
 import { MAX_ROW_LENGTH, succeeds } from './rows'
 import { isCaptureDraft } from './shapes/captureDraft'
 import { isObject } from './shapes/checks'
@@ -10,7 +11,7 @@ export const MAX_DRAFT_LENGTH = 10_000
 const MAX_PINS = 2000
 const SHORTEST_CUT = 64
 
-const idsOf = list => list.map(({ commitmentId }) => commitmentId)
+const idsOf = list => list.map(({ commitmentId }) => commitmentId).filter(id => id !== REFILL)
 
 /*
 Slices that are one record each, in a row of the same name.

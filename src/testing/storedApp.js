@@ -97,3 +97,18 @@ export const secondLine = damage => page =>
     .join('\n')
 
 export const withFields = fields => text => JSON.stringify({ ...JSON.parse(text), ...fields })
+
+const placesIn = holder =>
+  Object.entries(holder).flatMap(([key, value]) => [
+    [holder, key],
+    ...(value instanceof Object ? placesIn(value) : []),
+  ])
+
+/** The record with `value` in the place, at any depth, that `index` picks. */
+export const withValueAt = (index, value) => text => {
+  const record = JSON.parse(text)
+  const places = placesIn(record)
+  const [holder, key] = places[index % places.length]
+  holder[key] = value
+  return JSON.stringify(record)
+}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import Heading from '../../components/Heading'
+import Hint from '../../components/Hint'
 import Icon from '../../components/Icon'
 import TintedCard from '../../components/TintedCard'
 import { useAnnouncement } from '../../components/useAnnouncement'
@@ -46,6 +47,7 @@ export default function Findings({ file, plan, isDone }) {
   return (
     <TintedCard style={styles.card}>
       <Heading variant='titleLarge'>{heading}</Heading>
+      <Hint>{file.name}</Hint>
       {linesOf(file, plan, isDone).map(([icon, words, count]) => (
         <View key={words} style={styles.line}>
           <Icon name={icon} color={colors.onSurfaceVariant} />
@@ -59,7 +61,7 @@ export default function Findings({ file, plan, isDone }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.m },
+  card: { margin: space.l, gap: space.m },
   line: { flexDirection: 'row', gap: space.m },
   words: { flex: 1 },
 })

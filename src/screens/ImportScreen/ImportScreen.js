@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { useAccount } from '../../account/AccountContext'
 import Button from '../../components/Button'
-import FormScroll from '../../components/FormScroll'
-import Hint from '../../components/Hint'
+import MessageCard from '../../components/MessageCard'
+import { useAnnouncement } from '../../components/useAnnouncement'
 import { MAX_FILE_MB, planImport } from '../../domain/importing'
 import { selectAllCommitments } from '../../redux/CommitmentsSlice'
 import { importCommitments } from '../../redux/importThunks'
@@ -28,6 +27,8 @@ export default function ImportScreen({ navigation }) {
     [file, followed, here],
   )
   const count = plan ? countTaken(plan) : 0
+  const refusal = file?.refusal && t(`importing.refusal.${file.refusal}`, { megabytes: MAX_FILE_MB })
+  useAnnouncement(refusal)
 
   async function choose() {
     if (isBusy) return
@@ -65,14 +66,11 @@ export default function ImportScreen({ navigation }) {
 
   return (
     <AccountPage title={t('importing.title')} onBack={() => navigation.goBack()} footer={footer}>
-      <FormScroll>
-        <Text variant='bodyLarge'>{file?.name ?? t('importing.intro')}</Text>
-        {!file && <Hint>{t('importing.promise')}</Hint>}
-        <Hint isError variant='bodyLarge'>
-          {file?.refusal && t(`importing.refusal.${file.refusal}`, { megabytes: MAX_FILE_MB })}
-        </Hint>
+      <ScrollView>
+        {!file && <MessageCard icon='import' message={t('importing.intro')} help={t('importing.promise')} />}
+        {refusal && <MessageCard icon='file-alert-outline' message={refusal} help={file.name} />}
         {plan && <Findings file={file} plan={plan} isDone={Boolean(followed)} />}
-      </FormScroll>
+      </ScrollView>
     </AccountPage>
   )
 }

@@ -14,6 +14,8 @@ export const isInstant = value =>
   value[10] === 'T' &&
   value[0] <= '9' &&
   !Number.isNaN(Date.parse(value))
+/** Also one past the year 9999, which does not sort as text. */
+export const isAnyInstant = value => isText(value) && !Number.isNaN(toMs(value))
 export const isDate = value => isText(value) && /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(toMs(value))
 export const isTimeOfDay = value => isText(value) && /^([01]\d|2[0-3]):[0-5]\d$/.test(value)
 // Ids are the keys of a plain object.

@@ -1,4 +1,4 @@
-import { isFlag, isInstant, isText, listOf, orNull, shape } from './checks'
+import { isAnyInstant, isFlag, isInstant, isText, listOf, orNull, shape } from './checks'
 
 export const isEntitlement = shape({
   isPro: isFlag,
@@ -8,7 +8,7 @@ export const isEntitlement = shape({
 })
 
 export const isNotifications = shape({
-  scheduled: listOf(shape({ commitmentId: isText, localId: isText, fireAt: isInstant, kind: isText })),
+  scheduled: listOf(shape({ commitmentId: isText, localId: isText, fireAt: isAnyInstant, kind: isText })),
   usedButtons: listOf(shape({ commitmentId: isText, fireAt: isInstant })),
   installId: orNull(isText),
 })

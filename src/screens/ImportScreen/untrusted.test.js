@@ -1,0 +1,47 @@
+import * as fc from 'fast-check'
+import { catchUp } from '../../domain/checkins'
+import { advance, isOpen } from '../../domain/lifecycle'
+import { planNotifications } from '../../domain/notificationPlan'
+import { DAY, toIso } from '../../domain/time'
+import file from '../../storage/fixtures/export2.json'
+import { parseExport } from '../../storage/importFile'
+import { isCommitment } from '../../storage/shapes/commitment'
+import { contextAt, NOW } from '../../testing/builders'
+import { withValueAt } from '../../testing/storedApp'
+import { asPlainText } from '../DetailScreen/asPlainText'
+
+const later = contextAt(NOW + 2 * DAY)
+const records = file.commitments.filter(one => one.events.length < 20).map(one => JSON.stringify(one))
+const junk = fc.oneof(
+  fc.jsonValue({ maxDepth: 1 }),
+  fc.constantFrom(
+    undefined,
+    null,
+    {},
+    '',
+    'done',
+    'active',
+    'edited',
+    'note',
+    'reopened',
+    'rescheduled',
+    'checkin_sent',
+  ),
+  fc.constantFrom(toIso(0), '0000-01-01T00:00:00.000Z', '9999-12-31T23:59:59.999Z', '9999-12-31', 'on_time'),
+)
+
+test('whatever a changed file gets in can be planned, described, answered and stored', () => {
+  const property = fc.property(fc.constantFrom(...records), fc.nat(), junk, (record, index, value) => {
+    const commitments = [JSON.parse(withValueAt(index, value)(record))]
+    for (const one of parseExport(JSON.stringify({ ...file, commitments })).commitments) {
+      const current = catchUp(one, {}, later)
+      planNotifications([current].filter(isOpen), later.settings, later.now)
+      const answered = advance(current, { type: isOpen(current) ? 'not_yet' : 'reopen' }, later)
+      for (const version of [current, answered]) {
+        asPlainText(version, later, { now: later.now, zone: later.settings.timezone, uses24h: true })
+        expect(isCommitment(version)).toBe(true)
+      }
+    }
+  })
+  fc.assert(property, { seed: 1, numRuns: 2000, includeErrorInReport: true })
+})
