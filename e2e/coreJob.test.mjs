@@ -97,7 +97,8 @@ story('the second half of a double tap answers nothing', async person => {
   await person.tap('Reschedule')
   await person.type('Due', '2027-01-09T10:00')
   await doubleTap('Save')
-  await person.sees('Due in 3 days', 'Due Sat 9 Jan, 10:00', '0 of 3 “not yet” used')
+  await person.sees('Due in 3 days', 'Due Sat 9 Jan, 10:00 · moved once')
+  await person.misses('1 of 3 “not yet” used')
 })
 
 story('the keyboard cannot reach the buttons under a sheet', async person => {

@@ -63,3 +63,27 @@ for (const [width, height, colorScheme, isLarge] of [
     { colorScheme, viewport: { width, height } },
   )
 }
+
+story(
+  'search scrolls to its last result, and a keystroke goes back to the first',
+  async person => {
+    const { page, control } = person
+    await person.signUp()
+    await person.tab('Settings')
+    await person.openRow('Subscription')
+    await person.tap('Buy')
+    await person.tab('Active')
+    for (let day = 10; day < 26; day++) await person.add(`Promise ${day}`, `2027-01-${day}T10:00`)
+    await person.tap('Search')
+    await page.keyboard.type('prom')
+    await control('heading', 'Still open · 16').hover()
+    for (let turn = 0; turn < 4; turn++) {
+      await page.mouse.wheel(0, 600)
+      await page.waitForTimeout(400)
+    }
+    await assertInView(person, page.getByRole('button', { name: 'Promise 25' }))
+    await page.keyboard.type('i')
+    await assertInView(person, control('heading', 'Still open · 16'))
+  },
+  { viewport: { width: 375, height: 667 } },
+)

@@ -35,6 +35,8 @@ export default function CommitmentList({ view, onOpen, lineOf, contentContainerS
       renderSectionHeader={renderTitle}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.list, contentContainerStyle]}
+      // With no row to take the focus, a keyboard could not scroll it.
+      tabIndex={list.sections.length === 0 ? 0 : undefined}
       initialNumToRender={10}
       windowSize={5}
       {...list}

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import CommitmentList from '../../components/CommitmentList/CommitmentList'
+import { renderKeyboardScroll } from '../../components/FormScroll'
 import MessageCard from '../../components/MessageCard'
 import { find, reasonFor, termsOf } from '../../domain/search'
 import { selectActiveList, selectListView, selectResolvedList } from '../../redux/selectors'
@@ -62,6 +63,7 @@ export default function Results({ query }) {
       windowSize={isScrolled ? SCREENS_DRAWN.scrolled : SCREENS_DRAWN.atTop}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       onScrollBeginDrag={Keyboard.dismiss}
+      renderScrollComponent={renderKeyboardScroll}
       keyboardShouldPersistTaps='handled'
     />
   )
