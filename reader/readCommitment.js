@@ -15,8 +15,8 @@ import { shield } from './text/shields.js'
 
 const CONFIDENCE = { taskAndDate: 0.9, task: 0.7, date: 0.55, doubt: 0.3, nothing: 0.1 }
 
-const NO_TASK =
-  /^(?:\P{L}*|[b-df-hj-np-tv-xz]+|(?:hi|hello|thanks|thank you|test|asdf\w*|qwerty\w*)\W*|(?:what|who|why|where|how)\b.*)$/iu
+const NO_WORDS = /^(?:\P{L}*|[b-df-hj-np-tv-xz]+|(?:asdf|qwerty)\w*\W*)$/iu
+const SMALL_TALK = /^(?:(?:hi|hello|thanks|thank you|test)\W*$|(?:what|who|why|where|how)\b)/i
 
 function confidenceOf({ hasTask, due, inDoubt }) {
   if (inDoubt) return CONFIDENCE.doubt
@@ -44,11 +44,12 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
 
   const words = keptWords(source, kept, due ? choice.used.map(sourceSpan) : [])
   const task = withoutPreambles(words)
+  const hasTask = !NO_WORDS.test(task) && !SMALL_TALK.test(task)
   return {
     title: asTitle(task || source || typed),
     forWhom: isEnglish ? findPerson(words, source) : null,
     ...dueFields(due),
     repeats: candidates.some(({ said }) => said.repeats),
-    confidence: confidenceOf({ hasTask: !NO_TASK.test(task), due, inDoubt: !isEnglish || (choice && !due) }),
+    confidence: confidenceOf({ hasTask, due, inDoubt: !isEnglish || (choice && !due) }),
   }
 }

@@ -35,7 +35,7 @@ function asTask(title) {
   return task.replace(/^\p{Lu}(?=[\p{Ll}-]+(?![\p{L}\p{N}'’]))/u, letter => letter.toLowerCase())
 }
 
-/** How a title goes into the question: `{ task, opensWithVerb }`. Without a verb, `task` is quoted as typed. */
+/** A title for the question: `{ task, opensWithVerb }`. Without a verb, `task` is quoted as typed. */
 export function taskOf(title) {
   const task = asTask(title)
   // Two sentences make no one question.

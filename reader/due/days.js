@@ -88,14 +88,14 @@ export function shifted(day, { months = 0, days = 0, workdays = 0 }) {
   return workdays ? plusWorkdays(moved, Math.round(workdays)) : moved
 }
 
-/** The days that a phrase may mean, the likeliest first: "Friday", said on a Friday, is today or a week on. */
+/** The days that a phrase may mean, the likeliest first: on a Friday, "Friday" is today or a week on. */
 export function candidateDays(said, today, zone) {
   const { shift, origin, weekday, beside, ...named } = said
   if (beside) {
     const [date] = candidateDays(named, today, zone)
     return date ? [onOrAfter(date.plus({ days: beside === 'after' ? 1 : -7 }), weekday)] : []
   }
-  // In "two weeks from today on Friday" the shift finds the week; in "a week on Friday" it counts from Friday.
+  // In "two weeks from today on Friday" the shift finds the week; "a week on Friday" counts from Friday.
   const findsTheWeek = shift && weekday !== undefined && (origin !== 'date' || 'fromToday' in said)
   // "Monday 5 June" is a mistake if that is a Tuesday, and there is no telling which half is right.
   const agrees = day => weekday === undefined || !(said.day || said.holiday) || day.weekday % 7 === weekday

@@ -27,6 +27,7 @@ table('several dates in one sentence', due(), {
   'ring Noor about 4pm': '2027-03-10 16:00',
   'stretch by 9.05': '2027-03-10 21:05',
   'bring buns to the Friday meeting': '2027-03-12 09:00',
+  'enrol no later than 6 April': '2027-04-06 09:00',
   'rent 1st': '2027-04-01 09:00',
   'take 2 tonight': '2027-03-10 20:00',
   'send 1500 tomorrow': '2027-03-11 09:00',
@@ -37,7 +38,7 @@ table('several dates in one sentence', due(), {
 })
 
 table('a loose number before a day', due(), {
-  ...all(null, ['gym 7 tomorrow', 'ring Noor 6 fri']),
+  ...all(null, ['gym 7 tomorrow', 'ring Noor 6 fri', 'Friday 1645 eye exam']),
   ...all('2027-03-12 09:00', ['read chapter 7 Friday', 'book a room for 6 Friday', 'order 12 chairs Friday']),
   'book a table for 4 at 7 on Friday': '2027-03-12 19:00',
 })
@@ -174,6 +175,7 @@ table('an hour with no am or pm', due({ now: '2027-03-10 00:10' }), {
   'wake at 6 tomorrow': '2027-03-11 06:00',
   'dinner Friday at 8': '2027-03-12 20:00',
   'check the loaf at 12:40': '2027-03-10 00:40',
+  'check the loaf at 1:30': '2027-03-10 01:30',
   'lunch at 12:40': '2027-03-10 12:40',
   'be in bed Friday at 12:30': '2027-03-13 00:30',
 })

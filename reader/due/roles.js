@@ -33,7 +33,7 @@ function isNoDueTime({ said, before, after }) {
   return !namesADay(said) && !namesATime(said) && (!said.shift || said.origin === 'date')
 }
 
-/** `mention.hasOwnVerb` tells a task, whose dates may be its subject, from an event, which is due at its own. */
+/** `mention.hasOwnVerb` tells a task, whose dates may be its subject, from an event, due at its own. */
 export function roleOf(mention) {
   const { before, after, hasOwnVerb } = mention
   if (isNoDueTime(mention) || isSubject(mention)) return ROLE.none

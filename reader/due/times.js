@@ -46,7 +46,7 @@ export function candidateTimes(said, { text, now, usualTime }) {
   return isToday ? [early, early + NOON] : [early]
 }
 
-/** When a part of the day is due on `day`: at its usual hour or, once that has passed, soon and within the part. */
+/** When a part of the day is due on `day`: at its usual hour or, after that, soon and within the part. */
 export function timeInPart({ at, until }, day, now) {
   const usual = day.plus({ minutes: at * 60 })
   if (usual > now) return usual

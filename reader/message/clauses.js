@@ -3,7 +3,7 @@ import { opensWithVerb } from '../task/verbs.js'
 import { caseless } from '../text/patterns.js'
 
 const SUBJECT = String.raw`(?:i|we|you|he|she|they|it|let'?s)\b`
-// Its groups are the end of a sentence, and a break with no punctuation. Hermes's matchAll drops named groups.
+// The groups are the end of a sentence, and an unpunctuated break. Hermes's matchAll drops named groups.
 const BREAK = new RegExp(
   caseless`((?:[!?;\n]|\.(?<!\b(?:mrs?|ms|dr|st|prof|no|vs|etc|approx|appt|[a-z])\.)(?= |$))[\s.!?]*)
     |[,:] |\.{2,}| [-–—]+ |—| ?[()] ?| (?=(?:but|so|and|then|because|as|cos) (?:then )?${SUBJECT}|and will )

@@ -2,7 +2,8 @@ import { caseless } from '../text/patterns.js'
 
 const ENVELOPE = [
   // A chat's stamp: "[14/09, 11:12] Me:", "14/09/27, 11:12 - Me:", "Noor [11:12 AM]".
-  /^ ?(?:\[[^\]\n]*\d:\d\d[^\]\n]*\]|[\d/.]{6,10}, \d\d?:\d\d[^\n-]{0,4}-) [^:\n]{1,30}: |^[^\n[]{1,30}\[[\d: APM]+\]:?/gm,
+  /^ ?(?:\[[^\]\n]*\d:\d\d[^\]\n]*\]|[\d/.]{6,10}, \d\d?:\d\d[^\n-]{0,4}-) [^:\n]{1,30}: /gm,
+  /^[^\n[]{1,30}\[[\d: APM]+\]:?/gm,
   // Mail headers and quoted lines.
   /^ ?(?:(?:From|To|Cc|Sent|Date|Subject): |> ).*\n|\n >.*/gm,
   // The signature, and the earlier mail under it.

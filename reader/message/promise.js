@@ -1,12 +1,13 @@
 import { withoutDue } from '../task/withoutDue.js'
+import { caseless } from '../text/patterns.js'
 import { splitIntoClauses } from './clauses.js'
 import { kindOf } from './kinds.js'
 
-const FUTURE =
-  /\b(?:will|should|owe)\b|'ll\b|^(?:i'?m |i am )?(?!\w*thing|morning|evening)\w+ing (?:it|the|them|you|your)\b/i
+const FUTURE = caseless`\b(?:will|should|owe)\b|'ll\b|^(?:i'?m |i am )?(?!\w*thing|morning
+  |evening)\w+ing (?:it|the|them|you|your)\b`
 // "It is due Friday" and "when I get in tonight" are about the task, though they are clauses of their own.
-const LENDS_ITS_DATE =
-  /\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them|this))\b(?<!was due)|^(?:when|once|after|before|on|at|by|put it|make it|if not)\b/i
+const LENDS_ITS_DATE = caseless`\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them|this))\b(?<!was due)
+  |^(?:when|once|after|before|on|at|by|put it|make it|if not)\b`
 const ATTENDS = /\b(?:schedule|attend|join|add|go to|calendar)\b/i
 
 const isDated = ({ mentions }) => mentions.length > 0
@@ -21,7 +22,7 @@ function describe(text, clause, mentions) {
 }
 
 function mainClause(clauses) {
-  // A note opens with its task. In a message the promise may stand anywhere, and the one with a date is meant.
+  // A note opens with its task. In a message the promise may stand anywhere, and a dated one is meant.
   const first = clauses.find(({ kind }) => kind !== 'empty')
   if (first?.kind === 'order') return first
   const ofKind = kind => clauses.filter(clause => clause.kind === kind)

@@ -19,7 +19,7 @@ function checkWeekday(result) {
 function checkClock(result, { before }) {
   const [time] = /^\d\d?:\d\d(?:[ap]m)?/.exec(result.text) ?? []
   if (!time || /\d[:.]$/.test(before)) return false
-  // A clock time ends at its meridiem: chrono would go on to read "to 5pm" as a range, and "at night" as well.
+  // A clock time ends at its meridiem: chrono would go on to read "to 5pm" as a range.
   result.text = time
   const hour = Number.parseInt(time, 10)
   if (!time.endsWith('m')) result.start.assign('hour', hour).delete('meridiem')

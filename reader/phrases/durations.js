@@ -27,7 +27,8 @@ const AMOUNT = anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?hal
   [13]/[24] (?:an )?, (?:a )?couple (?:of )?, (?:a )?few , an? , another ,
   \d{1,4}(?:\.\d+)?(?:(?:-| to | or )\d\d?)?(?: and a half)? ?`)
 const UNIT = `(?:${[...UNITS.keys()].join('|')})`
-const TERM = String.raw`(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])( and a half|[0-5]\d\b| [0-5]\d$)?`
+const REMAINDER = String.raw` and a half|[0-5]\d\b| [0-5]\d$`
+const TERM = `(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])(${REMAINDER})?`
 const EACH_TERM = new RegExp(TERM, 'g')
 const DIRECTION = anyOf(`from now, later, hence, before(?:hand)?, prior(?: to)?, ahead(?: of time| of)?,
   in advance, early, earlier, after`)

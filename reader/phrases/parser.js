@@ -3,7 +3,7 @@ import { surroundings } from '../text/patterns.js'
 export const OWN_PHRASE = 'parser/rules'
 
 /**
- * A chrono parser for one phrase. `read(match, { before, after, text }, options)` returns what the phrase says,
+ * A chrono parser for one phrase. `read(match, { before, after, text }, options)` returns what it says,
  * or nothing if it is no date here. It adds these components to chrono's own, and `due/` gives them a date:
  *
  *   fromToday   0 for "today", 1 for "tomorrow"
@@ -17,7 +17,7 @@ export const OWN_PHRASE = 'parser/rules'
  *   partOfDay   { at, until, half }
  *   zone        a zone named in the text
  *   workday     true if the day must not be in a weekend
- *   repeats     true for a repeat; `weekdays` lists its days, and `needsADay` marks one that is rarer than daily
+ *   repeats     true for a repeat; `weekdays` lists its days, and `needsADay` marks one rarer than daily
  *   noDate      true for words that are claimed only so that no other parser reads them
  *   doubt       true if the phrase could well mean something else
  */

@@ -125,6 +125,7 @@ table('delays', due(), {
   '3 days after 2 May': '2027-05-05 09:00',
   'in 1h15': '2027-03-10 12:35',
   'in a couple of days': '2027-03-12 09:00',
+  'in a few days': '2027-03-13 09:00',
   'in 3 working days': '2027-03-15 09:00',
   'a fortnight on Friday': '2027-03-26 09:00',
   'Monday in two weeks': '2027-03-22 09:00',

@@ -22,7 +22,7 @@ export const isIn = (region, zone) => REGIONS[region].test(zone)
 const COUNTRY = /^[a-z]{2,3}(?:[-_][a-z]{4})?[-_]([a-z]{2})(?![a-z])/i
 const MONTH_FIRST_COUNTRY = /^(?:US|PR|GU|CA|PH|JP|KR|CN|TW|HU)$/i
 
-/** How 4/5 is read: "month first", "day first", or undefined if neither the locale nor the zone names a place. */
+/** How 4/5 is read: "month first", "day first", or undefined if neither locale nor zone names a place. */
 export function dateOrder(locale, zone) {
   const [, country] = COUNTRY.exec(locale ?? '') ?? []
   if (country) return MONTH_FIRST_COUNTRY.test(country) && !/^fr/i.test(locale) ? 'month first' : 'day first'

@@ -19,15 +19,15 @@ const STARTS_WITH_NO =
   /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?!i\b|not|sorry|but|still|was|it|have|did)\w)/
 const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
 // A step and then "but" is a step that fell short, whatever follows: "went round but they had left".
-const STEP_AND_BUT = regex`^(?!.*\b(?:took|hard|tough|easy|late|forgot
-  |think)\b.*\bbut\b).*\b${PAST_VERB}\b.*\bbut\b`
+const STEP_AND_BUT = regex`\b${PAST_VERB}\b.*\bbut\b(?! (?:it|they)(?:'s|'re| is| are) (?:on|in|up|\w+ed)\b)`
+const EFFORT_AND_BUT = /\b(?:took|hard|tough|easy|late|forgot|think)\b.*\bbut\b/
 const MY_PLAN = phrases`(?<!she |he |they |it )will, going, rest, instead, (?:remind|ask) me, try, do it,
-  finish, let's, make it, how about, can (?:we|i), (?<!covered |valid |good |not )until, expect,
-  hop(?:ing|efully), again, (?:wants|needs|leave|give|put) it, give me, should be, (?<=\w me) in`
+  finish, let's, make it, how about, can (?:we|i), (?<!not )until, expect, hop(?:ing|efully),
+  (?:wants|needs|leave|give|put) it, give me, should be, (?<=\w me) in`
 const FILLER = regex`^(?:${LINKING_WORD}|${DAY_WORD}|yes|do|make|say|be|get|go|check|same|time|better|best
   |fine|how|what|can|could|me|us|more|another|gimme|perhaps|aim|just|like|sounds?|suits?|um+|hmm|ugh|oops
-  |actually|rather|am|s|m|d|free|back|later|earlier|ready|due|deadline|new|date|possible|realistic|likely
-  |looks|safer|easier|earliest|job|agreed|reckon|good(?! until)|\w+ing)$`
+  |rather|am|s|m|d|free|back|later|earlier|due|deadline|new|date|possible|realistic|\w+ly|let|looks|safer
+  |easier|earliest|job|agreed|reckon|good|\w+ing)$`
 
 function withNewTime(found, wording, rest, terms) {
   const has = signal => found.includes(signal)
@@ -36,12 +36,12 @@ function withNewTime(found, wording, rest, terms) {
   // "Booked it for Friday" and "cancel, she is away next week" name a time without asking for it.
   if (has('cancel')) return isPlanned || !/[a-z]/.test(rest) ? 'reschedule' : 'cancel'
   if (found[0] === 'done' && /\bif\b/.test(rest)) return 'unknown'
-  if (has('done') && !has('not_yet')) return isPlanned || found.at(-1) !== 'done' ? 'unknown' : 'done'
-  if (isPlanned || has('not_yet')) return 'reschedule'
+  if (has('done') && found.at(-1) !== 'not_yet') return isPlanned ? 'unknown' : withDone(found, wording)
+  if (isPlanned || (has('not_yet') && /\b(?:will|yet)\b/.test(rest))) return 'reschedule'
   // On "Book the vet", "got a slot, 3pm Friday" may name what was booked.
-  if (terms.setsATime && /[,.] /.test(wording)) return 'unknown'
+  if (terms.setsATime && !has('not_yet') && /[,.] |\bin (?:on|for)\b/.test(wording)) return 'unknown'
   // "Friday then" is a new time, and "nice weather today" is not.
-  const words = rest.replace(/\b(?:after|when|once)\b.*/, '').match(/[a-z]+(?: until)?/g) ?? []
+  const words = rest.replace(/\b(?:after|when|once|if)\b.*/, '').match(/[a-z]+/g) ?? []
   return words.every(word => FILLER.test(word) || word === terms.plain) ? 'reschedule' : 'unknown'
 }
 
@@ -52,7 +52,7 @@ function withCancel(found, wording) {
   return found.lastIndexOf('not_yet') > found.lastIndexOf('cancel') ? 'unknown' : 'cancel'
 }
 
-/** "Done" needs no clause against it. Trouble that came before it is history: "was stuck but it's done now". */
+/** "Done" needs no clause against it. Trouble before it is history: "was stuck but it's done now". */
 function withDone(found, wording) {
   const since = found.slice(found.lastIndexOf('done'))
   if (since.includes('not_yet'))
@@ -71,7 +71,7 @@ function withoutNewTime(found, wording) {
   if (has('done')) return withDone(found, wording)
   if (has('move')) return 'reschedule'
   if (/^yes\b(?!.*\b(?:but|will|not yet)\b)/.test(wording) && has('not_yet')) return 'unknown'
-  const fellShort = has('but') && STEP_AND_BUT.test(wording)
+  const fellShort = has('but') && STEP_AND_BUT.test(wording) && !EFFORT_AND_BUT.test(wording)
   if (has('not_yet') || has('keep') || fellShort || STARTS_WITH_NO.test(wording)) return 'not_yet'
   return ONLY_YES.test(wording) ? 'done' : 'unknown'
 }

@@ -13,7 +13,7 @@ const LOOKS_AHEAD = phrases`will(?! not), should be, expect, (?:done|finished|so
   rest, (?<!was )going to, (?:swapped|switched) (?:it )?to, agreed, not before, leave it, remind, try, ask me,
   (?:${MOVE_VERB}|rebooked)(?: \w+){0,3} (?:to|by|for|until), (?:not|wait)(?: \w+){0,3} until`
 const LOOKS_BACK = phrases`was, were, meant, supposed, forgot, been, already, said, done, next 1,
-  (?<!'ve |have )(?!${MOVE_VERB})${PAST_VERB}`
+  (?<!m )(?:good|valid|covered) (?:for|until), (?<!'ve |have )(?!${MOVE_VERB})${PAST_VERB}`
 const IS_IMPOSSIBLE = phrases`not, no (?:time|good|way|chance), busy, away, swamped, sick, ill, closed, shut,
   packed, bad, is out, on (?:leave|vacation|holiday), (?:is|'s|'m|am|day) off, travell?ing,
   too (?:soon|early|late)`
@@ -34,7 +34,7 @@ function isOffered(mention) {
   return !LOOKS_BACK.test(clause) && !IS_IMPOSSIBLE.test(clause)
 }
 
-/** "The party is Saturday, I'll do it Friday": where one time is the user's plan, the others are its reasons. */
+/** "The party is Saturday, I'll do it Friday": where one time is the plan, the others are its reasons. */
 function offeredOf(mentions) {
   const offered = mentions.filter(isOffered)
   const concludes = ({ before }) => /\bso (?:\w+ ){0,3}$/.test(before)
@@ -54,7 +54,7 @@ function commitmentSetting({ dueAt, dueDay }, zone, text) {
   return { currentDue, usualTime: dueDay ? undefined : { hour: wall.hour, minute: wall.minute }, firstDay }
 }
 
-/** "Later today" is not the time that the commitment is already due at, and "push to Friday" is no earlier one. */
+/** "Later today" is not the time that is already set, and "push to Friday" is no earlier one. */
 function resolveAsAChange(said, setting) {
   const { currentDue, zone, now, text } = setting
   const due = resolve(said, setting)

@@ -4,7 +4,7 @@ import { anyOf, phrases, regex, wordSet } from '../text/patterns.js'
 const FINISHES = wordSet('done did finished complete completed sorted handled resolved accomplished managed')
 const HANDS_IT_OVER =
   wordSet(`sent paid submitted delivered shipped posted mailed filed fixed returned renewed
-  uploaded merged published deployed transferred handed`)
+  uploaded merged published deployed transferred`)
 
 const IDIOM = phrases`dealt with, (?:taken|took) care of, all set,
   (?:tick|check|cross)(?:ed)?(?: it| that)? off, wrapped(?: it| that)? up, hit send, got a?round to it,
@@ -16,18 +16,18 @@ const IDIOM = phrases`dealt with, (?:taken|took) care of, all set,
 
 // What may stand between the start of a clause and a verb that reports the user's own deed.
 const LIGHT = wordSet(`i i've ive we we've we're it it's its that that's tis they're all both every everything
-  is are was were has have had been got get just already finally now yes and then also fully successfully
+  is are was were has have had been got just already finally now yes and then also fully successfully
   actually oh ok okay well the my our a this these them thing task job no problem worries sir lol haha totally
   definitely sure`)
 
 const AN_OBJECT_OR_NONE = anyOf(String.raw`it, them, this, that, her, him, all, both, everything, and, in, on,
   at, off, up, out, over, back, to, with, by, via, for, from, through, across, round, last, earlier, already,
   just, now, ages, finally, thanks, lol, \d+(?::| min| minutes| hours| days), \w+day, \w+ly, an hour ago, so,
-  mate, dear, too, a (?:while|week|few|minute), as, before, sir`)
+  until, mate, dear, too, a (?:while|week|few|minute), as, before, sir`)
 const ABOUT_THE_TASK = regex`^(?:$|${AN_OBJECT_OR_NONE}\b)`
-const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|the|next|\w+day|\d)|away|everything else|(?:(?:her|him
-  |them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last|rest
-  |post|hour|day|week|while|few))`
+const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|(?:the )?\d|next|\w+day)|away|everything else|(?:(?:her
+  |him|them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last
+  |rest|post|hour|day|week|while|few))`
 const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| \w+ ago)|his|everything else)\b/
 
 function isOwnDeed(words, index, terms) {
@@ -35,7 +35,7 @@ function isOwnDeed(words, index, terms) {
   const subject = lead.slice(lead.lastIndexOf('and') + 1)
   const isOwnVerb = FINISHES.has(verb) || terms.past.has(verb)
   // Another verb counts only where the reply does not say of what: "paid", but not "paid for the flights".
-  if (!isOwnVerb && rest.some(word => word === 'the' || word === 'a') && !words.some(terms.names))
+  if (!isOwnVerb && /\b(?:the|a|on(?! \w+day))\b/.test(rest.join(' ')) && !words.some(terms.names))
     return false
   // On "Send the essay", "the essay is finished" is one step short.
   if (FINISHES.has(verb) && terms.past.has('sent') && subject.some(terms.names)) return false
@@ -46,7 +46,7 @@ function isOwnDeed(words, index, terms) {
 }
 
 /**
- * What a clause reports as finished: "task" if it is this task, "decoy" if the task's verb was done to something
+ * What a clause reports as finished: "task" if it is this task, "decoy" if its verb was done to something
  * else ("fixed myself a drink"), "other" for any other deed ("paid the rent", "she called"), or nothing.
  */
 export function outcomeOf(clause, terms) {

@@ -55,7 +55,6 @@ table('"done" needs words about this task, and no clause against them', about('R
   ]),
   ...all('not_yet', [
     'rang but he was out',
-    'rang him, no joy',
     'rang the bank instead',
     'I was called away',
     'ringing now',
@@ -81,9 +80,44 @@ table('"done" needs words about this task, and no clause against them', about('R
     'done, might cancel',
     'demain à 9h',
     'I was rung',
+    'rang him, no joy',
+    'rang to the wholesaler',
+    'just leave it',
     'paid him off, no longer needed',
     'paid for the tiles',
   ]),
+  'called it off': 'cancel',
+})
+
+table('signs that a task is still open', about('Varnish the bench'), {
+  ...all('not_yet', [
+    'got the tin out but the lid beat me',
+    'varnished my nails',
+    'the shop has not restocked',
+    'two slats left',
+    'sorry no I was gardening',
+    'wish it was varnished',
+  ]),
+  ...all('unknown', [
+    'took ages but what a shine',
+    'cursed a lot but it is coated',
+    'it does not squeak',
+    'varnished it and it peeled again',
+    'ordered it',
+    'got cold so I gave up',
+  ]),
+})
+
+table('what a title leaves open', title => reply('bought a lamp, wrapped', { title }).action, {
+  'Buy a present': 'unknown',
+  'Get the present wrapped': 'done',
+})
+
+table('a verb that says little is no sign', about('Get the parcel'), { 'got my shoes on': 'unknown' })
+
+table('a later time that is no plan', about('Service the mower'), {
+  ...all('unknown', ['like new, good for another year', 'at the shop, ready in a week']),
+  'it was a slog but serviced it, warranty ends Friday': 'done',
 })
 
 table("the title's own words are no cues", about('Send the draft for review'), {
@@ -130,8 +164,11 @@ table('new times', reply, {
   'not moved to Friday, Monday instead': movedTo('2027-03-15 11:30'),
   'tonight after the kids are in bed': movedTo('2027-03-10 20:00'),
   'waited for 2 hours, try tomorrow': movedTo('2027-03-11 11:30'),
+  'no car till 4, so 5pm': movedTo('2027-03-10 17:00'),
+  'bus is late. 4.45': movedTo('2027-03-10 16:45'),
+  'later, say 6': movedTo('2027-03-10 18:00'),
   'gimme 15': movedTo('2027-03-10 11:35'),
-  'it wants 2 more hours': movedTo('2027-03-10 13:20'),
+  'need 2 more hours': movedTo('2027-03-10 13:20'),
   'another 2 hours': movedTo('2027-03-10 13:20'),
   'not yet tomorrow': movedTo('2027-03-11 11:30'),
   'move from 2pm to 4pm': movedTo('2027-03-10 16:00'),

@@ -6,7 +6,6 @@ import { CLAUSE_BREAK } from './wording.js'
  * What one clause of a reply signals about the task whose `terms` are given:
  *
  *   done, not_yet, move, cancel
- *   setback   a "not_yet" that also undoes a "done": "rang, no answer"
  *   keep      a refused cancel
  *   doubt     a hedged cancel
  *   other     something else was finished
@@ -25,7 +24,7 @@ function signalOf(clause, terms) {
   const outcome = outcomeOf(clause, terms)
 
   if (has(cues.FINISHED_LATER)) return isNegated ? 'not_yet' : 'move'
-  if (has(cues.DROP_IT) && outcome !== 'task') {
+  if (has(cues.DROP_IT)) {
     // "No need to cancel" and "no longer needed cancel it" differ only in their punctuation, if at all.
     if (isNegated) return has(cues.NOT_WANTED, cues.NO_PLAIN_CANCEL) ? 'doubt' : 'keep'
     return has(cues.NO_PLAIN_CANCEL, cues.PART_WAY, cues.HEDGE, cues.FOR_NOW) ? 'doubt' : 'cancel'
@@ -34,14 +33,14 @@ function signalOf(clause, terms) {
   if (has(cues.MOVE_IT) && !isNegated) return 'move'
   const isUnderWay = clause.split(' ').some(word => terms.ongoing.includes(word)) && outcome !== 'task'
   if (isUnderWay && isNegated && !has(cues.FOR_NOW)) return 'doubt'
-  if (has(cues.SETBACK, cues.PART_WAY)) return 'setback'
-  if (has(cues.STILL_AHEAD) || isUnderWay || outcome === 'decoy') return 'not_yet'
+  if (has(cues.SETBACK, cues.PART_WAY, cues.STILL_AHEAD) || isUnderWay || outcome === 'decoy')
+    return 'not_yet'
   if (outcome && (isNegated || has(cues.HEDGE)))
     return outcome === 'task' || isNegated ? 'not_yet' : 'against'
   if (outcome && has(cues.UNREAL)) return 'not_yet'
   if (outcome === 'task') return 'done'
-  if (isNegated) return has(cues.UNDONE) ? 'not_yet' : 'against'
-  return outcome
+  if (isNegated && has(cues.UNDONE)) return 'not_yet'
+  return isNegated || has(/\bagain$/) ? 'against' : outcome
 }
 
 /** Each clause's signal, in order. A clause that opens with "but" and signals nothing else gives "but". */
@@ -50,9 +49,9 @@ export function signalsOf(wording, terms) {
   for (const clause of wording.replace(/\b(?:but|though|although|however)\b/g, '$& ~').split(CLAUSE_BREAK)) {
     const isContrast = clause.includes('~')
     const signal = signalOf(clause.replace('~', '').trim(), terms)
-    // In "ordered, need to collect it" what remains may be another task.
+    // After "sent it", trouble may be about the task ("it bounced") or not ("the wifi was down").
     if (signal === 'not_yet' && !isContrast && found.includes('done')) found.push('against')
-    else if (signal === 'setback' || (signal === 'against' && isContrast)) found.push('not_yet')
+    else if (signal === 'against' && isContrast) found.push('not_yet')
     else if (isContrast && (!signal || signal === 'other')) found.push('but')
     else if (signal) found.push(signal)
   }

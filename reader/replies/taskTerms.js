@@ -24,7 +24,7 @@ const FAMILIES = [
 
 const IRREGULAR = glossary(`write: wrote written; make: made; feed: fed; run: ran; sell: sold; find: found;
   build: built; hang: hung; sweep: swept; read: read; put: put; set: set; cut: cut`)
-const SETS_A_TIME = wordSet('book reserve schedule arrange reschedule rebook order make')
+const SETS_A_TIME = wordSet('book reserve schedule arrange reschedule rebook postpone move order make')
 const SMALL_WORDS = wordSet('the and for with about from that this our his her their not off out back')
 
 const stem = word => word.replace(/'?s$/, '')

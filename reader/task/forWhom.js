@@ -43,7 +43,7 @@ function asGreeted(message) {
   return personAt(words, 1, { proof: PROOF.capital })
 }
 
-/** The other party of a task, as the user wrote it, or null. `message` is the whole text that held the task. */
+/** The other party of a task, as the user wrote it, or null. `message` is the whole text around it. */
 export function findPerson(task, message) {
   const words = splitIntoWords(shield(task))
   const byName = () => words.find(({ lower }) => FIRST_NAMES.has(lower) && lower !== 'mark')?.typed

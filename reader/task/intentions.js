@@ -10,8 +10,8 @@ const INTENDS = String.raw`(?:
   ${I}(?:promised?|told|said|assured|agreed|swore) ${WHO}${I_WOULD}
   |${I}(?:promised?|agreed|offered|committed|volunteered)(?: [^\s,]+)?? to
   |${WHO}(?:asked|wants|needs|told|expects) me to
-  |${I}${ADVERB}(?:(?:need|have|got|ought|want|like|plan|planning|going|about|supposed|intend|aim|try)(?: you)? to|gotta|gonna
-    |wanna|must|should|need 2)
+  |${I}${ADVERB}(?:(?:need|have|got|ought|want|like|plan|planning|going|about|supposed|intend|aim
+    |try)(?: you)? to|gotta|gonna|wanna|must|should|need 2)
   |(?:i|we)(?:['’]ll|['’]d| will| shall| would| can)
   |(?:can|could|will|would) (?:you|u)|be able to
   )(?= )`

@@ -20,7 +20,7 @@ const WORD = /([$£€]?[\p{L}\d](?:[\p{L}\p{M}\d'&/_-]|\.(?=\w))*)(\.?)([,;:!?\
 /** How much a place in the sentence says that a word there is a name. */
 export const PROOF = { known: 0, capital: 1, any: 2 }
 
-/** Each word as `{ typed, lower, owns, ends, hasCapital }`: `owns` if possessive, `ends` if no name runs on. */
+/** Each word as `{ typed, lower, owns, ends, hasCapital }`: `owns` if possessive, `ends` if a name ends. */
 export function splitIntoWords(text) {
   // In "Pick Up Milk" capitals say nothing about names.
   const capitalsTell = /(?:^| )\p{Ll}/u.test(text) || text.split(' ').length < 3

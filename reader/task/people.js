@@ -1,4 +1,4 @@
-import { wordSet } from '../text/patterns.js'
+import { regex, wordSet } from '../text/patterns.js'
 
 export const HONORIFICS =
   wordSet(`mr mrs ms miss dr doctor prof professor sgt capt sir aunt auntie aunty uncle cousin
@@ -24,7 +24,7 @@ export const BUSINESSES =
   wordSet(`garage school office pharmacy clinic hospital surgery hotel restaurant airline gym
   insurance nursery daycare venue shop store library agency`)
 
-/** Lets a name be found without its capital, where the sentence alone cannot tell "fetch ella" from "fetch milk". */
+/** Names found without a capital, where the sentence alone cannot tell "fetch ella" from "fetch milk". */
 export const FIRST_NAMES = wordSet(`aaron abby adam ahmed aisha alan alex ali alice amanda amir amy ana andrew
   andy anna anne arjun ava barbara bea ben beth bob brad brian carl carla carlos carol charlie chen chloe
   chris claire dan dana daniel danny dave david debbie diana diego ed elena eli ella ellie emily emma eric
@@ -82,8 +82,8 @@ const PLACES_AND_PRODUCTS = wordSet(`london leeds york bristol liverpool glasgow
   xero quickbooks canva photoshop netflix spotify youtube instagram facebook linkedin ebay amazon paypal venmo
   zelle ikea costco tesco aldi lidl walmart target bunnings goodwill diwali eid ramadan thanksgiving`)
 
-const LIKE_A_PLACE =
-  /\w{2}(?:bury|burgh?|borough|chester|mouth|ville|field|ford|[gnt]ham|[gph]ton|abad|rdam|pur|land|shire|port)$/
+const LIKE_A_PLACE = regex`\w{2}(?:bury|burgh?|borough|chester|mouth|ville|field|ford|[gnt]ham|[gph]ton|abad
+  |rdam|pur|land|shire|port)$`
 
 /** Whether a lower-case word is a well-known place, language or product, or ends like the name of a town. */
 export const isPlaceOrProduct = word => PLACES_AND_PRODUCTS.has(word) || LIKE_A_PLACE.test(word)

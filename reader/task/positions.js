@@ -23,8 +23,8 @@ const GOES_SOMEWHERE = regex`\b(?:go|going|drive|fly|flights?|train|trip|travel|
   |upload|add|take|tickets?|head|migrate|convert|export|save|push|deploy|up) (?:\S+ )*to $`
 const TOGETHER = regex`\b(?:share|discuss|confirm|review|check|go|sync|agree|lunch|dinner|brunch|breakfast
   |coffee|drinks?|date|meeting|call|appointment|session|interview|tennis|walk|stay|book|schedule)\b`
-const FOR_A_PURPOSE =
-  /\b(?:reminder|alarm|calendar|pack|register|sign up|apply|study|revise|tickets?|flights?|hotel|visa|pay) (?:\S+ )?for $/
+const FOR_A_PURPOSE = regex`\b(?:reminder|alarm|calendar|pack|register|sign up|apply|study|revise|tickets?
+  |flights?|hotel|visa|pay) (?:\S+ )?for $`
 
 const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
 const ASKS = /^(?:\S+ ){1,2}(?:asked|wants|needs|expects) (?!to\b)/

@@ -7,8 +7,10 @@ const CHATTER = anyOf(`please, pls, plz, hey, ok, okay, ugh, oh, ah, um, so, yea
   google(?= (?:please|set|remind|add|schedule)), note to self,
   (?:well|right|no|wait|urgent|important|to-?do)(?=[,:!]| -|$)`)
 const CALENDAR = String.raw`(?:(?:my|the|our) )?(?:\w+ )?(?:calend[ae]r|diary|reminders|to-? ?do list)`
-const ABOUT = String.raw`(?: (?:for me|up|(?:in|on|to) ${CALENDAR}))*(?: (?:to|that|about|of|for|saying|called)\b)?`
-const ASK_FOR = String.raw`(?:(?:set|make|create|add|put|schedule|open|keep|need|want|like)(?: up| me)?|(?:send|give) me)`
+const TOPIC = anyOf('to, that, about, of, for, saying, called')
+const ABOUT = String.raw`(?: (?:for me|up|(?:in|on|to) ${CALENDAR}))*(?: ${TOPIC}\b)?`
+const ASK_FOR = anyOf(`(?:set|make|create|add|put|schedule|open|keep|need|want|like)(?: up| me)?,
+  send me, give me`)
 
 /** Words that are addressed to the app. They are removed from the start of a task, again and again. */
 const OPENERS = [

@@ -1,4 +1,4 @@
-import { wordSet } from '../text/patterns.js'
+import { regex, wordSet } from '../text/patterns.js'
 
 /** Verbs that tasks commonly start with. */
 export const TASK_VERBS = wordSet(`accept activate add adjust agree amend analyse analyze announce answer
@@ -27,7 +27,7 @@ export const TASK_VERBS = wordSet(`accept activate add adjust agree amend analys
   skip soak solve sow spend split spray stain sterilise strip subscribe suggest supply sync tackle thaw tie
   tighten toss validate view volunteer wait warn wax weigh`)
 
-/** As often nouns: "board the ferry", but "board pack". They are verbs only before an object or a particle. */
+/** As often nouns: "board the ferry", but "board pack". As verbs they need an object or a particle. */
 export const NOUNS_TOO = wordSet(`address audit back bill board bump cash chair dress intro lift roast shift
   surprise tip trade welcome chat clock coach count cover demo deposit design dry dust figure film iron mark
   finance fit form fund grade head heat hold interview invoice issue label launch lead light list load map
@@ -41,14 +41,17 @@ const AGAIN_OR_UNDO = /^(?:re|un|pre|double)-?/
 export const isTaskVerb = word =>
   TASK_VERBS.has(word) || (word.length > 5 && TASK_VERBS.has(word.replace(AGAIN_OR_UNDO, '')))
 
-const OBJECT =
-  /^(?:(?:the|an?|my|our|your|his|her|their|some|all|both|\S+['’]s) (?!\d+(?:st|nd|rd|th)|day|week|next)|(?:it|him|them|up|out|off|down|through)\b(?![-'’]))/
+const OBJECT = regex`^(?:(?:the|an?|my|our|your|his|her|their|some|all|both|\S+['’]s) (?!\d+(?:st|nd|rd|th)
+  |day|week|next)|(?:it|him|them|up|out|off|down|through)\b(?![-'’]))`
 const LIKE_A_VERB = /^(?:re|de|un)[a-z]{3,}(?<!er|ry|al|ist|ion)$|(?:i[sz]e|ify|ate)$/
 // "Book club", "pay day", "order is due", "call with Sam", "reply from the bank".
-const MAKES_A_NOUN =
-  /^(?:club|day|date|night|party|fair|group|class|lesson|session|deadline|due|is|was|has|of|from|launch|rehearsal|bill$)(?![\w'’-])/
-const AN_EVENT =
-  /^(?:(?:call|review|phone call|drink|visit|order|present|message|post|plan|update|record|transfer|repair) (?:with|w\/|at|for|on)|(?:review|phone|check-?in|draft) (?:meeting|call|interview)|water (?:bill|meter|filter|rates)|phone (?:bill|contract|repair)|(?:post|print|record) (?:office|shop)|hand cream|paint for|book for|open (?:house|evening|mic)|pack of|(?:drop|pick|check)[ -]?(?:off|up|in) (?:is|time))(?= |$)/
+const MAKES_A_NOUN = regex`^(?:club|day|date|night|party|fair|group|class|lesson|session|deadline|due|is|was
+  |has|of|from|launch|rehearsal|bill$)(?![\w'’-])`
+const AN_EVENT = regex`^(?:(?:call|review|phone call|drink|visit|order|present|message|post|plan|update|record
+  |transfer|repair) (?:with|w/|at|for|on)|(?:review|phone|check-?in|draft) (?:meeting|call|interview)
+  |water (?:bill|meter|filter|rates)|phone (?:bill|contract|repair)|(?:post|print|record) (?:office|shop)
+  |hand cream|paint for|book for|open (?:house|evening|mic)|pack of|(?:drop|pick|check)[ -]?(?:off|up
+  |in) (?:is|time))(?= |$)`
 
 /** Whether the words open with a verb in its plain form, so that they can follow "Did you". In doubt, no. */
 export function opensWithVerb(words) {

@@ -7,10 +7,11 @@ const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometim
   |during|around|between|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
 const TRAILS = caseless`^(?:'?s\b| (?:sharp|itself|onwards|at the latest|latest|or so|tops|is(?= \w))\b)+`
 
-// A small word leads into a date only if it fits that date. Otherwise it is the task's: "hand it in tomorrow".
+const STANDS_ALONE = String.raw`to|tm|2[mn]|next|this|first thing|\d\d?(?::| ?[ap]m)`
+// A small word leads into a date only if it fits that date. Else it is the task's: "hand it in tomorrow".
 const FITS = {
-  in: /^(?!to|tm|2[mn]|next|this|first thing|(?:mon|tue|wed|thu|fri|sat|sun)(?!th)|\d\d?(?::| ?[ap]m|st|nd|rd|th))/i,
-  on: /^(?!to|tm|2[mn]|next|this|first thing|\d\d?(?::| ?[ap]m))/i,
+  in: caseless`^(?!${STANDS_ALONE}|(?:mon|tue|wed|thu|fri|sat|sun)(?!th)|\d\d?(?:st|nd|rd|th))`,
+  on: caseless`^(?!${STANDS_ALONE})`,
   over: /week|christmas|easter|lunch/i,
   around: /^(?!to|tm|next|this|mon|tue|wed|thu|fri|sat|sun)/i,
 }

@@ -22,7 +22,7 @@ const ENGLISH = regex`^(?:${LINKING_WORD}|pm|of|up|out|off|me|\w+day|tomorrow|to
   |tion))$`
 const OTHER_SCRIPT = /(?![a-z\u00df-\u024f])\p{L}/u
 
-/** Whether the text is in another language, or names its day in one. Its digits alone would give a wrong day. */
+/** Whether the text is in another language, or names its day in one. Its digits alone would mislead. */
 export function isForeign(text) {
   const typed = text.match(/[\p{L}\p{M}]{2,}|(?<!\S)\p{L}(?!\S)/gu) ?? []
   let evidence = 0

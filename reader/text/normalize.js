@@ -28,5 +28,5 @@ const fold = text =>
     .replaceAll('\n', ';')
     .toLowerCase()
 
-/** Rewrites tidy text into the lower-case spellings that the parsers read, with every clock time as "h:mm". */
+/** Rewrites tidy text into the lower-case spellings that the parsers read, with clock times as "h:mm". */
 export const normalize = tidyText => rewrite(fold(tidyText), RULES)

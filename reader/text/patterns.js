@@ -1,6 +1,6 @@
 const sourceOf = (strings, ...parts) => String.raw(strings, ...parts).replace(/\n\s*/g, '')
 
-/** A regular expression from a template that may run over several lines. Line breaks and indents are dropped. */
+/** A regular expression from a template of any number of lines. Line breaks and indents are dropped. */
 export const regex = (...template) => new RegExp(sourceOf(...template))
 
 /** The same, for text in any case. */

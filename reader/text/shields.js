@@ -17,7 +17,7 @@ const SHIELDED = [
     |${PART_OF_DAY})[a-z])`,
 ].map(({ source }) => new RegExp(source, 'g'))
 
-/** The text with an "x" for each character of a quote, link, file name or reference, whose dates are no deadline. */
+/** The text with its quotes, links, file names and references as "xxx": their dates are no deadline. */
 export const shield = text =>
   SHIELDED.reduce((open, pattern) => open.replace(pattern, words => 'x'.repeat(words.length)), text)
 

@@ -56,8 +56,8 @@ function rangeStart(match, { before, after, text }) {
 
 const STRONG_CUE = /\b(?:at|by|before|until)(?: about| around| like)? $/
 const WEAK_CUE = regex`(?:\b(?:${DAY_WORD}|${PART_OF_DAY}),? (?:about|say|like|maybe|from)|\b(?:around|after
-  |make it|make that|let's say|how about|what about|${PART_OF_DAY},?)|\b(?:alarm|reminder|meeting|appointment
-  |call|schedule|set it|reschedule|aim|aiming)(?: set)? for|\b${MOVE_VERB}(?: it| this
+  |make it|make that|let's say|(?<=, )say|how about|what about|${PART_OF_DAY},?)|\b(?:alarm|reminder|meeting
+  |appointment|call|schedule|set it|reschedule|aim|aiming)(?: set)? for|\b${MOVE_VERB}(?: it| this
   | that)?(?: back)?(?: from \S+)? to) $`
 const AMOUNT_CUE = regex`\b(?:(?:look|looking|priced?|capped|valued|keep it|set it) at
   |(?:increase|raise|reduce|cut|lower|multiply|divide|grow|up|down)\b[a-z ]{0,25} by) $`

@@ -9,7 +9,7 @@ function withinEdits(a, b, limit) {
   return after(1, 1) || after(1, 0) || after(0, 1) || (swapped && after(2, 2))
 }
 
-/** The one known word that is `limit` edits away. People rarely mistype the first letter, so it must agree. */
+/** The one known word that is `limit` edits away. The first letter, rarely mistyped, must agree. */
 export function intendedWord(word, knownWords, limit = 1) {
   const near = [...knownWords].filter(known => known[0] === word[0] && withinEdits(word, known, limit))
   return near.length === 1 ? near[0] : undefined
