@@ -135,6 +135,8 @@ table('a task that is itself to cancel or move something', about('Cancel the mil
   'forget it': 'cancel',
 })
 
+table('a task that sounds like a cancel', about('Call off the trip'), { 'called it off': 'done' })
+
 table('regular verbs', title => reply('tidied it, then waxed it', { title }).action, {
   'Tidy the shed': 'done',
   'Paste the poster': 'unknown',

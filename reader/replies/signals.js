@@ -24,7 +24,7 @@ function signalOf(clause, terms) {
   const outcome = outcomeOf(clause, terms)
 
   if (has(cues.FINISHED_LATER)) return isNegated ? 'not_yet' : 'move'
-  if (has(cues.DROP_IT)) {
+  if (has(cues.DROP_IT) && !(terms.endsAThing && outcome === 'task')) {
     // "No need to cancel" and "no longer needed cancel it" differ only in their punctuation, if at all.
     if (isNegated) return has(cues.NOT_WANTED, cues.NO_PLAIN_CANCEL) ? 'doubt' : 'keep'
     return has(cues.NO_PLAIN_CANCEL, cues.PART_WAY, cues.HEDGE, cues.FOR_NOW) ? 'doubt' : 'cancel'

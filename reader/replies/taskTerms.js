@@ -2,6 +2,7 @@ import { withoutIntention } from '../task/intentions.js'
 import { opensWithVerb } from '../task/verbs.js'
 import { glossary, regex, wordSet } from '../text/patterns.js'
 import { MOVE_VERB } from '../text/vocabulary.js'
+import { DROP_IT } from './cues.js'
 
 // Verbs that do the same job, and the past forms that report it.
 const FAMILIES = [
@@ -41,6 +42,7 @@ function formsOf(verb, ending) {
  *   past         the past forms of that verb and of those that do the same job
  *   names        whether a word is one of the title's own
  *   setsATime    whether doing it fixes some other time, as booking does
+ *   endsAThing   whether doing it sounds like a cancel, as "call off the trip" does
  *   isOpenEnded  whether it leaves its object open, as "buy a present" does
  */
 export function termsOf(title) {
@@ -59,6 +61,7 @@ export function termsOf(title) {
     past: new Set([...deeds.flatMap(deed => formsOf(deed, 'ed')), ...family, ...irregular]),
     names: word => word.length > 2 && nouns.has(stem(word)),
     setsATime: SETS_A_TIME.has(verb),
+    endsAThing: DROP_IT.test(task),
     isOpenEnded: /^(?:buy|get|order|find)\b|\b(?:an?|something) /.test(task),
   }
 }
