@@ -18,7 +18,7 @@ const ONLY_YES = regex`^(?=.*\b${YES}\b)(?:\W|\b(?:${YES}|${PLEASANTRY})\b)+$`
 const STARTS_WITH_NO =
   /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?!i\b|not|sorry|but|still|was|it|have|did)\w)/
 const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
-// A step and then "but" is a step that fell short, whatever follows: "went round but they had left".
+// A step and then "but" fell short, whatever follows: "got the tin out but the lid beat me".
 const STEP_AND_BUT = regex`\b${PAST_VERB}\b.*\bbut\b(?! (?:it|they)(?:'s|'re| is| are) (?:on|in|up|\w+ed)\b)`
 const EFFORT_AND_BUT = /\b(?:took|hard|tough|easy|late|forgot|think)\b.*\bbut\b/
 const MY_PLAN = phrases`(?<!she |he |they |it )will, going, rest, instead, (?:remind|ask) me, try, do it,
