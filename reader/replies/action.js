@@ -14,7 +14,7 @@ const PROPOSAL = /\b(?:ok|okay|fine|alright|possible|work)\W*$/
 const PLEASANTRY = anyOf(`thanks, thank you, thx, ta, sir, mate, finally, sorry, lol, haha, oops, earlier,
   yesterday, last night, this morning, i am, it is, all good, just now`)
 const YES = anyOf('yes, sure did, sure have, i have, of course, absolutely, indeed, check, correct')
-const ONLY_YES = regex`^(?=.*\b${YES}\b)(?:\W|\b(?:${YES}|${PLEASANTRY})\b)+$`
+const ONLY_YES = regex`^(?=.*\b${YES}\b)(?:\W|\b(?:${YES}|${PLEASANTRY})\b)+$|\b(?:so|but) yes\W*$`
 const STARTS_WITH_NO =
   /^(?:(?:sorry|oh|ugh|sadly|um)\W+)?no\b(?! (?!i\b|not|sorry|but|still|was|it|have|did)\w)/
 const TAKES_IT_BACK = /\b(?:(?<!said |says |was a |so )no|not|wait|jk|kidding|joking)\W*$(?<!let's not\W*)/
@@ -40,6 +40,8 @@ function withNewTime(found, wording, rest, terms) {
   if (isPlanned || (has('not_yet') && /\b(?:will|yet)\b/.test(rest))) return 'reschedule'
   // On "Book the vet", "got a slot, 3pm Friday" may name what was booked.
   if (terms.setsATime && !has('not_yet') && /[,.] |\bin (?:on|for)\b/.test(wording)) return 'unknown'
+  // Someone else's plan is no new time: "they are flying on Monday".
+  if (/\b(?:s?he|they)\b/.test(rest) && !has('not_yet')) return 'unknown'
   // "Friday then" is a new time, and "nice weather today" is not.
   const words = rest.replace(/\b(?:after|when|once|if)\b.*/, '').match(/[a-z]+/g) ?? []
   return words.every(word => FILLER.test(word) || word === terms.plain) ? 'reschedule' : 'unknown'

@@ -19,12 +19,12 @@ export const PART_WAY = phrases`almost, nearly, half(?! an hour), halfway, partl
   remaining, (?<!with .*)(?:\d+(?: \w+)?|few|bit|some|lots?|\w+s) left, \d more, (?<!good )to go, left to do,
   \d+ (?:out )?of (?:the )?\d+, a (?:3th|quarter) of, of the way, getting (?:there|close),
   number (?:done|there|through|of), ^number$, only (?:got|managed), a (?:start|dent),
-  1th (?:part|bit|coat|draft|pass|few|round), (?:the|a) draft, drafted, that'?s about it,
+  as far as, up to (?:page|chapter|\d), 1th (?:part|bit|coat|draft|pass|few|round), (?:the|a) draft, drafted, that'?s about it,
   does (?:that|it) count, for (?:checking|review|approval|sign off|signature|comments)`
 export const HEDGE = phrases`basically, practically, about done, close to, as good as, ish, part(?:ial)?,
   a bit, (?<!day |morning |now )only, consider, well done, for (?:today|now|the day), myself, 1th$, different,
   minus, all i`
-export const STILL_AHEAD = phrases`yet, still, working on, ^(?:i'?m |i am )?on (?:it|my way), in progress,
+export const STILL_AHEAD = phrases`yet, still, working (?:on|through), ^(?:i'?m |i am )?on (?:it|my way), in progress,
   wip, under ?way, ongoing, pending, (?<!(?:before|after) .*)started, starting, finishing, wrapping up,
   a?waiting, (?<!not (?:even )?)(?:has|have|needs?|got|going|about|meant|meaning|ready) to, must, i will,
   will do, i wish, soon, shortly, eventually, as we speak, later, next$, in a (?:bit|while|sec|moment),
@@ -35,7 +35,7 @@ export const STILL_AHEAD = phrases`yet, still, working on, ^(?:i'?m |i am )?on (
   (?:is|'s|are|'re) (?:checking|looking into|reviewing|thinking), ask(?:ed|ing)? for (?:an extension|more)`
 export const SETBACK = phrases`tried, bounced, (?:came|sent) back(?! clear| fine), failed,
   rejected, declined, refused, crashed, jammed, died, broke, tim(?:ed|ing) out, r[au]n out, rang out,
-  sold out, out of stock, on hold, cut off, wrong, voicemail, answerphone, redo(?:ne|ing)?, left a message,
+  sold out, out of stock, on hold, cut off, wrong, voicemail, answer(?:phone|ing machine), i missed, redo(?:ne|ing)?, left a message,
   no (?:answer|reply|luck|joy|time|chance|progress|slots?),
   (?:no 1|nobody)(?:'s| has)? (?:answered|picked|replied|came|was|home),
   (?<!thing ?)(?:is|was|'s|are|were) (?:down|out|shut|closed|missing|engaged|full|red|blank|asleep), instead,
@@ -47,7 +47,8 @@ export const SETBACK = phrases`tried, bounced, (?:came|sent) back(?! clear| fine
 const A_RELIEF = '(?:even )?(?:believe|wait|mind|be\\b|need|have to|take|hurt)'
 /** A negative about something that was to happen, and not about how things are ("it does not leak"). */
 export const UNDONE = phrases`(?:have|has|had|did|could|can|will|would) not(?! ${A_RELIEF}),
-  not (?:so far|quite|really|now|today|ready|there|at all|this|right|(?!even)\w{2,}(?:ed|ing|[ew]n)|work|fit),
+  not (?:so far|quite|really|now|today|ready|there|at all|this|right|(?!even)\w{2,}(?:ed|[ew]n)|work|fit|got),
+  (?<!\b(?:i|we)(?:'m|'re| am| are) )not (?!even)\w{2,}ing,
   not?$, nothing(?:$| back| done| happened| from), (?:^|i )never (?:got|\w+ed)`
 
 export const DROP_IT = phrases`cancel(?:led|ling)?, scrap(?:ped)?, delete, remove, abort, nix, axed?,
@@ -62,7 +63,7 @@ export const DROP_IT = phrases`cancel(?:led|ling)?, scrap(?:ped)?, delete, remov
 const WANTED = '(?:need(?:ed|s)?|necessary|required|relevant|happening|applicable|matters?|interested)'
 export const NOT_WANTED = phrases`never mind, no point, no use, no need(?! to (?:cancel|move|resched)),
   no longer (?:${WANTED}|want\w*|going|doing|coming|on|valid|an issue|applies), no \w+ (?:needed|required),
-  not (?!need )${WANTED}, not (?:going to |be )?bother(?:ing|ed)?, not worth, not going ahead, decided not,
+  not (?!need )${WANTED}, not (?:going to |be |to )?bother(?:ing|ed)?, not worth, not (?:go(?:ing)? ahead|tak(?:e|ing) place), decided not,
   not (?:need|want) (?:it|an?|1|this|that|them|to(?! cancel| drop| move| resched)), never going to,
   not be (?:needed|doing|happening|going), (?:not doing|not going to do|will not do) (?:it|this|that),
   not going to happen, ^let'?s not$, nothing (?:left )?to (?!report|show|say|add)\w+$, not mine,

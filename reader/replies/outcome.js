@@ -1,4 +1,5 @@
 import { anyOf, phrases, regex, wordSet } from '../text/patterns.js'
+import { PAST_VERB } from '../text/vocabulary.js'
 
 // These end any task. The second kind ends most, whatever its verb: "Finish the report", "sent".
 const FINISHES = wordSet('done did finished complete completed sorted handled resolved accomplished managed')
@@ -7,7 +8,7 @@ const HANDS_IT_OVER =
   uploaded merged published deployed transferred`)
 
 const IDIOM = phrases`dealt with, (?:taken|took) care of, all set,
-  (?:tick|check|cross)(?:ed)?(?: it| that)? off, wrapped(?: it| that)? up, hit send, got a?round to it,
+  (?:tick(?:ed)?|check(?:ed)?|crossed)(?: it| that)? off, wrapped(?: it| that)? up, hit send, got a?round to it,
   (?:nailed|smashed) it, out of the way, mark (?:it |this )?(?:as )?(?:done|complete),
   went (?:out|through|(?:down )?(?:\w+ )?(?:well|great|fine)),
   in (?:the (?:post|mail)|(?:her|his|their) inbox), (?:is|are|'s) (?:now )?live,
@@ -28,11 +29,14 @@ const ABOUT_THE_TASK = regex`^(?:$|${AN_OBJECT_OR_NONE}\b)`
 const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|(?:the )?\d|next|\w+day)|away|everything else|(?:(?:her
   |him|them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last
   |rest|post|hour|day|week|while|few))`
+const SOMEONE_ELSE = regex`^(?:the )?(?!(?:i|we|just|finally)\b|${PAST_VERB}\b)\w+ ${PAST_VERB}\b`
 const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| \w+ ago)|his|everything else)\b/
 
 function isOwnDeed(words, index, terms) {
   const [lead, verb, rest] = [words.slice(0, index), words[index], words.slice(index + 1)]
   const subject = lead.slice(lead.lastIndexOf('and') + 1)
+  // In "the shop boxed it and sent it" the second verb is the shop's too.
+  if (subject.length === 0 && SOMEONE_ELSE.test(lead.join(' '))) return false
   const isOwnVerb = FINISHES.has(verb) || terms.past.has(verb)
   // Another verb counts only where the reply does not say of what: "paid", but not "paid for the flights".
   if (!isOwnVerb && /\b(?:the|a|on(?! \w+day))\b/.test(rest.join(' ')) && !words.some(terms.names))

@@ -209,3 +209,15 @@ it('gives only exact delays without a zone', () => {
   })
   assert.deepEqual(read('Friday 10am'), { action: 'reschedule', dueAt: null, dueDay: null })
 })
+
+table("another's deed or plan, and a step on the way, end nothing", about('Get the bike serviced'), {
+  ...all('unknown', [
+    'the shop boxed it and sent it',
+    'cross it off',
+    "we're not cycling",
+    "they're opening next week",
+  ]),
+  ...all('not_yet', ['got it as far as the shed', 'working through it', 'up to page 2', 'this one i missed']),
+  ...all('cancel', ['he said not to bother', 'the ride will not take place']),
+  ...all('done', ['it purrs so yes']),
+})

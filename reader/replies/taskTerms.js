@@ -20,11 +20,11 @@ const FAMILIES = [
   ['sort organise organize', 'booked bought ordered collected'],
   ['fix repair mend', 'fixed repaired mended patched'],
   ['meet see visit go attend', 'met saw seen visited went attended'],
-  ['reschedule postpone push rebook delay', 'moved pushed rescheduled postponed rebooked'],
+  ['reschedule postpone push rebook delay defer', 'moved pushed rescheduled postponed rebooked swapped'],
 ].map(family => family.map(wordSet))
 
 const IRREGULAR = glossary(`write: wrote written; make: made; feed: fed; run: ran; sell: sold; find: found;
-  build: built; hang: hung; sweep: swept; read: read; put: put; set: set; cut: cut`)
+  build: built; withdraw: withdrew withdrawn; hang: hung; sweep: swept; read: read; put: put; set: set; cut: cut`)
 const SETS_A_TIME = wordSet('book reserve schedule arrange reschedule rebook postpone move order make')
 const SMALL_WORDS = wordSet('the and for with about from that this our his her their not off out back')
 
@@ -51,7 +51,9 @@ export function termsOf(title) {
   const nouns = new Set(words.filter(word => !SMALL_WORDS.has(word)).map(stem))
   // "Descale kettle" opens with a verb that no list has, so any first word gets its regular forms.
   const [verb = ''] = words
-  const family = FAMILIES.find(([verbs]) => verbs.has(verb))?.[1] ?? []
+  // To get the tap fixed is not to get the tap.
+  const isCausative = /^(?:get|have)$/.test(verb) && words.at(-1).endsWith('ed')
+  const family = (!isCausative && FAMILIES.find(([verbs]) => verbs.has(verb))?.[1]) || []
   const irregular = [...IRREGULAR.keys()].filter(form => IRREGULAR.get(form) === verb)
   // In "do the stock count" and "get the tap fixed" the last word says what is done.
   const deeds = /^(?:do|get|have)$/.test(verb) ? [verb, words.at(-1).replace(/ed$/, '')] : [verb]
@@ -67,7 +69,7 @@ export function termsOf(title) {
 }
 
 // Verbs that would otherwise be taken as said to the app: "cancel", "push", "drop".
-const ALSO_A_COMMAND = regex`^(?:cancel|delete|remove|scrap|drop|skip|rebook|${MOVE_VERB})$`
+const ALSO_A_COMMAND = regex`^(?:cancel|delete|remove|scrap|drop|skip|rebook|defer|${MOVE_VERB})$`
 
 /** On "Cancel the gym", "I'll cancel it" is "I'll do it", and "cancelled it" is "accomplished it". */
 export function inTaskTerms(text, { plain, ongoing, past }) {
