@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
@@ -18,7 +18,7 @@ const REASONS = { note: 'search.note', words: 'search.words' }
 const SCREENS_DRAWN = { atTop: 1, scrolled: 5 }
 const byPlace = (commitment, place) => `${place}`
 
-export default function Results({ query }) {
+function Results({ query }) {
   const { t } = useTranslation()
   const view = useSelector(selectListView)
   const open = useIndex(useSelector(selectActiveList))
@@ -70,3 +70,5 @@ export default function Results({ query }) {
 }
 
 const styles = StyleSheet.create({ busy: { margin: space.xxl } })
+
+export default memo(Results)

@@ -15,8 +15,8 @@ export default function SearchScreen({ navigation, route }) {
   const person = useSelector(state => selectCommitment(state, route.params?.forWhomOf)?.forWhom)
   const [query, setQuery] = useState(person ?? '')
   const field = useRef(null)
-  // The field is drawn first, however much there is to sort and prepare.
-  const isDrawn = useDeferredValue(true, false)
+  // The field is drawn first, on opening and at each letter, however much there is to sort and find.
+  const sought = useDeferredValue(query, null)
 
   function clear() {
     setQuery('')
@@ -34,7 +34,7 @@ export default function SearchScreen({ navigation, route }) {
         )
       }
     >
-      {isDrawn && <Results query={query} />}
+      {sought !== null && <Results query={sought} />}
     </AccountPage>
   )
 }
