@@ -1,14 +1,10 @@
-import { MINUTE, toIso, toMs } from '../domain/time'
+import { agendaOf } from '../domain/agenda'
+import { MINUTE, wholeMinute } from '../domain/time'
 import { selectOpenCommitments } from '../redux/CommitmentsSlice'
 import { selectSnackbar, snackbarExpired, timeLeftOf } from '../redux/SnackbarSlice'
 
-function nextMoment(state, now) {
-  let soonest = toIso((Math.floor(now / MINUTE) + 1) * MINUTE)
-  for (const { state: status, nextCheckinAt } of selectOpenCommitments(state)) {
-    if (status === 'active' && nextCheckinAt < soonest) soonest = nextCheckinAt
-  }
-  return toMs(soonest)
-}
+const nextMoment = (state, now) =>
+  Math.min(wholeMinute(now) + MINUTE, agendaOf(selectOpenCommitments(state)).nextCheckinTime)
 
 /** Calls `tick` each minute and when a check-in comes due, and ends the snackbar. Returns how to stop. */
 export function keepTime(store, clock, tick) {

@@ -1,3 +1,4 @@
+import { agendaOf } from './agenda'
 import { changed, isAnswer, isCheckin, logged } from './events'
 import { isOpen, needsYou } from './lifecycle'
 import { HOUR, toIso, toMs } from './time'
@@ -64,17 +65,11 @@ export function catchUp(commitment, { fired = [], awaited = [] }, context) {
 
 /** Those of the open commitments that time has changed, as they are now. */
 export function catchUpAll(commitments, { fired, awaited }, context) {
-  const nowIso = toIso(context.now)
-  const notified = new Set(fired.map(record => record.commitmentId))
-  return commitments
-    .filter(one => one.nextCheckinAt <= nowIso !== needsYou(one) || notified.has(one.id))
-    .flatMap(commitment => {
-      const isOwn = record => record.commitmentId === commitment.id
-      const next = catchUp(
-        commitment,
-        { fired: fired.filter(isOwn), awaited: awaited.filter(isOwn) },
-        context,
-      )
-      return next === commitment ? [] : [next]
-    })
+  const notifiedIds = new Set(fired.map(record => record.commitmentId))
+  const notified = fired.length > 0 ? commitments.filter(({ id }) => notifiedIds.has(id)) : []
+  return [...new Set([...agendaOf(commitments).outOfStep(context.now), ...notified])].flatMap(commitment => {
+    const isOwn = record => record.commitmentId === commitment.id
+    const next = catchUp(commitment, { fired: fired.filter(isOwn), awaited: awaited.filter(isOwn) }, context)
+    return next === commitment ? [] : [next]
+  })
 }

@@ -3,8 +3,10 @@ import { isAnswer } from './events'
 import { firstCheckinAt, leadFor, leadTime } from './lead'
 import { needsYou } from './lifecycle'
 import { afterQuietHours } from './quietHours'
-import { checkinTime, upcomingAsks } from './schedule'
+import { upcomingAsks } from './schedule'
 import { toMs } from './time'
+
+const checkinTime = ({ nextCheckinAt }) => toMs(nextCheckinAt)
 
 function aboutCheckin(commitment) {
   if (commitment.events.findLast(isAnswer)?.kind === 'not_yet') return 'notYet'

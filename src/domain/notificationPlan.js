@@ -1,5 +1,6 @@
 import { afterQuietHours } from './quietHours'
-import { checkinTime, DRIFT, earliestAsk, upcomingAsks } from './schedule'
+import { DRIFT, earliestAsk, upcomingAsks } from './schedule'
+import { compareText, countLeading, createSorter } from './sorter'
 import { DAY, HOUR, toIso } from './time'
 
 // iOS keeps 64 pending notifications and drops the rest without a word.
@@ -17,8 +18,6 @@ export const REFILL = 'refill'
 /** One id for each commitment and instant: scheduling it again replaces it, and no other does. */
 export const notificationId = (commitmentId, fireAt) => `${commitmentId}@${fireAt}`
 
-const compareText = (a, b) => (a < b ? -1 : Number(a > b))
-
 // At one instant the newest check-in goes first, so long-ignored commitments cannot crowd it out.
 const soonestFirst = (a, b) =>
   a.fireAt - b.fireAt ||
@@ -26,36 +25,51 @@ const soonestFirst = (a, b) =>
   compareText(a.commitment.id, b.commitment.id)
 
 function insertInOrder(asks, ask) {
-  asks.splice(asks.findLastIndex(other => soonestFirst(other, ask) < 0) + 1, 0, ask)
+  asks.splice(
+    countLeading(asks, other => soonestFirst(other, ask) < 0),
+    0,
+    ask,
+  )
 }
 
 const askAfter = ({ commitment, rest, nth }) => ({ ...rest.next().value, commitment, rest, nth: nth + 1 })
 
-// The next ask of each commitment that can make the plan. Only these cost any work in a named zone.
-function soonestAsks(commitments, settings, now) {
+const sortEstimates = createSorter(soonestFirst)
+
+let estimator = {}
+
+// The same function for as long as its arguments last, so that the estimates need no sorting again.
+function estimatorFor(pinned, since) {
+  if (pinned !== estimator.pinned || since !== estimator.since) {
+    const estimate = commitment => ({ commitment, fireAt: earliestAsk(commitment, { pinned }, since) })
+    estimator = { pinned, since, estimate }
+  }
+  return estimator.estimate
+}
+
+// Each commitment with a time no later than its next notification, soonest first.
+function estimatesOf(commitments, settings, now) {
   let heldSince = now
   while (afterQuietHours(heldSince, settings) > now) heldSince -= HOUR
+  const estimates = sortEstimates(
+    commitments,
+    estimatorFor(settings.pinned, Math.floor(heldSince / HOUR) * HOUR - DRIFT),
+  )
   const notBefore = afterQuietHours(now, settings)
-  const earliest = commitments.map(one => Math.max(notBefore, earliestAsk(one, settings, heldSince - DRIFT)))
+  const early = countLeading(estimates, ({ fireAt }) => fireAt <= notBefore)
+  const held = estimates.slice(0, early).map(({ commitment }) => ({ commitment, fireAt: notBefore }))
+  return held.sort(soonestFirst).concat(estimates.slice(early))
+}
 
+// The next ask of each commitment that can make the plan. Only these cost any work in a named zone.
+function soonestAsks(commitments, settings, now) {
   const soonest = []
-  function considerBetween(from, to) {
-    const estimates = []
-    earliest.forEach((fireAt, index) => {
-      if (fireAt > from && fireAt <= to) estimates.push({ commitment: commitments[index], fireAt })
-    })
-    for (const estimate of estimates.sort(soonestFirst)) {
-      if (soonest.length === MAX_PENDING && soonestFirst(estimate, soonest.at(-1)) > 0) break
-      const { commitment } = estimate
-      insertInOrder(soonest, askAfter({ commitment, rest: upcomingAsks(commitment, settings, now), nth: 0 }))
-      soonest.splice(MAX_PENDING)
-    }
+  for (const estimate of estimatesOf(commitments, settings, now)) {
+    if (soonest.length === MAX_PENDING && soonestFirst(estimate, soonest.at(-1)) > 0) break
+    const { commitment } = estimate
+    insertInOrder(soonest, askAfter({ commitment, rest: upcomingAsks(commitment, settings, now), nth: 0 }))
+    soonest.splice(MAX_PENDING)
   }
-
-  // The earliest estimates fill the places, and then only those that could still win one are sorted.
-  const filling = Float64Array.from(earliest).sort()[MAX_PENDING - 1] ?? Infinity
-  considerBetween(-Infinity, filling)
-  considerBetween(filling, soonest.at(-1)?.fireAt)
   return soonest
 }
 
@@ -100,19 +114,5 @@ export function planNotifications(commitments, settings, now) {
       toNotification(REFILL, runsOutAt, 'refill'),
     ],
     validUntil: Math.min(chosen[0].fireAt, (firstDistant?.fireAt ?? Infinity) - HORIZON),
-  }
-}
-
-/** Gives a function that tells how many of these open commitments need the user at an instant (ms). */
-export function countingNeedsYou(commitments) {
-  const times = Float64Array.from(commitments, checkinTime).sort()
-  return at => {
-    let [low, high] = [0, times.length]
-    while (low < high) {
-      const middle = (low + high) >> 1
-      if (times[middle] <= at) low = middle + 1
-      else high = middle
-    }
-    return low
   }
 }

@@ -39,9 +39,6 @@ function instantsOf(commitment) {
   return instants
 }
 
-/** `nextCheckinAt` in ms. */
-export const checkinTime = commitment => instantsOf(commitment).first
-
 function endOfDayAsks({ dueDay }, { due, setAt }, settings) {
   if (!dueDay) return []
   const day = startOfDay(dueDay, settings.timezone)
@@ -88,13 +85,26 @@ function pinsOf({ id }, { pinned }) {
   return knownPins.get(pinned).get(id)
 }
 
-/** Every ask from a few days before `since`, without end. One that is pinned (see pins.js) notifies as its pin says. */
-export function* asksSince(commitment, settings, since) {
+// One that is pinned (see pins.js) notifies as its pin says.
+function* timedAsks(commitment, settings, since) {
   const pins = pinsOf(commitment, settings)
   for (const ask of askingTimes(commitment, settings, since)) {
     const pin = pins?.find(({ key }) => key === ask.key)
     yield { ...ask, fireAt: pin ? toMs(pin.fireAt) : afterQuietHours(ask.at, settings) }
   }
+}
+
+const knownAsks = new WeakMap()
+
+/** Every ask from a few days before `since`, without end. Each plan needs much the same, so they are remembered. */
+export function* asksSince(commitment, settings, since) {
+  const day = Math.floor(since / DAY) * DAY
+  let known = knownAsks.get(commitment)
+  if (known?.settings !== settings || known.day !== day) {
+    known = { settings, day, asks: [], rest: timedAsks(commitment, settings, day) }
+    knownAsks.set(commitment, known)
+  }
+  for (let nth = 0; ; nth++) yield (known.asks[nth] ??= known.rest.next().value)
 }
 
 const WEIGHT = { reminder: 0, again: 1, first: 2 }

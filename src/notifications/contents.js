@@ -1,4 +1,5 @@
-import { countingNeedsYou, REFILL } from '../domain/notificationPlan'
+import { agendaOf } from '../domain/agenda'
+import { REFILL } from '../domain/notificationPlan'
 import { toMs } from '../domain/time'
 import { buttonsFor } from '../domain/tray'
 import i18n from '../i18n'
@@ -9,7 +10,7 @@ export const hiddenBody = () => i18n.t('notification.hidden')
 
 /** Gives a function from a notification to what it should hold: `{ body, buttons, badge, owner }`. */
 export function contentsFor(state, watched, { hasBadge, owner }) {
-  const needingAt = hasBadge ? countingNeedsYou(watched) : () => null
+  const needingAt = hasBadge ? agendaOf(watched).countDueBy : () => null
   const questions = new Map()
 
   function bodyOf({ title }) {

@@ -1,4 +1,4 @@
-import { needsYou } from '../domain/lifecycle'
+import { agendaOf } from '../domain/agenda'
 import { MAX_PENDING, planNotifications } from '../domain/notificationPlan'
 import { MINUTE, toIso, toMs } from '../domain/time'
 import { keptInTray, mayComeLate } from '../domain/tray'
@@ -61,7 +61,7 @@ export async function matchNotifications({ store, notifier, clock, owner }, phon
   }
 
   // One whose time has come is put in new words where its own are no longer true, or may no longer be shown.
-  const needing = notifier.hasBadge ? watched.filter(needsYou).length : null
+  const needing = notifier.hasBadge ? agendaOf(watched).askedCount : null
   for (const one of [...late, ...kept]) {
     const { body, buttons } = contentOf(one)
     if (one.body === body || one.body === hiddenBody()) continue

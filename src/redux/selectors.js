@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit'
+import { agendaOf } from '../domain/agenda'
 import { needsYou } from '../domain/lifecycle'
 import { sectionsOf } from '../domain/sections'
+import { compareText, createSorter } from '../domain/sorter'
 import { wholeMinute } from '../domain/time'
 import { createFormat } from '../i18n/format'
 import { selectNow } from './ClockSlice'
@@ -8,16 +10,21 @@ import { selectOpenCommitments, selectResolvedCommitments } from './CommitmentsS
 import { selectIsOnline } from './NetworkSlice'
 import { selectNotifies } from './NotificationsSlice'
 
-const compare = (a, b) => (a < b ? -1 : a > b ? 1 : 0)
-
 export const selectFormat = createSelector(
   [selectNow, state => state.settings.timezone, state => state.clock.uses24h],
   (now, zone, uses24h) => createFormat({ now, zone, uses24h }),
 )
 
-export const selectActiveList = createSelector([selectOpenCommitments], open =>
-  [...open].sort(
-    (a, b) => needsYou(b) - needsYou(a) || compare(a.dueAt, b.dueAt) || compare(a.createdAt, b.createdAt),
+const byId = (a, b) => compareText(a.id, b.id)
+
+export const selectActiveList = createSelector(
+  [selectOpenCommitments],
+  createSorter(
+    (a, b) =>
+      needsYou(b) - needsYou(a) ||
+      compareText(a.dueAt, b.dueAt) ||
+      compareText(a.createdAt, b.createdAt) ||
+      byId(a, b),
   ),
 )
 
@@ -38,13 +45,11 @@ export const selectActiveSections = createSelector(
   sectionsOf,
 )
 
-export const selectNeedsYouCount = createSelector(
-  [selectOpenCommitments],
-  open => open.filter(needsYou).length,
-)
+export const selectNeedsYouCount = state => agendaOf(selectOpenCommitments(state)).askedCount
 
-export const selectResolvedList = createSelector([selectResolvedCommitments], resolved =>
-  [...resolved].sort((a, b) => compare(b.resolvedAt, a.resolvedAt)),
+export const selectResolvedList = createSelector(
+  [selectResolvedCommitments],
+  createSorter((a, b) => compareText(b.resolvedAt, a.resolvedAt) || byId(a, b)),
 )
 
 /** 'off' without consent, then 'offline' or 'ready'. */
