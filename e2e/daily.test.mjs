@@ -3,7 +3,7 @@ import { assertAccessible, assertFits, assertInView, doubleTextSize } from './su
 import { story } from './support/suite.mjs'
 
 const FIELD = 'Search commitments'
-const LONG = `Send the photos from the party, ${'W'.repeat(40)} and שלום עולם to all who asked Zoë`
+const LONG = `Send ${'W'.repeat(40)} the photos from the party, and שלום עולם to all who asked Zoë`
 
 const answerOn = ({ control }, title, answer) => control('group', title).getByRole('button', { name: answer })
 
@@ -45,7 +45,7 @@ for (const [width, height, colorScheme, isLarge] of [
       const [row, add] = await Promise.all([last.boundingBox(), control('button', 'Add').boundingBox()])
       assert.ok(row.y + row.height <= add.y, 'the last row clears Add')
 
-      await person.openRow('Send the photos')
+      await person.openRow('Send WWW')
       await check(control('heading', 'Check-in'))
       await person.tap('Cancel commitment')
       await check(control('button', 'Undo'))

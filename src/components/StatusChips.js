@@ -14,6 +14,8 @@ const LOOKS = {
   ahead: { ink: 'onSurfaceVariant' },
 }
 
+const STATES = { needs_checkin: 'state.needs_checkin', done: 'state.done', cancelled: 'state.cancelled' }
+
 const StatusChip = memo(function StatusChip({ look, text }) {
   const { colors, fonts } = useTheme()
   const { fill, ink } = LOOKS[look]
@@ -36,7 +38,7 @@ const StatusChip = memo(function StatusChip({ look, text }) {
 /** The state, unless it is plainly active, and how far off an open one is. `isSingle` keeps the more pressing. */
 export default function StatusChips({ commitment, format, isSingle }) {
   const { t } = useTranslation()
-  const state = { look: commitment.state, text: t(`state.${commitment.state}`) }
+  const state = STATES[commitment.state] && { look: commitment.state, text: t(STATES[commitment.state]) }
   let chips = [state]
   if (isOpen(commitment)) {
     const { text, isOverdue } = standingOf(commitment, format)

@@ -9,31 +9,40 @@ const code = readdirSync(SOURCE, { recursive: true })
   .map(path => readFileSync(join(SOURCE, path), 'utf8'))
   .join('\n')
 
-const keysOf = (strings, prefix = '') =>
+const pathsOf = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([key, value]) =>
-    typeof value === 'string' ? prefix + key.replace(/_(one|other)$/, '') : keysOf(value, `${prefix}${key}.`),
+    typeof value === 'string' ? prefix + key : pathsOf(value, `${prefix}${key}.`),
   )
 
-const keys = keysOf(english)
-const groups = Object.keys(english).filter(key => typeof english[key] === 'object')
+const paths = pathsOf(english)
+const keyOf = path => path.replace(/_(one|other)$/, '')
 
-// Every quoted key in the code, as a pattern in which a computed part matches anything.
-const uses = [
-  ...code.matchAll(
-    new RegExp(
-      `'((?:${groups.join('|')})\\.[\\w.]+)'|\\bt\\(['\`]([^'\`$]*(?:\\$\\{.*?\\}[\\w.]*)*)['\`]|\`((?:${groups.join('|')})\\..*?)\``,
-      'g',
-    ),
+// iOS's name for a type of file.
+const NO_KEYS = ['public.json']
+
+// Whatever `t` is given in quotes, and every quoted dotted name, since keys are also kept in tables.
+const asked = new Set(
+  [...code.matchAll(/\bt\(\s*'([^']+)'|'([a-z]\w*(?:\.\w+)+)'/g)].map(
+    ([, direct, dotted]) => direct ?? dotted,
   ),
-]
-  .map(match => match.slice(1).find(Boolean))
-  .map(key => new RegExp(`^${key.replace(/\$\{.*?\}/g, '\\w+')}$`))
+)
 
-test('every string that the code asks for exists', () => {
-  expect(uses.length).toBeGreaterThan(150)
-  expect(uses.filter(use => !keys.some(key => use.test(key)))).toEqual([])
+test('no key is put together at run time, where nothing could check it', () => {
+  const groups = Object.keys(english).join('|')
+  expect(
+    code.match(
+      new RegExp(`\\bt\\(\\s*\`.*|\`(?:${groups})\\.[\\w.]*\\$.*|'(?:${groups})\\.[\\w.]*' \\+.*`, 'g'),
+    ),
+  ).toBeNull()
+})
+
+test('every string that the code asks for exists, in both numbers if it counts something', () => {
+  const exists = key =>
+    paths.includes(key) || ['_one', '_other'].every(ending => paths.includes(key + ending))
+  expect(asked.size).toBeGreaterThan(300)
+  expect([...asked].filter(key => !exists(key) && !NO_KEYS.includes(key))).toEqual([])
 })
 
 test('every string is asked for', () => {
-  expect(keys.filter(key => !uses.some(use => use.test(key)))).toEqual([])
+  expect(paths.filter(path => !asked.has(keyOf(path)))).toEqual([])
 })

@@ -9,6 +9,7 @@ import {
   commitmentRestored,
   commitmentsImported,
 } from './CommitmentsSlice'
+import { settingsChosen } from './SettingsSlice'
 
 /*
 null, or { kind, shownAt, commitment, before, words, news }
@@ -42,6 +43,7 @@ const slice = createSlice({
       .addCase(commitmentAdvanced, (state, { payload }) => reportOn(payload))
       .addCase(commitmentAnnotated, (state, { payload }) => reportOnNote(payload))
       .addCase(commitmentRestored, () => ({ kind: 'undone' }))
+      .addCase(settingsChosen, () => null)
       .addCase(commitmentsImported, () => null)
       .addCase(commitmentDeleted, () => null),
 })

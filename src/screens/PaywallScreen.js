@@ -25,6 +25,11 @@ const REASONS = new Map([
   ['not_yet', 'paywall.reason.not_yet'],
 ])
 
+const WAYS = {
+  buy: { label: 'paywall.buy', refusal: 'paywall.refused.buy' },
+  restore: { label: 'paywall.restore', refusal: 'paywall.refused.restore' },
+}
+
 export default function PaywallScreen({ navigation, route }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
@@ -55,7 +60,7 @@ export default function PaywallScreen({ navigation, route }) {
     setBusyWith(how)
     try {
       if (await dispatch(unlockPro(how))) carryOn()
-      else setProblem(`paywall.refused.${how}`)
+      else setProblem(WAYS[how].refusal)
     } catch {
       setProblem('paywall.failed')
     }
@@ -86,14 +91,14 @@ export default function PaywallScreen({ navigation, route }) {
         {hasPro ? (
           <Text variant='bodyLarge'>{t('paywall.unlocked')}</Text>
         ) : (
-          ['buy', 'restore'].map(how => (
+          Object.keys(WAYS).map(how => (
             <Button
               key={how}
               mode={how === 'buy' ? 'contained' : 'outlined'}
               loading={busyWith === how}
               onPress={() => unlock(how)}
             >
-              {t(`paywall.${how}`)}
+              {t(WAYS[how].label)}
             </Button>
           ))
         )}

@@ -13,7 +13,11 @@ import SearchButton from './shared/SearchButton'
 import { useHeld } from './shared/useHeld'
 import { useOpenRow } from './shared/useOpenRow'
 
-const FILTERS = { all: 'resolved.all', done: 'state.done', cancelled: 'state.cancelled' }
+const FILTERS = {
+  all: { label: 'resolved.all', none: 'resolved.empty' },
+  done: { label: 'state.done', none: 'resolved.none.done' },
+  cancelled: { label: 'state.cancelled', none: 'resolved.none.cancelled' },
+}
 
 const NONE = []
 
@@ -43,7 +47,7 @@ export default function ResolvedScreen({ route }) {
       {hasAny && (
         <ChoiceGroup
           label={t('resolved.filter')}
-          options={Object.entries(FILTERS).map(([value, key]) => ({ value, label: t(key) }))}
+          options={Object.entries(FILTERS).map(([value, { label }]) => ({ value, label: t(label) }))}
           value={filter}
           onChange={setFilter}
           style={styles.filter}
@@ -55,10 +59,7 @@ export default function ResolvedScreen({ route }) {
         view={view}
         onOpen={open}
         ListEmptyComponent={
-          <MessageCard
-            icon='check-all'
-            message={t(hasAny && filter !== 'all' ? `resolved.none.${filter}` : 'resolved.empty')}
-          />
+          <MessageCard icon='check-all' message={t(hasAny ? FILTERS[filter].none : 'resolved.empty')} />
         }
       />
     </AccountPage>

@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
-import { ANSWERS } from '../../components/answers'
 import Icon from '../../components/Icon'
 import { radius, space } from '../../theme/tokens'
+
+const ANSWERS = [
+  { type: 'done', label: 'answer.done', icon: 'check' },
+  { type: 'not_yet', label: 'answer.not_yet', icon: 'clock-outline' },
+  { type: 'reschedule', label: 'answer.reschedule', icon: 'calendar-arrow-right' },
+  { type: 'cancel', label: 'answer.cancel', icon: 'cancel' },
+]
 
 export default function AnswerBar({ onAnswer }) {
   const { t } = useTranslation()
@@ -11,7 +17,7 @@ export default function AnswerBar({ onAnswer }) {
 
   return (
     <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
-      {ANSWERS.map(({ type, icon }) => {
+      {ANSWERS.map(({ type, label, icon }) => {
         const isMain = type === 'done'
         const color = isMain ? colors.onPrimary : colors.primary
         return (
@@ -25,7 +31,7 @@ export default function AnswerBar({ onAnswer }) {
             <View style={styles.content}>
               <Icon name={icon} color={color} />
               <Text variant='labelLarge' style={{ color }}>
-                {t(`answer.${type}`)}
+                {t(label)}
               </Text>
             </View>
           </TouchableRipple>

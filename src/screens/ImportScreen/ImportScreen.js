@@ -13,6 +13,16 @@ import { space } from '../../theme/tokens'
 import AccountPage from '../shared/AccountPage'
 import Findings, { countTaken } from './Findings'
 
+const REFUSALS = {
+  foreign: 'importing.refusal.foreign',
+  cut: 'importing.refusal.cut',
+  empty: 'importing.refusal.empty',
+  encoding: 'importing.refusal.encoding',
+  newer: 'importing.refusal.newer',
+  tooLarge: 'importing.refusal.tooLarge',
+  unreadable: 'importing.refusal.unreadable',
+}
+
 export default function ImportScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
@@ -27,7 +37,7 @@ export default function ImportScreen({ navigation }) {
     [file, followed, here],
   )
   const count = plan ? countTaken(plan) : 0
-  const refusal = file?.refusal && t(`importing.refusal.${file.refusal}`, { megabytes: MAX_FILE_MB })
+  const refusal = file?.refusal && t(REFUSALS[file.refusal], { megabytes: MAX_FILE_MB })
   useAnnouncement(refusal)
 
   async function choose() {

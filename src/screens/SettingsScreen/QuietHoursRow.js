@@ -5,6 +5,7 @@ import MomentField from '../../components/MomentField'
 import SettingRow from '../../components/SettingRow'
 import { atTimeOfDay, timeOfDayOf } from '../../domain/time'
 
+const LABELS = { quietStart: 'settings.quietStart', quietEnd: 'settings.quietEnd' }
 const OFF = { quietStart: null, quietEnd: null }
 
 // The pickers need a day to show a time on, and today may be one on which clocks skip an hour.
@@ -33,11 +34,11 @@ export default function QuietHoursRow({ settings, format, onChoose }) {
     >
       {isOn && (
         <>
-          {Object.keys(OFF).map(end => (
+          {Object.keys(LABELS).map(end => (
             <MomentField
               key={end}
               mode='time'
-              label={t(`settings.${end}`)}
+              label={t(LABELS[end])}
               value={atTimeOfDay(format.local(PLAIN_DAY), hours[end])}
               format={format}
               onChange={moment => moment && choose({ ...hours, [end]: timeOfDayOf(moment) })}

@@ -1,7 +1,7 @@
 import { useIsFocused, useRoute } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet } from 'react-native'
-import { Snackbar } from 'react-native-paper'
+import { Snackbar, Text, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { shorten } from 'commitment-reader/wording'
 import { useAnnouncement } from '../../components/useAnnouncement'
@@ -15,8 +15,25 @@ import { TOUCH_TARGET } from '../../theme/tokens'
 
 const NAME_LENGTH = 30
 
+const MESSAGES = {
+  created: 'snackbar.created',
+  done: 'snackbar.done',
+  cancelled: 'snackbar.cancelled',
+  rescheduled: 'snackbar.rescheduled',
+  edited: 'snackbar.edited',
+  reopened: 'snackbar.reopened',
+  noteSaved: 'snackbar.noteSaved',
+  noteRemoved: 'snackbar.noteRemoved',
+  copied: 'snackbar.copied',
+  shareFailed: 'snackbar.shareFailed',
+  openFailed: 'snackbar.openFailed',
+  answerNotTaken: 'snackbar.answerNotTaken',
+  browserSettings: 'snackbar.browserSettings',
+  undone: 'snackbar.undone',
+}
+
 function wordsOf({ kind, commitment }, watch, format) {
-  if (kind !== 'not_yet') return i18n.t(`snackbar.${kind}`, { due: commitment && format.when(commitment) })
+  if (kind !== 'not_yet') return i18n.t(MESSAGES[kind], { due: commitment && format.when(commitment) })
   const next = nextAsk(commitment, watch)
   const key = next.kind === 'reminder' ? 'snackbar.reminding' : 'snackbar.not_yet'
   return i18n.t(key, { next: format.when(next.at) })
@@ -24,6 +41,7 @@ function wordsOf({ kind, commitment }, watch, format) {
 
 function Message({ snackbar, isNamed }) {
   const { t } = useTranslation()
+  const { colors } = useTheme()
   const dispatch = useDispatch()
   const watch = useSelector(selectWatch)
   const format = useSelector(selectFormat)
@@ -44,7 +62,10 @@ function Message({ snackbar, isNamed }) {
   return (
     // The store decides when it goes.
     <Snackbar visible duration={Infinity} onDismiss={() => {}} action={action} wrapperStyle={styles.inFlow}>
-      {text}
+      {/* Paper's own text would let one long word push Undo off the screen. */}
+      <Text variant='bodyMedium' style={{ color: colors.inverseOnSurface }}>
+        {text}
+      </Text>
     </Snackbar>
   )
 }

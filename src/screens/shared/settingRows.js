@@ -36,7 +36,7 @@ export function PreviewsRow({ children }) {
     <SettingRow
       icon='cellphone-lock'
       title={t('settings.previews')}
-      help={t(`settings.previewsHelp.${lockPreview}`)}
+      help={t(lockPreview === 'full' ? 'settings.previewsHelp.full' : 'settings.previewsHelp.hidden')}
       isOn={lockPreview === 'full'}
       onToggle={isOn => dispatch(chooseSettings({ lockPreview: isOn ? 'full' : 'hidden' }))}
     >
