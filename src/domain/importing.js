@@ -9,7 +9,7 @@ other or each has gone its own way.
 export const MAX_FILE_MB = 100
 
 /** Whether `later` has every entry of `earlier`, and a reason for each note that differs. */
-function follows(later, earlier) {
+export function follows(later, earlier) {
   const edits = later.noteEdits ?? []
   const editIds = new Set(edits.map(edit => edit.id))
   const known = new Set(earlier.noteEdits?.map(edit => edit.id))
@@ -22,7 +22,7 @@ function follows(later, earlier) {
 }
 
 // A copy has an id of its own, but keeps the first event of its original.
-const originOf = ({ createdAt, events }) => `${createdAt} ${events[0].id}`
+export const originOf = ({ createdAt, events }) => `${createdAt} ${events[0].id}`
 
 function byOrigin(commitments) {
   const groups = new Map()
@@ -55,12 +55,17 @@ export function planImport(found, here) {
   })
 }
 
+export const withId = (commitment, id) => ({
+  ...commitment,
+  id,
+  events: commitment.events.map(event => ({ ...event, commitmentId: id })),
+})
+
 /** The commitments to store for a plan. `isTaken` tells whether an id is in use. */
 export const carryOut = (plan, { isTaken, newId, userId }) =>
   plan
     .filter(({ outcome }) => outcome !== 'same')
     .map(({ commitment, replaces }) => {
       const id = replaces ?? (isTaken(commitment.id) ? newId() : commitment.id)
-      const events = commitment.events.map(event => ({ ...event, commitmentId: id }))
-      return { ...commitment, id, userId, events }
+      return { ...withId(commitment, id), userId }
     })

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check'
+import { advance } from '../domain/lifecycle'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { lossDismissed, selectUnread } from '../redux/StorageSlice'
-import { aCommitment } from '../testing/builders'
+import { aCommitment, contextAt, NOW } from '../testing/builders'
 import { createKeyValue } from '../testing/fakeKeyValue'
 import {
   launch,
@@ -125,7 +126,7 @@ test('a commitment that was imported and changed while its page was unreadable k
   const keyValue = createKeyValue((await saved()).rows)
   keyValue.unreadable.add(`${PREFIX}page:1`)
   const app = await launch(keyValue)
-  const changed = { ...all[0], title: 'Changed', updatedAt: '2027-02-01T00:00:00.000Z' }
+  const changed = advance(all[0], { ...all[0], type: 'edit', title: 'Changed' }, contextAt(NOW))
   app.put(changed)
   await app.flush()
   const next = await relaunch(keyValue)

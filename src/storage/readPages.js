@@ -27,10 +27,11 @@ export function readPages(texts, parts) {
   let hasLoss = false
   function account(name, slots) {
     const held = countHeld(slots.map(slot => slot.saved))
-    const missing = Math.max((expected[name] ?? 0) - held, 0)
+    const sound = held + slots.filter(slot => slot.saved.isSpare).length
+    const missing = Math.max((expected[name] ?? 0) - sound, 0)
     loss.count += missing
-    loss.isUncounted ||= missing === 0 && held < slots.length
-    hasLoss ||= missing > 0 || held < slots.length
+    loss.isUncounted ||= missing === 0 && sound < slots.length
+    hasLoss ||= missing > 0 || sound < slots.length
     ledger.hold(name, held)
   }
 

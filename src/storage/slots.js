@@ -1,3 +1,4 @@
+import { follows, originOf, withId } from '../domain/importing'
 import { decodeCommitment, encodeCommitment, partNamesIn } from './pageFormat'
 
 /*
@@ -5,6 +6,7 @@ A slot is a place in a page: { id, saved }, where `saved` is what the page's row
   { commitment, partNames }  with its `line` or, until its events are read, its `span`; else it is encoded again
   { line, partNames }        a commitment whose parts cannot be read just now
   { line, isCopied }         damaged text, which stays until it has been set aside
+  { line, isCopied, isSpare }  a commitment that another line has with all of its entries
 Only the first kind has an `id`.
 */
 
@@ -48,17 +50,34 @@ export function createSlotReader(texts, { records, userId, damage, ledger, lateE
     return whole
   }
 
-  // An import can add a commitment again while its page is unreadable. Of two, the one changed last stays.
-  function add(slot, commitment, line) {
+  function add(slot, commitment) {
     const { id } = commitment
-    const twin = commitments.entities[id] && slots.find(other => other.id === id)
-    if (twin && twin.saved.commitment.updatedAt >= commitment.updatedAt) return setAside(slot, line)
-    if (twin) setAside(twin)
-    else commitments.ids.push(id)
+    if (!commitments.entities[id]) commitments.ids.push(id)
     commitments.entities[id] = slot.saved.commitment = commitment
     slot.id = id
     slots.push(slot)
     return slot
+  }
+
+  function spare(slot, line = lineOf(slot.saved, records)) {
+    slot.id = undefined
+    Object.assign(slot.saved, { commitment: null, line, isCopied: () => true, isSpare: true })
+    return slot
+  }
+
+  const unusedId = id => (commitments.entities[id] ? unusedId(`${id}_`) : id)
+
+  // An import can add a commitment again while its page is unreadable. The two then meet as they would in an import.
+  function addTwin(slot, commitment, line) {
+    const twin = slots.find(other => other.id === commitment.id)
+    const { span } = twin.saved
+    const first = span ? decodeCommitment(textOf(span), records, userId) : twin.saved.commitment
+    if (!first) setAside(twin)
+    else if (originOf(first) !== originOf(commitment)) return setAside(slot, line)
+    else if (follows(first, commitment)) return spare(slot, line)
+    else if (follows(commitment, first)) spare(twin)
+    else return add(slot, withId(commitment, unusedId(commitment.id)))
+    return add(slot, commitment)
   }
 
   function read(span) {
@@ -75,14 +94,15 @@ export function createSlotReader(texts, { records, userId, damage, ledger, lateE
     }
     const text = isInParts ? partNames.map(name => texts.get(name)).join('') : line
     const commitment = decodeCommitment(text, records, userId)
-    return commitment ? add(slot, commitment, line) : setAside(slot, line)
+    if (!commitment) return setAside(slot, line)
+    return commitments.entities[commitment.id] ? addTwin(slot, commitment, line) : add(slot, commitment)
   }
 
   function readLate(span) {
     const saved = { commitment: null, partNames: NO_PARTS, span, line: null }
     const slot = { id: undefined, saved }
     const commitment = lateEvents.decode(span, () => readWhole(slot, saved))
-    return commitment ? add(slot, commitment) : read(span)
+    return commitment && !commitments.entities[commitment.id] ? add(slot, commitment) : read(span)
   }
 
   return { commitments, read, readLate }
