@@ -8,6 +8,16 @@ import { signedBy, startWithPlatforms } from '../testing/platforms.js'
 
 const otherKeys = await generateKeyPair('RS256')
 
+test('a person has the same proof on any database, and nobody else has it', async t => {
+  const [api, rebuilt] = [await startWithPlatforms(t), await startWithPlatforms(t)]
+  const proofOf = async (server, ...person) => (await server.signInWith(...person)).body.identityProof
+  const proof = await proofOf(api, 'google')
+  assert.equal(proof, 'ELWqOgt8W5XMTTCKP9oznJgICNgTOad-TIrjFxhVByE')
+  assert.equal(await proofOf(rebuilt, 'google'), proof)
+  assert.notEqual(await proofOf(api, 'apple'), proof)
+  assert.notEqual(await proofOf(api, 'google', { sub: 'person-2' }), proof)
+})
+
 for (const provider of ['apple', 'google']) {
   test(`${provider}: the first sign-in creates the account and the next finds it`, async t => {
     const api = await startWithPlatforms(t)

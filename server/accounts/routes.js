@@ -1,3 +1,4 @@
+import { digest } from '../database/digest.js'
 import { QUICK_TO_REBUILD_BYTES, scrub } from '../database/scrub.js'
 import { ApiError } from '../http/errors.js'
 import { readInput } from '../http/input.js'
@@ -12,6 +13,9 @@ import { deleteUser, findByPassword, hasDeletedAccount, signIn, signInWithIdenti
 
 const withProof = async (session, { password, salt }) =>
   salt ? { ...session, passwordProof: await passwordProof(password, salt) } : session
+
+// A released format: phones keep it to recognise the same person at a provider under a new user id.
+const identityProof = ({ provider, subject }) => digest(`${provider}:${subject}`)
 
 export async function accountRoutes(app, { db, settings, clock }) {
   const checkIdentity = createIdentityCheck({ db, clock, platforms: settings.platforms })
@@ -37,7 +41,7 @@ export async function accountRoutes(app, { db, settings, clock }) {
 
   app.post('/auth/platform', limitedByAddress, async request => {
     const identity = await checkIdentity(readInput(platformInput, request.body))
-    return signInWithIdentity(db, identity, clock())
+    return { ...(await signInWithIdentity(db, identity, clock())), identityProof: identityProof(identity) }
   })
 
   app.post('/auth/logout', async (request, reply) => {

@@ -1,22 +1,10 @@
 import { openAccountRows } from './accountRows'
+import { oneAtATime } from './oneAtATime'
 import { datasetsOf, isShared, owns, planSignIn, withoutOwner, withOwnerChanged } from './ownership'
-
-/** The same functions, of which each waits for those called before it. */
-function oneAtATime(functions) {
-  let latest = Promise.resolve()
-  const queued =
-    run =>
-    (...args) => {
-      const result = latest.then(() => run(...args))
-      latest = result.catch(() => {})
-      return result
-    }
-  return Object.fromEntries(Object.entries(functions).map(([name, run]) => [name, queued(run)]))
-}
 
 /**
  * The accounts that this phone knows. A `signIn` is the stored session, and a `grant` is what the server
- * answered: `{ user, hasPassword, password, deviceKey }`. The order of writes makes a kill harmless.
+ * answered: `{ user, hasPassword, password, identityProof, deviceKey }`. The order of writes makes a kill harmless.
  */
 export function createAccounts({ keyValue, newId }) {
   const rows = openAccountRows(keyValue)
@@ -26,9 +14,9 @@ export function createAccounts({ keyValue, newId }) {
     return signIn && owns(await rows.readDataset(signIn.dataId), signIn.user) ? signIn : null
   }
 
-  async function plan({ user, hasPassword, password }, mayMove) {
-    const owner = { id: user.id, email: user.email, hasPassword, isSignedOut: false }
-    const arrival = password ? { ...owner, password } : owner
+  async function plan({ user, hasPassword, password, identityProof }, mayMove) {
+    const proofs = { ...(password && { password }), ...(identityProof && { identityProof }) }
+    const arrival = { id: user.id, email: user.email, hasPassword, isSignedOut: false, ...proofs }
     const previous = await last()
     const datasets = await rows.readDatasets()
     const { changed, mustAsk } = planSignIn(datasets, arrival, { lastUser: previous?.user, mayMove })
@@ -67,7 +55,11 @@ export function createAccounts({ keyValue, newId }) {
       return { signIn, isSameData: previous?.dataId === dataId }
     },
 
-    expire: signIn => rows.writeSession({ ...signIn, isExpired: true }),
+    /** Adds `marks` to the stored session, if that is still this user's. */
+    async mark({ user }, marks) {
+      const signIn = await rows.readSession()
+      if (signIn?.user.id === user.id) await rows.writeSession({ ...signIn, ...marks })
+    },
 
     /** Signs the last user out, also while the rows cannot be read. */
     async leave() {
@@ -98,11 +90,11 @@ export function createAccounts({ keyValue, newId }) {
         .map(dataset => dataset.dataId)
         .filter(other => other !== dataId),
 
-    /** Lets go of merged data, unless part of it could not be carried over. */
+    /** Lets go of merged data, unless part of it has yet to be carried over. */
     async merged({ user }, dataId, isWhole) {
       const dataset = await rows.readDataset(dataId)
       await rows.saveDataset(
-        isWhole ? withoutOwner(dataset, user) : withOwnerChanged(dataset, user, { isMerged: true }),
+        isWhole ? withoutOwner(dataset, user) : withOwnerChanged(dataset, user, { isMerging: true }),
       )
     },
   })

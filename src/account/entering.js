@@ -18,6 +18,7 @@ export function createEntering({ accounts, state, leaving }, services) {
     // What cannot be merged now stays the user's, for the next launch.
     await mergeReturned(opened, signIn, { accounts, ...services }).catch(ignore)
     const expire = () => leaving.expire(signIn)
+    let mayBeDeleted = Boolean(signIn.mayBeDeleted)
     const account = {
       ...opened,
       ...createAiReading(opened.store, services, expire),
@@ -28,7 +29,12 @@ export function createEntering({ accounts, state, leaving }, services) {
       expire,
       signOut: leaving.signOut,
       eraseData: () => leaving.erase(signIn),
-      deleteAccount: () => leaving.deleteAccount(signIn),
+      /** Whether a deletion was asked for, and has had no answer. */
+      mayBeDeleted: () => mayBeDeleted,
+      deleteAccount() {
+        mayBeDeleted = true
+        return leaving.deleteAccount(signIn)
+      },
     }
     state.show({ status: 'open', account })
   }
@@ -43,7 +49,7 @@ export function createEntering({ accounts, state, leaving }, services) {
     // A restored backup has data but no token. A keychain that cannot be read just now is no sign-out.
     const hasToken = await token.read().then(Boolean, () => true)
     if (hasToken && !last.isExpired) return open(last)
-    await accounts.expire(last).catch(ignore)
+    await accounts.mark(last, { isExpired: true }).catch(ignore)
     await leaving.showExpired(last)
   }
 

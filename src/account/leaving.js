@@ -1,5 +1,6 @@
 import { exportStored } from '../storage/exportStored'
 import { keyPrefixOf } from './accountRows'
+import { oneAtATime } from './oneAtATime'
 
 const ignore = () => {}
 
@@ -30,7 +31,7 @@ export function createLeaving({ accounts, state }, services) {
       // A 401 leaves the notifications in place, but a backup holds none.
       arePaused: await notifier.pending().then(pending => pending.length === 0, ignore),
       exportFile: () => exportStored({ keyPrefix: keyPrefixOf(dataId), userId: user.id }, services),
-      eraseData: () => erase(signIn),
+      eraseData: () => inTurn.erase(signIn),
     }
     state.show({ status: 'signedOut', expired })
   }
@@ -40,7 +41,7 @@ export function createLeaving({ accounts, state }, services) {
     const { account } = state.get()
     if (account?.signIn !== signIn) return
     await save(account)
-    await accounts.expire(signIn)
+    await accounts.mark(signIn, { isExpired: true })
     await account.close()
     await token.discard().catch(ignore)
     await showExpired(signIn)
@@ -76,11 +77,17 @@ export function createLeaving({ accounts, state }, services) {
     await eraseInFront(signIn)
   }
 
+  // A request that is under way can bring a 401 in the middle of the other two.
+  const inTurn = oneAtATime({ expire, signOut, erase })
+
   /** The phone's data goes only once the server has confirmed. */
   async function deleteAccount(signIn) {
-    await api.deleteAccount(await token.read())
-    await erase(signIn)
+    const bearer = await token.read()
+    // The answer may never come. A full disk has no room for the mark, and must still delete.
+    await accounts.mark(signIn, { mayBeDeleted: true }).catch(ignore)
+    await api.deleteAccount(bearer)
+    await inTurn.erase(signIn)
   }
 
-  return { showSignedOut, showExpired, expire, signOut, erase, deleteAccount }
+  return { showSignedOut, showExpired, ...inTurn, deleteAccount }
 }

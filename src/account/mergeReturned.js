@@ -1,20 +1,28 @@
 import { importCommitments } from '../redux/importThunks'
-import { isAny } from '../redux/StorageSlice'
+import { isAny, lossInherited } from '../redux/StorageSlice'
 import { openEngine } from '../storage/engine'
 import { MIGRATIONS } from '../storage/migrations'
 import { keyPrefixOf } from './accountRows'
+
+const NO_COMMITMENTS = { ids: [], entities: {} }
 
 /**
  * Adds to an open account the data that came back to it while it had some of its own, as when the password
  * that hid it is in use again. The old rows go only once the new are saved, so a kill repeats the merge.
  */
-export async function mergeReturned({ store, flush }, signIn, { accounts, keyValue }) {
+export async function mergeReturned({ store, flush, keepDamaged }, signIn, { accounts, keyValue }) {
   for (const dataId of await accounts.toMerge(signIn)) {
     const place = { keyValue, keyPrefix: keyPrefixOf(dataId), userId: signIn.user.id }
-    const { state, readDamaged } = await openEngine({ ...place, migrations: MIGRATIONS })
-    store.dispatch(importCommitments(Object.values(state.commitments.entities)))
-    // Rows that could not be read this time get another try at the next launch.
-    if (!(await flush()) || isAny(state.storage.unread)) continue
-    await accounts.merged(signIn, dataId, (await readDamaged()).length === 0)
+    const { state, readDamaged, write } = await openEngine({ ...place, migrations: MIGRATIONS })
+    const { commitments, storage } = state
+    const isWhole = !isAny(storage.unread)
+    store.dispatch(importCommitments(Object.values(commitments.entities)))
+    if (isWhole && isAny(storage.loss)) store.dispatch(lossInherited())
+    const isKept = await keepDamaged(await readDamaged())
+    if (!(await flush()) || !isKept()) continue
+    await accounts.merged(signIn, dataId, isWhole)
+    // Rows that could not be read get another try at the next launch, which must not bring the others again.
+    if (!isWhole && !(await accounts.isShared({ dataId })))
+      await write({ commitments: NO_COMMITMENTS, storage })
   }
 }

@@ -50,7 +50,7 @@ export async function openAccount({ user, keyPrefix, isSignIn, wasCleared, how }
 
   const readContents = async () => ({
     damaged: await persistence.readDamaged(),
-    commitments: store.getState().commitments,
+    state: store.getState(),
   })
 
   let closing
@@ -66,8 +66,9 @@ export async function openAccount({ user, keyPrefix, isSignIn, wasCleared, how }
     sync,
     /** Saves now, and resolves to whether everything is saved. */
     flush,
-    /** Hands the user a file of all commitments, saved or not. Rejects with the `kind` 'diskFull' or 'unknown'. */
+    /** Hands the user a file of all commitments, saved or not. Answers as `shareExport` does. */
     exportFile: () => shareExport(readContents, services),
+    keepDamaged: persistence.keepDamaged,
     chooseExport: () => chooseExport(services.files),
     askPermission: sync.askPermission,
     followResponses: listener => followResponses({ ...watch, sync, flush }, listener),

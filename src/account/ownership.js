@@ -2,7 +2,7 @@
 Whose data is whose, as pure functions. docs/accounts.md gives the rules in words.
 
 A dataset is { dataId, owners }. It has one owner, unless release 1.0.0 left it shared.
-An owner is { id, email, hasPassword, password: { salt, proof }, isSignedOut, isMerged }.
+An owner is { id, email, hasPassword, password: { salt, proof }, identityProof, isSignedOut, isMerging }.
 Of an owner from 1.0.0 only `id` may be known, or only `email`.
 */
 
@@ -10,11 +10,11 @@ const ownerIn = (dataset, { id }) => dataset.owners.find(owner => owner.id === i
 export const owns = (dataset, user) => Boolean(ownerIn(dataset, user))
 export const isShared = ({ owners }) => owners.filter(owner => owner.id).length > 1
 
-/** The user's datasets whose commitments still count, best first. Others are merged into the first. */
-export const datasetsOf = (datasets, user) =>
-  datasets
-    .filter(dataset => owns(dataset, user) && !ownerIn(dataset, user).isMerged)
-    .sort((a, b) => isShared(a) - isShared(b))
+/** The user's datasets, best first. Others are merged into the first. */
+export function datasetsOf(datasets, user) {
+  const rank = dataset => (ownerIn(dataset, user).isMerging ? 2 : Number(isShared(dataset)))
+  return datasets.filter(dataset => owns(dataset, user)).sort((a, b) => rank(a) - rank(b))
+}
 
 export const withOwnerChanged = (dataset, { id }, changes) => ({
   ...dataset,
@@ -27,15 +27,20 @@ export function withoutOwner(dataset, { id }) {
   return { ...dataset, owners: owners.some(owner => owner.id) ? owners : [] }
 }
 
+// An owner from release 1.0.0 may have left no proof.
+function isSamePerson(arrival, owner) {
+  if (owner.hasPassword) return !owner.password || owner.password.proof === arrival.password?.proof
+  return !owner.identityProof && !owner.isSignedOut
+}
+
 /** Whether `arrival` takes this owner's place: 'yes', 'no' or 'ask'. */
 function succeeds(arrival, owner, { isNew, lastUser }) {
+  if (owner.identityProof && owner.identityProof === arrival.identityProof) return 'yes'
   if (!owner.email || owner.email !== arrival.email) return 'no'
   const isLastUser = Boolean(lastUser) && owner.id === lastUser.id
   // An e-mail has one account of each kind, so a second id of the same kind means that the first is gone.
-  if (owner.hasPassword === arrival.hasPassword) {
-    const knowsPassword = !owner.password || owner.password.proof === arrival.password?.proof
-    return isLastUser || (owner.hasPassword ? knowsPassword : !owner.isSignedOut) ? 'yes' : 'no'
-  }
+  if (owner.hasPassword === arrival.hasPassword)
+    return isLastUser || isSamePerson(arrival, owner) ? 'yes' : 'no'
   const wasLockedOutInRelease1 = owner.hasPassword === undefined
   if (!isNew || !(isLastUser || wasLockedOutInRelease1)) return 'no'
   return arrival.hasPassword ? 'ask' : 'yes'
@@ -67,7 +72,7 @@ export function planSignIn(datasets, arrival, { lastUser, mayMove }) {
     const ownerWith = verdict => dataset.owners.find(owner => succeeds(arrival, owner, context) === verdict)
     const former = ownerWith('yes') ?? (mayMove && ownerWith('ask'))
     if (former) {
-      const heir = former.isMerged ? { ...arrival, isMerged: true } : arrival
+      const heir = former.isMerging ? { ...arrival, isMerging: true } : arrival
       changed.push({ ...dataset, owners: dataset.owners.map(owner => (owner === former ? heir : owner)) })
     } else if (ownerWith('ask')) mustAsk = true
   }

@@ -1,4 +1,5 @@
-import { ADA, launchPhone } from '../testing/accountPhone'
+import { commitmentDeleted, selectAllCommitments } from '../redux/CommitmentsSlice'
+import { ADA, GOOGLE, launchPhone } from '../testing/accountPhone'
 import { NOW } from '../testing/builders'
 
 const DRILL = ['Return the drill']
@@ -165,4 +166,105 @@ test("each e-mail's device key is sent with its sign-ins, after a sign-out too",
   await phone.logIn({ ...ADA, email: 'Ada@example.com' })
   const { deviceKey } = JSON.parse(phone.server.requests.at(-1).body)
   expect(deviceKey).toBe(phone.server.accounts.get(ADA.email).deviceKey)
+})
+
+test.each([
+  ['with an e-mail', () => {}],
+  ['with none', user => (user.email = null)],
+])('a platform account %s finds its data after a sign-out and a lost server', async (_, change) => {
+  const phone = await withDrill('useGoogle')
+  change(phone.server.accounts.get('google:ada').user)
+  await phone.signOut()
+  await phone.useGoogle()
+  await phone.signOut()
+  phone.server.loseDatabase()
+  await phone.useGoogle()
+  expect(phone.titles()).toEqual(DRILL)
+})
+
+test.each(['signOut', 'get401'])(
+  'another person at a provider, with the same e-mail, does not get the data after %s and another sign-in',
+  async leave => {
+    const phone = await withDrill('useGoogle', leave)
+    await phone.signUp(BO)
+    await phone.signOut()
+    await phone.useGoogle({ ...GOOGLE, provider: 'apple' })
+    expect(phone.titles()).toEqual([])
+  },
+)
+
+test.each([
+  ['is cut', ({ rows }, key) => rows.set(key, '[{"id')],
+  ['is gone', ({ rows }, key) => rows.delete(key)],
+  ['cannot be read', ({ unreadable }, key) => unreadable.add(key)],
+])('data that moved stays with its new owner when its row of owners %s', async (_, damage) => {
+  const phone = await withDrill('useGoogle', 'get401')
+  await phone.signUp()
+  await phone.state().answer(true)
+  const { dataId } = phone.account().signIn
+  await phone.signOut()
+  damage(phone.keyValue, `owners:${dataId}`)
+  await phone.useGoogle()
+  expect(phone.titles()).toEqual([])
+  await phone.deleteAccount()
+  await phone.logIn()
+  expect(phone.titles()).toEqual(DRILL)
+})
+
+test.each(['signOut', 'deleteAccount'])('a 401 that arrives during %s does not undo it', async leave => {
+  for (let turns = 0; turns < 150; turns += 5) {
+    const phone = await withDrill('signUp')
+    const { expire } = phone.account()
+    const leaving = phone[leave]()
+    for (let turn = 0; turn < turns; turn++) await null
+    await Promise.all([leaving, expire()])
+    expect([phone.state(), phone.keyValue.rows.get('session')]).toEqual([{ status: 'signedOut' }, undefined])
+  }
+})
+
+describe('hidden data that joins an account', () => {
+  const hiddenPage = ({ keyValue }, title) => [...keyValue.rows].find(([, text]) => text.includes(title))[0]
+
+  async function deleteDrill(phone) {
+    const { store, flush } = phone.account()
+    const { id } = selectAllCommitments(store.getState()).find(one => one.title === DRILL[0])
+    store.dispatch(commitmentDeleted(id))
+    await flush()
+  }
+
+  test('brings its damaged text and its loss along, and leaves no second copy', async () => {
+    const phone = await withFirstPasswordAgain()
+    const { rows } = phone.keyValue
+    const page = hiddenPage(phone, 'drill')
+    rows.set(page, `${rows.get(page).trimEnd()}\n{"title":"Half a promi`)
+    await phone.logIn()
+    expect(phone.account().store.getState().storage.loss.isUncounted).toBe(true)
+    await deleteDrill(phone)
+    expect(phone.stores('drill')).toBe(false)
+    await phone.account().exportFile()
+    expect(phone.files.copy.text).toMatch('Half a promi')
+  })
+
+  test('joins once, also while one of its pages cannot be read', async () => {
+    const phone = await withFirstPasswordAgain()
+    const { rows, unreadable } = phone.keyValue
+    const first = hiddenPage(phone, 'drill')
+    const second = first.replace(/1$/, '2')
+    const { events, ...record } = JSON.parse(rows.get(first))
+    const other = { ...record, id: 'other', title: 'Water', rawText: 'Water' }
+    rows.set(
+      second,
+      JSON.stringify({
+        ...other,
+        events: [{ ...events[0], id: 'first', changes: { dueAt: events[0].changes.dueAt } }],
+      }),
+    )
+    unreadable.add(second)
+    await phone.logIn()
+    await deleteDrill(phone)
+    await phone.restart()
+    expect(phone.titles()).toEqual(['Call mum'])
+    await phone.restart(() => unreadable.clear())
+    expect([phone.titles(), phone.stores('drill')]).toEqual([['Call mum', 'Water'], false])
+  })
 })

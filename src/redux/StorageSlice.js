@@ -32,6 +32,10 @@ const slice = createSlice({
       state.loss = NO_LOSS
       state.dismissedUnread = isAny(state.unread) ? state.unread.count : null
     },
+    // Without a count, so that a merge which is repeated tells of nothing twice.
+    lossInherited: state => {
+      state.loss.isUncounted = true
+    },
     signedInWithoutData: state => {
       state.offersImport = true
     },
@@ -46,7 +50,7 @@ const slice = createSlice({
       }),
 })
 
-export const { writeEnded, lossDismissed, signedInWithoutData } = slice.actions
+export const { writeEnded, lossDismissed, lossInherited, signedInWithoutData } = slice.actions
 export default slice.reducer
 
 export const isAny = ({ count, isUncounted }) => count > 0 || isUncounted

@@ -64,6 +64,7 @@ async function open({ keyValue, keyPrefix, userId, migrations, onLost }) {
     /** Resolves to whether all is saved. Calls must not overlap. What one left unwritten goes out with the next. */
     write: state => write(state).catch(() => false),
     readSomeEvents: lateEvents.readSome,
+    keepDamaged: damage.adopt,
     readDamaged() {
       lateEvents.readSome(Infinity)
       return damage.readAll()

@@ -18,13 +18,17 @@ export function exportText({ commitments, damaged }, now) {
   return text.replaceAll('\ufffd', '\\ufffd')
 }
 
-/** Hands what `readContents` resolves to over to the user. Rejects with the `kind` 'diskFull' or 'unknown'. */
+/**
+ * Hands the user a file of the `{ state, damaged }` that `readContents` gives, and resolves to the storage's
+ * `unread`, which is what the file lacks. Rejects with the `kind` 'diskFull' or 'unknown'.
+ */
 export async function shareExport(readContents, { clock, files }) {
   try {
-    const contents = await readContents()
+    const { state, damaged } = await readContents()
     const now = clock.now()
     const day = inZone(now, clock.preferences().timezone).toISODate()
-    await files.share(`commitments-${day}.json`, exportText(contents, now))
+    await files.share(`commitments-${day}.json`, exportText({ commitments: state.commitments, damaged }, now))
+    return state.storage.unread
   } catch (cause) {
     const kind = cause?.kind === 'diskFull' ? 'diskFull' : 'unknown'
     throw Object.assign(new Error('Nothing was exported'), { kind, cause })

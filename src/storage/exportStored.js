@@ -2,7 +2,7 @@ import { openEngine } from './engine'
 import { shareExport } from './exportFile'
 import { MIGRATIONS } from './migrations'
 
-/** Exports an account's data that is not open, and writes no row. Rejects as `shareExport` does. */
+/** Exports an account's data that is not open, and writes no row. Answers as `shareExport` does. */
 export const exportStored = ({ keyPrefix, userId }, services) =>
   shareExport(async () => {
     const engine = await openEngine({
@@ -11,5 +11,5 @@ export const exportStored = ({ keyPrefix, userId }, services) =>
       userId,
       migrations: MIGRATIONS,
     })
-    return { commitments: engine.state.commitments, damaged: await engine.readDamaged() }
+    return { state: engine.state, damaged: await engine.readDamaged() }
   }, services)

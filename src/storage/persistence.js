@@ -15,7 +15,7 @@ const BATCH_SIZE = 50
  * redux-persist notices changes and rehydrates; the engine turns state into rows and back.
  */
 export function createPersistence({ keyValue, keyPrefix, userId, migrations = MIGRATIONS }) {
-  let stored, persistor, saver, closing, readDamaged, batchTimer
+  let stored, persistor, saver, closing, readDamaged, keepDamaged, batchTimer
 
   const config = {
     key: 'account',
@@ -38,6 +38,7 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
     if (closing) return { isEmpty: engine.isEmpty }
     stored = engine.state
     readDamaged = engine.readDamaged
+    keepDamaged = engine.keepDamaged
     saver = createSaver(engine.write, isSaved => {
       if (selectStorage(store.getState()).writeFailed === isSaved) store.dispatch(writeEnded(isSaved))
     })
@@ -77,6 +78,7 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
     load,
     flush,
     readDamaged: () => readDamaged(),
+    keepDamaged: texts => keepDamaged(texts),
     close: () => (closing ??= finish()),
   }
 }

@@ -46,7 +46,7 @@ export function createFakeServer() {
       const key = `${provider}:${identityToken}`
       if (!accounts.has(key))
         accounts.set(key, { user: { id: newUserId(), email: `${identityToken}@example.com` } })
-      return admit(key)
+      return admit(key, { identityProof: `proof of ${key}` })
     },
     '/auth/logout': (body, token) => (tokens.delete(token) ? answer(204) : refusal(401, 'unauthorized')),
     '/account'(body, token) {

@@ -1,3 +1,5 @@
+const EXPORT_AGAIN = 'Restart the app and export again before you erase anything.'
+
 export default {
   storage: {
     writeFailed: "Couldn't save your latest changes. They are kept while the app is open.",
@@ -24,6 +26,10 @@ export default {
     help: 'A file of every commitment and its history, to keep or to take to another phone.',
     busy: 'Exporting…',
     failed: "Couldn't export",
+    incomplete: 'The file is not complete',
+    lacks_one: `1 commitment can't be read just now, and is not in the file. ${EXPORT_AGAIN}`,
+    lacks_other: `{{count}} commitments can't be read just now, and are not in the file. ${EXPORT_AGAIN}`,
+    lacksUncounted: `Some commitments can't be read just now, and are not in the file. ${EXPORT_AGAIN}`,
   },
   importing: {
     title: 'Import',

@@ -28,7 +28,7 @@ export default function AccountRows() {
   const askToSignOut = () =>
     setDialog({
       title: t('account.signOutTitle'),
-      body: t('account.signOutBody'),
+      body: t(account.mayBeDeleted() ? 'account.signOutBodyUnconfirmed' : 'account.signOutBody'),
       confirm: t('account.signOut'),
       decline: t('account.stay'),
       onConfirm: attempt(account.signOut, tellOf(t('account.notSignedOut'))),
@@ -71,7 +71,11 @@ export default function AccountRows() {
       onConfirm: deleteAccount,
     })
 
-  const deleteHelp = t(account.isShared ? 'account.deleteHelpShared' : 'account.deleteHelp')
+  function deleteHelp() {
+    if (isDeleting) return t('account.deleting')
+    if (account.mayBeDeleted()) return t('account.deleteHelpUnconfirmed')
+    return t(account.isShared ? 'account.deleteHelpShared' : 'account.deleteHelp')
+  }
 
   return (
     <>
@@ -84,7 +88,7 @@ export default function AccountRows() {
       <SettingRow
         icon='delete-outline'
         title={t('account.deleteAccount')}
-        help={isDeleting ? t('account.deleting') : deleteHelp}
+        help={deleteHelp()}
         isDestructive
         onPress={() => isDeleting || askToDelete()}
       />

@@ -1,5 +1,8 @@
+import { commitmentsImported } from '../../redux/CommitmentsSlice'
+import { launchPhone } from '../../testing/accountPhone'
 import { confirm, enter, field, happens, misses, openTab, sees, tap, write } from '../../testing/person'
 import { openSignedIn } from '../../testing/renderApp'
+import { done, someCommitments } from '../../testing/storedApp'
 
 async function openSettings(settings) {
   const app = await openSignedIn(settings)
@@ -191,3 +194,52 @@ test.each(['Sign out', 'Delete account'])(
     expect(app.files.copy).toBeNull()
   },
 )
+
+test('after a deletion whose answer was lost, Settings says so until it is finished, and Sign out warns', async () => {
+  const app = await openSettings()
+  app.server.losesAnswers = true
+  await choose('Delete account')
+  await confirm('Close')
+  app.server.losesAnswers = false
+  await app.restart()
+  await openTab('Settings')
+  sees(/^Not confirmed/)
+  await tap(/^Sign out/)
+  sees(/account may already be gone/)
+  await confirm('Stay signed in')
+  await choose('Delete account')
+  expect([...app.keyValue.rows.keys()]).toEqual([])
+})
+
+test.each(['signUp', 'useGoogle'])(
+  'whoever signs out of a deleted account (%s) finds the data by making it again, and can erase it',
+  async signIn => {
+    const phone = await launchPhone()
+    await phone[signIn]()
+    await phone.add('Return the drill')
+    phone.server.losesAnswers = true
+    await phone.deleteAccount().catch(() => {})
+    phone.server.losesAnswers = false
+    await phone.signOut()
+    await phone[signIn]()
+    expect([phone.titles(), phone.account().mayBeDeleted()]).toEqual([['Return the drill'], false])
+    await phone.deleteAccount()
+    expect([...phone.keyValue.rows.keys()]).toEqual([])
+  },
+)
+
+test.each([
+  ['Settings', () => tap(/^Export/)],
+  ['Delete account', () => tap(/^Delete account/).then(() => confirm('Export'))],
+  ['Welcome', app => happens(app.account().expire).then(() => tap('Export'))],
+])('an export from %s says how many commitments it could not read', async (_, exportFrom) => {
+  const app = await openSettings()
+  await happens(() => app.account().store.dispatch(commitmentsImported(someCommitments(16).map(done))))
+  await app.restart(() =>
+    app.keyValue.unreadable.add([...app.keyValue.rows.keys()].find(key => key.endsWith(':page:2'))),
+  )
+  await openTab('Settings')
+  await exportFrom(app)
+  expect(JSON.parse(app.files.copy.text).commitments).toHaveLength(16)
+  sees(/1 commitment can't be read just now, and is not in the file/)
+})

@@ -8,7 +8,7 @@ import { useExportAttempt } from '../shared/useExportAttempt'
 export default function FileRows() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { start, isBusy, failure, dismiss } = useExportAttempt(useAccount().exportFile)
+  const { start, isBusy, problem, dismiss } = useExportAttempt(useAccount().exportFile)
   return (
     <>
       <SettingRow
@@ -23,14 +23,7 @@ export default function FileRows() {
         help={t('importing.help')}
         onPress={() => navigation.navigate('Import')}
       />
-      {failure && (
-        <ConfirmDialog
-          title={t('exporting.failed')}
-          body={failure}
-          decline={t('common.close')}
-          onDecline={dismiss}
-        />
-      )}
+      {problem && <ConfirmDialog {...problem} decline={t('common.close')} onDecline={dismiss} />}
     </>
   )
 }

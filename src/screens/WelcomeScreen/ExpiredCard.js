@@ -25,7 +25,7 @@ export default function ExpiredCard({ email, arePaused, isShared, exportFile, er
     <TintedCard style={styles.card}>
       <Heading>{t(arePaused ? 'welcome.paused' : 'welcome.expired')}</Heading>
       <Text variant='bodyMedium'>{t(email ? 'welcome.stillHere' : 'welcome.stillHereForPlatform')}</Text>
-      <Hint isError>{exporting.failure}</Hint>
+      <Hint isError>{exporting.problem?.body}</Hint>
       <View style={styles.actions}>
         <Button onPress={() => exporting.isBusy || setIsAsking(true)}>{t('account.erase')}</Button>
         <Button loading={exporting.isBusy} onPress={exporting.start}>

@@ -5,16 +5,9 @@ import { useExportAttempt } from './useExportAttempt'
 /** A ConfirmDialog that also offers Export, if given `exportFile`. Its question is still there afterwards. */
 export default function DialogWithExport({ exportFile, ...question }) {
   const { t } = useTranslation()
-  const { start, isBusy, failure, dismiss } = useExportAttempt(exportFile)
-  if (failure) {
-    return (
-      <ConfirmDialog
-        title={t('exporting.failed')}
-        body={failure}
-        decline={t('common.back')}
-        onDecline={dismiss}
-      />
-    )
+  const { start, isBusy, problem, dismiss } = useExportAttempt(exportFile)
+  if (problem) {
+    return <ConfirmDialog {...problem} decline={t('common.back')} onDecline={dismiss} />
   }
   return (
     <ConfirmDialog
