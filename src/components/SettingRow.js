@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
-import { Divider, List, Switch, Text, useTheme } from 'react-native-paper'
+import { Divider, Switch, Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { space } from '../theme/tokens'
+import Hint from './Hint'
 import Icon from './Icon'
 
 /** An icon, a title and a line of explanation, with a switch (`onToggle`) or a value, and `children` below. */
@@ -12,27 +13,28 @@ export default function SettingRow(props) {
   const control = onToggle
     ? { accessible: false, tabIndex: -1, onPress: () => onToggle(!isOn) }
     : onPress && { role: 'button', 'aria-expanded': isExpanded, onPress }
+  // Paper's list item is always a button, which a screen reader calls disabled when it does nothing.
+  const Item = control ? TouchableRipple : View
 
   return (
     <>
       <View style={styles.line}>
-        <List.Item
-          {...control}
-          title={title}
-          titleNumberOfLines={0}
-          titleStyle={{ color }}
-          description={help}
-          descriptionNumberOfLines={0}
-          left={({ style }) => <Icon name={icon} color={color} style={style} />}
-          right={({ style }) =>
-            value && (
-              <Text variant='bodyLarge' style={[style, styles.value, { color: colors.accent }]}>
+        <Item accessible style={styles.wide} {...control}>
+          <View style={[styles.line, styles.item]}>
+            <Icon name={icon} color={color} />
+            <View style={styles.wide}>
+              <Text variant='bodyLarge' style={{ color }}>
+                {title}
+              </Text>
+              <Hint>{help}</Hint>
+            </View>
+            {Boolean(value) && (
+              <Text variant='bodyLarge' style={[styles.value, { color: colors.accent }]}>
                 {value}
               </Text>
-            )
-          }
-          style={styles.item}
-        />
+            )}
+          </View>
+        </Item>
         {onToggle && (
           <Switch
             accessibilityLabel={title}
@@ -51,7 +53,8 @@ export default function SettingRow(props) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
-  item: { flex: 1, paddingRight: space.l },
+  wide: { flex: 1 },
+  item: { gap: space.l, paddingHorizontal: space.l, paddingVertical: space.m },
   switch: { alignSelf: 'center', marginRight: space.l },
   value: { maxWidth: '40%', textAlign: 'right' },
   below: { paddingHorizontal: space.l, paddingBottom: space.l, gap: space.s },

@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Chip, useTheme } from 'react-native-paper'
+import { Text, useTheme } from 'react-native-paper'
 import { isOpen, needsYou } from '../domain/lifecycle'
 import { standingOf } from '../i18n/phrases'
 import { radius, space } from '../theme/tokens'
@@ -16,22 +16,18 @@ const LOOKS = {
 
 const STATES = { needs_checkin: 'state.needs_checkin', done: 'state.done', cancelled: 'state.cancelled' }
 
+// Paper's chip is a button, which a screen reader calls disabled when it does nothing.
 const StatusChip = memo(function StatusChip({ look, text }) {
-  const { colors, fonts } = useTheme()
+  const { colors } = useTheme()
   const { fill, ink } = LOOKS[look]
   return (
-    <Chip
-      compact
-      accessible
-      accessibilityRole='text'
-      style={[
-        styles.chip,
-        { backgroundColor: colors[fill] ?? 'transparent', borderColor: colors[fill ?? 'outlineVariant'] },
-      ]}
-      textStyle={[fonts.labelMedium, styles.label, { color: colors[ink] }]}
+    <View
+      style={[styles.chip, { backgroundColor: colors[fill], borderColor: colors[fill ?? 'outlineVariant'] }]}
     >
-      {text}
-    </Chip>
+      <Text variant='labelMedium' style={{ color: colors[ink] }}>
+        {text}
+      </Text>
+    </View>
   )
 })
 
@@ -56,7 +52,12 @@ export default function StatusChips({ commitment, format, isSingle }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, maxWidth: '100%', pointerEvents: 'none' },
-  chip: { maxWidth: '100%', borderRadius: radius.chip },
-  label: { marginLeft: space.s, marginRight: space.s, marginVertical: space.xs + 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, maxWidth: '100%' },
+  chip: {
+    maxWidth: '100%',
+    borderWidth: 1,
+    borderRadius: radius.chip,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+  },
 })
