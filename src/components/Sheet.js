@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, space } from '../theme/tokens'
+import AboveKeyboard, { ShrinkingScroll } from './AboveKeyboard'
 import Heading from './Heading'
 import IconButton from './IconButton'
-import { KeyboardAvoidingView } from './keyboard'
-import { RevealingScroll } from './Reveal'
 
 /** A bottom sheet that rides on the keyboard. `footer` stays in view while the rest scrolls. */
 export default function Sheet({ title, onClose, footer, children }) {
@@ -14,11 +13,7 @@ export default function Sheet({ title, onClose, footer, children }) {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   return (
-    <KeyboardAvoidingView
-      behavior='padding'
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.screen, { backgroundColor: colors.backdrop }]}
-    >
+    <AboveKeyboard style={{ backgroundColor: colors.backdrop }}>
       <Pressable
         testID='scrim'
         aria-hidden
@@ -44,20 +39,10 @@ export default function Sheet({ title, onClose, footer, children }) {
             onPress={onClose}
           />
         </View>
-        <RevealingScroll>
-          {scroll => (
-            <ScrollView
-              keyboardShouldPersistTaps='handled'
-              contentContainerStyle={styles.content}
-              {...scroll}
-            >
-              {children}
-            </ScrollView>
-          )}
-        </RevealingScroll>
+        <ShrinkingScroll style={styles.content}>{children}</ShrinkingScroll>
         <View style={styles.footer}>{footer}</View>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   )
 }
 

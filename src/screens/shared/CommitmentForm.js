@@ -5,9 +5,9 @@ import { isSameDue } from '../../domain/due'
 import { leadFor } from '../../domain/lead'
 import { isBlank, MAX_LENGTH } from '../../domain/text'
 import { space } from '../../theme/tokens'
+import AboveKeyboard, { ShrinkingScroll } from '../../components/AboveKeyboard'
 import Button from '../../components/Button'
 import Field, { isTooLong } from '../../components/Field'
-import FormScroll from '../../components/FormScroll'
 import LeadField from '../../components/LeadField'
 import { useDueProblem } from '../../components/useDueProblem'
 import WhoForField from '../../components/WhoForField'
@@ -21,7 +21,7 @@ export const haveChanged = (fields, first) =>
   (fields.due && first.due ? !isSameDue(fields.due, first.due) : fields.due !== first.due)
 
 /**
- * The page of Confirm and Edit: title, who for, due and lead, over buttons that stay in view.
+ * The page of Confirm and Edit: title, who for, due and lead, over buttons that stay above the keyboard.
  * `onChange` gets the fields that changed.
  * The screen draws the due, above the words or below them, given `{ value, problem, onChange, onUseTomorrow }`.
  */
@@ -52,29 +52,31 @@ export default function CommitmentForm(props) {
   )
 
   return (
-    <AccountPage title={heading} onBack={() => navigation.goBack()} footer={footer}>
-      <FormScroll style={styles.form}>
-        {renderAbove?.(picker)}
-        <Field
-          label={t('form.title')}
-          value={title}
-          limit={MAX_LENGTH.title}
-          error={attempt > 0 && isBlank(title) && t('form.titleMissing')}
-          attempt={attempt}
-          onChangeText={set('title')}
-          wraps
-          ground='page'
-        />
-        <WhoForField value={forWhom} attempt={attempt} onChangeText={set('forWhom')} ground='page' />
-        {renderBelow?.(picker)}
-        <LeadField due={due} value={leadMin} description={lead} onChange={set('leadMin')} />
-      </FormScroll>
-      {children}
-    </AccountPage>
+    <AboveKeyboard>
+      <AccountPage title={heading} onBack={() => navigation.goBack()} footer={footer}>
+        <ShrinkingScroll style={styles.form}>
+          {renderAbove?.(picker)}
+          <Field
+            label={t('form.title')}
+            value={title}
+            limit={MAX_LENGTH.title}
+            error={attempt > 0 && isBlank(title) && t('form.titleMissing')}
+            attempt={attempt}
+            onChangeText={set('title')}
+            wraps
+            ground='page'
+          />
+          <WhoForField value={forWhom} attempt={attempt} onChangeText={set('forWhom')} ground='page' />
+          {renderBelow?.(picker)}
+          <LeadField due={due} value={leadMin} description={lead} onChange={set('leadMin')} />
+        </ShrinkingScroll>
+        {children}
+      </AccountPage>
+    </AboveKeyboard>
   )
 }
 
 const styles = StyleSheet.create({
-  form: { gap: space.m },
+  form: { padding: space.l, gap: space.m },
   buttons: { padding: space.l, paddingTop: space.s, gap: space.xs },
 })
