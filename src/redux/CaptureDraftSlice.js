@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { dueOf } from '../domain/due'
+import { isBlank } from '../domain/text'
 import { commitmentDeleted } from './CommitmentsSlice'
 
 /*
@@ -44,6 +45,8 @@ const slice = createSlice({
       ...payload,
       isDueCorrected: state.isDueCorrected || 'due' in payload,
     }),
+    // Erasing the words and closing gives the promise up, so the next one starts without its time or person.
+    captureClosed: state => (state.typedAt !== null && isBlank(state.text) ? initialState : state),
     captureDraftSaved: () => initialState,
     confirmationAsked: (state, { payload }) => ({ ...state, again: payload }),
     confirmationLeft: forgetAgain,
@@ -56,6 +59,7 @@ export const {
   captureDrafted,
   wordsInterpreted,
   readingCorrected,
+  captureClosed,
   captureDraftSaved,
   confirmationAsked,
   confirmationLeft,

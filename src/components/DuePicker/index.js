@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { tomorrowMorning } from '../../domain/quickOptions'
@@ -11,9 +12,9 @@ import { useDayOrTime } from './useDayOrTime'
 
 /**
  * The quick options and the picker for a time or a whole day. `value` and `movedFrom` are dues, and `problem` is
- * from useDueProblem.
+ * from useDueProblem. Only a problem needs `onUseTomorrow`.
  */
-export default function DuePicker(props) {
+function DuePicker(props) {
   const { value, movedFrom, problem, format, onChange, onQuickOption = onChange, onUseTomorrow } = props
   const { t } = useTranslation()
   const { now, zone } = format
@@ -45,6 +46,8 @@ export default function DuePicker(props) {
     </View>
   )
 }
+
+export default memo(DuePicker)
 
 const styles = StyleSheet.create({
   picker: { gap: space.s },

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import DuePicker from '../../components/DuePicker'
@@ -9,7 +9,7 @@ import Sheet from '../../components/Sheet'
 import { useDueProblem } from '../../components/useDueProblem'
 import { dueProblem } from '../../domain/due'
 import { isBlank, MAX_LENGTH } from '../../domain/text'
-import { captureDrafted, selectCaptureDraft } from '../../redux/CaptureDraftSlice'
+import { captureClosed, captureDrafted, selectCaptureDraft } from '../../redux/CaptureDraftSlice'
 import { selectFormat } from '../../redux/selectors'
 import { selectSettings } from '../../redux/SettingsSlice'
 import { useCapture } from '../shared/useCapture'
@@ -32,9 +32,14 @@ export default function CaptureScreen({ navigation }) {
   const found = useWordsDue(draft, format, ai.isManual)
   const [attempt, setAttempt] = useState(0)
   const [isTextMissing, setIsTextMissing] = useState(false)
-  // These stay the same, so that a typed letter does not work out the options and the lead again.
+  // These stay the same, so that a typed letter does not draw the picker and the lead again.
   const change = useCallback(changes => dispatch(captureDrafted(changes)), [dispatch])
   const choose = useCallback(chosen => change({ due: chosen }), [change])
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(captureClosed())),
+    [navigation, dispatch],
+  )
 
   function checkText() {
     setAttempt(attempt + 1)
@@ -84,7 +89,13 @@ export default function CaptureScreen({ navigation }) {
       {found && <WordsOption found={found} chosen={due} format={format} onChoose={choose} />}
       {ai.isManual && (
         <>
-          <DuePicker value={due} problem={problem} format={format} onChange={choose} onUseTomorrow={submit} />
+          <DuePicker
+            value={due}
+            problem={problem}
+            format={format}
+            onChange={choose}
+            onUseTomorrow={problem && submit}
+          />
           <Extras forWhom={forWhom} due={due} leadMin={leadMin} attempt={attempt} onChange={change} />
         </>
       )}

@@ -143,3 +143,24 @@ test('deleting the account erases the draft', async () => {
   await wait()
   expect(stored()).not.toMatch(/figures|Sarah/)
 })
+
+test('erasing the words and closing gives up the time, person and lead too, and nothing less does', async () => {
+  await openSignedIn()
+  const closeAndReturn = async () => {
+    await tap('Close')
+    await tap('Add')
+  }
+  await tap('Add')
+  await fillIn()
+  await closeAndReturn()
+  await type(WORDS, 'send the figures')
+  await type(WORDS, '')
+  await type(WORDS, 'send the slides')
+  await closeAndReturn()
+  sees('Tomorrow, 15:00', 'Check in 1 hour before')
+  await type(WORDS, '')
+  await closeAndReturn()
+  sees('Pick a date and time', 'Check in at the due time')
+  await tap('Who for')
+  expect(field('Who for')).toHaveDisplayValue('')
+})
