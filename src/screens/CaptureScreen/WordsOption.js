@@ -4,7 +4,7 @@ import Choice from '../../components/Choice'
 import Hint from '../../components/Hint'
 import { useAnnouncement } from '../../components/useAnnouncement'
 import { isSameDue } from '../../domain/due'
-import { capitalised } from '../../i18n/phrases'
+import { capitalised, dotted } from '../../i18n/phrases'
 import { space } from '../../theme/tokens'
 
 const HEIGHT = 60
@@ -20,7 +20,7 @@ export default function WordsOption({ found: { due, repeats }, chosen, format, o
   const label = capitalised(
     format.daysAway(due) < 2 ? t('capture.nearDay', { day: format.day(due), when }) : when,
   )
-  useAnnouncement(label)
+  useAnnouncement(dotted(label, t('capture.fromWords')))
   return (
     <>
       <Choice

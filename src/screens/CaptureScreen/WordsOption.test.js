@@ -1,5 +1,6 @@
+import { fireEvent } from '@testing-library/react-native'
 import { iso } from '../../testing/builders'
-import { control, happens, misses, sees, tap, type, wait, write } from '../../testing/person'
+import { control, field, happens, misses, sees, tap, type, wait, write } from '../../testing/person'
 import { openSignedIn } from '../../testing/renderApp'
 
 const WORDS = 'What did you promise?'
@@ -96,4 +97,17 @@ test('a reader that cannot be loaded leaves the picker working', async () => {
   await tap(/Next week/)
   await tap('Save')
   expect(app.commitments()).toHaveLength(1)
+})
+
+test('half-typed words offer no time of their own', async () => {
+  await openSignedIn()
+  await write('dentist')
+  const words = 'dentist thursday 3pm'
+  for (let length = 8; length <= words.length; length++) {
+    fireEvent.changeText(field(WORDS), words.slice(0, length))
+    await wait(100)
+    misses(OPTION)
+  }
+  await wait(100)
+  sees('Tomorrow, Thu 7 Jan, 15:00')
 })

@@ -1,19 +1,26 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useAccount } from '../../account/AccountContext'
 import { isTooLong } from '../../components/Field'
 import { dueProblem } from '../../domain/due'
 import { isBlank, MAX_LENGTH } from '../../domain/text'
 
+// Reading at each letter would slow the typing, and flash the times of half-typed words.
+const PAUSE_MS = 200
+
 /**
- * The due that the draft's words name, read on the phone: `{ due, repeats }`, or null.
+ * The due that the draft's words name, read on the phone when the typing pauses: `{ due, repeats }`, or null.
  * "Tomorrow" counts from when it was typed, so the option does not drift while the draft waits.
  */
 export function useWordsDue(draft, { now, zone }, isWanted) {
   const { loadPhoneReader } = useAccount()
   const [read, setRead] = useState(null)
-  // Each letter is drawn first, and read after.
-  const { text, typedAt } = useDeferredValue(draft)
+  const [{ text, typedAt }, setAtPause] = useState(draft)
   const writtenAt = Math.min(typedAt ?? now, now)
+
+  useEffect(() => {
+    const pause = setTimeout(() => setAtPause(draft), PAUSE_MS)
+    return () => clearTimeout(pause)
+  }, [draft])
 
   useEffect(() => {
     if (isWanted) loadPhoneReader().then(loaded => setRead(() => loaded))
