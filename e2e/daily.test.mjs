@@ -87,3 +87,24 @@ story(
   },
   { viewport: { width: 375, height: 667 } },
 )
+
+story(
+  'the answers of a long check-in are all in view, and stay put when the last snackbar goes',
+  async person => {
+    await person.signUp()
+    await person.add('Book the room', '2027-01-07T08:00')
+    await person.add(LONG, '2027-01-07T09:00')
+    await person.skipTo('2027-01-07T10:00:00Z')
+    await person.press(answerOn(person, 'Book the room', 'Done'))
+    await person.openRow('Send WWW')
+    const answers = ['Done', 'Cancel commitment'].map(name => person.control('button', name))
+    const places = () => Promise.all(answers.map(answer => answer.boundingBox()))
+    await person.sees('Check-in', 'Undo')
+    for (const answer of answers) await assertInView(person, answer)
+    const before = await places()
+    await person.skipTo('2027-01-07T10:01:00Z')
+    await person.misses('Undo')
+    assert.deepEqual(await places(), before)
+  },
+  { viewport: { width: 320, height: 568 } },
+)

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import Button from '../../components/Button'
 import FormScroll from '../../components/FormScroll'
 import { isAnswer } from '../../domain/events'
@@ -34,26 +34,40 @@ function CheckInScreen({ commitment, navigation }) {
   // While it slides away, it stays the question that was answered.
   const asked = useHeld(commitment, isAnswered)
 
+  // In the footer, they do not move under the thumb when the snackbar of the answer before goes away.
+  const answers = (
+    <ScrollView
+      keyboardShouldPersistTaps='handled'
+      alwaysBounceVertical={false}
+      style={styles.footer}
+      contentContainerStyle={styles.answers}
+    >
+      <Button mode='contained' icon='check' onPress={() => answer({ type: 'done' })}>
+        {t('answer.done')}
+      </Button>
+      <NotYetButton commitment={asked} onPress={() => answer({ type: 'not_yet' })} />
+      <Button mode='outlined' onPress={() => answer({ type: 'reschedule' })}>
+        {t('answer.reschedule')}
+      </Button>
+      <Button onPress={() => answer({ type: 'cancel' })}>{t('checkIn.cancel')}</Button>
+    </ScrollView>
+  )
+
   return (
-    <AccountPage title={t('checkIn.title')} onBack={() => navigation.goBack()}>
+    <AccountPage title={t('checkIn.title')} onBack={() => navigation.goBack()} footer={answers}>
       <FormScroll style={styles.page}>
         <Question commitment={asked} onDetails={() => navigation.navigate('Detail', { id })} />
         <ReplyBox commitment={asked} ground='page' />
-        <Button mode='contained' icon='check' onPress={() => answer({ type: 'done' })}>
-          {t('answer.done')}
-        </Button>
-        <NotYetButton commitment={asked} onPress={() => answer({ type: 'not_yet' })} />
-        <Button mode='outlined' onPress={() => answer({ type: 'reschedule' })}>
-          {t('answer.reschedule')}
-        </Button>
-        <Button onPress={() => answer({ type: 'cancel' })}>{t('checkIn.cancel')}</Button>
       </FormScroll>
     </AccountPage>
   )
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, paddingTop: space.xl, paddingBottom: space.s, gap: space.s },
+  page: { flexGrow: 1, paddingTop: space.xl, paddingBottom: 0, gap: space.s },
+  // With large text they scroll, and leave the question its room.
+  footer: { flexGrow: 0, maxHeight: '50%' },
+  answers: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
 })
 
 export default withCommitment(CheckInScreen)

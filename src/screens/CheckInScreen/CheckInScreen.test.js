@@ -87,3 +87,12 @@ test("without consent no request carries the user's text", async () => {
   expect(app.ai.requests).toEqual([])
   expect(app.server.requests.map(request => request.url)).toEqual(['https://server.test/auth/signup'])
 })
+
+test('a whole day is named by its date, and "Due today" is said once', async () => {
+  const app = await openSignedIn()
+  await app.has('Sign the form', '2027-01-07T09:00Z', { dueDay: '2027-01-07' })
+  await app.skipTo('2027-01-07T10:05Z')
+  await tap(/Sign the form/)
+  sees('Due Thu 7 Jan')
+  expect(screen.getAllByText('Due today')).toHaveLength(1)
+})

@@ -17,7 +17,7 @@ const LONG_QUESTION = 60
 export default function Question({ commitment, onDetails }) {
   const { t } = useTranslation()
   const format = useSelector(selectFormat)
-  const { title, forWhom, events } = commitment
+  const { title, forWhom, dueDay, events } = commitment
   const question = questionFor(title)
   const noted = events.findLast(({ note }) => note)
   return (
@@ -30,7 +30,8 @@ export default function Question({ commitment, onDetails }) {
       </Heading>
       <Hint variant='bodyLarge'>
         {dotted(
-          t('due.at', { when: format.when(commitment) }),
+          // A whole day is named by its date, or the line would only repeat the chip.
+          t('due.at', { when: dueDay ? format.exact(commitment) : format.when(commitment) }),
           forWhom && t('common.forWhom', { name: forWhom }),
         )}
       </Hint>
