@@ -39,7 +39,7 @@ export default {
     quietEqual: 'Start and end must differ',
     ai: 'AI processing',
     aiHelp:
-      "Reads dates from your own words. The text of your commitments and replies is sent to this app's server, which may pass it to an AI service.",
+      "Fills in the title, person and date, and understands replies. The text of your commitments and replies is sent to this app's server, which may pass it to an AI service.",
     lead: 'Default check-in lead time',
     leadHelp: 'For new commitments.',
     subscription: 'Subscription',
