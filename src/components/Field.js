@@ -9,6 +9,10 @@ import Reveal from './Reveal'
 
 export const TEXT_BOX_HEIGHT = 80
 
+// Text scrolls through an input's padding, so the room that keeps it off the label and the outline is a margin.
+const BOX_MARGIN = space.m
+const inside = height => height - 2 * BOX_MARGIN
+
 // `blurOnSubmit` is the browser's name for the same.
 const WRAPPING = {
   multiline: true,
@@ -55,7 +59,7 @@ export default function Field(props) {
           style={{ backgroundColor: colors[ground] }}
           contentStyle={[
             wraps && styles.growing,
-            input.multiline && [styles.growing, styles.box, { minHeight }],
+            input.multiline && [styles.growing, styles.box, { minHeight: inside(minHeight) }],
             trailing && styles.beforeTrailing,
           ]}
           onFocus={follow(true, onFocus)}
@@ -75,7 +79,12 @@ const styles = StyleSheet.create({
   outline: { borderRadius: radius.chip },
   // A phone's field grows with its text by itself, and ignores this.
   growing: { fieldSizing: 'content' },
-  box: { maxHeight: 2 * TEXT_BOX_HEIGHT },
+  box: {
+    maxHeight: inside(2 * TEXT_BOX_HEIGHT),
+    marginVertical: BOX_MARGIN,
+    paddingTop: space.xs,
+    paddingBottom: 0,
+  },
   beforeTrailing: { marginRight: TOUCH_TARGET - space.m },
   trailing: { position: 'absolute', right: space.xs, bottom: 1 },
 })
