@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict'
 import { assertAccessible, assertFits, doubleTextSize } from './support/checks.mjs'
+import { signUpAndGoOffline } from './support/offline.mjs'
 import { story } from './support/suite.mjs'
 
 const WORDS = 'What did you promise?'
@@ -110,14 +111,7 @@ for (const phone of SMALL_PHONES) {
 }
 
 story('nothing moves when the option appears, or when the signal returns', async person => {
-  let scripts = 0
-  const readerFetched = person.page.waitForEvent('requestfinished', {
-    predicate: request => request.resourceType() === 'script' && ++scripts === 2,
-    timeout: 60_000,
-  })
-  await person.signUp({ withAi: true })
-  await readerFetched
-  await person.context.setOffline(true)
+  await signUpAndGoOffline(person)
   await person.tap('Add')
   await person.type(WORDS, 'dentist')
   const parts = [
@@ -160,4 +154,14 @@ story('a reload on Confirm keeps the corrections, and Edit text still leads to t
   assert.equal(await person.field('Title').inputValue(), 'Call mum back')
   await person.tap('Edit text')
   assert.equal(await person.field(WORDS).inputValue(), 'Call mum Sunday 6pm')
+})
+
+story('a pasted message scrolls inside its box, clear of the label', async person => {
+  await person.signUp()
+  await person.tap('Add')
+  await person.type(WORDS, `${LONG_TITLE}. `.repeat(5))
+  await person.page.waitForTimeout(500)
+  const label = await person.page.getByTestId('text-input-outlined-label-active').boundingBox()
+  const box = await person.field(WORDS).boundingBox()
+  assert.ok(label.y + label.height <= box.y)
 })

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { signUpAndGoOffline } from './support/offline.mjs'
 import { story } from './support/suite.mjs'
 
 story('acceptance 3 and 8: a sentence becomes a commitment, and a reply moves it', async person => {
@@ -75,8 +76,7 @@ story('a server that stays silent for 10 s gives manual entry with the text kept
 })
 
 story('offline, capture works by hand and says that AI needs a connection', async person => {
-  await person.signUp({ withAi: true })
-  await person.context.setOffline(true)
+  await signUpAndGoOffline(person)
   await person.add('Call mum', '2027-01-07T10:00')
   await person.tap('Add')
   await person.sees('AI needs a connection')
