@@ -1,21 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { assertError } from '../testing/client.js'
-import { BOTH, startWithPlatforms } from '../testing/platforms.js'
 import { run } from '../testing/process.js'
-import { releasedDatabase } from '../testing/releasedDatabase.js'
-
-async function startOnFormat1(t) {
-  const { env, writtenAt, ...contents } = await releasedDatabase(1)
-  return {
-    api: await startWithPlatforms(t, { env: { ...BOTH, ...env }, startAt: writtenAt }),
-    env,
-    ...contents,
-  }
-}
+import { startOnReleased } from '../testing/releasedDatabase.js'
 
 test('every account of 1.0.0 signs in as the same user', async t => {
-  const { api, accounts } = await startOnFormat1(t)
+  const { api, accounts } = await startOnReleased(t, 1)
   api.passMinutes(15)
   for (const { user, password, provider, subject } of Object.values(accounts)) {
     const { body } = await (provider
@@ -27,7 +17,7 @@ test('every account of 1.0.0 signs in as the same user', async t => {
 })
 
 test('its tokens work, and what it ended stays ended', async t => {
-  const { api, accounts, signedOutToken } = await startOnFormat1(t)
+  const { api, accounts, signedOutToken } = await startOnReleased(t, 1)
   for (const { token } of Object.values(accounts)) assert.equal((await api.parse(token)).status, 200)
 
   assertError(await api.parse(signedOutToken), 401, 'unauthorized')
@@ -36,7 +26,7 @@ test('its tokens work, and what it ended stays ended', async t => {
 })
 
 test('its counters go on from where they were', async t => {
-  const { api, accounts } = await startOnFormat1(t)
+  const { api, accounts } = await startOnReleased(t, 1)
   assert.equal((await api.parse(accounts.password.token)).status, 200)
   assertError(await api.parse(accounts.password.token), 429, 'rate_limited')
 
@@ -49,7 +39,7 @@ test('its counters go on from where they were', async t => {
 })
 
 test('its accounts can be deleted, with their tokens', async t => {
-  const { api, accounts } = await startOnFormat1(t)
+  const { api, accounts } = await startOnReleased(t, 1)
   for (const { token } of Object.values(accounts)) {
     assert.equal((await api.call('DELETE', '/account', { token })).status, 204)
   }
@@ -59,7 +49,7 @@ test('its accounts can be deleted, with their tokens', async t => {
 })
 
 test('an address that sign-up now refuses can still have its password reset', async t => {
-  const { api, env, accounts } = await startOnFormat1(t)
+  const { api, env, accounts } = await startOnReleased(t, 1)
   const { user } = accounts.strayComma
   assertError(await api.signUp(user.email), 400, 'invalid_input')
 
@@ -68,7 +58,7 @@ test('an address that sign-up now refuses can still have its password reset', as
 })
 
 test('its accounts get device keys', async t => {
-  const { api, accounts } = await startOnFormat1(t)
+  const { api, accounts } = await startOnReleased(t, 1)
   const { user, password } = accounts.password
   const { deviceKey } = (await api.signIn(user.email, password)).body
   const again = await api.call('POST', '/auth/login', { body: { email: user.email, password, deviceKey } })

@@ -1,5 +1,6 @@
 import { cpSync, readFileSync } from 'node:fs'
 import { emptyDatabase, postgresUrl, queryPostgres } from './database.js'
+import { BOTH, startWithPlatforms } from './platforms.js'
 
 /* database/fixtures/<format>/ holds what a released server wrote, and is never edited:
 
@@ -18,4 +19,14 @@ export async function releasedDatabase(format) {
   else for (const name of ['server.db', 'server.db-wal']) cpSync(file(name), `${env.DATA_DIR}/${name}`)
 
   return { env, writtenAt: Date.parse(writtenAt), ...(postgresUrl ? postgres : sqlite) }
+}
+
+/** The `api` on such a copy, at the time when it was written. */
+export async function startOnReleased(t, format) {
+  const { env, writtenAt, ...contents } = await releasedDatabase(format)
+  return {
+    api: await startWithPlatforms(t, { env: { ...BOTH, ...env }, startAt: writtenAt }),
+    env,
+    ...contents,
+  }
 }
