@@ -17,10 +17,16 @@ const DATE = /^\d\d?[ .-]\d\d?[ .-](?:19|20)\d\d(?!\d)/
 const NAMES_ANOTHER_NUMBER =
   /\b(?:invoice|inv|order|po|ref|reference|account|acct|policy|ticket|case|booking|tracking|id)\b(?:[\s.:#]|no\b|number|is\b)*$/i
 
+// Curly quotes, dashes, East Asian stops and emoji belong to the sentence, but the library takes them into a path.
+// An apostrophe inside a word stays, or o’neill@example.com would write to somebody else.
+const AROUND_AN_ADDRESS =
+  /[«»‘‚-‟‹›—…\u2066-\u2069\u2190-\u2bff\u3000-\u3002\u3008-\u3011！（），：；？]|’(?![a-z])|[\ud83c-\ud83e][\udc00-\udfff]/gi
+
 function addressesIn(text) {
   // The library builds its tables at the first call, which most texts never need.
   if (!/\w\.\w|:\/\//.test(text)) return []
-  return find(text, { defaultProtocol: 'https' }).map(({ start, end, value, href }) => {
+  const bare = text.replace(AROUND_AN_ADDRESS, mark => ' '.repeat(mark.length))
+  return find(bare, { defaultProtocol: 'https' }).map(({ start, end, value, href }) => {
     const isSite = /^https?:\/\//i.test(href) && PLAIN_SITE.test(value) && text[start - 1] !== '/'
     return { start, end, url: isSite || PLAIN_MAILTO.test(href) ? href : null }
   })

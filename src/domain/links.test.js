@@ -14,6 +14,7 @@ test.each([
     'https://example.com/02079460958',
   ],
   ['ask sam.lee@example.de.', 'sam.lee@example.de', 'mailto:sam.lee@example.de'],
+  ['‘o’neill@example.com’', 'o’neill@example.com', 'mailto:o’neill@example.com'],
   ['rang +44 20 7946 0958, no answer', '+44 20 7946 0958', 'tel:+442079460958'],
   ['+44 (0)20 7946 0958', '+44 (0)20 7946 0958', 'tel:+442079460958'],
   ['+1 (202) 555-0143 10am', '+1 (202) 555-0143', 'tel:+12025550143'],
@@ -23,6 +24,30 @@ test.each([
   ['tel:06 39 98 12 34', '06 39 98 12 34', 'tel:0639981234'],
   ['try 202-555-0143', '202-555-0143', 'tel:2025550143'],
 ])('%s has one link', (text, shown, url) => expect(linksIn(text)).toEqual([[shown, url]]))
+
+test.each([
+  '“%”',
+  '‘%’',
+  '«%»',
+  '„%“',
+  '"%"',
+  "'%'",
+  '“see %.”',
+  '%—then ring',
+  '%👍',
+  '%✅',
+  '「%」',
+  '%，好',
+  '%。',
+])('the marks in %s are no part of the link', frame => {
+  for (const link of [
+    'https://example.com/inv/1042',
+    'www.example.de/ü?a=1',
+    'sam@example.de',
+    '07700 900123',
+  ])
+    expect(linksIn(frame.replace('%', link))).toEqual(linksIn(link))
+})
 
 test.each([
   'javascript:alert(1)',
