@@ -17,14 +17,16 @@ export function moveOf(event, to) {
   return isSameDue(from, to) ? null : { from, to }
 }
 
-/** Whether the due that held at `events[index]` was set by Reopen, and so is none that the user chose. */
-export function isDueFromReopening(events, index, due) {
+/** The last due that the user chose, given the one that held at `events[index]`. Reopen's is none of theirs. */
+export function chosenDue(events, index, due) {
   for (let earlier = index; earlier > 0; earlier--) {
-    if (moveOf(events[earlier], due)) return events[earlier].kind === 'reopened'
+    if (events[earlier].kind !== 'reopened' && moveOf(events[earlier], due)) break
     due = dueBefore(events[earlier], due)
   }
-  return false
+  return due
 }
+
+export const isDueFromReopening = (events, index, due) => !isSameDue(chosenDue(events, index, due), due)
 
 /** What the events add up to. */
 export function summarise(commitment, now) {

@@ -1,5 +1,6 @@
 import { localOf } from './distance'
-import { dueAtTime, dueOnDay, isAhead } from './due'
+import { dueAtTime, dueOf, dueOnDay, isAhead } from './due'
+import { chosenDue } from './history'
 import { DAY } from './time'
 
 // The same weekday and time of day, in the first later week in which that is still ahead.
@@ -14,6 +15,7 @@ function weeksOn(due, now, zone) {
 
 /** The fields of a new commitment that repeats this one. */
 export function promisedAgain(commitment, now, zone) {
-  const { rawText, title, forWhom, leadMin } = commitment
-  return { rawText, source: 'manual', title, forWhom, ...weeksOn(commitment, now, zone), leadMin }
+  const { rawText, title, forWhom, leadMin, events } = commitment
+  const due = chosenDue(events, events.length - 1, dueOf(commitment))
+  return { rawText, source: 'manual', title, forWhom, ...weeksOn(due, now, zone), leadMin }
 }

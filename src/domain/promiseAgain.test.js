@@ -1,4 +1,5 @@
-import { aCommitment, iso } from '../testing/builders'
+import { aCommitment, contextAt, iso } from '../testing/builders'
+import { advance } from './lifecycle'
 import { promisedAgain } from './promiseAgain'
 import { toMs } from './time'
 
@@ -19,5 +20,24 @@ test('a day with no time stays one', () => {
   expect(promisedAgain(commitment, toMs('2027-01-15T10:00Z'), 'Europe/London')).toMatchObject({
     dueAt: iso('2027-01-21T09:00Z'),
     dueDay: '2027-01-21',
+  })
+})
+
+describe('after Reopen has moved the due', () => {
+  const [done, reopen] = [{ type: 'done' }, { type: 'reopen' }]
+  const moved = { type: 'reschedule', dueAt: iso('2027-01-15T16:00Z') }
+
+  test.each([
+    ['a time', {}, [done, reopen, done], '2027-01-14T10:00Z', null],
+    ['a time, reopened twice', {}, [done, reopen, done, reopen, done], '2027-01-14T10:00Z', null],
+    ['a day', { dueDay: '2027-01-07' }, [done, reopen, done], '2027-01-14T09:00Z', '2027-01-14'],
+    ['a later move', {}, [done, reopen, moved, done], '2027-01-22T16:00Z', null],
+  ])('it repeats what the user chose: %s', (name, fields, actions, dueAt, dueDay) => {
+    const commitment = actions.reduce(
+      (current, action, nth) => advance(current, action, contextAt(`2027-01-12T1${2 * nth}:37Z`)),
+      aCommitment(fields),
+    )
+    const again = promisedAgain(commitment, toMs('2027-01-13T10:00Z'), 'Europe/London')
+    expect(again).toMatchObject({ dueAt: iso(dueAt), dueDay })
   })
 })
