@@ -24,7 +24,9 @@ for (const colorScheme of ['light', 'dark']) {
       await person.tap('Not yet')
       await person.writeNote('Not yet', 'Waiting on finance')
       await says(
-        'Asking again tomorrow, 17:05 · due date unchanged',
+        'Next: asking again',
+        'Tomorrow 17:05',
+        'Due date unchanged',
         '1 of 3 “not yet” used',
         'Waiting on finance',
       )

@@ -3,6 +3,7 @@ import { eventsAsOf, isAnswer, isCheckin } from './events'
 import { dueBefore, moveOf } from './history'
 import { isOpen, needsYou } from './lifecycle'
 import { nextAsk } from './nextAsk'
+import { isPostponed } from './notYet'
 import { verdictOnTap } from './outcome'
 import { calendarDay, inZone, toMs } from './time'
 
@@ -17,11 +18,20 @@ const nextRow = (commitment, watch) => ({
   ...nextAsk(commitment, watch),
 })
 
+// When the check-in comes, if the next row cannot say so because reminders come first. Otherwise null.
+function checkinAfterReminders(commitment, watch) {
+  let ask = nextAsk(commitment, watch)
+  if (ask.kind !== 'reminder') return null
+  while (ask.kind === 'reminder') ask = nextAsk(commitment, { ...watch, now: ask.at })
+  return ask.at
+}
+
 // Release 1.0.0 logged edits that changed nothing but hidden seconds.
 const saysNothing = ({ event, move }) =>
   event.kind === 'edited' && !move && !event.note && !SHOWN_EDITS.some(field => event.changes[field])
 
-function* pastRows(commitment, { now, settings, isUnfolded }) {
+function* pastRows(commitment, watch, isUnfolded) {
+  const { now, settings } = watch
   const events = eventsAsOf(commitment, now)
   const newestAnswer = events.findLastIndex(isAnswer)
   let due = dueOf(commitment)
@@ -36,7 +46,8 @@ function* pastRows(commitment, { now, settings, isUnfolded }) {
       due,
       move: moveOf(event, due),
       verdict: ENDINGS.includes(event.kind) ? verdictOnTap(events, index, due, settings.timezone) : null,
-      isInForce: index === newestAnswer && commitment.state === 'active',
+      asksAgainAt:
+        index === newestAnswer && isPostponed(commitment) ? checkinAfterReminders(commitment, watch) : null,
     }
   }
 
@@ -66,9 +77,10 @@ function* pastRows(commitment, { now, settings, isUnfolded }) {
  */
 export function timelineRows(commitment, options) {
   const { settings, notifies, now, isUnfolded = () => false, limit = Infinity } = options
-  const rows = isOpen(commitment) ? [nextRow(commitment, { settings, notifies, now })] : []
+  const watch = { settings, notifies, now }
+  const rows = isOpen(commitment) ? [nextRow(commitment, watch)] : []
   let headedDay
-  for (const row of pastRows(commitment, { now, settings, isUnfolded })) {
+  for (const row of pastRows(commitment, watch, isUnfolded)) {
     if (rows.length >= limit) break
     const day = calendarDay(inZone(row.at, settings.timezone))
     if (day !== headedDay) rows.push({ type: 'day', key: `day-${row.key}`, at: row.at })

@@ -6,9 +6,11 @@ import Field, { isTooLong } from '../components/Field'
 import Sheet from '../components/Sheet'
 import { takesNote } from '../domain/notes'
 import { MAX_LENGTH } from '../domain/text'
+import { timelineRows } from '../domain/timeline'
 import { writeNote } from '../redux/commitmentThunks'
+import { selectFormat, selectWatch } from '../redux/selectors'
 import { NEW_NOTE, noteDraftDropped, noteTyped, selectNoteDrafts } from '../redux/WordDraftsSlice'
-import { titleOfKind } from './DetailScreen/describeEvent'
+import { describeEvent } from './DetailScreen/describeEvent'
 import { withCommitment } from './shared/withCommitment'
 
 /** The note of an entry, or with no `eventId` a new one. Whatever is typed stays as a draft until it is saved. */
@@ -18,8 +20,15 @@ function NoteScreen({ commitment, navigation, route }) {
   const { id, eventId } = route.params
   const key = eventId ?? NEW_NOTE
   const drafts = useSelector(state => selectNoteDrafts(state, id))
+  const watch = useSelector(selectWatch)
+  const format = useSelector(selectFormat)
   // Kept as it was on arrival, since saving changes or removes it while the sheet fades.
-  const [event] = useState(commitment.events.find(one => one.id === eventId && takesNote(one)))
+  const [row] = useState(
+    () =>
+      eventId &&
+      timelineRows(commitment, watch).find(({ event }) => event?.id === eventId && takesNote(event)),
+  )
+  const event = row?.event
   const saved = event?.note ?? ''
   const [text, setText] = useState(Object.hasOwn(drafts, key) ? drafts[key] : saved)
   const isGone = Boolean(eventId) && !event
@@ -57,7 +66,7 @@ function NoteScreen({ commitment, navigation, route }) {
     </>
   )
   const titleOfEntry = () =>
-    event.kind === 'note' ? t('note.edit') : t('note.on', { entry: titleOfKind(event.kind) })
+    event.kind === 'note' ? t('note.edit') : t('note.on', { entry: describeEvent(row, format).title })
 
   return (
     <Sheet title={event ? titleOfEntry() : t('timeline.addNote')} onClose={leave} footer={footer}>

@@ -99,3 +99,11 @@ test("links open from the title, the user's words and a note", async () => {
     'tel:07700900123',
   ])
 })
+
+test('the sheet calls an entry what the timeline calls it', async () => {
+  const app = await openDetail()
+  await app.skipTo('2027-01-09T10:00Z')
+  await tap('Done')
+  await tap(/^Marked done, /)
+  sees('Note on “Marked done”')
+})

@@ -67,10 +67,9 @@ const KINDS = {
   checkin_sent: ({ event: { changes } }) => ({
     details: [changes?.fireAt && t(changes.fireAt.to ? 'timeline.held' : 'timeline.inAppOnly')],
   }),
-  // Once another answer has come, the time that this one set may never have been reached.
-  not_yet: ({ event, isInForce }, { when }) => ({
+  not_yet: ({ asksAgainAt }, { when }) => ({
     details: [
-      isInForce && t('timeline.askingAgain', { when: when(event.changes.nextCheckinAt.to) }),
+      asksAgainAt && t('timeline.askingAgain', { when: when(asksAgainAt) }),
       t('timeline.dueUnchanged'),
     ],
   }),
@@ -85,13 +84,11 @@ const KINDS = {
   note: () => ({}),
 }
 
-export const titleOfKind = kind => t(TITLES[kind])
-
 export function describeEvent(row, format) {
   const { kind, via, note } = row.event
   // Under an earlier day's heading, "tomorrow" would be read from that day.
   const scene = { when: format.isToday(row.at) ? format.when : format.exact, between: format.between }
-  const { title = titleOfKind(kind), changes = [], details = [] } = KINDS[kind](row, scene)
+  const { title = t(TITLES[kind]), changes = [], details = [] } = KINDS[kind](row, scene)
   const isReply = via === 'ai_reply'
   return {
     look: row.isInRun ? 'inRun' : kind,

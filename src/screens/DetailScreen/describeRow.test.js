@@ -143,14 +143,32 @@ test('days and times follow the zone, and a move across a clock change keeps its
   expect(read(moved, time, { settings: { timezone: 'Asia/Tokyo' } })[1]).toBe('# Yesterday')
 })
 
-test('Not yet says where it came from, and when it asks again only while that still holds', () => {
-  const postponed = ['2027-01-07T10:06Z', { type: 'not_yet', via: 'notification' }]
-  expect(read(lived([postponed]), '2027-01-07T11:00Z')).toContain(
-    'Not yet, 10:06, From the notification, asking again tomorrow, 10:06, due date unchanged',
-  )
-  expect(read(lived([postponed, ['2027-01-07T11:00Z', { type: 'done' }]]), '2027-01-07T11:00Z')).toContain(
-    'Not yet, 10:06, From the notification, due date unchanged',
-  )
+describe('Not yet', () => {
+  const postponed = time => [time, { type: 'not_yet', via: 'notification' }]
+
+  test('says where it came from, and leaves the next check-in to the row above', () => {
+    const rows = read(lived([postponed('2027-01-07T10:06Z')]), '2027-01-07T11:00Z')
+    expect(rows[0]).toBe('Next: asking again, Tomorrow 10:06, You said not yet')
+    expect(rows).toContain('Not yet, 10:06, From the notification, due date unchanged')
+  })
+
+  test.each([
+    ['as set', {}, 'tomorrow, 23:10'],
+    ['under quiet hours switched on since', NIGHT, 'Fri 8 Jan, 07:00'],
+  ])('says when it asks again where reminders come first: %s', (name, settings, when) => {
+    const rows = read(lived([postponed('2027-01-06T23:10Z')], { leadMin: 60 }), '2027-01-06T23:20Z', {
+      settings,
+    })
+    expect(rows[0]).toMatch(/^Next: reminder/)
+    expect(rows).toContain(`Not yet, 23:10, From the notification, asking again ${when}, due date unchanged`)
+  })
+
+  test.each([['done'], ['not_yet']])('promises nothing once %s has followed', type => {
+    const steps = [postponed('2027-01-06T11:00Z'), ['2027-01-06T12:00Z', { type }]]
+    expect(read(lived(steps), '2027-01-06T12:00Z')).toContain(
+      'Not yet, 11:00, From the notification, due date unchanged',
+    )
+  })
 })
 
 test('a check-in that a clock set back has put in the future is not shown', () => {
