@@ -2,10 +2,10 @@ import { dueProblem } from '../domain/due'
 import { isBlank } from '../domain/text'
 import { inZone, toIso, toMs } from '../domain/time'
 import { catchUpWithClock } from '../redux/catchUpWithClock'
+import { CHECKIN_ANSWERS } from '../redux/commitmentThunks'
 import { selectAiStatus } from '../redux/selectors'
 
 const MIN_CONFIDENCE = 0.5
-const ANSWERS = ['done', 'not_yet', 'reschedule', 'cancel']
 const NO_DUE = { dueAt: null, dueDay: null }
 
 function dueIn({ dueAt, dueDay }) {
@@ -56,7 +56,7 @@ export function createAiReading(store, { ai, clock, token }, onUnauthorized) {
     async readReply({ title, dueAt, dueDay }, text) {
       const reading = await ask('reply', { text, commitment: { title, dueAt, ...(dueDay && { dueDay }) } })
       if (!reading) return 'failed'
-      if (!ANSWERS.includes(reading.action)) return 'unclear'
+      if (!CHECKIN_ANSWERS.includes(reading.action)) return 'unclear'
       // A time that has passed is no time, so Apply opens the picker.
       const isUsable = !dueProblem(dueIn(reading), clock.now(), clock.preferences().timezone)
       return { type: reading.action, ...(isUsable ? dueIn(reading) : NO_DUE), via: 'ai_reply', note: text }

@@ -2,7 +2,9 @@ import { lengthOf } from 'commitment-reader/wording'
 import { advance, create, refusalOf } from '../domain/lifecycle'
 import { needsPro } from '../domain/limits'
 import { addNote, annotate } from '../domain/notes'
+import { promisedAgain } from '../domain/promiseAgain'
 import { isBlank, MAX_LENGTH } from '../domain/text'
+import { confirmationAsked } from './CaptureDraftSlice'
 import { catchUpWithClock } from './catchUpWithClock'
 import {
   commitmentAdvanced,
@@ -18,7 +20,7 @@ import { NEW_NOTE, noteDraftDropped, selectReplyDraft } from './WordDraftsSlice'
 
 // `capture` and `changeCommitment` answer 'changed', 'unchanged', 'needsPro', or what `dueProblem` finds.
 
-const CHECKIN_ANSWERS = ['done', 'not_yet', 'reschedule', 'cancel']
+export const CHECKIN_ANSWERS = ['done', 'not_yet', 'reschedule', 'cancel']
 
 const isBlocked = (state, type, commitment) =>
   !selectHasPro(state) &&
@@ -38,6 +40,15 @@ export const capture =
     dispatch(commitmentCaptured(commitment))
     return 'changed'
   }
+
+/** Fills Confirm with a repeat of a commitment, and answers whether it could. */
+export const offerAgain = id => (dispatch, getState) => {
+  const { now, settings } = dispatch(catchUpWithClock())
+  const commitment = selectCommitment(getState(), id)
+  if (!commitment || !selectCanAdd(getState())) return false
+  dispatch(confirmationAsked(promisedAgain(commitment, now, settings.timezone)))
+  return true
+}
 
 // If the reply box holds too many words for a note, they stay where they are.
 function replyAsNote(state, id) {

@@ -3,10 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import ConfirmDialog from '../../components/ConfirmDialog'
 import { isOpen } from '../../domain/lifecycle'
-import { promisedAgain } from '../../domain/promiseAgain'
-import { confirmationAsked } from '../../redux/CaptureDraftSlice'
 import { commitmentDeleted } from '../../redux/CommitmentsSlice'
-import { selectCanAdd } from '../../redux/commitmentThunks'
 import { selectHasPro } from '../../redux/EntitlementSlice'
 import { selectFormat, selectWatch } from '../../redux/selectors'
 import { selectNoteDrafts } from '../../redux/WordDraftsSlice'
@@ -20,6 +17,7 @@ import { asPlainText } from './asPlainText'
 import DetailActions from './DetailActions'
 import Overview from './Overview'
 import Timeline from './Timeline'
+import { usePromiseAgain } from './usePromiseAgain'
 
 function DetailScreen({ commitment, navigation }) {
   const { t } = useTranslation()
@@ -27,11 +25,11 @@ function DetailScreen({ commitment, navigation }) {
   const format = useSelector(selectFormat)
   const watch = useSelector(selectWatch)
   const hasPro = useSelector(selectHasPro)
-  const canAdd = useSelector(selectCanAdd)
   const { id } = commitment
   const drafts = useSelector(state => selectNoteDrafts(state, id))
   const handOver = useSystem()
   const answer = useAnswer(id)
+  const promiseAgain = usePromiseAgain(id)
   const leave = () => navigation.goBack()
   const [isDeleting, setIsDeleting] = useOverlayState()
   const openNote = useCallback(eventId => navigation.navigate('Note', { id, eventId }), [navigation, id])
@@ -40,12 +38,6 @@ function DetailScreen({ commitment, navigation }) {
     // Back to the list, past a Check-in that would have nothing left to ask about.
     navigation.popToTop()
     dispatch(commitmentDeleted(id))
-  }
-
-  function promiseAgain() {
-    if (!canAdd) return navigation.navigate('Paywall', { reason: 'save' })
-    dispatch(confirmationAsked(promisedAgain(commitment, format.now, format.zone)))
-    navigation.navigate('Confirm')
   }
 
   const actions = (

@@ -97,6 +97,11 @@ export default function OutcomeCard({ commitment, summary, format, onDate }) {
           <Pill color={color} onPress={() => setStep('picking')}>
             {t('outcome.pickTime')}
           </Pill>
+          {commitment.doneAt && (
+            <Button textColor={color} onPress={() => setStep(null)}>
+              {t('common.close')}
+            </Button>
+          )}
         </View>
       )}
     </TintedCard>
