@@ -1,7 +1,7 @@
 import { afterQuietHours } from './quietHours'
-import { DRIFT, earliestAsk, upcomingAsks } from './schedule'
+import { earliestAsk, owedSince, upcomingAsks } from './schedule'
 import { compareText, countLeading, createSorter } from './sorter'
-import { DAY, HOUR, toIso } from './time'
+import { DAY, toIso } from './time'
 
 // iOS keeps 64 pending notifications and drops the rest without a word.
 const PLACES = 60
@@ -49,12 +49,7 @@ function estimatorFor(pinned, since) {
 
 // Each commitment with a time no later than its next notification, soonest first.
 function estimatesOf(commitments, settings, now) {
-  let heldSince = now
-  while (afterQuietHours(heldSince, settings) > now) heldSince -= HOUR
-  const estimates = sortEstimates(
-    commitments,
-    estimatorFor(settings.pinned, Math.floor(heldSince / HOUR) * HOUR - DRIFT),
-  )
+  const estimates = sortEstimates(commitments, estimatorFor(settings.pinned, owedSince(settings, now)))
   const notBefore = afterQuietHours(now, settings)
   const early = countLeading(estimates, ({ fireAt }) => fireAt <= notBefore)
   const held = estimates.slice(0, early).map(({ commitment }) => ({ commitment, fireAt: notBefore }))

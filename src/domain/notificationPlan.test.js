@@ -2,6 +2,7 @@ import * as fc from 'fast-check'
 import { aCommitment, iso, NOW, settingsWith } from '../testing/builders'
 import { expectedNotifications } from '../testing/expectedNotifications'
 import { planNotifications } from './notificationPlan'
+import { pinsFor } from './pins'
 import * as schedule from './schedule'
 import { DAY, HOUR, MINUTE, toIso, toMs } from './time'
 
@@ -95,6 +96,18 @@ test.each([
   expect(calendar.mock.calls.length).toBeGreaterThanOrEqual(60)
   expect(calendar.mock.calls.length).toBeLessThan(500)
 })
+
+test.each([
+  ['ahead', spread(10_000, NOW + MINUTE, HOUR)],
+  ['overdue', spread(10_000, NOW - MINUTE, -53 * MINUTE)],
+])(
+  'when quiet hours change, of 10,000 commitments %s, under 500 cost any calendar arithmetic',
+  (name, times) => {
+    const calendar = jest.spyOn(schedule, 'asksSince').mockClear()
+    pinsFor(dueAtTimes(times), settingsWith(), settingsWith(NIGHTS), NOW)
+    expect(new Set(calendar.mock.calls.map(([commitment]) => commitment)).size).toBeLessThan(500)
+  },
+)
 
 test('skipping commitments never changes the plan, also around clock changes', () => {
   const scenario = fc.record({

@@ -1,6 +1,6 @@
 import { isAhead } from './due'
 import { afterQuietHours } from './quietHours'
-import { asksSince, MAX_SHIFT } from './schedule'
+import { asksSince, earliestAsk, MAX_SHIFT, owedSince } from './schedule'
 import { toIso, toMs } from './time'
 
 /*
@@ -23,7 +23,10 @@ function asksAround(commitment, settings, now) {
 export function pinsFor(commitments, before, after, now) {
   const unpinned = { ...after, pinned: [] }
   const release = afterQuietHours(now + RELEASE_DELAY, after)
-  return commitments.flatMap(commitment => {
+  const since = Math.min(owedSince(before, now), owedSince(after, now))
+  // Only those with an ask near the present cost any work in a named zone.
+  const near = commitments.filter(commitment => earliestAsk(commitment, before, since) <= now)
+  return near.flatMap(commitment => {
     const moved = asksAround(commitment, unpinned, now)
     return asksAround(commitment, before, now).flatMap(({ key, fireAt, about }) => {
       const isOwed = fireAt > now

@@ -20,7 +20,7 @@ const MAX_ZONE_OFFSET = 14 * HOUR
 export const MAX_SHIFT = 3 * DAY
 
 /** How far clock changes can move "the same local time" from a whole number of 24 hours. */
-export const DRIFT = 2 * HOUR
+const DRIFT = 2 * HOUR
 
 // Each change plans for every open commitment, and a commitment never changes in place, so it is parsed once.
 const knownInstants = new WeakMap()
@@ -63,13 +63,16 @@ function fixedAsks(commitment, settings) {
 // Then 1, 2, 3, 10, 17… days on. Repeats long before `since` cost no calendar arithmetic.
 function* askingTimes(commitment, settings, since) {
   const fixed = fixedAsks(commitment, settings)
-  yield* fixed
   const { last } = instantsOf(commitment)
+  while (fixed[0]?.at <= last) yield fixed.shift()
   const start = inZone(last, settings.timezone)
   for (let days = 1; ; days += days < DAILY_REPEATS ? 1 : WEEK) {
     const nominal = last + days * DAY
     if (nominal < since - MAX_SHIFT) continue
-    yield { at: start.plus({ days }).toMillis(), kind: 'again', about: 'repeat', key: toIso(nominal) }
+    const at = start.plus({ days }).toMillis()
+    // Far enough west of where it was set, the evening of the due day follows the first repeat.
+    while (fixed[0]?.at <= at) yield fixed.shift()
+    yield { at, kind: 'again', about: 'repeat', key: toIso(nominal) }
   }
 }
 
@@ -117,6 +120,13 @@ export function* upcomingAsks(commitment, settings, now) {
     if (waiting && ask.fireAt > waiting.fireAt) yield waiting
     if (!waiting || ask.fireAt > waiting.fireAt || WEIGHT[ask.kind] > WEIGHT[waiting.kind]) waiting = ask
   }
+}
+
+/** A time before every ask that has yet to notify, held or not. It stays the same for up to an hour. */
+export function owedSince(settings, now) {
+  let heldSince = now
+  while (afterQuietHours(heldSince, settings) > now) heldSince -= HOUR
+  return Math.floor(heldSince / HOUR) * HOUR - DRIFT
 }
 
 /** No later than the first of `upcomingAsks` after `since`, by plain arithmetic and so without a zone. */

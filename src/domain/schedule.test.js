@@ -19,6 +19,12 @@ test('repeats keep their local time across a clock change, also years later', ()
   expect(firstAsks(1, commitment, {}, toMs('2030-01-02T00:00Z'))).toEqual([iso('2030-01-08T10:00Z')])
 })
 
+test('after a flight across the date line, the first repeat and the evening of the due day both come', () => {
+  const nineInAuckland = aCommitment({ dueAt: '2027-01-07T20:00Z', dueDay: '2027-01-08' })
+  const asks = firstAsks(4, nineInAuckland, { timezone: 'America/Los_Angeles' })
+  expect(asks).toEqual(['07T20', '08T20', '09T01', '09T20'].map(time => iso(`2027-01-${time}:00Z`)))
+})
+
 test('two asks that quiet hours hold to the same instant are one', () => {
   const commitment = aCommitment({ dueAt: '2027-01-06T23:30Z', leadMin: 60 })
   const asks = firstAsks(2, commitment, { quietStart: '22:00', quietEnd: '07:00' })
