@@ -7,6 +7,12 @@ import { CHANNEL_ID, openChannel } from './notificationChannel'
 // For a date that has passed by the time it arrives, iOS rejects the call and Android drops it silently.
 const MIN_NOTICE_MS = 5000
 
+// The response that launched the app can arrive both as the last one and as an event. Later, the same response is a
+// new press: Android leaves a notification in the tray until its answer is taken.
+const ECHO_MS = 2000
+
+const IOS_OPTIONS = { ios: { allowAlert: true, allowSound: true, allowBadge: true } }
+
 const BUTTON_TITLES = { done: 'answer.done', not_yet: 'answer.not_yet' }
 const categoryOf = buttons => buttons.join('_')
 
@@ -66,6 +72,9 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
     // On Android `granted` can be true with notifications switched off; `status` tells the truth.
     const { status, ios } = await request()
     if (ios?.status === expo.IosAuthorizationStatus.PROVISIONAL) return 'granted'
+    // Release 1.0.0 did not ask for the badge. Once permission is granted, asking shows no prompt.
+    if (ios && status === 'granted' && typeof ios.allowsBadge !== 'boolean')
+      await expo.requestPermissionsAsync(IOS_OPTIONS).catch(() => {})
     return channel?.importance === expo.AndroidImportance.NONE ? 'denied' : status
   }
 
@@ -101,10 +110,7 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
     pending,
     shown,
     permission: () => permissionFrom(() => expo.getPermissionsAsync()),
-    askPermission: () =>
-      permissionFrom(() =>
-        expo.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true, allowBadge: true } }),
-      ),
+    askPermission: () => permissionFrom(() => expo.requestPermissionsAsync(IOS_OPTIONS)),
 
     schedule: (commitmentId, fireAt, body, extras) =>
       send(contentOf(commitmentId, fireAt, body, extras), {
@@ -137,10 +143,9 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
         if (!response) return
         expo.clearLastNotificationResponse()
         const { actionIdentifier, notification } = response
-        // The response that launched the app can arrive both as the last one and as an event.
         const name = `${notification.request.identifier} ${notification.date} ${actionIdentifier}`
-        if (name === lastResponse) return
-        lastResponse = name
+        if (name === lastResponse?.name && Math.abs(Date.now() - lastResponse.at) < ECHO_MS) return
+        lastResponse = { name, at: Date.now() }
         const button = Object.hasOwn(BUTTON_TITLES, actionIdentifier) ? actionIdentifier : null
         for (const { commitmentId, fireAt, owner } of toCheckins([notification.request])) {
           listener({ commitmentId, fireAt, owner, button })

@@ -108,3 +108,29 @@ test('a cold-start tap that also arrives as an event is delivered once', async (
   subscribe.mock.calls[0][0](response)
   expect(listener.mock.calls).toMatchObject([[{ commitmentId: 'a', button: null }]])
 })
+
+test('a button that Android left in the tray is heard when it is pressed again', async () => {
+  const android = createExpoNotifications({ platform: 'android' })
+  android.phone.permission = 'granted'
+  const other = createNotifier(android, 'android')
+  const localId = await other.schedule('a', toIso(NOW + HOUR), 'Now', { buttons: ['done'] })
+  const listener = jest.fn()
+  other.onResponse(listener)
+  for (const pause of [HOUR, 3000]) {
+    jest.advanceTimersByTime(pause)
+    android.phone.press(localId, 'Done')
+  }
+  expect(listener).toHaveBeenCalledTimes(2)
+})
+
+test.each([
+  ['as release 1.0.0 asked', null, 2],
+  ['and the user switched it off', false, 0],
+])('on iOS, with permission but no badge, %s', async (name, allowsBadge, badge) => {
+  const ios = createExpoNotifications({ platform: 'ios' })
+  Object.assign(ios.phone, { permission: 'granted', allowsBadge })
+  const other = createNotifier(ios, 'ios')
+  expect(await other.permission()).toBe('granted')
+  await other.setBadge(2)
+  expect(ios.phone.badge).toBe(badge)
+})

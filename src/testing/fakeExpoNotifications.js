@@ -17,7 +17,8 @@ export function createExpoNotifications({ platform, isExpoGo = false }) {
     const granted = permission === 'granted'
     if (isIos) {
       const status = permission === 'provisional' ? 'undetermined' : permission
-      return { status, granted, canAskAgain: status !== 'denied', ios: { status: IOS_STATUS[permission] } }
+      const ios = { status: IOS_STATUS[permission], allowsBadge: phone.allowsBadge }
+      return { status, granted, canAskAgain: status !== 'denied', ios }
     }
     // Android reports "denied" until it is granted, also before the first prompt.
     return { status: granted ? 'granted' : 'denied', granted, canAskAgain: permission !== 'denied' }
@@ -44,16 +45,17 @@ export function createExpoNotifications({ platform, isExpoGo = false }) {
   })
 
   const channelOf = id => channels.get(id) ?? null
-  let mayBadge = true
 
   const calls = {
     getPermissionsAsync: permissions,
     requestPermissionsAsync({ ios }) {
       // Android prompts only an app with a channel. Expo Go has its own.
-      if (phone.permission !== 'undetermined' || !(isIos || isExpoGo || channels.size > 0))
-        return permissions()
-      phone.permission = phone.answer
-      mayBadge = Boolean(ios.allowBadge)
+      if (phone.permission === 'undetermined' && (isIos || isExpoGo || channels.size > 0)) {
+        phone.permission = phone.answer
+        phone.allowsBadge = null
+      }
+      // iOS is given new options also after it has granted others, and does not prompt again.
+      if (phone.permission === 'granted' && ios.allowBadge) phone.allowsBadge ??= true
       return permissions()
     },
     // A channel that exists keeps its settings.
@@ -71,7 +73,7 @@ export function createExpoNotifications({ platform, isExpoGo = false }) {
     },
     setNotificationCategoryAsync: (identifier, actions) => void categories.set(identifier, actions),
     setBadgeCountAsync(count) {
-      if (isIos && mayBadge) phone.badge = count
+      if (isIos && phone.allowsBadge) phone.badge = count
       if (!isIos && count === 0) tray.clear()
     },
     scheduleNotificationAsync(request) {

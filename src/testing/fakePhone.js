@@ -30,7 +30,7 @@ export function createFakePhone(platform) {
     const isBlocked = channels.get(request.trigger?.channelId)?.importance === IMPORTANCE_NONE
     if (!['granted', 'provisional'].includes(permission) || isBlocked) return
     if (platform === 'android' && tray.size >= ANDROID_TRAY_HOLDS && !tray.has(request.identifier)) return
-    if (platform === 'ios') phone.badge = request.content.badge ?? phone.badge
+    if (platform === 'ios' && phone.allowsBadge) phone.badge = request.content.badge ?? phone.badge
     const date = platform === 'ios' ? fireAt / 1000 : fireAt
     tray.set(request.identifier, { notification: { request, date }, fireAt })
   }
@@ -94,6 +94,8 @@ export function createFakePhone(platform) {
     channels,
     /** iOS: the number on the icon. */
     badge: 0,
+    /** iOS: the user's switch for that number, or null if the app has never asked for it. */
+    allowsBadge: true,
 
     get permission() {
       return permission
