@@ -1,6 +1,7 @@
 import { agendaOf } from './agenda'
 import { changed, isAnswer, isCheckin, logged } from './events'
 import { isOpen, needsYou } from './lifecycle'
+import { afterQuietHours } from './quietHours'
 import { HOUR, toIso, toMs } from './time'
 
 /*
@@ -32,7 +33,10 @@ const isLogged = ({ events }, at) =>
 function comeDue(commitment, records, context) {
   const at = commitment.nextCheckinAt
   if (isLogged(commitment, at)) return { ...commitment, state: 'needs_checkin' }
-  const fireAt = records.find(record => record.kind === 'first' && record.fireAt >= at)?.fireAt ?? null
+  // After Undo or an import, the records can still be those of another check-in.
+  const isItsOwn = ({ kind, fireAt }) =>
+    kind === 'first' && (fireAt === at || toMs(fireAt) === afterQuietHours(toMs(at), context.settings))
+  const fireAt = records.find(isItsOwn)?.fireAt ?? null
   const changes = fireAt === at ? null : { fireAt: { from: at, to: fireAt } }
   return changed(
     commitment,
@@ -56,7 +60,10 @@ function askedAgain(commitment, { kind, fireAt: at }, context) {
     : commitment
 }
 
-/** Brings the state in line with the clock, and logs each repeat that fired. The records are this commitment's. */
+/**
+ * Brings the state in line with the clock, and logs each repeat that fired. The records are this commitment's, and
+ * the context's settings those that they were scheduled under.
+ */
 export function catchUp(commitment, { fired = [], awaited = [] }, context) {
   if (!isOpen(commitment)) return commitment
   const current = followClock(commitment, [...fired, ...awaited], context)

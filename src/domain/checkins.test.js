@@ -21,7 +21,8 @@ test('a check-in is logged once, dated when it was due and not when the app noti
 
 test('quiet hours hold the notification and not the state', () => {
   const awaited = firedAt(['2027-01-07T12:00Z'], 'first').fired
-  const commitment = catchUp(aCommitment(), { awaited }, contextAt(DUE))
+  const morning = { quietStart: '09:00', quietEnd: '12:00' }
+  const commitment = catchUp(aCommitment(), { awaited }, contextAt(DUE, morning))
   expect(commitment.state).toBe('needs_checkin')
   expect(commitment.events[1].changes.fireAt.to).toBe(iso('2027-01-07T12:00Z'))
 })

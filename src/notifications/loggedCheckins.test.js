@@ -1,5 +1,8 @@
+import { advance } from '../domain/lifecycle'
 import { HOUR, MINUTE } from '../domain/time'
-import { iso, NOW } from '../testing/builders'
+import { undo } from '../redux/commitmentThunks'
+import { importCommitments } from '../redux/importThunks'
+import { contextAt, iso, NOW } from '../testing/builders'
 import { launchApp } from '../testing/notifyingApp'
 
 // The timeline holds no check-in that never came.
@@ -62,8 +65,8 @@ test('a late repeat is logged when it comes, and not before', async () => {
   const app = await launchApp('android')
   app.phone.lateBy = 40 * MINUTE
   const id = await app.add('Call mum', DUE)
-  await app.closeUntil('2027-01-08T10:10Z')
-  await app.open()
+  jest.setSystemTime(new Date('2027-01-08T10:10Z'))
+  await app.foreground()
   expect(app.checkins(id)).toHaveLength(1)
   await app.wait(31 * MINUTE)
   expect(app.checkins(id).map(event => event.at)).toEqual([DUE, '2027-01-08T10:00Z'].map(iso))
@@ -74,6 +77,42 @@ test('a check-in that quiet hours hold says until when', async () => {
   const id = await app.add('Call mum', '2027-01-06T10:05Z')
   await app.wait(5 * MINUTE)
   expect(app.checkins(id)).toMatchObject([{ changes: { fireAt: { to: iso('2027-01-06T12:00Z') } } }])
+})
+
+describe('the notification of another check-in is not taken for a held one', () => {
+  test('after Undo', async () => {
+    const app = await launchApp('ios')
+    const id = await app.add('Call mum', '2027-01-06T10:05Z')
+    await app.wait(5 * MINUTE - 2000)
+    await app.change(id, { type: 'not_yet' })
+    await app.wait(4000)
+    await app.dispatch(undo())
+    expect(app.checkins(id)).toMatchObject([{ changes: { fireAt: { to: null } } }])
+  })
+
+  test('after an import', async () => {
+    const app = await launchApp('ios')
+    const id = await app.add('Call mum', '2027-01-20T10:00Z')
+    const moved = advance(app.commitment(id), { type: 'reschedule', dueAt: iso(DUE) }, contextAt(NOW))
+    jest.setSystemTime(new Date('2027-01-07T12:00Z'))
+    await app.dispatch(importCommitments([moved]))
+    expect(app.checkins(id)).toMatchObject([IN_APP_ONLY])
+  })
+})
+
+test.each([
+  ['check-in', '2027-01-07T10:30Z', [DUE]],
+  ['repeat', '2027-01-08T10:30Z', [DUE, '2027-01-08T10:00Z']],
+])('a %s that a force-stop has only just cost comes at launch', async (name, time, logged) => {
+  const app = await launchApp('android')
+  const id = await app.add('Call mum', DUE)
+  await app.closeUntil(Date.parse(time) - HOUR)
+  app.phone.loseAlarms()
+  jest.setSystemTime(new Date(time))
+  await app.open()
+  await app.wait(MINUTE)
+  expect(app.phone.tray().map(one => one.data.fireAt)).toEqual([iso(logged.at(-1))])
+  expect(app.checkins(id).map(event => event.at)).toEqual(logged.map(iso))
 })
 
 test('with the clock a month forward and back, nothing needs the user and the check-in comes at its time', async () => {

@@ -1,6 +1,6 @@
 import { agendaOf } from '../domain/agenda'
 import { MAX_PENDING, planNotifications } from '../domain/notificationPlan'
-import { MINUTE, toIso, toMs } from '../domain/time'
+import { MINUTE, toMs } from '../domain/time'
 import { keptInTray, mayComeLate } from '../domain/tray'
 import { selectCommitment, selectOpenCommitments } from '../redux/CommitmentsSlice'
 import { notificationsScheduled, selectScheduled } from '../redux/NotificationsSlice'
@@ -26,10 +26,11 @@ function findWanted({ pending, shown, isAllowed }, state, now) {
 /**
  * Makes what is pending, the tray and the icon's badge match the state, and records what is scheduled.
  * `phone` is `{ pending, shown, isAllowed }` as just read; a list that could not be read is null.
- * `rearm` also schedules again what the phone already lists. A failed call stops no other.
+ * `rearm` also schedules again what the phone already lists as ahead, and `isLaunch` what it lists as late, which a
+ * force-stop may have lost. A failed call stops no other.
  * Resolves to the instant (ms) until which the result holds, or to null if a call failed.
  */
-export async function matchNotifications({ store, notifier, clock, owner }, phone, { rearm }) {
+export async function matchNotifications({ store, notifier, clock, owner }, phone, { rearm, isLaunch }) {
   const failed = new Set(phone.pending && phone.shown ? [] : ['list'])
   const succeeds = (call, ...args) =>
     notifier[call](...args).then(
@@ -39,8 +40,7 @@ export async function matchNotifications({ store, notifier, clock, owner }, phon
 
   const state = store.getState()
   const now = clock.now()
-  const nowIso = toIso(now)
-  const isAhead = one => one.fireAt > nowIso
+  const isAhead = one => toMs(one.fireAt) > now
   const pending = phone.pending ?? selectScheduled(state).filter(isAhead)
   const shown = phone.shown ?? []
   const { watched, planned, late, kept, validUntil } = findWanted({ ...phone, pending, shown }, state, now)
@@ -64,14 +64,15 @@ export async function matchNotifications({ store, notifier, clock, owner }, phon
   const needing = notifier.hasBadge ? agendaOf(watched).askedCount : null
   for (const one of [...late, ...kept]) {
     const { body, buttons } = contentOf(one)
-    if (one.body === body || one.body === hiddenBody()) continue
+    const isLate = late.includes(one)
+    if ([body, hiddenBody()].includes(one.body) && !(isLate && isLaunch)) continue
     const content = {
       body,
       owner,
       badge: needing,
       buttons: buttons.filter(button => one.buttons.includes(button)),
     }
-    await put(late.includes(one) ? 'schedule' : 'reword', one, content)
+    await put(isLate ? 'schedule' : 'reword', one, content)
   }
 
   for (const one of planned.values()) {

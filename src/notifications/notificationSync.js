@@ -1,4 +1,4 @@
-import { toIso } from '../domain/time'
+import { toMs } from '../domain/time'
 import { catchUpWithClock } from '../redux/catchUpWithClock'
 import { selectEntitlement } from '../redux/EntitlementSlice'
 import { permissionRead, selectPermission, selectScheduled } from '../redux/NotificationsSlice'
@@ -13,6 +13,7 @@ export function createNotificationSync(services) {
   const owed = { run: false, rearm: false, permission: false }
   const awaitingCatchUp = []
   let knowsPermission = false
+  let isLaunch = true
   let running = null
   let validUntil = null
   let lastRunAt, seen, unsubscribe
@@ -29,10 +30,8 @@ export function createNotificationSync(services) {
   }
   const readPermission = () => learnPermission(notifier.permission)
 
-  function hasRecordsToJudge() {
-    const nowIso = toIso(clock.now())
-    return selectScheduled(store.getState()).some(record => record.fireAt <= nowIso)
-  }
+  const hasRecordsToJudge = () =>
+    selectScheduled(store.getState()).some(record => toMs(record.fireAt) <= clock.now())
 
   async function lookAtPhone() {
     if (owed.permission) await readPermission()
@@ -57,8 +56,9 @@ export function createNotificationSync(services) {
     waiters.forEach(resolve => resolve())
     // This run works on the state as it is now, so only a caller that came meanwhile needs another.
     owed.run = awaitingCatchUp.length > 0
-    validUntil = await matchNotifications(services, { pending, shown, isAllowed }, { rearm })
-    if (!validUntil) owed.rearm ||= rearm
+    validUntil = await matchNotifications(services, { pending, shown, isAllowed }, { rearm, isLaunch })
+    if (validUntil) isLaunch = false
+    else owed.rearm ||= rearm
   }
 
   async function runWhileOwed() {

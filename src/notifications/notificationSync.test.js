@@ -1,6 +1,7 @@
 import { HOUR, MINUTE } from '../domain/time'
-import { iso, NOW } from '../testing/builders'
+import { aCommitment, iso, NOW } from '../testing/builders'
 import { launchApp } from '../testing/notifyingApp'
+import { commitmentsImported } from '../redux/CommitmentsSlice'
 import { selectPermission, selectScheduled } from '../redux/NotificationsSlice'
 import { settingsChosen } from '../redux/SettingsSlice'
 
@@ -132,6 +133,15 @@ describe.each(['ios', 'android'])('on %s', platform => {
     await app.open('user-2')
     expect([app.phone.pending(), app.phone.tray()]).toEqual([[], []])
   })
+})
+
+test('repeats past the year 9999, which a due date of release 1.0.0 can have, are scheduled once', async () => {
+  const app = await launchApp('ios')
+  const far = iso('9999-12-31T00:00Z')
+  await app.dispatch(commitmentsImported([{ ...aCommitment(), dueAt: far, nextCheckinAt: far }]))
+  app.phone.calls.length = 0
+  await app.wait(2 * MINUTE)
+  expect([app.phone.calls, app.phone.pending().length]).toEqual([[], 8])
 })
 
 describe("Android's alarms", () => {

@@ -21,7 +21,7 @@ export const catchUpWithClock =
     const settings = selectSettings(state)
     const pinned = timezone !== settings.timezone && pinsFor(open, settings, { ...settings, timezone }, now)
     const records = judgeRecords(selectScheduled(state), report, now)
-    const asked = catchUpAll(open, records, { now, newId })
+    const asked = catchUpAll(open, records, { now, newId, settings })
     dispatch(timePassed({ now, timezone, uses24h, pinned, asked, awaited: records.awaited }))
     return { now, newId, settings: selectSettings(getState()) }
   }
