@@ -60,6 +60,11 @@ export async function matchNotifications({ store, notifier, clock, owner }, phon
     cancelled.add(localId)
   }
 
+  // A check-in without its buttons is better than none, so a failure here only brings another run.
+  const offered = [...planned.values()].map(one => contentOf(one).buttons)
+  for (const buttons of new Map(offered.map(set => [`${set}`, set])).values())
+    await succeeds('registerButtons', buttons)
+
   // One whose time has come is put in new words where its own are no longer true, or may no longer be shown.
   const needing = notifier.hasBadge ? agendaOf(watched).askedCount : null
   for (const one of [...late, ...kept]) {

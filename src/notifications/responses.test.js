@@ -110,6 +110,17 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(app.phone.pending()).toHaveLength(8)
   })
 
+  test('buttons that the phone refused to register are there a minute after it works again', async () => {
+    const app = await launchApp(platform)
+    app.phone.fail('setNotificationCategory')
+    await app.choose({ lockPreview: 'full' })
+    await app.add('Call mum', '2027-01-07T10:00Z')
+    expect([app.phone.pending()[0].buttons, app.state().notifications.isRefused]).toEqual([[], false])
+    app.phone.beforeCall = null
+    await app.wait(MINUTE)
+    expect(app.phone.pending()[0].buttons).toEqual(['Done', 'Not yet'])
+  })
+
   test('there are no buttons without previews, and no Not yet once a free user has none left', async () => {
     const { app, id } = await asked({ isPro: false })
     const offered = () => new Set(app.phone.pending().map(one => one.buttons.join()))

@@ -55,7 +55,7 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
   const readChannel = () => (opening = openChannel(expo).catch(() => null))
 
   // iOS has no time to spare for a button in the background, so each one opens the app.
-  async function registerButtons(buttons = []) {
+  async function registerButtons(buttons) {
     if (buttons.length === 0 || categories.has(categoryOf(buttons))) return
     const actions = buttons.map(identifier => ({
       identifier,
@@ -79,10 +79,8 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
   }
 
   async function send(content, trigger) {
-    const { commitmentId, fireAt, buttons } = content.data
+    const { commitmentId, fireAt } = content.data
     await (opening ?? readChannel())
-    // A check-in without its buttons is better than none.
-    await registerButtons(buttons).catch(() => {})
     const identifier = notificationId(commitmentId, fireAt)
     return expo.scheduleNotificationAsync({
       identifier,
@@ -107,6 +105,7 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
     outlivesApp: true,
     hasBadge,
     setBadge,
+    registerButtons,
     pending,
     shown,
     permission: () => permissionFrom(() => expo.getPermissionsAsync()),

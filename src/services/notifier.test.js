@@ -66,6 +66,7 @@ test('on iOS, provisional permission counts as granted', async () => {
 
 test('a check-in whose buttons cannot be registered comes without them', async () => {
   phone.fail('setNotificationCategory')
+  await expect(notifier.registerButtons(['done'])).rejects.toThrow()
   await notifier.schedule('a', toIso(NOW + HOUR), 'Now', { buttons: ['done'] })
   expect(phone.pending()).toMatchObject([{ body: 'Now', buttons: [] }])
 })
@@ -113,6 +114,7 @@ test('a button that Android left in the tray is heard when it is pressed again',
   const android = createExpoNotifications({ platform: 'android' })
   android.phone.permission = 'granted'
   const other = createNotifier(android, 'android')
+  await other.registerButtons(['done'])
   const localId = await other.schedule('a', toIso(NOW + HOUR), 'Now', { buttons: ['done'] })
   const listener = jest.fn()
   other.onResponse(listener)

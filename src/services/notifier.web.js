@@ -73,6 +73,7 @@ export function createNotifier() {
     outlivesApp: false,
     hasBadge: false,
     setBadge: async () => {},
+    registerButtons: async () => {},
     permission,
     pending: async () => [...pending.values()],
     shown: async () => [...shown.values()].map(one => one.record),
