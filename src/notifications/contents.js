@@ -12,9 +12,10 @@ export const hiddenBody = () => i18n.t('notification.hidden')
 export function contentsFor(state, watched, { hasBadge, owner }) {
   const needingAt = hasBadge ? agendaOf(watched).countDueBy : () => null
   const questions = new Map()
+  const hidden = hiddenBody()
 
   function bodyOf({ title }) {
-    if (state.settings.lockPreview !== 'full') return hiddenBody()
+    if (state.settings.lockPreview !== 'full') return hidden
     if (!questions.has(title)) questions.set(title, questionFor(title))
     return questions.get(title)
   }

@@ -54,6 +54,9 @@ test('1,000 random histories each end with exactly the planned notifications, an
       await app.account.sync.settled()
       app.phone.beforeCall = null
       await app.wait(MINUTE)
+      // That tick may have armed again an alarm that Android lost. It must then come within its 5 s of notice.
+      const isRearmed = one => one.data.fireAt <= toIso(Date.now()) && one.fireAt <= Date.now() + 5000
+      if (history.platform === 'android' && app.phone.pending().some(isRearmed)) await app.wait(MINUTE)
       const hasPins = app.state().settings.pinned.length > 0
       endings.push({ ...expectExactlyThePlan(app, changes, history.platform), pressed, hasPins })
       await app.close()
