@@ -64,13 +64,13 @@ export default function OutcomeCard({ commitment, summary, format, onDate }) {
           <Heading style={{ color }}>{headline}</Heading>
           <Hint style={{ color }}>{figures}</Hint>
         </View>
-        {isDatable && !isAsking && (
+        {commitment.doneAt && step !== 'picking' && (
           <View style={styles.correct}>
             <IconButton
-              icon='pencil-outline'
-              label={t('outcome.correct')}
+              icon={isAsking ? 'close' : 'pencil-outline'}
+              label={t(isAsking ? 'common.close' : 'outcome.correct')}
               color={color}
-              onPress={() => setStep('asking')}
+              onPress={() => setStep(isAsking ? null : 'asking')}
             />
           </View>
         )}
@@ -97,11 +97,6 @@ export default function OutcomeCard({ commitment, summary, format, onDate }) {
           <Pill color={color} onPress={() => setStep('picking')}>
             {t('outcome.pickTime')}
           </Pill>
-          {commitment.doneAt && (
-            <Button textColor={color} onPress={() => setStep(null)}>
-              {t('common.close')}
-            </Button>
-          )}
         </View>
       )}
     </TintedCard>
