@@ -1,5 +1,5 @@
 import { agendaOf } from './agenda'
-import { changed, isAnswer, isCheckin, logged } from './events'
+import { changed, eventsAsOf, isAnswer, isCheckin, logged } from './events'
 import { isOpen, needsYou } from './lifecycle'
 import { afterQuietHours } from './quietHours'
 import { HOUR, toIso, toMs } from './time'
@@ -32,14 +32,14 @@ const isLogged = ({ events }, at) =>
 // `changes.fireAt` says when the notification comes instead, or with null that there is none.
 function comeDue(commitment, records, context) {
   const at = commitment.nextCheckinAt
-  if (isLogged(commitment, at)) return { ...commitment, state: 'needs_checkin' }
   // After Undo or an import, the records can still be those of another check-in.
   const isItsOwn = ({ kind, fireAt }) =>
     kind === 'first' && (fireAt === at || toMs(fireAt) === afterQuietHours(toMs(at), context.settings))
   const fireAt = records.find(isItsOwn)?.fireAt ?? null
   const changes = fireAt === at ? null : { fireAt: { from: at, to: fireAt } }
+  // Whatever was logged for it before the clock went back gives way to what happens this time.
   return changed(
-    commitment,
+    { ...commitment, events: eventsAsOf(commitment, toMs(at) - 1) },
     { state: 'needs_checkin' },
     { kind: 'checkin_sent', via: null, at, changes },
     context,
@@ -49,7 +49,7 @@ function comeDue(commitment, records, context) {
 function followClock(commitment, records, context) {
   const isDue = commitment.nextCheckinAt <= toIso(context.now)
   if (isDue === needsYou(commitment)) return commitment
-  // After the clock went back the check-in stays in the log, unseen, in case it is put right again.
+  // After the clock went back the check-in stays in the log, unseen, until it comes due again or is answered.
   return isDue ? comeDue(commitment, records, context) : { ...commitment, state: 'active' }
 }
 

@@ -124,3 +124,24 @@ test('with the clock a month forward and back, nothing needs the user and the ch
   await app.change(id, { type: 'done' })
   expect(app.checkins(id)).toEqual([])
 })
+
+test('what was logged while the clock was ahead does not come back with its date', async () => {
+  const { app, id } = await ignoredForWeeks('ios', () => {})
+  await app.closeUntil(NOW)
+  await app.open()
+  await app.choose({ notificationsOn: false })
+  await app.closeUntil('2027-01-20T00:00Z')
+  await app.open()
+  expect(app.checkins(id)).toMatchObject([IN_APP_ONLY])
+})
+
+test('a check-in that was in the app only while the clock was ahead does not say so when it really shows', async () => {
+  const { app, id } = await ignoredForWeeks('android', ({ phone }) => phone.loseAlarms())
+  await app.closeUntil('2027-01-07T09:59Z')
+  await app.open()
+  await app.wait(2 * MINUTE)
+  expect([app.phone.tray().length, app.checkins(id).map(event => event.changes.fireAt)]).toEqual([
+    1,
+    [undefined],
+  ])
+})

@@ -3,7 +3,7 @@ import { unlockPro } from '../redux/EntitlementSlice'
 import { misses, openTab, reply, sees, tap } from '../testing/person'
 import { openSignedIn } from '../testing/renderApp'
 
-const BANNER = /of 5 free commitments used/
+const BANNER = /free commitments used|The free plan has room/
 
 test('a fourth Not yet, also as a reply, changes nothing until Pro is bought, and then carries on', async () => {
   const app = await openSignedIn({ aiConsent: true })
@@ -64,6 +64,6 @@ test('Pro survives a restart, is trusted for 7 days without a check, and lapses 
   await app.restart()
   misses(BANNER)
   await app.skipTo('2028-01-07T10:00Z')
-  sees('6 of 5 free commitments used')
+  sees('Pro has ended. All 6 commitments are still watched. The free plan has room for 5.')
   expect(new Set(app.phone.pending().map(one => one.data.commitmentId)).size).toBe(6)
 })
