@@ -87,20 +87,6 @@ story('a tab with changes that it cannot save keeps the data from a second tab',
   await person.sees('Call mum', "Couldn't save your latest changes. They are kept while the app is open.")
 })
 
-story('the second half of a double tap answers nothing', async person => {
-  const doubleTap = name => person.control('button', name).dblclick({ delay: 60 })
-  await person.signUp()
-  await person.add('Call mum', '2027-01-07T10:00')
-  await person.openRow('Call mum')
-  await doubleTap('Cancel it')
-  await doubleTap('Undo')
-  await person.tap('Reschedule')
-  await person.type('Due', '2027-01-09T10:00')
-  await doubleTap('Save')
-  await person.sees('Due in 3 days', 'Due Sat 9 Jan, 10:00 · moved once')
-  await person.misses('1 of 3 “not yet” used')
-})
-
 story('the keyboard cannot reach the buttons under a sheet', async person => {
   await person.signUp()
   await person.tap('Add')

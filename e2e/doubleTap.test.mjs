@@ -101,3 +101,27 @@ story(
   },
   PHONE,
 )
+
+story(
+  'the second half of a double tap answers nothing',
+  async person => {
+    await person.signUp()
+    await person.add('Call mum', '2027-01-07T10:00')
+    await person.openRow('Call mum')
+    await person.sees('Cancel it')
+    const finger = await fingerOf(person)
+    async function tap(name, times) {
+      const place = await placeOf(person.control('button', name))
+      for (let count = 0; count < times; count++) await finger.tap(place)
+      await finger.rest()
+    }
+    await tap('Cancel it', 2)
+    await tap('Undo', 2)
+    await tap('Reschedule', 1)
+    await person.type('Due', '2027-01-09T10:00')
+    await tap('Save', 2)
+    await person.sees('Due in 3 days', 'Due Sat 9 Jan, 10:00 · moved once')
+    await person.misses('1 of 3 “not yet” used')
+  },
+  { hasTouch: true },
+)
