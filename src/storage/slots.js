@@ -50,10 +50,12 @@ export function createSlotReader(texts, { records, userId, damage, ledger, lateE
     return whole
   }
 
-  function add(slot, commitment) {
+  // Where `commitment` is not the one that was `stored`, the next write brings the page in line.
+  function add(slot, stored, commitment = stored) {
     const { id } = commitment
     if (!commitments.entities[id]) commitments.ids.push(id)
-    commitments.entities[id] = slot.saved.commitment = commitment
+    commitments.entities[id] = commitment
+    slot.saved.commitment = stored
     slot.id = id
     slots.push(slot)
     return slot
@@ -76,7 +78,7 @@ export function createSlotReader(texts, { records, userId, damage, ledger, lateE
     else if (originOf(first) !== originOf(commitment)) return setAside(slot, line)
     else if (follows(first, commitment)) return spare(slot, line)
     else if (follows(commitment, first)) spare(twin)
-    else return add(slot, withId(commitment, unusedId(commitment.id)))
+    else return add(slot, commitment, withId(commitment, unusedId(commitment.id)))
     return add(slot, commitment)
   }
 

@@ -58,3 +58,18 @@ describe.each([
     ]).toEqual([false, {}])
   })
 })
+
+test('the second of two that went their own ways keeps its id when the first is deleted', async () => {
+  const [first, ...others] = someCommitments(20)
+  const keyValue = createKeyValue((await launchWith([noted('page')(first), ...others])).keyValue.rows)
+  keyValue.unreadable.add(`${PREFIX}page:1`)
+  const blind = await launch(keyValue)
+  blind.put(noted('import')(first))
+  await blind.flush()
+
+  const idOfSecond = app => app.all().find(one => notesOf(one) === 'import').id
+  const app = await relaunch(keyValue)
+  app.dispatch(commitmentDeleted(first.id))
+  await app.flush()
+  expect(idOfSecond(await relaunch(app.keyValue))).toBe(idOfSecond(app))
+})
