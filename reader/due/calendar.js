@@ -1,13 +1,14 @@
 import { DateTime } from 'luxon'
+import { zoneNamed } from '../zone.js'
 
 // Wall time is held in UTC DateTimes, where no clock change can disturb the arithmetic.
 
 export const calendarDay = (year, month, day) => DateTime.utc(year, month, day)
 
 export const toWall = (instant, zone) =>
-  DateTime.fromJSDate(instant, { zone }).setZone('utc', { keepLocalTime: true })
+  DateTime.fromJSDate(instant, { zone: zoneNamed(zone) }).setZone('utc', { keepLocalTime: true })
 
-export const toInstant = (wall, zone) => wall.setZone(zone, { keepLocalTime: true }).toJSDate()
+export const toInstant = (wall, zone) => wall.setZone(zoneNamed(zone), { keepLocalTime: true }).toJSDate()
 
 /** The first such weekday from `day` on. Sunday is 0 or 7. */
 export const onOrAfter = (day, weekday) => day.plus({ days: (weekday - day.weekday + 7) % 7 })

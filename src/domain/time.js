@@ -1,5 +1,5 @@
+import { zoneNamed } from 'commitment-reader/zone'
 import { DateTime } from 'luxon'
-import { zoneNamed } from './zone'
 
 // Stored instants are ISO strings in UTC, which sort as text. Arithmetic is done on milliseconds.
 export const MINUTE = 60_000

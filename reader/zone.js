@@ -4,7 +4,7 @@ import { IANAZone, Info } from 'luxon'
 const QUARTER_HOUR = 15 * 60_000
 const MAX_REMEMBERED = 10_000
 
-// Luxon asks Intl for every offset, which is slow, and each notification plan asks for much the same hundreds.
+// Luxon asks Intl for every offset, which is slow, and readings and notification plans ask for much the same ones.
 class RememberingZone extends IANAZone {
   offsets = new Map()
 
