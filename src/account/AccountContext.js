@@ -1,6 +1,21 @@
 import { createContext, use } from 'react'
 
+/** Holds the open account, which openAccount.js and entering.js put together. Each hook gives one part of it. */
 export const AccountContext = createContext(null)
 
-/** The signed-in account, and through it the outside. entering.js and openAccount.js list what it has. */
-export const useAccount = () => use(AccountContext)
+/** Who is signed in, and the ways to leave: signing out and deleting. */
+export const useAccount = () => use(AccountContext).membership
+
+/** Saving, exporting and importing. */
+export const useStorage = () => use(AccountContext).storage
+
+/** The permission to notify, and the taps on notifications. */
+export const useNotifications = () => use(AccountContext).notifications
+
+/** Reading the user's words, on the server or on the phone. */
+export const useReading = () => use(AccountContext).reading
+
+export const useBilling = () => use(AccountContext).billing
+
+/** The operating system's share sheet, links and settings pages. */
+export const useOperatingSystem = () => use(AccountContext).system

@@ -90,7 +90,7 @@ async function live(history) {
     const title = `Promise ${everyTitle.length} made`
     // Not by `phone.add`, which stops at the free limit.
     phone.account().store.dispatch(commitmentCaptured(aCommitment({ rawText: title })))
-    await phone.account().flush()
+    await phone.account().storage.flush()
     titles.push(title)
     everyTitle.push(title)
 

@@ -1,9 +1,9 @@
 import { canonicalEmail } from '../domain/credentials'
 import { keyPrefixOf } from './accountRows'
-import { createAiReading } from './aiReading'
+import { createAiReading } from '../reading/aiReading'
 import { mergeReturned } from './mergeReturned'
 import { openAccount } from './openAccount'
-import { loadPhoneReader } from './phoneReader'
+import { loadPhoneReader } from '../reading/phoneReader'
 
 const ignore = () => {}
 
@@ -19,13 +19,9 @@ export function createEntering({ accounts, state, leaving }, services) {
     await mergeReturned(opened, signIn, { accounts, ...services }).catch(ignore)
     const expire = () => leaving.expire(signIn)
     let mayBeDeleted = Boolean(signIn.mayBeDeleted)
-    const account = {
-      ...opened,
-      ...createAiReading(opened.store, services, expire),
-      loadPhoneReader: () => loadPhoneReader(services),
-      signIn,
+    const membership = {
+      user,
       isShared,
-      system: services.system,
       expire,
       signOut: leaving.signOut,
       eraseData: () => leaving.erase(signIn),
@@ -36,6 +32,11 @@ export function createEntering({ accounts, state, leaving }, services) {
         return leaving.deleteAccount(signIn)
       },
     }
+    const reading = {
+      ...createAiReading(opened.store, services, expire),
+      loadPhoneReader: () => loadPhoneReader(services),
+    }
+    const account = { ...opened, signIn, membership, reading }
     state.show({ status: 'open', account })
   }
 

@@ -6,7 +6,7 @@ const ignore = () => {}
 
 // An account stays open for as long as it holds changes that exist nowhere else.
 async function save(account) {
-  if (!(await account.flush())) throw Object.assign(new Error('Unsaved changes'), { kind: 'unsaved' })
+  if (!(await account.storage.flush())) throw Object.assign(new Error('Unsaved changes'), { kind: 'unsaved' })
 }
 
 /** The ways from a sign-in back to Welcome: signing out, a 401, and erasing. */

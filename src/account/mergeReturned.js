@@ -10,7 +10,9 @@ const NO_COMMITMENTS = { ids: [], entities: {} }
  * Adds to an open account the data that came back to it while it had some of its own, as when the password
  * that hid it is in use again. The old rows go only once the new are saved, so a kill repeats the merge.
  */
-export async function mergeReturned({ store, flush, keepDamaged }, signIn, { accounts, keyValue }) {
+export async function mergeReturned(account, signIn, { accounts, keyValue }) {
+  const { store } = account
+  const { flush, keepDamaged } = account.storage
   for (const dataId of await accounts.toMerge(signIn)) {
     const place = { keyValue, keyPrefix: keyPrefixOf(dataId), userId: signIn.user.id }
     const { state, readDamaged, write } = await openEngine({ ...place, migrations: MIGRATIONS })

@@ -9,7 +9,7 @@ import { createStore, rootReducer } from '../redux/store'
 import { shareExport } from '../storage/exportFile'
 import { chooseExport } from '../storage/importFile'
 import { createPersistence } from '../storage/persistence'
-import { keepTime } from './keepTime'
+import { keepTime } from '../redux/keepTime'
 
 // The server does not say whether a platform's sign-in made the account.
 const isNewAccount = (user, how, now) =>
@@ -30,8 +30,8 @@ export async function openAccount({ user, keyPrefix, isSignIn, wasCleared, how }
   if (isEmpty && how && !isNewAccount(user, how, clock.now())) store.dispatch(signedInWithoutData())
 
   const { flush } = persistence
-  const watch = { store, notifier, clock, owner: keyPrefix }
-  const sync = createNotificationSync(watch)
+  const notifying = { store, notifier, clock, owner: keyPrefix }
+  const sync = createNotificationSync(notifying)
   await sync.readPermission()
   await claimInstall(store, services, { isSignIn, wasCleared })
   await sync.start()
@@ -63,16 +63,20 @@ export async function openAccount({ user, keyPrefix, isSignIn, wasCleared, how }
   return {
     user,
     store,
-    sync,
-    /** Saves now, and resolves to whether everything is saved. */
-    flush,
-    /** Hands the user a file of all commitments, saved or not. Answers as `shareExport` does. */
-    exportFile: () => shareExport(readContents, services),
-    keepDamaged: persistence.keepDamaged,
-    chooseExport: () => chooseExport(services.files),
-    askPermission: sync.askPermission,
-    followResponses: listener => followResponses({ ...watch, sync, flush }, listener),
-    getPlan: billing.getPlan,
+    storage: {
+      /** Saves now, and resolves to whether everything is saved. */
+      flush,
+      /** Hands the user a file of all commitments, saved or not. Answers as `shareExport` does. */
+      exportFile: () => shareExport(readContents, services),
+      keepDamaged: persistence.keepDamaged,
+      chooseExport: () => chooseExport(services.files),
+    },
+    notifications: {
+      ...sync,
+      followResponses: listener => followResponses({ ...notifying, sync, flush }, listener),
+    },
+    billing,
+    system: services.system,
     close: () => (closing ??= close()),
   }
 }

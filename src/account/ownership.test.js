@@ -214,7 +214,7 @@ test.each([
 test.each(['signOut', 'deleteAccount'])('a 401 that arrives during %s does not undo it', async leave => {
   for (let turns = 0; turns < 150; turns += 5) {
     const phone = await withDrill('signUp')
-    const { expire } = phone.account()
+    const { expire } = phone.account().membership
     const leaving = phone[leave]()
     for (let turn = 0; turn < turns; turn++) await null
     await Promise.all([leaving, expire()])
@@ -226,10 +226,10 @@ describe('hidden data that joins an account', () => {
   const hiddenPage = ({ keyValue }, title) => [...keyValue.rows].find(([, text]) => text.includes(title))[0]
 
   async function deleteDrill(phone) {
-    const { store, flush } = phone.account()
+    const { store, storage } = phone.account()
     const { id } = selectAllCommitments(store.getState()).find(one => one.title === DRILL[0])
     store.dispatch(commitmentDeleted(id))
-    await flush()
+    await storage.flush()
   }
 
   test('brings its damaged text and its loss along, and leaves no second copy', async () => {
@@ -241,7 +241,7 @@ describe('hidden data that joins an account', () => {
     expect(phone.account().store.getState().storage.loss.isUncounted).toBe(true)
     await deleteDrill(phone)
     expect(phone.stores('drill')).toBe(false)
-    await phone.account().exportFile()
+    await phone.account().storage.exportFile()
     expect(phone.files.copy.text).toMatch('Half a promi')
   })
 

@@ -16,7 +16,7 @@ export function createSession(services) {
     await starting
     const { account } = state.get()
     // Changes that cannot be saved exist only here, so the other tab has to give way.
-    if (account && !insists && !(await account.flush())) return otherWindows.claim(true)
+    if (account && !insists && !(await account.storage.flush())) return otherWindows.claim(true)
     state.show({ status: 'stopped', reason: 'elsewhere' })
     await account?.close()
     await notifier.clear()

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native'
-import { leadFor, leadsFor } from '../domain/lead'
+import { leadFor, leadsFor } from '../domain/commitment/lead'
 import { capitalised, leadOf } from '../i18n/phrases'
 import ChoiceGroup from './ChoiceGroup'
 

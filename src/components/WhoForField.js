@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { MAX_LENGTH } from '../domain/text'
+import { MAX_LENGTH } from '../domain/commitment/text'
 import Field from './Field'
 
 export default function WhoForField(props) {

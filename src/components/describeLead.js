@@ -1,7 +1,7 @@
-import { dueToStore } from '../domain/due'
-import { leadFor } from '../domain/lead'
-import { needsYou } from '../domain/lifecycle'
-import { nextAsk, previewCheckin } from '../domain/nextAsk'
+import { dueToStore } from '../domain/commitment/due'
+import { leadFor } from '../domain/commitment/lead'
+import { needsYou } from '../domain/commitment/lifecycle'
+import { nextAlert, previewCheckin } from '../domain/schedule/nextAlert'
 import { toMs } from '../domain/time'
 import i18n from '../i18n'
 import { capitalised, leadOf } from '../i18n/phrases'
@@ -31,20 +31,20 @@ const passed = (due, leadMin, at, format) => ({
 })
 
 /** For a due and a lead that saving would set. */
-export function describeLead(due, chosenLead, watch, format) {
+export function describeLead(due, chosenLead, scheduleContext, format) {
   const leadMin = leadFor(due, chosenLead)
-  const checkin = previewCheckin(due, leadMin, watch)
+  const checkin = previewCheckin(due, leadMin, scheduleContext)
   if (!checkin) return { words: leadOf(leadMin, due) }
   const { at, fireAt, isHeldPastDue } = checkin
   if (fireAt > at) return held(fireAt, isHeldPastDue, format)
-  const hasPassed = leadMin > 0 && at === toMs(dueToStore(due, watch.now, format.zone).dueAt)
+  const hasPassed = leadMin > 0 && at === toMs(dueToStore(due, scheduleContext.now, format.zone).dueAt)
   return hasPassed ? passed(due, leadMin, at, format) : { words: wordsFor(due, leadMin, at, format) }
 }
 
 /** For a commitment whose check-in saving would leave where it is, which may be put off or under way. */
-export function describeStandingLead(commitment, leadMin, watch, format) {
+export function describeStandingLead(commitment, leadMin, scheduleContext, format) {
   if (needsYou(commitment)) return { words: leadOf(leadMin, commitment), note: t('form.waiting') }
-  const { kind, about, at, heldFrom, isHeldPastDue } = nextAsk(commitment, watch)
+  const { kind, about, at, heldFrom, isHeldPastDue } = nextAlert(commitment, scheduleContext)
   if (kind === 'reminder' || about === 'notYet') {
     return { words: format.when(kind === 'reminder' ? commitment.nextCheckinAt : at), note: t('form.putOff') }
   }

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
-import { dueAtTime, dueOnDay } from '../domain/due'
-import { leadsFor } from '../domain/lead'
-import { create } from '../domain/lifecycle'
-import { upcomingAsks } from '../domain/schedule'
+import { dueAtTime, dueOnDay } from '../domain/commitment/due'
+import { leadsFor } from '../domain/commitment/lead'
+import { create } from '../domain/commitment/lifecycle'
+import { upcomingAlerts } from '../domain/schedule/alerts'
 import { DAY, inZone, MINUTE, toMs } from '../domain/time'
 import { createFormat } from '../i18n/format'
 import { leadOf } from '../i18n/phrases'
@@ -13,8 +13,8 @@ const QUIET = { quietStart: '22:00', quietEnd: '07:00' }
 const timed = time => dueAtTime(toMs(time))
 
 function seenAt(now, settings) {
-  const watch = contextAt(now, settings)
-  return [watch, createFormat({ now, zone: watch.settings.timezone, uses24h: true })]
+  const scheduleContext = contextAt(now, settings)
+  return [scheduleContext, createFormat({ now, zone: scheduleContext.settings.timezone, uses24h: true })]
 }
 
 test.each([
@@ -37,12 +37,12 @@ test('whatever the field says, before saving or after, is when the first notific
   })
   fc.assert(
     fc.property(cases, ({ now, ahead, isDay, leadMin, timezone, quiet }) => {
-      const [watch, format] = seenAt(now, { timezone, ...quiet })
+      const [scheduleContext, format] = seenAt(now, { timezone, ...quiet })
       const due = isDay
         ? dueOnDay(inZone(now + ahead, timezone).toISODate(), now, timezone)
         : dueAtTime(now + ahead)
-      const saved = create({ rawText: 'Call mum', ...due, leadMin }, watch)
-      const { fireAt } = upcomingAsks(saved, watch.settings, now).next().value
+      const saved = create({ rawText: 'Call mum', ...due, leadMin }, scheduleContext)
+      const { fireAt } = upcomingAlerts(saved, scheduleContext.settings, now).next().value
       const daysBefore = format.daysAway(due) - format.daysAway(fireAt)
       const truths = [
         format.when(fireAt),
@@ -50,8 +50,8 @@ test('whatever the field says, before saving or after, is when the first notific
         isDay && daysBefore === 0 && format.time(fireAt) < '12:00' && `that morning, ${format.time(fireAt)}`,
         isDay && daysBefore === 1 && `the day before, ${format.time(fireAt)}`,
       ]
-      expect(truths).toContain(describeLead(due, leadMin, watch, format).words)
-      expect(truths).toContain(describeStandingLead(saved, saved.leadMin, watch, format).words)
+      expect(truths).toContain(describeLead(due, leadMin, scheduleContext, format).words)
+      expect(truths).toContain(describeStandingLead(saved, saved.leadMin, scheduleContext, format).words)
     }),
     { numRuns: 1000 },
   )

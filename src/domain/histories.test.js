@@ -1,14 +1,14 @@
 import * as fc from 'fast-check'
 import { isCommitment } from '../storage/shapes/commitment'
 import { aCommitment, contextAt, NOW } from '../testing/builders'
-import { catchUp } from './checkins'
-import { dueAtTime, dueOnDay } from './due'
-import { eventsAsOf } from './events'
-import { advance, isOpen } from './lifecycle'
-import { addNote } from './notes'
-import { upcomingAsks } from './schedule'
+import { catchUp } from './schedule/checkins'
+import { dueAtTime, dueOnDay } from './commitment/due'
+import { eventsAsOf } from './commitment/events'
+import { advance, isOpen } from './commitment/lifecycle'
+import { addNote } from './commitment/notes'
+import { upcomingAlerts } from './schedule/alerts'
 import { DAY, inZone, toIso, toMs } from './time'
-import { timelineRows } from './timeline'
+import { timelineRows } from './history/timeline'
 
 const FIELDS = [
   'title',
@@ -46,7 +46,7 @@ const aStep = fc.record({
     'reschedule',
     'edit',
     'reopen',
-    'date_deed',
+    'set_done_time',
     'note',
   ),
   jump: fc.oneof(fc.integer({ min: 0, max: 2000 }), fc.integer({ min: -2 * DAY, max: 40 * DAY })),
@@ -104,7 +104,7 @@ test('an open commitment is always asked again, never in quiet hours, and the ti
   afterEveryStep((commitment, context) => {
     if (!isOpen(commitment)) return
     const { now, settings } = context
-    const { fireAt } = upcomingAsks(commitment, settings, now).next().value
+    const { fireAt } = upcomingAlerts(commitment, settings, now).next().value
     const { quietStart: start, quietEnd: end } = settings
     const time = inZone(fireAt, settings.timezone).toFormat('HH:mm')
     const isQuiet =

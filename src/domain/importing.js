@@ -1,4 +1,4 @@
-import { isCheckin } from './events'
+import { isCheckin } from './commitment/events'
 
 /*
 What an import does. The user's entries on a commitment are its events other than check-ins, and each writing

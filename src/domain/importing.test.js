@@ -1,10 +1,10 @@
 import * as fc from 'fast-check'
 import { aCommitment, contextAt, newId, NOW } from '../testing/builders'
-import { catchUp } from './checkins'
-import { isCheckin } from './events'
+import { catchUp } from './schedule/checkins'
+import { isCheckin } from './commitment/events'
 import { carryOut, planImport } from './importing'
-import { advance } from './lifecycle'
-import { addNote, annotate } from './notes'
+import { advance } from './commitment/lifecycle'
+import { addNote, annotate } from './commitment/notes'
 import { DAY } from './time'
 
 const now = contextAt(NOW)

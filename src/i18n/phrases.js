@@ -1,6 +1,6 @@
 import { taskOf } from 'commitment-reader/wording'
 import { inMinutesOrHours } from '../domain/distance'
-import { MAX_LEAD_MIN } from '../domain/lead'
+import { MAX_LEAD_MIN } from '../domain/commitment/lead'
 import { MINUTE } from '../domain/time'
 import i18n from '.'
 

@@ -1,11 +1,13 @@
 import { useEffect } from 'react'
-import { useAccount } from '../account/AccountContext'
-import { isOpen } from '../domain/lifecycle'
+import { useStore } from 'react-redux'
+import { useNotifications } from '../account/AccountContext'
+import { isOpen } from '../domain/commitment/lifecycle'
 import { selectCommitment } from '../redux/CommitmentsSlice'
 
 /** Shows what a notification was about: its question after a tap, and its history and Undo after a button. */
 export function useNotificationResponses(navigation, isReady) {
-  const { store, followResponses } = useAccount()
+  const store = useStore()
+  const { followResponses } = useNotifications()
   useEffect(() => {
     if (!isReady) return
     return followResponses(({ id, outcome }) => {

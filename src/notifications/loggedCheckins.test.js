@@ -1,4 +1,4 @@
-import { advance } from '../domain/lifecycle'
+import { advance } from '../domain/commitment/lifecycle'
 import { HOUR, MINUTE } from '../domain/time'
 import { undo } from '../redux/commitmentThunks'
 import { importCommitments } from '../redux/importThunks'

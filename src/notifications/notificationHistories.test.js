@@ -51,7 +51,7 @@ test('1,000 random histories each end with exactly the planned notifications, an
       const app = await launchApp(history.platform, { ...history.settings, onState: see })
       const pressed = await playHistory(app, history)
       // One tick on a phone that works again must be enough. A restart here would hide what a run missed.
-      await app.account.sync.settled()
+      await app.account.notifications.settled()
       app.phone.beforeCall = null
       await app.wait(MINUTE)
       // That tick may have armed again an alarm that Android lost. It must then come within its 5 s of notice.

@@ -40,13 +40,13 @@ describe.each(['ios', 'android'])('on %s', platform => {
     app.phone.calls.length = 0
     app.phone.beforeCall = name => name.startsWith('schedule') && gate
 
-    app.account.sync.refresh()
+    app.account.notifications.refresh()
     await jest.advanceTimersByTimeAsync(1000)
     const callsSoFar = [...app.phone.calls]
     expect(callsSoFar.at(-1)).toBe('scheduleNotificationAsync')
     app.account.store.dispatch(settingsChosen({ lockPreview: 'full' }))
-    app.account.sync.refresh()
-    const stopping = app.account.sync.stop()
+    app.account.notifications.refresh()
+    const stopping = app.account.notifications.stop()
     await jest.advanceTimersByTimeAsync(1000)
     expect(app.phone.calls).toEqual(callsSoFar)
 
@@ -113,11 +113,11 @@ describe.each(['ios', 'android'])('on %s', platform => {
     const app = await launchApp(platform, { permission: 'undetermined' })
     await app.add('Call mum', TOMORROW)
     app.phone.fail('requestPermissions')
-    await app.account.sync.askPermission()
+    await app.account.notifications.askPermission()
     app.phone.beforeCall = null
     app.phone.answer = 'denied'
-    await app.account.sync.askPermission()
-    await app.account.sync.settled()
+    await app.account.notifications.askPermission()
+    await app.account.notifications.settled()
     expect([selectPermission(app.state()), app.phone.pending().length]).toEqual(['denied', 0])
 
     app.phone.permission = 'granted'

@@ -1,4 +1,4 @@
-import { stillAsks } from '../domain/tray'
+import { stillAsks } from '../domain/schedule/tray'
 import { catchUpWithClock } from '../redux/catchUpWithClock'
 import { commitmentRestored, selectCommitment } from '../redux/CommitmentsSlice'
 import { changeCommitment } from '../redux/commitmentThunks'

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { dueOf } from '../domain/due'
-import { isBlank } from '../domain/text'
+import { dueOf } from '../domain/commitment/due'
+import { isBlank } from '../domain/commitment/text'
 import { commitmentDeleted } from './CommitmentsSlice'
 
 /*

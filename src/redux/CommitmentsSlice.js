@@ -1,5 +1,5 @@
 import { createAction, createEntityAdapter, createSelector } from '@reduxjs/toolkit'
-import { isOpen } from '../domain/lifecycle'
+import { isOpen } from '../domain/commitment/lifecycle'
 import { timePassed } from './ClockSlice'
 
 /*

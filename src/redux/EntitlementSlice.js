@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { hasPro } from '../domain/limits'
+import { hasPro } from '../domain/commitment/limits'
 import { toIso } from '../domain/time'
 import { selectNow } from './ClockSlice'
 

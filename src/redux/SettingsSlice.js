@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { isSpent } from '../domain/pins'
+import { isSpent } from '../domain/schedule/timeOverrides'
 import { timePassed } from './ClockSlice'
 import { commitmentDeleted } from './CommitmentsSlice'
 

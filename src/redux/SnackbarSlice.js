@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { eventBetween } from '../domain/events'
+import { eventBetween } from '../domain/commitment/events'
 import { toMs } from '../domain/time'
 import {
   commitmentAdvanced,

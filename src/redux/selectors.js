@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { agendaOf } from '../domain/agenda'
-import { needsYou } from '../domain/lifecycle'
-import { sectionsOf } from '../domain/sections'
+import { agendaOf } from '../domain/schedule/agenda'
+import { needsYou } from '../domain/commitment/lifecycle'
+import { sectionsOf } from '../domain/lists/sections'
 import { compareText, createSorter } from '../domain/sorter'
 import { wholeMinute } from '../domain/time'
 import { createFormat } from '../i18n/format'
@@ -31,12 +31,12 @@ export const selectActiveList = createSelector(
 // The clock is read at each change, but a list can differ only from one minute to the next.
 const selectMinute = state => wholeMinute(selectNow(state))
 
-/** What a list's rows are worded by: a format, and a watch as `selectWatch` gives. */
+/** What a list's rows are worded by: a format, and a schedule context as `selectScheduleContext` gives. */
 export const selectListView = createSelector(
   [selectMinute, state => state.settings, state => state.clock.uses24h, selectNotifies],
   (now, settings, uses24h, notifies) => ({
     format: createFormat({ now, zone: settings.timezone, uses24h }),
-    watch: { settings, notifies, now },
+    scheduleContext: { settings, notifies, now },
   }),
 )
 
@@ -59,7 +59,7 @@ export function selectAiStatus(state) {
 }
 
 /** What the schedule depends on besides the commitment. */
-export const selectWatch = createSelector(
+export const selectScheduleContext = createSelector(
   [state => state.settings, selectNotifies, selectNow],
   (settings, notifies, now) => ({ settings, notifies, now }),
 )

@@ -1,4 +1,4 @@
-import { pinsFor } from '../domain/pins'
+import { pinsFor } from '../domain/schedule/timeOverrides'
 import { catchUpWithClock } from './catchUpWithClock'
 import { selectOpenCommitments } from './CommitmentsSlice'
 import { settingsChosen } from './SettingsSlice'

@@ -4,31 +4,31 @@ import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { describeLead, describeStandingLead } from '../components/describeLead'
 import DuePicker from '../components/DuePicker'
-import { isSameDue } from '../domain/due'
-import { leadFor } from '../domain/lead'
-import { isOpen } from '../domain/lifecycle'
+import { isSameDue } from '../domain/commitment/due'
+import { leadFor } from '../domain/commitment/lead'
+import { isOpen } from '../domain/commitment/lifecycle'
 import { toMs } from '../domain/time'
 import { changeCommitment } from '../redux/commitmentThunks'
-import { selectFormat, selectWatch } from '../redux/selectors'
+import { selectFormat, selectScheduleContext } from '../redux/selectors'
 import { space } from '../theme/tokens'
 import CommitmentForm, { haveChanged } from './shared/CommitmentForm'
 import { useDiscardGuard } from './shared/useDiscardGuard'
 import { useOnlyWhileOpen } from './shared/useOnlyWhileOpen'
 import { withCommitment } from './shared/withCommitment'
 
-function describeEditedLead(commitment, { due, leadMin }, watch, format) {
+function describeEditedLead(commitment, { due, leadMin }, scheduleContext, format) {
   const isDueKept = Boolean(due) && isSameDue(due, commitment)
   const lead = leadFor(due, leadMin)
-  const staysPut = isDueKept && (lead === commitment.leadMin || toMs(commitment.dueAt) <= watch.now)
+  const staysPut = isDueKept && (lead === commitment.leadMin || toMs(commitment.dueAt) <= scheduleContext.now)
   return staysPut && isOpen(commitment)
-    ? describeStandingLead(commitment, lead, watch, format)
-    : describeLead(isDueKept ? commitment : due, leadMin, watch, format)
+    ? describeStandingLead(commitment, lead, scheduleContext, format)
+    : describeLead(isDueKept ? commitment : due, leadMin, scheduleContext, format)
 }
 
 function EditScreen({ commitment, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const watch = useSelector(selectWatch)
+  const scheduleContext = useSelector(selectScheduleContext)
   const format = useSelector(selectFormat)
   const { id, title, forWhom, dueAt, dueDay, leadMin } = commitment
   const due = useMemo(() => ({ dueAt, dueDay }), [dueAt, dueDay])
@@ -49,7 +49,7 @@ function EditScreen({ commitment, navigation }) {
     <CommitmentForm
       heading={t('edit.title')}
       fields={fields}
-      lead={describeEditedLead(commitment, fields, watch, format)}
+      lead={describeEditedLead(commitment, fields, scheduleContext, format)}
       saveLabel={t('common.save')}
       onChange={changes => setEdits(earlier => ({ ...earlier, ...changes }))}
       onSave={save}

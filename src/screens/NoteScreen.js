@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from 'react-redux'
 import Button from '../components/Button'
 import Field, { isTooLong } from '../components/Field'
 import Sheet from '../components/Sheet'
-import { takesNote } from '../domain/notes'
-import { MAX_LENGTH } from '../domain/text'
-import { timelineRows } from '../domain/timeline'
+import { takesNote } from '../domain/commitment/notes'
+import { MAX_LENGTH } from '../domain/commitment/text'
+import { timelineRows } from '../domain/history/timeline'
 import { writeNote } from '../redux/commitmentThunks'
-import { selectFormat, selectWatch } from '../redux/selectors'
+import { selectFormat, selectScheduleContext } from '../redux/selectors'
 import { NEW_NOTE, noteDraftDropped, noteTyped, selectNoteDrafts } from '../redux/WordDraftsSlice'
 import { describeEvent } from './DetailScreen/describeEvent'
 import { withCommitment } from './shared/withCommitment'
@@ -20,13 +20,15 @@ function NoteScreen({ commitment, navigation, route }) {
   const { id, eventId } = route.params
   const key = eventId ?? NEW_NOTE
   const drafts = useSelector(state => selectNoteDrafts(state, id))
-  const watch = useSelector(selectWatch)
+  const scheduleContext = useSelector(selectScheduleContext)
   const format = useSelector(selectFormat)
   // Kept as it was on arrival, since saving changes or removes it while the sheet fades.
   const [row] = useState(
     () =>
       eventId &&
-      timelineRows(commitment, watch).find(({ event }) => event?.id === eventId && takesNote(event)),
+      timelineRows(commitment, scheduleContext).find(
+        ({ event }) => event?.id === eventId && takesNote(event),
+      ),
   )
   const event = row?.event
   const saved = event?.note ?? ''

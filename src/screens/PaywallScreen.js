@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAccount } from '../account/AccountContext'
+import { useBilling } from '../account/AccountContext'
 import Button from '../components/Button'
 import FormScroll from '../components/FormScroll'
 import Heading from '../components/Heading'
 import Hint from '../components/Hint'
 import Icon from '../components/Icon'
 import TintedCard from '../components/TintedCard'
-import { FREE_NOT_YET, FREE_OPEN } from '../domain/limits'
+import { FREE_NOT_YET, FREE_OPEN } from '../domain/commitment/limits'
 import { changeCommitment } from '../redux/commitmentThunks'
 import { selectHasPro, unlockPro } from '../redux/EntitlementSlice'
 import { selectPendingAnswer } from '../redux/PendingAnswerSlice'
@@ -36,7 +36,7 @@ export default function PaywallScreen({ navigation, route }) {
   const dispatch = useDispatch()
   const hasPro = useSelector(selectHasPro)
   const pending = useSelector(selectPendingAnswer)
-  const { getPlan } = useAccount()
+  const { getPlan } = useBilling()
   const leave = () => navigation.goBack()
   const reason = route.params?.reason
   const [price, setPrice] = useState(null)

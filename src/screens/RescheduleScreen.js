@@ -8,11 +8,11 @@ import Hint from '../components/Hint'
 import Reveal from '../components/Reveal'
 import Sheet from '../components/Sheet'
 import { useDueProblem } from '../components/useDueProblem'
-import { dueOf, isAhead, isSameDue } from '../domain/due'
+import { dueOf, isAhead, isSameDue } from '../domain/commitment/due'
 import { dotted } from '../i18n/phrases'
 import { changeCommitment } from '../redux/commitmentThunks'
 import { selectPendingAnswer } from '../redux/PendingAnswerSlice'
-import { selectFormat, selectWatch } from '../redux/selectors'
+import { selectFormat, selectScheduleContext } from '../redux/selectors'
 import { useOnlyWhileOpen } from './shared/useOnlyWhileOpen'
 import { withCommitment } from './shared/withCommitment'
 
@@ -20,7 +20,7 @@ function RescheduleScreen({ commitment, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const pending = useSelector(selectPendingAnswer)
-  const watch = useSelector(selectWatch)
+  const scheduleContext = useSelector(selectScheduleContext)
   const format = useSelector(selectFormat)
   const leave = () => navigation.goBack()
   const { id, title, leadMin } = commitment
@@ -34,7 +34,8 @@ function RescheduleScreen({ commitment, navigation }) {
     return outcome
   })
 
-  const { note } = due && !isSameDue(due, commitment) ? describeLead(due, leadMin, watch, format) : {}
+  const { note } =
+    due && !isSameDue(due, commitment) ? describeLead(due, leadMin, scheduleContext, format) : {}
 
   const footer = (
     <Button mode='contained' onPress={() => submit(due)}>

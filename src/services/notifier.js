@@ -1,5 +1,5 @@
 import { Platform } from 'react-native'
-import { notificationId } from '../domain/notificationPlan'
+import { notificationId } from '../domain/schedule/plan'
 import { toMs } from '../domain/time'
 import i18n from '../i18n'
 import { CHANNEL_ID, openChannel } from './notificationChannel'

@@ -1,4 +1,4 @@
-import { notificationId } from '../domain/notificationPlan'
+import { notificationId } from '../domain/schedule/plan'
 import { MINUTE, toMs } from '../domain/time'
 import i18n from '../i18n'
 

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check'
-import { catchUp } from '../domain/checkins'
-import { advance, isOpen } from '../domain/lifecycle'
-import { planNotifications } from '../domain/notificationPlan'
+import { catchUp } from '../domain/schedule/checkins'
+import { advance, isOpen } from '../domain/commitment/lifecycle'
+import { planNotifications } from '../domain/schedule/plan'
 import { DAY } from '../domain/time'
-import { timelineRows } from '../domain/timeline'
+import { timelineRows } from '../domain/history/timeline'
 import { aCommitment, contextAt, NOW } from '../testing/builders'
 import { createKeyValue } from '../testing/fakeKeyValue'
 import {

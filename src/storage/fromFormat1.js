@@ -1,4 +1,4 @@
-import { afterQuietHours } from '../domain/quietHours'
+import { afterQuietHours } from '../domain/schedule/quietHours'
 import { toIso, toMs } from '../domain/time'
 import { isAnyInstant, isInstant, isText, listOf, orNull, shape } from './shapes/checks'
 import { soundSettings } from './shapes/settings'

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { planNotifications } from '../domain/notificationPlan'
+import { planNotifications } from '../domain/schedule/plan'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { notificationsScheduled } from '../redux/NotificationsSlice'
 import { NOW, settingsWith } from '../testing/builders'

@@ -1,4 +1,4 @@
-import { MAX_LENGTH } from '../domain/text'
+import { MAX_LENGTH } from '../domain/commitment/text'
 import { captureDrafted } from '../redux/CaptureDraftSlice'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { settingsChosen } from '../redux/SettingsSlice'

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check'
 import { Buffer } from 'node:buffer'
-import { catchUp } from '../domain/checkins'
-import { dueOnDay } from '../domain/due'
+import { catchUp } from '../domain/schedule/checkins'
+import { dueOnDay } from '../domain/commitment/due'
 import { carryOut, MAX_FILE_MB, planImport } from '../domain/importing'
-import { advance, ON_TIME } from '../domain/lifecycle'
-import { addNote, annotate } from '../domain/notes'
+import { advance, ON_TIME } from '../domain/commitment/lifecycle'
+import { addNote, annotate } from '../domain/commitment/notes'
 import { DAY, toIso } from '../domain/time'
 import { aCommitment, contextAt, firedAt, NOW } from '../testing/builders'
 import { createFiles } from '../testing/fakeFiles'
@@ -34,7 +34,7 @@ const text = textOf(all)
 
 test('whatever the rules can make goes out and comes back equal', () => {
   const step = fc.record({
-    type: fc.constantFrom('done', 'cancel', 'not_yet', 'reschedule', 'edit', 'reopen', 'date_deed'),
+    type: fc.constantFrom('done', 'cancel', 'not_yet', 'reschedule', 'edit', 'reopen', 'set_done_time'),
     afterMs: fc.integer({ min: -DAY, max: 5 * DAY }),
     dueInMs: fc.integer({ min: -DAY, max: 5 * DAY }),
     isDay: fc.boolean(),

@@ -1,4 +1,4 @@
-import { isOpen } from '../domain/lifecycle'
+import { isOpen } from '../domain/commitment/lifecycle'
 import { parseJson } from './records'
 import { hasSoundFields } from './shapes/commitment'
 

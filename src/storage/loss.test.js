@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { advance } from '../domain/lifecycle'
+import { advance } from '../domain/commitment/lifecycle'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { lossDismissed, selectUnread } from '../redux/StorageSlice'
 import { aCommitment, contextAt, NOW } from '../testing/builders'

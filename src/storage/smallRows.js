@@ -1,4 +1,4 @@
-import { REFILL } from '../domain/notificationPlan'
+import { REFILL } from '../domain/schedule/plan'
 import { MAX_ROW_LENGTH, succeeds } from './rows'
 import { isCaptureDraft } from './shapes/captureDraft'
 import { isObject } from './shapes/checks'

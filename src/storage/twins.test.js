@@ -1,4 +1,4 @@
-import { addNote } from '../domain/notes'
+import { addNote } from '../domain/commitment/notes'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { contextAt, NOW } from '../testing/builders'
 import { createKeyValue } from '../testing/fakeKeyValue'

@@ -25,12 +25,12 @@ export async function launchPhone(prepare) {
     logIn: (credentials = ADA) => session.signIn('login', credentials),
     useGoogle: (identity = GOOGLE) => session.signIn('platform', identity),
     signOut: () => session.signOut(),
-    get401: () => phone.account().expire(),
-    deleteAccount: () => phone.account().deleteAccount(),
+    get401: () => phone.account().membership.expire(),
+    deleteAccount: () => phone.account().membership.deleteAccount(),
 
     async add(rawText) {
       phone.account().store.dispatch(capture({ rawText, dueAt: iso('2027-01-08T10:00Z'), source: 'manual' }))
-      await phone.account().flush()
+      await phone.account().storage.flush()
     },
 
     async restart(meanwhile) {

@@ -1,4 +1,4 @@
-import { create } from '../domain/lifecycle'
+import { create } from '../domain/commitment/lifecycle'
 import { toIso, toMs } from '../domain/time'
 
 export const NOW = toMs('2027-01-06T10:00:00Z')

@@ -32,8 +32,8 @@ async function deliver(app, how, send) {
  * The answer must count once if its question was open, and never otherwise. Resolves to whether it counted.
  */
 export async function pressButton(app, { which, how, undoes, howAgain }) {
-  if (how === 'cold') await app.account.sync.settled()
-  await app.account.flush()
+  if (how === 'cold') await app.account.notifications.settled()
+  await app.account.storage.flush()
   const offering = app.phone.tray().filter(one => one.buttons.length > 0)
   if (offering.length === 0) return false
   const { identifier, buttons, data } = offering[which % offering.length]
@@ -46,7 +46,7 @@ export async function pressButton(app, { which, how, undoes, howAgain }) {
   if (!counts) return false
   pressed.add(identifier)
   if (undoes) await app.dispatch(undo())
-  await app.account.flush()
+  await app.account.storage.flush()
   await deliver(app, howAgain, () => app.phone.deliver(response))
   expect(buttonAnswers(app)).toHaveLength(countBefore + Number(!undoes))
   return true

@@ -30,7 +30,7 @@ export async function launchApp(platform, options = {}) {
   let process
 
   async function settle(result) {
-    await app.account.sync.settled()
+    await app.account.notifications.settled()
     return result
   }
 
@@ -70,7 +70,7 @@ export async function launchApp(platform, options = {}) {
       )
       onState(app.state())
       app.account.store.subscribe(() => onState(app.state()))
-      process.stopFollowing = app.account.followResponses(shown => app.shown.push(shown))
+      process.stopFollowing = app.account.notifications.followResponses(shown => app.shown.push(shown))
       await settle()
     },
 

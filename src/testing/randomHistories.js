@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { dueOnDay } from '../domain/due'
+import { dueOnDay } from '../domain/commitment/due'
 import { inZone, MINUTE, toIso } from '../domain/time'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { changeCommitment, capture, undo } from '../redux/commitmentThunks'
@@ -79,7 +79,7 @@ const STEPS = {
     },
     (app, { settings }) => {
       send(app, chooseSettings(settings))
-      return app.account.flush()
+      return app.account.storage.flush()
     },
   ],
   permit: [
@@ -94,7 +94,7 @@ const STEPS = {
   moveClock: [
     3,
     { minutes, sign: fc.constantFrom(1, 1, -1) },
-    (app, { minutes, sign }) => app.account.flush().then(() => jump(sign * minutes)),
+    (app, { minutes, sign }) => app.account.storage.flush().then(() => jump(sign * minutes)),
   ],
   travel: [2, { timezone: fc.constantFrom(...ZONES) }, (app, zone) => Object.assign(app.clock, zone)],
   restart: [
@@ -121,8 +121,8 @@ const STEPS = {
     6,
     { early: fc.constantFrom(0, 0, 30) },
     async (app, { early }) => {
-      await app.account.sync.settled()
-      await app.account.flush()
+      await app.account.notifications.settled()
+      await app.account.storage.flush()
       const next = app.phone.pending()[0]?.fireAt ?? 0
       jest.setSystemTime(Math.max(Date.now(), next + (1 - early) * MINUTE))
     },

@@ -1,4 +1,4 @@
-import { advance } from '../domain/lifecycle'
+import { advance } from '../domain/commitment/lifecycle'
 import { commitmentCaptured, commitmentRestored } from '../redux/CommitmentsSlice'
 import { createPersistence } from '../storage/persistence'
 import { createStore, rootReducer } from '../redux/store'

@@ -1,18 +1,18 @@
-import { isOpen, needsYou } from '../../domain/lifecycle'
-import { nextAsk } from '../../domain/nextAsk'
-import { isPostponed } from '../../domain/notYet'
+import { isOpen, needsYou } from '../../domain/commitment/lifecycle'
+import { nextAlert } from '../../domain/schedule/nextAlert'
+import { isPostponed } from '../../domain/schedule/notYet'
 import i18n from '../../i18n'
 import { capitalised, dotted } from '../../i18n/phrases'
 
 const { t } = i18n
 
-function timeOf(commitment, { format, watch }, isUnderToday) {
+function timeOf(commitment, { format, scheduleContext }, isUnderToday) {
   if (!isOpen(commitment)) {
     const { resolvedAt } = commitment
     return format.isToday(resolvedAt) ? format.stamp(resolvedAt) : capitalised(format.day(resolvedAt))
   }
   if (isPostponed(commitment)) {
-    const { kind, at } = nextAsk(commitment, watch)
+    const { kind, at } = nextAlert(commitment, scheduleContext)
     return t(kind === 'reminder' ? 'row.reminds' : 'row.asks', { when: format.when(at) })
   }
   // Whichever the chip does not say.

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
-import { catchUp } from '../../domain/checkins'
-import { dueAtTime, dueOnDay } from '../../domain/due'
-import { advance } from '../../domain/lifecycle'
-import { sectionsOf } from '../../domain/sections'
+import { catchUp } from '../../domain/schedule/checkins'
+import { dueAtTime, dueOnDay } from '../../domain/commitment/due'
+import { advance } from '../../domain/commitment/lifecycle'
+import { sectionsOf } from '../../domain/lists/sections'
 import { DAY, inZone, toMs } from '../../domain/time'
 import { createFormat } from '../../i18n/format'
 import { standingOf } from '../../i18n/phrases'
@@ -32,7 +32,7 @@ test.each(
 )('a row reads "%s"', (line, commitment, { now = NOW, settings, notifies = true, isUnderToday }) => {
   const view = {
     format: createFormat({ now, zone: ZONE, uses24h: true }),
-    watch: { ...contextAt(now, settings), notifies },
+    scheduleContext: { ...contextAt(now, settings), notifies },
   }
   expect(describeRow(commitment, view, isUnderToday)).toBe(line)
 })

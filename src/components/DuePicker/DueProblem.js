@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { Text } from 'react-native-paper'
-import { YEAR_LIMIT } from '../../domain/due'
+import { YEAR_LIMIT } from '../../domain/commitment/due'
 import Button from '../Button'
 import Hint from '../Hint'
 import TintedCard from '../TintedCard'

@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { tomorrowMorning } from '../../domain/quickOptions'
+import { tomorrowMorning } from '../../domain/commitment/quickOptions'
 import { space } from '../../theme/tokens'
 import InlineButton from '../InlineButton'
 import MomentField from '../MomentField'

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { dueAtTime, dueOnDay } from '../../domain/due'
+import { dueAtTime, dueOnDay } from '../../domain/commitment/due'
 import { atTimeOfDay, timeOfDayOf, toMs } from '../../domain/time'
 
 /** "Any time that day". It can be ticked before a day is picked, and unticking it brings back the time that was set. */

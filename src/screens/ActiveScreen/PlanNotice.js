@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 import Notice from '../../components/Notice'
-import { FREE_OPEN } from '../../domain/limits'
+import { FREE_OPEN } from '../../domain/commitment/limits'
 import { toMs } from '../../domain/time'
 import { selectNow } from '../../redux/ClockSlice'
 import { selectOpenCount } from '../../redux/CommitmentsSlice'

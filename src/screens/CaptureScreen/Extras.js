@@ -6,13 +6,13 @@ import { describeLead } from '../../components/describeLead'
 import InlineButton from '../../components/InlineButton'
 import LeadField from '../../components/LeadField'
 import WhoForField from '../../components/WhoForField'
-import { selectFormat, selectWatch } from '../../redux/selectors'
+import { selectFormat, selectScheduleContext } from '../../redux/selectors'
 import { space } from '../../theme/tokens'
 
 /** Who for and the lead, each one tap away. */
 function Extras({ forWhom, due, leadMin, attempt, onChange }) {
   const { t } = useTranslation()
-  const watch = useSelector(selectWatch)
+  const scheduleContext = useSelector(selectScheduleContext)
   const format = useSelector(selectFormat)
   const [isAsked, setIsAsked] = useState(false)
   const showsName = isAsked || Boolean(forWhom)
@@ -47,7 +47,7 @@ function Extras({ forWhom, due, leadMin, attempt, onChange }) {
       <LeadField
         due={due}
         value={leadMin}
-        description={describeLead(due, leadMin, watch, format)}
+        description={describeLead(due, leadMin, scheduleContext, format)}
         onChange={lead => onChange({ leadMin: lead })}
         renderOpener={renderOpener}
       />

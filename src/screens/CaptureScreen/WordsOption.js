@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import Choice from '../../components/Choice'
 import Hint from '../../components/Hint'
 import { useAnnouncement } from '../../components/useAnnouncement'
-import { isSameDue } from '../../domain/due'
+import { isSameDue } from '../../domain/commitment/due'
 import { capitalised, dotted } from '../../i18n/phrases'
 import { space } from '../../theme/tokens'
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAccount } from '../../account/AccountContext'
+import { useReading } from '../../account/AccountContext'
 import { wordsInterpreted } from '../../redux/CaptureDraftSlice'
 import { selectAiStatus } from '../../redux/selectors'
 import { useLatestRequest } from '../shared/useLatestRequest'
@@ -11,7 +11,7 @@ import { useLatestRequest } from '../shared/useLatestRequest'
 export function useInterpret({ text, typedAt, due, forWhom, leadMin, reading }) {
   const dispatch = useDispatch()
   const navigation = useNavigation()
-  const { interpret } = useAccount()
+  const { interpret } = useReading()
   const aiStatus = useSelector(selectAiStatus)
   const { isWaiting, send, drop } = useLatestRequest()
   const [isManual, setIsManual] = useState(!reading && Boolean(due || forWhom || leadMin !== null))

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useState } from 'react'
-import { useAccount } from '../../account/AccountContext'
+import { useReading } from '../../account/AccountContext'
 import { isTooLong } from '../../components/Field'
-import { dueProblem } from '../../domain/due'
-import { isBlank, MAX_LENGTH } from '../../domain/text'
+import { dueProblem } from '../../domain/commitment/due'
+import { isBlank, MAX_LENGTH } from '../../domain/commitment/text'
 
 // Reading at each letter would slow the typing, and flash the times of half-typed words.
 const PAUSE_MS = 200
@@ -12,7 +12,7 @@ const PAUSE_MS = 200
  * "Tomorrow" counts from when it was typed, so the option does not drift while the draft waits.
  */
 export function useWordsDue(draft, { now, zone }, isWanted) {
-  const { loadPhoneReader } = useAccount()
+  const { loadPhoneReader } = useReading()
   const [read, setRead] = useState(null)
   const [{ text, typedAt }, setAtPause] = useState(draft)
   const writtenAt = Math.min(typedAt ?? now, now)

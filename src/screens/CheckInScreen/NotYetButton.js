@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import Hint from '../../components/Hint'
-import { askAfterNotYet, freeNotYetsLeft } from '../../domain/notYet'
+import { alertAfterNotYet, freeNotYetsLeft } from '../../domain/schedule/notYet'
 import { dotted } from '../../i18n/phrases'
 import { selectHasPro } from '../../redux/EntitlementSlice'
-import { selectFormat, selectWatch } from '../../redux/selectors'
+import { selectFormat, selectScheduleContext } from '../../redux/selectors'
 import { radius, space } from '../../theme/tokens'
 
 function useConsequence(commitment) {
   const { t } = useTranslation()
   const format = useSelector(selectFormat)
-  const watch = useSelector(selectWatch)
+  const scheduleContext = useSelector(selectScheduleContext)
   const left = useSelector(selectHasPro) ? null : freeNotYetsLeft(commitment)
   if (left === 0) return t('checkIn.noneLeft')
 
-  const { kind, at, inAppOnly } = askAfterNotYet(commitment, watch)
+  const { kind, at, inAppOnly } = alertAfterNotYet(commitment, scheduleContext)
   const when = format.isToday(at) ? t('checkIn.atTime', { time: format.time(at) }) : format.when(at)
   const asks = inAppOnly ? 'checkIn.asksInApp' : 'checkIn.asks'
   return dotted(

@@ -5,9 +5,9 @@ import { useDispatch, useSelector, useStore } from 'react-redux'
 import Button from '../../components/Button'
 import { describeLead } from '../../components/describeLead'
 import Hint from '../../components/Hint'
-import { dueProblem } from '../../domain/due'
+import { dueProblem } from '../../domain/commitment/due'
 import { confirmationLeft, readingCorrected, selectToConfirm } from '../../redux/CaptureDraftSlice'
-import { selectFormat, selectWatch } from '../../redux/selectors'
+import { selectFormat, selectScheduleContext } from '../../redux/selectors'
 import { font } from '../../theme/tokens'
 import CommitmentForm, { haveChanged } from '../shared/CommitmentForm'
 import { useCapture } from '../shared/useCapture'
@@ -17,7 +17,7 @@ import DueCard from './DueCard'
 function Confirmation({ rawText, source, repeats, isDraft, fields: offered, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const watch = useSelector(selectWatch)
+  const scheduleContext = useSelector(selectScheduleContext)
   const format = useSelector(selectFormat)
   const capture = useCapture({ isDraft })
   const [fields, setFields] = useState(offered)
@@ -35,7 +35,7 @@ function Confirmation({ rawText, source, repeats, isDraft, fields: offered, navi
     <CommitmentForm
       heading={t('confirm.title')}
       fields={fields}
-      lead={describeLead(fields.due, fields.leadMin, watch, format)}
+      lead={describeLead(fields.due, fields.leadMin, scheduleContext, format)}
       knownProblem={dueProblem(offered.due, format.now, format.zone)}
       saveLabel={t('confirm.confirm')}
       onChange={change}

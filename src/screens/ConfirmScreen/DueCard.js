@@ -7,7 +7,7 @@ import DuePicker from '../../components/DuePicker'
 import Hint from '../../components/Hint'
 import Reveal from '../../components/Reveal'
 import TintedCard from '../../components/TintedCard'
-import { isAhead } from '../../domain/due'
+import { isAhead } from '../../domain/commitment/due'
 import { dotted } from '../../i18n/phrases'
 import { space, TOUCH_TARGET } from '../../theme/tokens'
 

@@ -2,10 +2,10 @@ import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import ConfirmDialog from '../../components/ConfirmDialog'
-import { isOpen } from '../../domain/lifecycle'
+import { isOpen } from '../../domain/commitment/lifecycle'
 import { commitmentDeleted } from '../../redux/CommitmentsSlice'
 import { selectHasPro } from '../../redux/EntitlementSlice'
-import { selectFormat, selectWatch } from '../../redux/selectors'
+import { selectFormat, selectScheduleContext } from '../../redux/selectors'
 import { selectNoteDrafts } from '../../redux/WordDraftsSlice'
 import AccountPage from '../shared/AccountPage'
 import { useAnswer } from '../shared/useAnswer'
@@ -23,7 +23,7 @@ function DetailScreen({ commitment, navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const format = useSelector(selectFormat)
-  const watch = useSelector(selectWatch)
+  const scheduleContext = useSelector(selectScheduleContext)
   const hasPro = useSelector(selectHasPro)
   const { id } = commitment
   const drafts = useSelector(state => selectNoteDrafts(state, id))
@@ -43,7 +43,7 @@ function DetailScreen({ commitment, navigation }) {
   const actions = (
     <DetailActions
       onEdit={isOpen(commitment) && (() => navigation.navigate('Edit', { id }))}
-      onShare={() => handOver('share', asPlainText(commitment, watch, format))}
+      onShare={() => handOver('share', asPlainText(commitment, scheduleContext, format))}
       onDelete={() => setIsDeleting(true)}
     />
   )
@@ -58,14 +58,14 @@ function DetailScreen({ commitment, navigation }) {
       <Timeline
         commitment={commitment}
         drafts={drafts}
-        watch={watch}
+        scheduleContext={scheduleContext}
         format={format}
         onOpenNote={openNote}
         header={
           <Overview
             commitment={commitment}
             hasPro={hasPro}
-            watch={watch}
+            scheduleContext={scheduleContext}
             format={format}
             onAnswer={answer}
             onPromiseAgain={promiseAgain}

@@ -76,13 +76,13 @@ function OwnWords({ text, title }) {
 }
 
 /** One line for each thing that there is to say of a commitment. */
-export default function Facts({ commitment, summary, hasPro, watch, format, onOpenPerson }) {
+export default function Facts({ commitment, summary, hasPro, scheduleContext, format, onOpenPerson }) {
   const words = ownWordsOf(commitment)
   return (
     <View style={styles.facts}>
       <Fact icon='calendar' text={describeDue(commitment, summary, format)} />
       {commitment.forWhom && <Person name={commitment.forWhom} onPress={onOpenPerson} />}
-      <Fact icon='bell-outline' text={describeLead(commitment, watch)} />
+      <Fact icon='bell-outline' text={describeLead(commitment, scheduleContext)} />
       <Fact icon='clock-outline' text={describeNotYets(commitment, hasPro)} />
       {words && <OwnWords text={words} title={commitment.title} />}
     </View>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import Button from '../../components/Button'
 import Heading from '../../components/Heading'
 import StatusChips from '../../components/StatusChips'
-import { summarise } from '../../domain/history'
-import { isOpen } from '../../domain/lifecycle'
+import { summarise } from '../../domain/history/dueHistory'
+import { isOpen } from '../../domain/commitment/lifecycle'
 import { space } from '../../theme/tokens'
 import ReplyBox from '../shared/ReplyBox'
 import Facts from './Facts'
@@ -19,14 +19,14 @@ const LONG_TITLE = 60
 export default function Overview({
   commitment,
   hasPro,
-  watch,
+  scheduleContext,
   format,
   onAnswer,
   onPromiseAgain,
   onOpenPerson,
 }) {
   const { t } = useTranslation()
-  const summary = useMemo(() => summarise(commitment, watch.now), [commitment, watch.now])
+  const summary = useMemo(() => summarise(commitment, scheduleContext.now), [commitment, scheduleContext.now])
   const story = { commitment, summary, format }
 
   return (
@@ -39,7 +39,7 @@ export default function Overview({
           <StatusChips commitment={commitment} format={format} />
         ) : (
           <>
-            <OutcomeCard {...story} onDate={doneAt => onAnswer({ type: 'date_deed', doneAt })} />
+            <OutcomeCard {...story} onDate={doneAt => onAnswer({ type: 'set_done_time', doneAt })} />
             <View style={styles.buttons}>
               <Button mode='outlined' onPress={onPromiseAgain} style={styles.button}>
                 {t('detail.promiseAgain')}
@@ -50,7 +50,7 @@ export default function Overview({
             </View>
           </>
         )}
-        <Facts {...story} hasPro={hasPro} watch={watch} onOpenPerson={onOpenPerson} />
+        <Facts {...story} hasPro={hasPro} scheduleContext={scheduleContext} onOpenPerson={onOpenPerson} />
       </View>
       <Track {...story} />
       <ReplyBox commitment={commitment} ground='page' />

@@ -6,8 +6,8 @@ import Button from '../../components/Button'
 import { renderKeyboardScroll } from '../../components/FormScroll'
 import Heading from '../../components/Heading'
 import { RevealingScroll } from '../../components/Reveal'
-import { isOpen } from '../../domain/lifecycle'
-import { timelineRows } from '../../domain/timeline'
+import { isOpen } from '../../domain/commitment/lifecycle'
+import { timelineRows } from '../../domain/history/timeline'
 import { NEW_NOTE } from '../../redux/WordDraftsSlice'
 import { space } from '../../theme/tokens'
 import EaseIn from './EaseIn'
@@ -17,14 +17,14 @@ import TimelineRow from './TimelineRow'
 const ROWS_AT_A_TIME = 100
 
 /** The whole scrolling page: `header`, then the rows. `drafts` are the unsaved notes, by event id. */
-export default function Timeline({ commitment, drafts, watch, format, header, onOpenNote }) {
+export default function Timeline({ commitment, drafts, scheduleContext, format, header, onOpenNote }) {
   const { t } = useTranslation()
   const [unfolded, setUnfolded] = useState([])
   const [limit, setLimit] = useState(ROWS_AT_A_TIME)
   const [idsOnArrival] = useState(() => new Set(commitment.events.map(event => event.id)))
   const rows = useMemo(
-    () => timelineRows(commitment, { ...watch, isUnfolded: key => unfolded.includes(key), limit }),
-    [commitment, watch, unfolded, limit],
+    () => timelineRows(commitment, { ...scheduleContext, isUnfolded: key => unfolded.includes(key), limit }),
+    [commitment, scheduleContext, unfolded, limit],
   )
 
   // The outcome, and the question that it may ask, stand at the top.

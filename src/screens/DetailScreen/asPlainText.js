@@ -1,7 +1,7 @@
-import { isSameDue } from '../../domain/due'
-import { summarise } from '../../domain/history'
-import { isOpen, needsYou } from '../../domain/lifecycle'
-import { timelineRows } from '../../domain/timeline'
+import { isSameDue } from '../../domain/commitment/due'
+import { summarise } from '../../domain/history/dueHistory'
+import { isOpen, needsYou } from '../../domain/commitment/lifecycle'
+import { timelineRows } from '../../domain/history/timeline'
 import i18n from '../../i18n'
 import { createFormat } from '../../i18n/format'
 import { dotted, standingOf } from '../../i18n/phrases'
@@ -33,7 +33,7 @@ function linesOf(row, format) {
 }
 
 /** The status and whole history for the share sheet, with dates that stay true whenever they are read. */
-export function asPlainText(commitment, watch, { now, zone, uses24h }) {
+export function asPlainText(commitment, scheduleContext, { now, zone, uses24h }) {
   const format = createFormat({ now, zone, uses24h, isLasting: true })
   const summary = summarise(commitment, now)
   const { title, forWhom } = commitment
@@ -47,7 +47,7 @@ export function asPlainText(commitment, watch, { now, zone, uses24h }) {
     ...(words ? [t('shared.words'), ...quoted(words)] : []),
     t('shared.asOf', { when: format.exact(now), zone: format.local(now).zoneName }),
   ]
-  const history = timelineRows(commitment, { ...watch, isUnfolded: () => true })
+  const history = timelineRows(commitment, { ...scheduleContext, isUnfolded: () => true })
   return [
     ...top.filter(Boolean),
     '',

@@ -3,8 +3,8 @@ import { formatAt, lived, onDay } from '../../testing/stories'
 import { asPlainText } from './asPlainText'
 
 function shared(commitment, time, uses24h = true) {
-  const watch = contextAt(time)
-  return asPlainText(commitment, watch, { ...formatAt(watch), uses24h }).split('\n')
+  const scheduleContext = contextAt(time)
+  return asPlainText(commitment, scheduleContext, { ...formatAt(scheduleContext), uses24h }).split('\n')
 }
 
 test('shared text has dates that stay true when it is read later', () => {

@@ -1,9 +1,9 @@
 import { oneLine } from 'commitment-reader/wording'
-import { leadTime } from '../../domain/lead'
-import { isOpen } from '../../domain/lifecycle'
-import { FREE_NOT_YET } from '../../domain/limits'
-import { nextAsk } from '../../domain/nextAsk'
-import { outcomeOf } from '../../domain/outcome'
+import { leadTime } from '../../domain/commitment/lead'
+import { isOpen } from '../../domain/commitment/lifecycle'
+import { FREE_NOT_YET } from '../../domain/commitment/limits'
+import { nextAlert } from '../../domain/schedule/nextAlert'
+import { outcomeOf } from '../../domain/history/outcome'
 import i18n from '../../i18n'
 import { capitalised, dotted, leadOf } from '../../i18n/phrases'
 
@@ -17,9 +17,9 @@ export const describeDue = (due, { moves }, format) =>
   dotted(t(due.dueDay ? 'detail.dueAnyTime' : 'due.at', { when: format.when(due) }), movesOf(moves))
 
 /** The lead is a promise, so it is made only while the check-in is still to come at that time. */
-export function describeLead(commitment, watch) {
+export function describeLead(commitment, scheduleContext) {
   if (!isOpen(commitment) || commitment.leadMin === 0) return false
-  const { kind, at } = nextAsk(commitment, watch)
+  const { kind, at } = nextAlert(commitment, scheduleContext)
   const isKept = kind === 'first' && at === leadTime(commitment)
   return isKept && t('detail.checkIn', { lead: leadOf(commitment.leadMin, commitment) })
 }

@@ -1,12 +1,12 @@
-import { summarise } from '../../domain/history'
-import { ON_TIME } from '../../domain/lifecycle'
+import { summarise } from '../../domain/history/dueHistory'
+import { ON_TIME } from '../../domain/commitment/lifecycle'
 import { aCommitment, contextAt, iso, NOW } from '../../testing/builders'
 import { formatAt, lived, NIGHT, onDay, read } from '../../testing/stories'
 import { describeDue, describeLead, describeNotYets, describeOutcome, ownWordsOf } from './describeCommitment'
 
 const LATER = '2027-01-20T12:00Z'
 const done = time => [time, { type: 'done' }]
-const dated = doneAt => [LATER, { type: 'date_deed', doneAt }]
+const dated = doneAt => [LATER, { type: 'set_done_time', doneAt }]
 
 function described(describe, commitment, time = LATER) {
   const context = contextAt(time)

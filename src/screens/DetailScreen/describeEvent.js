@@ -1,5 +1,5 @@
-import { dueBefore } from '../../domain/history'
-import { ON_TIME } from '../../domain/lifecycle'
+import { dueBefore } from '../../domain/history/dueHistory'
+import { ON_TIME } from '../../domain/commitment/lifecycle'
 import i18n from '../../i18n'
 import { capitalised, dotted, leadOf } from '../../i18n/phrases'
 

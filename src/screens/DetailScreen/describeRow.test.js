@@ -1,4 +1,4 @@
-import { timelineRows } from '../../domain/timeline'
+import { timelineRows } from '../../domain/history/timeline'
 import { aCommitment, contextAt, iso, NOW } from '../../testing/builders'
 import { lived, NIGHT, onDay, read } from '../../testing/stories'
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 import { DateTime } from 'luxon'
-import { dueAtTime, dueOnDay } from '../../domain/due'
+import { dueAtTime, dueOnDay } from '../../domain/commitment/due'
 import { DAY, HOUR, inZone, MINUTE, toIso, toMs } from '../../domain/time'
 import { contextAt } from '../../testing/builders'
 import { formatAt, lived } from '../../testing/stories'
@@ -80,7 +80,7 @@ const aStep = fc.record({
     'done',
     'cancel',
     'reopen',
-    'date_deed',
+    'set_done_time',
   ),
   off: aWhile,
   isDay: fc.boolean(),
@@ -102,9 +102,12 @@ test('every distance agrees with the dates beside it', () => {
           : dueAtTime(now + off)
         return [now, { type, ...due, doneAt: toIso(now - wait - off) }]
       })
-      const watch = contextAt(now + wait, { timezone })
-      const commitment = lived([...steps, [watch.now]], { leadMin: 180 }, { timezone })
-      const text = asPlainText(commitment, watch, formatAt(watch)).replace(/, Check-in: .*/g, '')
+      const scheduleContext = contextAt(now + wait, { timezone })
+      const commitment = lived([...steps, [scheduleContext.now]], { leadMin: 180 }, { timezone })
+      const text = asPlainText(commitment, scheduleContext, formatAt(scheduleContext)).replace(
+        /, Check-in: .*/g,
+        '',
+      )
       for (const claim of claimsIn(text)) {
         expectToAgree(...claim, timezone)
         checked++

@@ -6,7 +6,7 @@ import Hint from '../../components/Hint'
 import Icon from '../../components/Icon'
 import TintedCard from '../../components/TintedCard'
 import { useAnnouncement } from '../../components/useAnnouncement'
-import { isOpen } from '../../domain/lifecycle'
+import { isOpen } from '../../domain/commitment/lifecycle'
 import { space } from '../../theme/tokens'
 
 const isTaken = ({ outcome }) => outcome !== 'same'

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAccount } from '../../account/AccountContext'
+import { useStorage } from '../../account/AccountContext'
 import Button from '../../components/Button'
 import MessageCard from '../../components/MessageCard'
 import { useAnnouncement } from '../../components/useAnnouncement'
@@ -26,7 +26,7 @@ const REFUSALS = {
 export default function ImportScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { chooseExport, flush } = useAccount()
+  const { chooseExport, flush } = useStorage()
   const here = useSelector(selectAllCommitments)
   const [file, setFile] = useState(null)
   const [isBusy, setIsBusy] = useState(false)

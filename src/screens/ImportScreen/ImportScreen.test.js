@@ -10,7 +10,7 @@ const fileOf = app => JSON.parse(app.files.shared.at(-1).text)
 const pageKeys = app => [...app.keyValue.rows.keys()].filter(key => key.includes(':page:'))
 
 async function exported(app) {
-  await happens(app.account().exportFile)
+  await happens(app.account().storage.exportFile)
   return app.files.shared.at(-1)
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAccount } from '../../account/AccountContext'
+import { useNotifications } from '../../account/AccountContext'
 import Button from '../../components/Button'
 import Hint from '../../components/Hint'
 import SettingRow from '../../components/SettingRow'
@@ -16,7 +16,7 @@ import SampleNotifications from './SampleNotifications'
 export default function OnboardingScreen() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const { askPermission } = useAccount()
+  const { askPermission } = useNotifications()
   const permission = useSelector(selectPermission)
   // Android reports "denied" before it has asked at all.
   const [hasAsked, setHasAsked] = useState(false)

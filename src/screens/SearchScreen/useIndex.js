@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react'
-import { indexOf } from '../../domain/search'
+import { indexOf } from '../../domain/lists/search'
 
 const AT_A_TIME = 250
 

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useAccount } from '../../account/AccountContext'
+import { useAccount, useStorage } from '../../account/AccountContext'
 import SettingRow from '../../components/SettingRow'
 import DialogWithExport from '../shared/DialogWithExport'
 import { useOverlayState } from '../shared/useOverlayState'
@@ -9,6 +9,7 @@ import { useOverlayState } from '../shared/useOverlayState'
 export default function AccountRows() {
   const { t } = useTranslation()
   const account = useAccount()
+  const { exportFile } = useStorage()
   const [dialog, setDialog] = useOverlayState()
   const [isDeleting, setIsDeleting] = useState(false)
   const close = () => setDialog(null)
@@ -92,7 +93,7 @@ export default function AccountRows() {
         isDestructive
         onPress={() => isDeleting || askToDelete()}
       />
-      {dialog && <DialogWithExport exportFile={account.exportFile} onDecline={close} {...dialog} />}
+      {dialog && <DialogWithExport exportFile={exportFile} onDecline={close} {...dialog} />}
     </>
   )
 }

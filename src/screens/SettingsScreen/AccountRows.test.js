@@ -222,7 +222,7 @@ test.each(['signUp', 'useGoogle'])(
     phone.server.losesAnswers = false
     await phone.signOut()
     await phone[signIn]()
-    expect([phone.titles(), phone.account().mayBeDeleted()]).toEqual([['Return the drill'], false])
+    expect([phone.titles(), phone.account().membership.mayBeDeleted()]).toEqual([['Return the drill'], false])
     await phone.deleteAccount()
     expect([...phone.keyValue.rows.keys()]).toEqual([])
   },
@@ -231,7 +231,7 @@ test.each(['signUp', 'useGoogle'])(
 test.each([
   ['Settings', () => tap(/^Export/)],
   ['Delete account', () => tap(/^Delete account/).then(() => confirm('Export'))],
-  ['Welcome', app => happens(app.account().expire).then(() => tap('Export'))],
+  ['Welcome', app => happens(app.account().membership.expire).then(() => tap('Export'))],
 ])('an export from %s says how many commitments it could not read', async (_, exportFrom) => {
   const app = await openSettings()
   await happens(() => app.account().store.dispatch(commitmentsImported(someCommitments(16).map(done))))

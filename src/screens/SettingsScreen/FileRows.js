@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { useAccount } from '../../account/AccountContext'
+import { useStorage } from '../../account/AccountContext'
 import ConfirmDialog from '../../components/ConfirmDialog'
 import SettingRow from '../../components/SettingRow'
 import { useExportAttempt } from '../shared/useExportAttempt'
@@ -8,7 +8,7 @@ import { useExportAttempt } from '../shared/useExportAttempt'
 export default function FileRows() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { start, isBusy, problem, dismiss } = useExportAttempt(useAccount().exportFile)
+  const { start, isBusy, problem, dismiss } = useExportAttempt(useStorage().exportFile)
   return (
     <>
       <SettingRow

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
-import { useAccount } from '../../account/AccountContext'
+import { useStorage } from '../../account/AccountContext'
 import Notice from '../../components/Notice'
 import Page from '../../components/Page'
 import { selectStorage } from '../../redux/StorageSlice'
@@ -10,7 +10,7 @@ import AppSnackbar from './AppSnackbar'
 /** A page of a signed-in account: it tells of a failed save, and has the snackbar above its `footer`. */
 export default function AccountPage({ footer, children, ...page }) {
   const { t } = useTranslation()
-  const { flush } = useAccount()
+  const { flush } = useStorage()
   const { writeFailed } = useSelector(selectStorage)
   return (
     <Page {...page}>

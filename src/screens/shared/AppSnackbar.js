@@ -5,11 +5,11 @@ import { Snackbar, Text, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
 import { shorten } from 'commitment-reader/wording'
 import { useAnnouncement } from '../../components/useAnnouncement'
-import { nextAsk } from '../../domain/nextAsk'
+import { nextAlert } from '../../domain/schedule/nextAlert'
 import i18n from '../../i18n'
 import { dotted } from '../../i18n/phrases'
 import { undo } from '../../redux/commitmentThunks'
-import { selectFormat, selectWatch } from '../../redux/selectors'
+import { selectFormat, selectScheduleContext } from '../../redux/selectors'
 import { selectSnackbar } from '../../redux/SnackbarSlice'
 import { TOUCH_TARGET } from '../../theme/tokens'
 
@@ -32,9 +32,9 @@ const MESSAGES = {
   undone: 'snackbar.undone',
 }
 
-function wordsOf({ kind, commitment }, watch, format) {
+function wordsOf({ kind, commitment }, scheduleContext, format) {
   if (kind !== 'not_yet') return i18n.t(MESSAGES[kind], { due: commitment && format.when(commitment) })
-  const next = nextAsk(commitment, watch)
+  const next = nextAlert(commitment, scheduleContext)
   const key = next.kind === 'reminder' ? 'snackbar.reminding' : 'snackbar.not_yet'
   return i18n.t(key, { next: format.when(next.at) })
 }
@@ -43,11 +43,11 @@ function Message({ snackbar, isNamed }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const dispatch = useDispatch()
-  const watch = useSelector(selectWatch)
+  const scheduleContext = useSelector(selectScheduleContext)
   const format = useSelector(selectFormat)
   const { commitment, before, news } = snackbar
   const text = dotted(
-    wordsOf(snackbar, watch, format),
+    wordsOf(snackbar, scheduleContext, format),
     isNamed && shorten(commitment.title, NAME_LENGTH),
     news && wordsOf({ kind: news }),
   )

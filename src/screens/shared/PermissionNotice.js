@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
-import { useAccount } from '../../account/AccountContext'
+import { useNotifications } from '../../account/AccountContext'
 import Notice from '../../components/Notice'
 import { selectNotifications, selectPermission } from '../../redux/NotificationsSlice'
 import { selectSettings } from '../../redux/SettingsSlice'
@@ -9,7 +9,7 @@ import { useSystem } from './useSystem'
 /** Says so when the phone will not show check-ins, and leads to what may mend it. */
 export default function PermissionNotice() {
   const { t } = useTranslation()
-  const { askPermission, sync } = useAccount()
+  const { askPermission, refresh } = useNotifications()
   const handOver = useSystem()
   const permission = useSelector(selectPermission)
   const isRefused = useSelector(state => selectNotifications(state).isRefused)
@@ -17,7 +17,7 @@ export default function PermissionNotice() {
   if (!notificationsOn || (permission === 'granted' && !isRefused)) return null
 
   const [text, action, onAction] = {
-    granted: [t('notification.refused'), t('common.retry'), sync.refresh],
+    granted: [t('notification.refused'), t('common.retry'), refresh],
     denied: [t('notification.inAppOnly'), t('notification.openSettings'), () => handOver('openSettings')],
     undetermined: [t('notification.inAppOnly'), t('onboarding.allow'), askPermission],
   }[permission]

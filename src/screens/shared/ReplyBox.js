@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { ActivityIndicator, useTheme } from 'react-native-paper'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAccount } from '../../account/AccountContext'
+import { useReading } from '../../account/AccountContext'
 import Field, { isTooLong } from '../../components/Field'
 import Hint from '../../components/Hint'
 import IconButton from '../../components/IconButton'
-import { isAhead, isSameDue } from '../../domain/due'
-import { isOpen } from '../../domain/lifecycle'
-import { isBlank, MAX_LENGTH } from '../../domain/text'
+import { isAhead, isSameDue } from '../../domain/commitment/due'
+import { isOpen } from '../../domain/commitment/lifecycle'
+import { isBlank, MAX_LENGTH } from '../../domain/commitment/text'
 import { keepReplyAsNote } from '../../redux/commitmentThunks'
 import { selectAiStatus, selectFormat } from '../../redux/selectors'
 import { replyTyped, selectReplyDraft } from '../../redux/WordDraftsSlice'
@@ -30,7 +30,7 @@ export default function ReplyBox({ commitment, ground }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const dispatch = useDispatch()
-  const { readReply } = useAccount()
+  const { readReply } = useReading()
   const { id } = commitment
   const aiStatus = useSelector(selectAiStatus)
   const format = useSelector(selectFormat)

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
-import { useAccount } from '../../account/AccountContext'
+import { useOperatingSystem } from '../../account/AccountContext'
 import Hint from '../../components/Hint'
 import SettingRow from '../../components/SettingRow'
 import { selectIsOnline } from '../../redux/NetworkSlice'
@@ -48,7 +48,7 @@ export function PreviewsRow({ children }) {
 export function ExactAlarmsRow() {
   const { t } = useTranslation()
   const handOver = useSystem()
-  if (!useAccount().system.openExactAlarmSettings) return null
+  if (!useOperatingSystem().openExactAlarmSettings) return null
   return (
     <SettingRow
       icon='alarm'

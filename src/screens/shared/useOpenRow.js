@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useCallback } from 'react'
-import { needsYou } from '../../domain/lifecycle'
+import { needsYou } from '../../domain/commitment/lifecycle'
 
 /** What a tap on a commitment's row does: Check-in if it needs an answer, and otherwise Detail. */
 export function useOpenRow() {

@@ -1,12 +1,12 @@
 import { useCallback } from 'react'
 import { useDispatch } from 'react-redux'
-import { useAccount } from '../../account/AccountContext'
+import { useOperatingSystem } from '../../account/AccountContext'
 import { announced } from '../../redux/SnackbarSlice'
 
 /** Hands something to the operating system, as `handOver('share', text)`, and shows what came of it. */
 export function useSystem() {
   const dispatch = useDispatch()
-  const { system } = useAccount()
+  const system = useOperatingSystem()
   return useCallback(
     async (call, ...args) => {
       const failure = call === 'share' ? 'shareFailed' : 'openFailed'

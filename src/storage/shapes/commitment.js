@@ -1,5 +1,5 @@
-import { EVENT_KINDS, VIAS } from '../../domain/events'
-import { isOpen, ON_TIME, STATES } from '../../domain/lifecycle'
+import { EVENT_KINDS, VIAS } from '../../domain/commitment/events'
+import { isOpen, ON_TIME, STATES } from '../../domain/commitment/lifecycle'
 import { isAmount, isDate, isId, isInstant, isObject, isText, listOf, oneOf, orNull, shape } from './checks'
 
 export const CHANGING_FIELDS = {

@@ -1,4 +1,4 @@
-import { MAX_LEAD_MIN } from '../../domain/lead'
+import { MAX_LEAD_MIN } from '../../domain/commitment/lead'
 import { toIso, toMs } from '../../domain/time'
 import { isText, listOf, orNull, shape } from './checks'
 import { CHANGING_FIELDS, isCommitment } from './commitment'

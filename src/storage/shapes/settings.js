@@ -1,5 +1,5 @@
 import { zoneNamed } from 'commitment-reader/zone'
-import { MAX_LEAD_MIN } from '../../domain/lead'
+import { MAX_LEAD_MIN } from '../../domain/commitment/lead'
 import { isAmount, isFlag, isInstant, isText, isTimeOfDay, listOf, oneOf, orNull, shape } from './checks'
 
 // The two times stand or fall together. Quiet hours that end when they start would never end.

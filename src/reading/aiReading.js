@@ -1,0 +1,65 @@
+import { dueProblem } from '../domain/commitment/due'
+import { isBlank } from '../domain/commitment/text'
+import { inZone, toIso, toMs } from '../domain/time'
+import { catchUpWithClock } from '../redux/catchUpWithClock'
+import { CHECKIN_ANSWERS } from '../redux/commitmentThunks'
+import { selectAiStatus } from '../redux/selectors'
+
+const MIN_CONFIDENCE = 0.5
+const NO_DUE = { dueAt: null, dueDay: null }
+
+function dueIn({ dueAt, dueDay }) {
+  if (Number.isNaN(toMs(dueAt))) return NO_DUE
+  const isDate = /^\d{4}-\d\d-\d\d$/.test(dueDay) && !Number.isNaN(toMs(dueDay))
+  return { dueAt: toIso(toMs(dueAt)), dueDay: isDate ? dueDay : null }
+}
+
+/** What a parse gives Confirm: `{ title, forWhom, dueAt, dueDay, repeats }`, or null if it is not to be trusted. */
+export function fieldsOf(parse) {
+  if (!(parse?.confidence >= MIN_CONFIDENCE) || isBlank(parse.title ?? '')) return null
+  return {
+    title: parse.title,
+    forWhom: parse.forWhom ?? null,
+    ...dueIn(parse),
+    repeats: parse.repeats === true,
+  }
+}
+
+/** The only way that a user's text leaves the phone. */
+export function createAiReading(store, { ai, clock, token }, onUnauthorized) {
+  // Resolves to null on any failure.
+  async function ask(call, body, writtenAt) {
+    if (selectAiStatus(store.getState()) !== 'ready') return null
+    const { now, settings } = store.dispatch(catchUpWithClock())
+    const { locale } = clock.preferences()
+    const moment = {
+      now: toIso(Math.min(now, writtenAt ?? now)),
+      timezone: inZone(now, settings.timezone).zoneName,
+      locale,
+    }
+    try {
+      return await ai[call]({ ...body, ...moment }, await token.read())
+    } catch (error) {
+      if (error.kind === 'unauthorized') await onUnauthorized().catch(() => {})
+      return null
+    }
+  }
+
+  return {
+    /**
+     * Resolves to the fields for Confirm, or to null where the user should set the details.
+     * "Tomorrow" counts from `writtenAt` (ms), which for a restored draft can be days ago.
+     */
+    interpret: async (text, writtenAt) => fieldsOf(await ask('parse', { text }, writtenAt)),
+
+    /** Resolves to an action for `changeCommitment`, which nothing applies yet; or to 'unclear' or 'failed'. */
+    async readReply({ title, dueAt, dueDay }, text) {
+      const reading = await ask('reply', { text, commitment: { title, dueAt, ...(dueDay && { dueDay }) } })
+      if (!reading) return 'failed'
+      if (!CHECKIN_ANSWERS.includes(reading.action)) return 'unclear'
+      // A time that has passed is no time, so Apply opens the picker.
+      const isUsable = !dueProblem(dueIn(reading), clock.now(), clock.preferences().timezone)
+      return { type: reading.action, ...(isUsable ? dueIn(reading) : NO_DUE), via: 'ai_reply', note: text }
+    },
+  }
+}
