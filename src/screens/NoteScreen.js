@@ -10,7 +10,7 @@ import { timelineRows } from '../domain/history/timeline'
 import { writeNote } from '../redux/commitmentThunks'
 import { selectFormat, selectScheduleContext } from '../redux/selectors'
 import { NEW_NOTE, noteDraftDropped, noteTyped, selectNoteDrafts } from '../redux/WordDraftsSlice'
-import { describeEvent } from './DetailScreen/describeEvent'
+import { describeEvent } from './DetailScreen/timeline/describeEvent'
 import { withCommitment } from './shared/withCommitment'
 
 /** The note of an entry, or with no `eventId` a new one. Whatever is typed stays as a draft until it is saved. */

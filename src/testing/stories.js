@@ -4,7 +4,7 @@ import { addNote } from '../domain/commitment/notes'
 import { afterQuietHours } from '../domain/schedule/quietHours'
 import { timelineRows } from '../domain/history/timeline'
 import { createFormat } from '../i18n/format'
-import { describeRow, sentenceOf } from '../screens/DetailScreen/describeRow'
+import { describeRow, sentenceOf } from '../screens/DetailScreen/timeline/describeRow'
 import { aCommitment, contextAt, firedAt, iso } from './builders'
 
 export const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }

@@ -15,8 +15,8 @@ import { withCommitment } from '../shared/withCommitment'
 import AnswerBar from './AnswerBar'
 import { asPlainText } from './asPlainText'
 import DetailActions from './DetailActions'
-import Overview from './Overview'
-import Timeline from './Timeline'
+import Overview from './overview/Overview'
+import Timeline from './timeline/Timeline'
 import { usePromiseAgain } from './usePromiseAgain'
 
 function DetailScreen({ commitment, navigation }) {

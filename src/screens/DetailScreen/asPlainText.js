@@ -5,8 +5,8 @@ import { timelineRows } from '../../domain/history/timeline'
 import i18n from '../../i18n'
 import { createFormat } from '../../i18n/format'
 import { dotted, standingOf } from '../../i18n/phrases'
-import { describeDue, describeOutcome, ownWordsOf } from './describeCommitment'
-import { describeRow, sentenceOf } from './describeRow'
+import { describeDue, describeOutcome, ownWordsOf } from './overview/describeCommitment'
+import { describeRow, sentenceOf } from './timeline/describeRow'
 
 const { t } = i18n
 

@@ -1,7 +1,7 @@
-import { summarise } from '../../domain/history/dueHistory'
-import { ON_TIME } from '../../domain/commitment/lifecycle'
-import { aCommitment, contextAt, iso, NOW } from '../../testing/builders'
-import { formatAt, lived, NIGHT, onDay, read } from '../../testing/stories'
+import { summarise } from '../../../domain/history/dueHistory'
+import { ON_TIME } from '../../../domain/commitment/lifecycle'
+import { aCommitment, contextAt, iso, NOW } from '../../../testing/builders'
+import { formatAt, lived, NIGHT, onDay, read } from '../../../testing/stories'
 import { describeDue, describeLead, describeNotYets, describeOutcome, ownWordsOf } from './describeCommitment'
 
 const LATER = '2027-01-20T12:00Z'

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import Heading from '../../components/Heading'
-import Icon from '../../components/Icon'
-import { iconSize, space } from '../../theme/tokens'
-import Line from './Line'
+import Heading from '../../../components/Heading'
+import Icon from '../../../components/Icon'
+import { iconSize, space } from '../../../theme/tokens'
+import Line from '../Line'
 
 const BADGE = 32
 const QUIET_BADGE = 22

@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
-import Hint from '../../components/Hint'
-import { trackOf } from '../../domain/history/track'
-import { space } from '../../theme/tokens'
+import Hint from '../../../components/Hint'
+import { trackOf } from '../../../domain/history/track'
+import { space } from '../../../theme/tokens'
 import { describeTrack } from './describeCommitment'
-import Line from './Line'
+import Line from '../Line'
 import { layOutTrack } from './trackLayout'
 
 const DOT = 12

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
-import Hint from '../../components/Hint'
-import { space } from '../../theme/tokens'
+import Hint from '../../../components/Hint'
+import { space } from '../../../theme/tokens'
 
 /** Before → after. Each side is text of its own, so right-to-left words cannot turn the arrow around. */
 function Change({ label, from, to, size }) {

@@ -1,6 +1,6 @@
-import { timelineRows } from '../../domain/history/timeline'
-import { aCommitment, contextAt, iso, NOW } from '../../testing/builders'
-import { lived, NIGHT, onDay, read } from '../../testing/stories'
+import { timelineRows } from '../../../domain/history/timeline'
+import { aCommitment, contextAt, iso, NOW } from '../../../testing/builders'
+import { lived, NIGHT, onDay, read } from '../../../testing/stories'
 
 test("the app's eight kinds have words of their own, newest first under their days", () => {
   const commitment = lived([

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { DAY } from '../../domain/time'
+import { DAY } from '../../../domain/time'
 import { layOutTrack } from './trackLayout'
 
 test('marks with room stand in proportion to time', () => {

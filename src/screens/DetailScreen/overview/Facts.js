@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { lengthOf, oneLine, shorten } from 'commitment-reader/wording'
-import Hint from '../../components/Hint'
-import Icon from '../../components/Icon'
-import { font, iconSize, radius, space, TOUCH_TARGET } from '../../theme/tokens'
+import Hint from '../../../components/Hint'
+import Icon from '../../../components/Icon'
+import { font, iconSize, radius, space, TOUCH_TARGET } from '../../../theme/tokens'
 import { describeDue, describeLead, describeNotYets, ownWordsOf } from './describeCommitment'
-import LinkedText from './LinkedText'
+import LinkedText from '../LinkedText'
 
 const FOLDED_LENGTH = 100
 const FOLDED_LINES = 3

@@ -1,5 +1,5 @@
-import i18n from '../../i18n'
-import { dotted } from '../../i18n/phrases'
+import i18n from '../../../i18n'
+import { dotted } from '../../../i18n/phrases'
 import { describeEvent } from './describeEvent'
 
 /*

@@ -1,11 +1,11 @@
 import { oneLine } from 'commitment-reader/wording'
-import { leadTime } from '../../domain/commitment/lead'
-import { isOpen } from '../../domain/commitment/lifecycle'
-import { FREE_NOT_YET } from '../../domain/commitment/limits'
-import { nextAlert } from '../../domain/schedule/nextAlert'
-import { outcomeOf } from '../../domain/history/outcome'
-import i18n from '../../i18n'
-import { capitalised, dotted, leadOf } from '../../i18n/phrases'
+import { leadTime } from '../../../domain/commitment/lead'
+import { isOpen } from '../../../domain/commitment/lifecycle'
+import { FREE_NOT_YET } from '../../../domain/commitment/limits'
+import { nextAlert } from '../../../domain/schedule/nextAlert'
+import { outcomeOf } from '../../../domain/history/outcome'
+import i18n from '../../../i18n'
+import { capitalised, dotted, leadOf } from '../../../i18n/phrases'
 
 // The words above the timeline, for the screen and the shared text alike. What has nothing to say is false.
 

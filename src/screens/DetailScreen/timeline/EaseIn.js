@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { AccessibilityInfo, Animated, Platform } from 'react-native'
-import { space } from '../../theme/tokens'
+import { space } from '../../../theme/tokens'
 
 const EASING = { toValue: 1, duration: 300, useNativeDriver: Platform.OS !== 'web' }
 

@@ -1,7 +1,7 @@
-import { dueBefore } from '../../domain/history/dueHistory'
-import { ON_TIME } from '../../domain/commitment/lifecycle'
-import i18n from '../../i18n'
-import { capitalised, dotted, leadOf } from '../../i18n/phrases'
+import { dueBefore } from '../../../domain/history/dueHistory'
+import { ON_TIME } from '../../../domain/commitment/lifecycle'
+import i18n from '../../../i18n'
+import { capitalised, dotted, leadOf } from '../../../i18n/phrases'
 
 const { t } = i18n
 

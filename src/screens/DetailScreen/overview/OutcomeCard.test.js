@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { iso } from '../../testing/builders'
-import { openDetail } from '../../testing/openDetail'
-import { control, misses, pick, sees, tap } from '../../testing/person'
+import { iso } from '../../../testing/builders'
+import { openDetail } from '../../../testing/openDetail'
+import { control, misses, pick, sees, tap } from '../../../testing/person'
 
 test('a late answer is only marked done, and can be dated and corrected', async () => {
   const app = await openDetail()
