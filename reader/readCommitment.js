@@ -50,6 +50,17 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
     forWhom: isEnglish ? findPerson(words, source) : null,
     ...dueFields(due),
     repeats: candidates.some(({ said }) => said.repeats),
+    repeat: null,
+    leadMin: null,
     confidence: confidenceOf({ hasTask, due, inDoubt: !isEnglish || (choice && !due) }),
   }
+}
+
+/**
+ * Reads a short English phrase that only says when, such as "next Friday at 4pm".
+ * Returns `{ dueAt, dueDay, repeats, repeat }`, or null if the phrase is unclear, impossible or past.
+ */
+export function readWhen(request) {
+  const { dueAt, dueDay, repeats, repeat } = readCommitment(request)
+  return dueAt || repeats ? { dueAt, dueDay, repeats, repeat } : null
 }
