@@ -1,7 +1,5 @@
 import { taskOf } from 'commitment-reader/wording'
-import { inMinutesOrHours } from '../domain/distance'
-import { MAX_LEAD_MIN } from '../domain/commitment/lead'
-import { MINUTE } from '../domain/time'
+import { DAY, MINUTE } from '../domain/time'
 import i18n from '.'
 
 const { t } = i18n
@@ -27,9 +25,14 @@ export const spanOf = ({ unit, count }) =>
 
 /** A lead in words. `due` tells whether it belongs to a day with no time. */
 export function leadOf(minutes, due) {
-  if (due?.dueDay) return t(minutes < MAX_LEAD_MIN ? 'lead.thatMorning' : 'lead.dayBefore')
+  const days = Math.floor((minutes * MINUTE) / DAY)
+  if (due?.dueDay && days < 2) return t(days === 0 ? 'lead.thatMorning' : 'lead.dayBefore')
   if (minutes === 0) return t('lead.none')
-  const length = minutes === MAX_LEAD_MIN ? { unit: 'days', count: 1 } : inMinutesOrHours(minutes * MINUTE)
+  const isInDays = due?.dueDay || (minutes * MINUTE) % DAY === 0
+  // A lead is said exactly, since a rounded one would not agree with the time of the check-in.
+  const inDayParts =
+    minutes % 60 === 0 ? { unit: 'hours', count: minutes / 60 } : { unit: 'minutes', count: minutes }
+  const length = isInDays ? { unit: 'days', count: days } : inDayParts
   return t('lead.before', { span: spanOf(length) })
 }
 

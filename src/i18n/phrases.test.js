@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '../domain/time'
 import { iso, NOW } from '../testing/builders'
 import { createFormat } from './format'
-import { questionFor, standingOf } from './phrases'
+import { leadOf, questionFor, standingOf } from './phrases'
 
 const format = createFormat({ now: NOW, zone: 'Europe/London', uses24h: true })
 
@@ -34,4 +34,17 @@ test.each([
 
 test('right-to-left words are set apart inside the question', () => {
   expect(questionFor('להתקשר')).toBe('Did you take care of “\u2068להתקשר\u2069”?')
+})
+
+test.each([
+  [0, 'at the due time', 'that morning'],
+  [90, '90 minutes before', 'that morning'],
+  [180, '3 hours before', 'that morning'],
+  [1440, '1 day before', 'the day before'],
+  [2160, '36 hours before', 'the day before'],
+  [2880, '2 days before', '2 days before'],
+  [10080, '7 days before', '7 days before'],
+])('a lead of %d minutes is "%s", and on a day with no time "%s"', (minutes, timed, wholeDay) => {
+  expect(leadOf(minutes)).toBe(timed)
+  expect(leadOf(minutes, { dueDay: '2027-01-20' })).toBe(wholeDay)
 })

@@ -59,7 +59,16 @@ export function createAiReading(store, { ai, clock, token }, onUnauthorized) {
       if (!CHECKIN_ANSWERS.includes(reading.action)) return 'unclear'
       // A time that has passed is no time, so Apply opens the picker.
       const isUsable = !dueProblem(dueIn(reading), clock.now(), clock.preferences().timezone)
-      return { type: reading.action, ...(isUsable ? dueIn(reading) : NO_DUE), via: 'ai_reply', note: text }
+      const askAt = toMs(reading.askAt)
+      const doneAt = toMs(reading.doneAt)
+      return {
+        type: reading.action,
+        ...(isUsable ? dueIn(reading) : NO_DUE),
+        ...(reading.action === 'not_yet' && askAt > clock.now() && { askAt: toIso(askAt) }),
+        ...(reading.action === 'done' && doneAt <= clock.now() && { doneAt: toIso(doneAt) }),
+        via: 'ai_reply',
+        note: text,
+      }
     },
   }
 }

@@ -3,7 +3,8 @@ import capture from './capture'
 import common from './common'
 import detail from './detail'
 import lists from './lists'
+import repeat from './repeat'
 import settings from './settings'
 import storage from './storage'
 
-export default { ...account, ...capture, ...common, ...detail, ...lists, ...settings, ...storage }
+export default { ...account, ...capture, ...common, ...detail, ...lists, ...repeat, ...settings, ...storage }
