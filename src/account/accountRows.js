@@ -1,4 +1,4 @@
-import { parseJson } from '../storage/records'
+import { parseJson } from '../storage/formats/records'
 import { impliedOwners, isPointer } from './release1Keys'
 
 /*

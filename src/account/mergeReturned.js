@@ -1,7 +1,7 @@
 import { importCommitments } from '../redux/importThunks'
 import { isAny, lossInherited } from '../redux/StorageSlice'
-import { openEngine } from '../storage/engine'
-import { MIGRATIONS } from '../storage/migrations'
+import { openEngine } from '../storage/engine/engine'
+import { MIGRATIONS } from '../storage/formats/migrations'
 import { keyPrefixOf } from './accountRows'
 
 const NO_COMMITMENTS = { ids: [], entities: {} }

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { isCommitment } from '../storage/shapes/commitment'
+import { isCommitment } from '../storage/formats/commitment'
 import { aCommitment, contextAt, NOW } from '../testing/builders'
 import { catchUp } from './schedule/checkins'
 import { dueAtTime, dueOnDay } from './commitment/due'

@@ -1,8 +1,8 @@
 import { persistReducer, persistStore } from 'redux-persist'
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2'
-import { openEngine, refusal, STORED_SLICES } from './engine'
-import { MIGRATIONS } from './migrations'
-import { createSaver } from './saver'
+import { openEngine, refusal, STORED_SLICES } from './engine/engine'
+import { MIGRATIONS } from './formats/migrations'
+import { createSaver } from './engine/saver'
 import { commitmentDeleted, commitmentLost } from '../redux/CommitmentsSlice'
 import { selectStorage, writeEnded } from '../redux/StorageSlice'
 
@@ -14,7 +14,7 @@ const BATCH_SIZE = 50
  * Keeps one account's state in `keyValue`, under keys that start with `keyPrefix`. See docs/storage.md.
  * redux-persist notices changes and rehydrates; the engine turns state into rows and back.
  */
-export function createPersistence({ keyValue, keyPrefix, userId, migrations = MIGRATIONS }) {
+export function createPersistence({ keyValue, keyPrefix, userId, phoneZone, migrations = MIGRATIONS }) {
   let stored, persistor, saver, closing, readDamaged, keepDamaged, batchTimer
 
   const config = {
@@ -32,7 +32,7 @@ export function createPersistence({ keyValue, keyPrefix, userId, migrations = MI
     // redux-persist saves the initial state over a read that fails, so it starts only after a good one.
     // Events can first be read while a screen is drawn, when nothing may be dispatched.
     const onLost = id => Promise.resolve(commitmentLost(id)).then(store.dispatch)
-    const engine = await openEngine({ keyValue, keyPrefix, userId, migrations, onLost })
+    const engine = await openEngine({ keyValue, keyPrefix, userId, migrations, onLost, phoneZone })
     // The defaults would be saved over the user's choices.
     if (!engine.areSettingsReadable) throw refusal(new Error('The settings cannot be read'))
     if (closing) return { isEmpty: engine.isEmpty }

@@ -1,6 +1,6 @@
 import { changeCommitment, undo } from '../../redux/commitmentThunks'
 import { chooseSettings } from '../../redux/settingsThunks'
-import { exportStored } from '../../storage/exportStored'
+import { exportStored } from '../../storage/export/exportStored'
 import { enter, happens, misses, openTab, sees, tap } from '../../testing/person'
 import { openSignedIn } from '../../testing/renderApp'
 import { watchWrites } from '../../testing/storedApp'

@@ -1,0 +1,142 @@
+import { EVENT_KINDS, VIAS } from '../../domain/commitment/events'
+import { isOpen, ON_TIME, STATES } from '../../domain/commitment/lifecycle'
+import { MAX_LEAD_MIN } from '../../domain/commitment/lead'
+import { isAmount, isObject, isText, isTimeOfDay, oneOf } from './checks'
+import { date, fieldsOf, id, instant, list, nullable, optional, plain, text, zone } from './fieldTypes'
+import { isPossiblePattern } from './possiblePattern'
+
+/*
+The one list of a commitment's fields. Storage checks what it reads against it, and Import takes exactly these from
+a file. A field that the rules write and this list lacks fails commitment.test.js.
+*/
+
+const count = plain(isAmount, Number.isSafeInteger)
+const dayNumber = optional(plain(Number.isInteger))
+const title = plain(isText, value => text.isImportable(value) && value.trim() !== '')
+const doneAt = plain(
+  value => value === ON_TIME || instant.isSound(value),
+  value => value === ON_TIME || instant.isImportable(value),
+)
+
+const pattern = fieldsOf(
+  {
+    unit: plain(oneOf(['day', 'week', 'month', 'year'])),
+    every: count,
+    weekdays: optional(list(count)),
+    monthDay: dayNumber,
+    nth: dayNumber,
+    weekday: dayNumber,
+    until: optional(date),
+    count: optional(count),
+    start: date,
+    time: nullable(plain(isTimeOfDay)),
+    zone,
+    endsBefore: nullable(date),
+  },
+  { isSound: isPossiblePattern },
+)
+
+// These fields can change, and so can also appear in an event's `changes`.
+const CHANGING_FIELDS = {
+  title,
+  forWhom: nullable(text),
+  state: plain(oneOf(STATES)),
+  dueAt: instant,
+  dueDay: nullable(date),
+  dueZone: optional(zone),
+  leadMin: plain(isAmount, value => Number.isInteger(value) && value <= MAX_LEAD_MIN),
+  nextCheckinAt: nullable(instant),
+  snoozeCount: count,
+  resolvedAt: nullable(instant),
+  doneAt: nullable(doneAt),
+  patterns: optional(list(pattern)),
+  round: optional(date),
+}
+
+const CHANGES = new Map(
+  Object.entries({ ...CHANGING_FIELDS, fireAt: nullable(instant) }).map(([field, type]) => [
+    field,
+    fieldsOf({ from: nullable(type), to: type }),
+  ]),
+)
+
+// An event names only the fields that it changed, so it is quicker to walk those than the whole list.
+function everyChange(value, check) {
+  for (const field in value)
+    if (!isObject(value[field]) || CHANGES.get(field)?.[check](value[field]) === false) return false
+  return true
+}
+
+const changes = {
+  isSound: value => isObject(value) && everyChange(value, 'isSound'),
+  isImportable: value => everyChange(value, 'isImportable'),
+  copy: value =>
+    Object.fromEntries(
+      [...CHANGES.keys()]
+        .filter(field => field in value)
+        .map(field => [field, CHANGES.get(field).copy(value[field])]),
+    ),
+}
+
+// Only the creation changes a field such as `dueAt` from null.
+const hasEarlierValues = changed =>
+  Object.entries(CHANGING_FIELDS).every(
+    ([field, type]) => !changed[field] || type.isSound(changed[field].from),
+  )
+
+const event = fieldsOf(
+  {
+    id,
+    at: instant,
+    zone: optional(zone),
+    kind: plain(oneOf([...EVENT_KINDS, 'skipped'])),
+    via: nullable(plain(oneOf(VIAS))),
+    note: nullable(text),
+    round: optional(date),
+    lastRound: optional(date),
+    changes: nullable(changes),
+  },
+  {
+    isSound: ({ kind, note, changes }) =>
+      kind === 'note' ? isText(note) : changes != null || kind === 'checkin_sent',
+    isImportable: ({ kind, changes }) =>
+      (kind === 'created' || hasEarlierValues(changes ?? {})) &&
+      (kind !== 'not_yet' || Boolean(changes.nextCheckinAt?.to)),
+  },
+)
+
+const FIELDS = {
+  id,
+  rawText: text,
+  source: nullable(text),
+  createdAt: instant,
+  updatedAt: instant,
+  ...CHANGING_FIELDS,
+  noteEdits: optional(list(fieldsOf({ id, eventId: id }))),
+}
+
+const fieldsButEvents = fieldsOf(FIELDS, {
+  isSound: value => (isOpen(value) ? value.nextCheckinAt : value.resolvedAt) != null,
+})
+
+const isCreation = first => first?.kind === 'created' && 'dueAt' in first.changes
+
+const commitment = fieldsOf(
+  { ...FIELDS, events: list(event) },
+  {
+    isSound: value => fieldsButEvents.isSound(value) && isCreation(value.events[0]),
+    isImportable: ({ events }) =>
+      events.findLastIndex(({ kind }) => kind === 'created') === 0 &&
+      new Set(events.map(one => one.id)).size === events.length,
+  },
+)
+
+/** Checks every field but `events`. */
+export const hasSoundFields = fieldsButEvents.isSound
+
+export const isCommitment = commitment.isSound
+
+/** The commitment with only the fields that the app knows, or null if it must not be taken from a file. */
+export function asImported(record) {
+  return commitment.isSound(record) && commitment.isImportable(record) ? commitment.copy(record) : null
+}

@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { NO_LOSS } from '../../redux/StorageSlice'
+import { createKeyValue } from '../../testing/fakeKeyValue'
+import { launch, relaunch, withFakeTimers } from '../../testing/storedApp'
+import { exportText } from '../export/exportFile'
+import format1 from './fixtures/format1.json'
+import format2 from './fixtures/format2.json'
+import { parseExport } from '../export/importFile'
+import { MIGRATIONS } from './migrations'
+import { withoutOwner } from '../engine/pageFormat'
+
+withFakeTimers()
+
+// A fixture is what a released version left on phones: never edit or regenerate its rows.
+const FIXTURES = [format1, format2]
+
+// Format 3 moved the time overrides out of the settings, and renamed two kinds of notification.
+function inTodaysPlaces({ settings: { pinned, ...settings }, notifications, ...slices }) {
+  const renamed = one => ({ ...one, kind: { first: 'checkin', again: 'nudge' }[one.kind] ?? one.kind })
+  const moved = { ...notifications, scheduled: notifications?.scheduled.map(renamed), timeOverrides: pinned }
+  return { ...slices, settings, ...(notifications && { notifications: pinned ? moved : notifications }) }
+}
+
+test('every format has a fixture', () => {
+  expect(FIXTURES).toHaveLength(MIGRATIONS.length + 1)
+})
+
+test.each(FIXTURES)('format $version opens whole, also after it is saved again', async ({ rows, state }) => {
+  const expected = { storage: { loss: NO_LOSS }, ...inTodaysPlaces(state) }
+  const app = await launch(createKeyValue(Object.entries(rows)))
+  expect(app.getState()).toMatchObject(expected)
+  app.all().forEach(one => app.put({ ...one }))
+  await app.flush()
+  expect((await relaunch(app.keyValue)).getState()).toMatchObject(expected)
+})
+
+// Release 1.0.0 had no export.
+test.each(FIXTURES.slice(1))('the export of format $version is imported whole', ({ version, state }) => {
+  const { ids, entities } = state.commitments
+  expect(parseExport(readFileSync(join(__dirname, `fixtures/export${version}.json`), 'utf8'))).toMatchObject({
+    commitments: ids.map(id => withoutOwner(entities[id])),
+    skippedCount: 0,
+  })
+})
+
+test.each(FIXTURES)('all that format $version holds can be exported and imported', async ({ rows }) => {
+  const app = await launch(createKeyValue(Object.entries(rows)))
+  const text = exportText({ commitments: app.getState().commitments, damaged: [] }, 0)
+  expect(parseExport(text).commitments).toEqual(app.all().map(withoutOwner))
+})

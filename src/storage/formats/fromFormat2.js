@@ -1,0 +1,25 @@
+// Format 2 is release 1.1.0's. It knew no repeats, and kept no zone but the one in the settings.
+
+const commitment = ({ events, ...fields }, { upgradeZone }) => ({
+  ...fields,
+  dueZone: upgradeZone,
+  patterns: [],
+  round: null,
+  events: events.map(event => ({ ...event, zone: upgradeZone, round: null })),
+})
+
+// The engine takes `upgradeZone` and `timeOverrides` out of the settings when it has read them.
+const settings = ({ pinned = [], ...chosen }) => ({
+  ...chosen,
+  ...(chosen.timezone && { upgradeZone: chosen.timezone }),
+  timeOverrides: pinned,
+})
+
+const NEW_KINDS = { first: 'checkin', again: 'nudge' }
+
+const notifications = row => ({
+  ...row,
+  scheduled: row.scheduled.map(one => ({ ...one, kind: NEW_KINDS[one.kind] ?? one.kind, round: null })),
+})
+
+export const fromFormat2 = { commitment, settings, notifications }
