@@ -84,5 +84,6 @@ export function actionOf(text, { terms, newTime }) {
   if (QUESTION.test(wording) && !(newTime && PROPOSAL.test(wording))) return 'unknown'
   if (UNSURE.test(wording) && !(newTime && MY_PLAN.test(wording))) return 'unknown'
   const found = signalsOf(wording, terms)
+  if (newTime?.isReminder && !found.includes('done')) return 'not_yet'
   return newTime ? withNewTime(found, wording, newTime.rest, terms) : withoutNewTime(found, wording)
 }

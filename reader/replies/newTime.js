@@ -1,16 +1,14 @@
-import { toWall } from '../due/calendar.js'
 import { chooseDue } from '../due/choose.js'
 import { isInDoubt } from '../due/doubt.js'
-import { isExactDelay, resolve } from '../due/resolve.js'
 import { findMentions } from '../phrases/findMentions.js'
 import { namesADay } from '../phrases/join.js'
-import { dateOrder } from '../phrases/regions.js'
 import { phrases } from '../text/patterns.js'
 import { MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
-import { CLAUSE_BREAK, plainWording } from './wording.js'
+import { ASKS_FOR_A_REMINDER } from './reminders.js'
+import { clauseAround } from './wording.js'
 
 const LOOKS_AHEAD = phrases`will(?! not), should be, expect, (?:done|finished|sorted|sent|paid) by, extension,
-  rest, (?<!was )going to, (?:swapped|switched) (?:it )?to, agreed, not before, leave it, remind, try, ask me,
+  rest, (?<!was )going to, (?:swapped|switched) (?:it )?to, agreed, not before, leave it, remind me, try,
   (?:${MOVE_VERB}|rebooked)(?: \w+){0,3} (?:to|by|for|until), (?:not|wait)(?: \w+){0,3} until`
 const LOOKS_BACK = phrases`was, were, meant, supposed, forgot, been, already, said, done, next 1,
   (?<!m )(?:good|valid|covered) (?:for|until), (?<!'ve |have )(?!${MOVE_VERB})${PAST_VERB}`
@@ -19,9 +17,6 @@ const IS_IMPOSSIBLE = phrases`not, no (?:time|good|way|chance), busy, away, swam
   too (?:soon|early|late)`
 const OPENING_NO = /^(?:no|not yet|not done|not now)\b/
 const ABOUT_ANOTHER_TIME = /\b(?:if|as|when|once|after)\b.*|\bnot (?:\w+day|tomorrow|.*\d)\b/
-
-const clauseAround = ({ before, after }) =>
-  [before.split(CLAUSE_BREAK).at(-1), after.split(CLAUSE_BREAK)[0]].map(plainWording)
 
 /** Whether a mention is offered as the new time, and is neither history nor an excuse. */
 function isOffered(mention) {
@@ -43,51 +38,53 @@ function offeredOf(mentions) {
   return [offered.filter(concludes), offered.filter(isPlan)].find(some => some.length > 0) ?? offered
 }
 
-const KEEPS_THE_DAY = phrases`${MOVE_VERB}, make (?:it|that), instead, later, earlier, back, forward`
-const POSTPONES = /\b(?:push|bump|postpon|delay|defer|extend|snooze)(?!.*\b(?:forward|up|earlier)\b)/
+const MOVES_THE_DEADLINE = phrases`(?<!not (?:\w+ )?)(?:${MOVE_VERB}|make it|extension|new deadline|due (?:is )?now)`
 
-function commitmentSetting({ dueAt, dueDay }, zone, text) {
-  const currentDue = new Date(dueAt ?? Number.NaN)
-  if (Number.isNaN(currentDue.getTime())) return {}
-  const wall = toWall(currentDue, zone)
-  const firstDay = KEEPS_THE_DAY.test(text) ? wall.startOf('day') : undefined
-  return { currentDue, usualTime: dueDay ? undefined : { hour: wall.hour, minute: wall.minute }, firstDay }
+/** The mentions that say when to ask again. In "I'll do it Friday, remind me at 9" it takes both. */
+function reminderTimesOf(mentions) {
+  const asked = mentions.filter(mention => ASKS_FOR_A_REMINDER.test(clauseAround(mention)[0]))
+  const others = offeredOf(mentions.filter(mention => !asked.includes(mention)))
+  if (asked.length === 0) return others
+  const isComplete = asked.some(({ said }) => namesADay(said) || said.shift)
+  const isPlannedDay = mention => namesADay(mention.said) && !/\b(?:due|deadline)\b/.test(mention.before)
+  return isComplete ? asked : [...others.filter(isPlannedDay), ...asked]
 }
 
-/** "Later today" is not the time that is already set, and "push to Friday" is no earlier one. */
-function resolveAsAChange(said, setting) {
-  const { currentDue, zone, now, text } = setting
-  const due = resolve(said, setting)
-  if (!due || !currentDue || due.instant > currentDue) return due
-  const dueWall = toWall(currentDue, zone)
-  const fromThen = () => resolve(said, { ...setting, instant: currentDue, now: dueWall })
-  const isDueToday = dueWall.hasSame(now, 'day')
-  if (POSTPONES.test(text)) {
-    // "Tomorrow" cannot be counted from another day, but "Friday" and "at 4" can.
-    const recurs = !said.shift && !said.period && !said.day && (!namesADay(said) || 'weekday' in said)
-    return isDueToday || recurs ? fromThen() : null
+const mentionsIn = (text, { now, order }) => findMentions(text, { now, order, isReply: true })
+
+function chooseTime(candidates, { text, mentions, now }) {
+  // "The day before" has no date beside it in a reply, since it counts from the deadline.
+  const lead = candidates.find(({ said }) => said.origin === 'date' && !namesADay(said))
+  const choice = chooseDue(candidates, now) ?? (lead && { said: lead.said, used: [lead] })
+  if (!choice) return null
+  return {
+    said: isInDoubt(choice, { text, mentions }) ? null : choice.said,
+    rest: clauseAround(choice.used[0]).join(' '),
   }
-  return isDueToday && !('hour' in said) && due.instant >= currentDue ? fromThen() : due
 }
 
 /**
- * The new time that a normalized reply offers, as `{ due, rest }`, or null. `rest` is the rest of its clause.
- * `due` is null where the time is unclear, or needs a zone and there is none.
+ * The time ahead that a normalized reply offers, as `{ said, rest, isReminder }`, or null. `said` is what
+ * the phrase states, or null where that is unclear, and `rest` is the rest of its clause. `isReminder` is
+ * true where it is only the time to ask again.
  */
-export function findNewTime(text, { commitment, instant, timezone, locale }) {
-  const zone = timezone ?? 'UTC'
-  const now = toWall(instant, zone)
-  const mentions = findMentions(text, { now, order: dateOrder(locale, zone), isReply: true })
-  const choice = chooseDue(offeredOf(mentions), now)
-  if (!choice) return null
+export function findNewTime(text, setting) {
+  const mentions = mentionsIn(text, setting)
+  const choose = candidates => chooseTime(candidates, { text, mentions, now: setting.now })
+  if (!ASKS_FOR_A_REMINDER.test(text)) return choose(offeredOf(mentions))
 
-  const { said, used } = choice
-  const isClear = !isInDoubt(choice, { text, mentions }) && (timezone || isExactDelay(said))
-  const setting = { instant, zone, now, text, ...commitmentSetting(commitment, zone, text) }
-  const due = isClear ? resolveAsAChange(said, setting) : null
-  // A commitment keeps its kind: one that is due at a time is never moved to a whole day.
-  return {
-    due: due && !commitment.dueDay ? { instant: due.instant } : due,
-    rest: clauseAround(used[0]).join(' '),
-  }
+  // "Move it to Friday and remind me on Thursday" can give only one time, and the deadline matters more.
+  const moves = mentions.filter(mention => {
+    const [lead] = clauseAround(mention)
+    return MOVES_THE_DEADLINE.test(lead) && !ASKS_FOR_A_REMINDER.test(lead)
+  })
+  if (moves.length > 0) return choose(moves)
+  const time = choose(reminderTimesOf(mentions))
+  return time && { ...time, isReminder: true }
+}
+
+/** The same for a phrase that is known to be the time, such as "tomorrow morning". */
+export function newTimeIn(phrase, setting) {
+  const mentions = mentionsIn(phrase, setting)
+  return chooseTime(mentions, { text: phrase, mentions, now: setting.now })
 }

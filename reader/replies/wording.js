@@ -2,7 +2,7 @@ import { glossary, regex, wordSet } from '../text/patterns.js'
 import { intendedWord } from '../text/typos.js'
 
 export const CLAUSE_BREAK = regex`[,;!?()]|\.(?!\d)| - |\b(?:but|so(?! far)|because|though|although|however
-  |and(?= (?:i|it|will|then|she|he|they|now|the)\b))\b`
+  |and(?= (?:i|it|will|then|she|he|they|now|the|remind)\b))\b`
 
 const SHORT_FORMS =
   glossary(`done: doen dnoe dne dun donee odne donw; have: hav; sent: snet; paid: payed piad;
@@ -30,3 +30,7 @@ export const plainWording = text =>
     .replace(/([a-z])\1{2,}/g, '$1')
     .replace(/(?<!')\b[a-z]+\b/g, spellOut)
     .trim()
+
+/** The plain wording of the clause that holds a date or a time, as `[before it, after it]`. */
+export const clauseAround = ({ before, after }) =>
+  [before.split(CLAUSE_BREAK).at(-1), after.split(CLAUSE_BREAK)[0]].map(plainWording)
