@@ -15,6 +15,7 @@ test('deleting an account leaves one row that names nobody, then none, and spare
   const before = await keysIn(api.db)
   const { user, token } = (await api.signUp()).body
   await Promise.all([api.signIn(), api.parse(token)])
+  await api.call('POST', '/auth/proof', { token, body: { password: 'old', salt: '0123456789abcdef' } })
   await api.signIn('ada@example.com', 'wrong')
 
   assertError(await deleteAccount(api), 401, 'unauthorized')

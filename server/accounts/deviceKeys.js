@@ -1,9 +1,9 @@
 import { digest } from '../database/digest.js'
 import { newSecret } from './tokens.js'
 
-/* A device key shows that a phone has signed in to an account before. It opens nothing: it only earns
-failure counts of its own (see signInLimits.js). So it outlives sign-out and a password reset, which are
-when its phone needs it. It goes with the account, by cascade. */
+/* A device key shows that a phone has signed in to an account before. It is not a credential: it only
+gives that phone its own count of failed sign-ins (see signInLimits.js). The key survives sign-out and a
+password reset, since that is when the phone signs in again. The database deletes it with the account. */
 
 const KEYS_PER_ACCOUNT = 10
 
@@ -20,7 +20,7 @@ export async function isKnownDevice(db, { email, deviceKey }) {
   return Boolean(row)
 }
 
-/** Returns the phone's key: `knownKey`, or a new one in place of the key that has gone unused longest. */
+/** Returns the phone's key: `knownKey`, or else a new one. Only the most recently used keys are kept. */
 export async function rememberDevice(db, userId, now, knownKey) {
   const key = knownKey ?? newSecret()
   const hash = digest(key)
@@ -30,10 +30,10 @@ export async function rememberDevice(db, userId, now, knownKey) {
     .onConflict(conflict => conflict.column('hash').doUpdateSet({ used_at: now }))
     .execute()
 
-  const others = query => query.where('user_id', '=', userId).where('hash', '!=', hash)
-  const kept = others(db.selectFrom('device_keys').select('hash'))
+  const whereOtherKey = query => query.where('user_id', '=', userId).where('hash', '!=', hash)
+  const kept = whereOtherKey(db.selectFrom('device_keys').select('hash'))
     .orderBy('used_at', 'desc')
     .limit(KEYS_PER_ACCOUNT - 1)
-  await others(db.deleteFrom('device_keys')).where('hash', 'not in', kept).execute()
+  await whereOtherKey(db.deleteFrom('device_keys')).where('hash', 'not in', kept).execute()
   return key
 }

@@ -6,7 +6,7 @@ import { setPassword } from './users.js'
 
 const credentials = { email: 'ada@example.com', password: PASSWORD }
 
-// A known key is given back, and any other is replaced.
+// Sign-in returns a known key unchanged, and replaces any other.
 const keyAfter = async (api, deviceKey) =>
   (await api.call('POST', '/auth/login', { body: { ...credentials, deviceKey } })).body.deviceKey
 

@@ -12,7 +12,7 @@ const PROVIDERS = {
   apple: { issuer: 'https://appleid.apple.com', vouchesForEmail: isVerified },
   google: {
     issuer: ['https://accounts.google.com', 'accounts.google.com'],
-    // Any other address may have changed hands since Google verified it.
+    // Google controls only Gmail and Workspace (`hd`) addresses. Others may have changed hands since it verified them.
     vouchesForEmail: claims =>
       /@gmail\.com$/i.test(claims.email) || (isVerified(claims) && Boolean(claims.hd)),
   },
@@ -20,7 +20,7 @@ const PROVIDERS = {
 
 const refusal = () => new ApiError('unauthorized', 'The identity token was not accepted.')
 
-/** The provider's signing keys. Failing to fetch them is not the token's fault. */
+/** Looks up the provider's signing keys. A failure to fetch them is reported as the provider's, not as a bad token. */
 function keysAt(url) {
   const findKey = createRemoteJWKSet(new URL(url))
   return header =>
@@ -31,7 +31,7 @@ function keysAt(url) {
     })
 }
 
-/** Returns a function that turns a platform's identity token into `{ provider, subject, email }`, once. */
+/** Returns a function that verifies an identity token and gives `{ provider, subject, email }`. A token works once. */
 export function createIdentityCheck({ db, clock, platforms }) {
   const keys = { apple: keysAt(platforms.apple.keysUrl), google: keysAt(platforms.google.keysUrl) }
 

@@ -2,7 +2,7 @@ import { isAddress } from 'commitment-reader/address'
 import { z } from 'zod'
 import { object, string, withLength } from '../http/input.js'
 
-// All that sign-up asked in 1.0.0. Accounts with such an address exist, and must still be found.
+// Version 1.0.0 let any address of this shape sign up, so sign-in must still accept them all.
 const LOOSE_ADDRESS = /^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u
 
 const emailThat = isValid =>
@@ -11,18 +11,25 @@ const emailThat = isValid =>
 export const existingEmail = emailThat(text => text.length <= 254 && LOOSE_ADDRESS.test(text))
 
 const newPassword = withLength(string, 8, 256)
-const salt = withLength(string, 16, 128).nullish()
+// A password that is too short to exist is a wrong password, not a bad request.
+const typedPassword = withLength(string, 1, 256)
+const salt = withLength(string, 16, 128)
 
-export const signUpInput = object({ email: emailThat(isAddress), password: newPassword, salt })
+export const signUpInput = object({
+  email: emailThat(isAddress),
+  password: newPassword,
+  salt: salt.nullish(),
+})
 
 export const signInInput = object({
   email: existingEmail,
-  // A password too short to exist is a wrong password, not a bad request.
-  password: withLength(string, 1, 256),
-  salt,
-  // Whatever a phone has kept here, its owner can still sign in.
+  password: typedPassword,
+  salt: salt.nullish(),
+  // A damaged device key is ignored, so that it cannot stop the phone's owner from signing in.
   deviceKey: string.optional().catch(undefined),
 })
+
+export const proofInput = object({ password: typedPassword, salt })
 
 export const resetInput = object({ email: existingEmail, password: newPassword })
 

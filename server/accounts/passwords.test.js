@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { startApp } from '../testing/app.js'
-import { assertError, PASSWORD } from '../testing/client.js'
+import { assertError, PASSWORD, statusesOf, times } from '../testing/client.js'
 
 const SALT = '0123456789abcdef'
 const send = (api, how, fields) =>
@@ -39,4 +39,29 @@ test('a bad salt is named', async t => {
       assertError(await send(api, how, { salt }), 400, 'invalid_input', /^salt must/)
     }
   }
+})
+
+const requestProof = (api, token, fields) =>
+  api.call('POST', '/auth/proof', { token, body: { password: PASSWORD, salt: SALT, ...fields } })
+
+test("a signed-in phone gets the proof of any password, not only of its account's", async t => {
+  const api = await startApp(t)
+  const token = await api.newToken()
+  for (const [password, salt, passwordProof] of KNOWN_PROOFS) {
+    assert.deepEqual((await requestProof(api, token, { password, salt })).body, { passwordProof })
+  }
+  assertError(await requestProof(api, undefined), 401, 'unauthorized')
+  assertError(await requestProof(api, token, { salt: undefined }), 400, 'invalid_input', /^salt must/)
+})
+
+test('an account gets ten proofs in 15 minutes', async t => {
+  const api = await startApp(t)
+  const token = await api.newToken()
+  assert.deepEqual(await statusesOf(times(11, () => requestProof(api, token))), [
+    ...times(10, () => 200),
+    429,
+  ])
+  assert.equal((await requestProof(api, await api.newToken('grace@example.com'))).status, 200)
+  api.passMinutes(15)
+  assert.equal((await requestProof(api, token)).status, 200)
 })

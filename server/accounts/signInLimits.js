@@ -3,35 +3,42 @@ import { createLimit, longestRefusal } from '../http/limits.js'
 
 /* How often anyone may try to sign in.
 
-A request with one of the account's device keys is counted apart from all others, so a stranger's guesses
-cannot use up its allowances. Any other request counts against its address, and its failure against the
-e-mail as well, which bounds guessing from many addresses. Whether the e-mail has an account plays no part.
+A request that carries one of the account's device keys has counters of its own, so a stranger's guesses
+cannot lock that phone out. Any other request counts against its IP address. If it fails, it also counts
+against the e-mail, which limits guessing from many addresses. An e-mail with no account is counted in the
+same way, so the limits do not reveal who has one.
 */
 
 export function createSignInLimits({ db, clock, perMinute }) {
   const limit = (max, minutes, message) => createLimit({ db, clock, max, minutes, message })
   const attempts = limit(perMinute, 1, 'Too many attempts from this address. Try again in a minute.')
-  const failuresHere = limit(10, 15, 'Too many failed sign-ins for this e-mail from here. Try again later.')
-  // More than two addresses can spend in that time, so that one stranger cannot shut out a new phone.
-  const failuresAnywhere = limit(100, 60, 'Too many failed sign-ins for this e-mail. Try again later.')
+  const failuresFromCaller = limit(
+    10,
+    15,
+    'Too many failed sign-ins for this e-mail from here. Try again later.',
+  )
+  // One address can fail about 40 times in an hour. This limit is more than twice that, so that a single
+  // stranger cannot lock out the owner's new phone.
+  const failuresFromAnywhere = limit(100, 60, 'Too many failed sign-ins for this e-mail. Try again later.')
 
-  /** Runs `authenticate`, which gives the user or undefined, and passes that on unless a limit refuses. */
+  /** Returns what `authenticate` gives, which is the user or undefined. Throws a 429 if a limit is reached. */
   async function guardSignIn({ email, network, knownDeviceKey }, authenticate) {
     const attemptsKey = knownDeviceKey ? counterKeys.knownDevicesAt(network) : counterKeys.address(network)
-    const hereKey = counterKeys.failedSignInsFrom(email, knownDeviceKey ?? network)
-    const failures = [[failuresHere, hereKey]]
-    if (!knownDeviceKey) failures.push([failuresAnywhere, counterKeys.failedSignIns(email)])
+    const callerKey = counterKeys.failedSignInsFrom(email, knownDeviceKey ?? network)
+    const failures = [[failuresFromCaller, callerKey]]
+    if (!knownDeviceKey) failures.push([failuresFromAnywhere, counterKeys.failedSignIns(email)])
 
     try {
-      await attempts.spend(attemptsKey)
+      await attempts.count(attemptsKey)
       const user = await authenticate()
-      // Judged after the slow hash, so that guesses sent all at once get no more answers than guesses in turn.
+      // The failure limits are checked after the slow hash. If they were checked before it, many guesses sent
+      // at once would all pass before the first was counted.
       const refusal = await longestRefusal(failures)
       if (refusal) throw refusal
 
-      if (user) await deleteCounter(db, hereKey)
-      // In order: a guess that its address's limit refuses must not count against the e-mail.
-      else for (const [failureLimit, key] of failures) await failureLimit.spend(key)
+      if (user) await deleteCounter(db, callerKey)
+      // Failures are counted in order, so a guess that its address's limit refuses does not count against the e-mail.
+      else for (const [failureLimit, key] of failures) await failureLimit.count(key)
       return user
     } catch (error) {
       if (error.code !== 'rate_limited') throw error
@@ -39,5 +46,5 @@ export function createSignInLimits({ db, clock, perMinute }) {
     }
   }
 
-  return { guardSignIn, spendAttempt: network => attempts.spend(counterKeys.address(network)) }
+  return { guardSignIn, countAttempt: network => attempts.count(counterKeys.address(network)) }
 }

@@ -15,13 +15,13 @@ import { endAllSessions, startSession } from './tokens.js'
   'password'          subject is the normalised e-mail
   'apple', 'google'   subject is the provider's id for the person; email may be null and links to nothing
 
-Each change is one transaction that first writes the user's row, so that a sign-in cannot slip a token
-past a password reset or a deletion.
+Each change is one transaction that first writes the user's row, which locks it. A sign-in that races with a
+password reset or a deletion therefore cannot leave a working token behind.
 */
 
-const DELETION_REPEATABLE_MS = 30 * 24 * 60 * 60_000
+const REMEMBER_DELETION_MS = 30 * 24 * 60 * 60_000
 
-const IDENTITY = ['provider', 'subject']
+const IDENTITY_COLUMNS = ['provider', 'subject']
 const byEmail = email => where => where.and({ provider: 'password', subject: email })
 
 const insertUser = (db, fields, now) =>
@@ -30,13 +30,13 @@ const insertUser = (db, fields, now) =>
     .values({ id: randomUUID(), created_at: new Date(now).toISOString(), ...fields })
     .returningAll()
 
-const sessionForRow = (db, writeRow, start = startSession) =>
+const writeUserAndStartSession = (db, writeRow, start = startSession) =>
   db.transaction().execute(async trx => {
     const user = await writeRow(trx).executeTakeFirst()
     return user && start(trx, user)
   })
 
-const withDeviceKey = (now, knownKey) => async (trx, user) => ({
+const startSessionWithDeviceKey = (now, knownKey) => async (trx, user) => ({
   ...(await startSession(trx, user)),
   deviceKey: await rememberDevice(trx, user.id, now, knownKey),
 })
@@ -44,10 +44,11 @@ const withDeviceKey = (now, knownKey) => async (trx, user) => ({
 /** A session for the new user, or undefined if the e-mail is taken. */
 export async function signUp(db, { email, password }, now) {
   const fields = { provider: 'password', subject: email, email, password_hash: await hashPassword(password) }
-  return sessionForRow(
+  return writeUserAndStartSession(
     db,
-    trx => insertUser(trx, fields, now).onConflict(conflict => conflict.columns(IDENTITY).doNothing()),
-    withDeviceKey(now),
+    trx =>
+      insertUser(trx, fields, now).onConflict(conflict => conflict.columns(IDENTITY_COLUMNS).doNothing()),
+    startSessionWithDeviceKey(now),
   )
 }
 
@@ -59,7 +60,7 @@ export async function findByPassword(db, { email, password }) {
 
 /** A session, or undefined if the password changed or the user was deleted since `findByPassword`. */
 export const signIn = (db, { id, password_hash }, now, knownDeviceKey) =>
-  sessionForRow(
+  writeUserAndStartSession(
     db,
     trx =>
       trx
@@ -67,20 +68,20 @@ export const signIn = (db, { id, password_hash }, now, knownDeviceKey) =>
         .set({ password_hash })
         .where(where => where.and({ id, password_hash }))
         .returningAll(),
-    withDeviceKey(now, knownDeviceKey),
+    startSessionWithDeviceKey(now, knownDeviceKey),
   )
 
 /** A session for a verified platform identity, whose account is created on first use. */
 export const signInWithIdentity = (db, identity, now) =>
-  sessionForRow(db, trx =>
+  writeUserAndStartSession(db, trx =>
     insertUser(trx, identity, now).onConflict(conflict =>
       conflict
-        .columns(IDENTITY)
+        .columns(IDENTITY_COLUMNS)
         .doUpdateSet(({ fn }) => ({ email: fn.coalesce('excluded.email', 'users.email') })),
     ),
   )
 
-/** Ends the user's sessions and lifts a lock-out too. False if no password account has this e-mail. */
+/** Also ends the user's sessions and lifts any lock-out. Returns false if no password account has this e-mail. */
 export async function setPassword(db, { email, password }) {
   const password_hash = await hashPassword(password)
   return db.transaction().execute(async trx => {
@@ -93,15 +94,16 @@ export async function setPassword(db, { email, password }) {
   })
 }
 
-/** Tokens and device keys go with the row, by cascade. Only a digest of the `token` that asked is kept. */
+/** The database deletes the user's tokens and device keys too. Only a digest of the requesting `token` is kept. */
 export const deleteUser = (db, { id, token }, now) =>
   db.transaction().execute(async trx => {
     const user = await trx.deleteFrom('users').where('id', '=', id).returningAll().executeTakeFirst()
     await deleteCounter(trx, counterKeys.reading(id))
+    await deleteCounter(trx, counterKeys.passwordProofs(id))
     if (user?.provider === 'password') await deleteCountersUnder(trx, counterKeys.failedSignIns(user.email))
-    await addToCounter(trx, counterKeys.deletion(token), now, now + DELETION_REPEATABLE_MS)
+    await addToCounter(trx, counterKeys.deletion(token), now, now + REMEMBER_DELETION_MS)
   })
 
-/** Whether this token deleted its account lately. A phone that lost the answer asks again. */
+/** Whether this token deleted its account recently. A phone that never got the response sends its request again. */
 export const hasDeletedAccount = async (db, token, now) =>
   Boolean(await readCounter(db, counterKeys.deletion(token), now))

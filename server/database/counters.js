@@ -1,7 +1,7 @@
 import { sql } from 'kysely'
 import { digest } from './digest.js'
 
-/* Counters that expire, shared by every instance: rate limits, used nonces and answered deletions.
+/* Counters that expire, shared by every instance: rate limits, used nonces and recent account deletions.
 
 A row is { key, count, expires_at }, with expires_at in ms since the epoch.
 */
@@ -11,10 +11,11 @@ export const counterKeys = {
   knownDevicesAt: network => `devices:${digest(network)}`,
   failedSignIns: email => `failures:${digest(email)}`,
   failedSignInsFrom: (email, source) => `${counterKeys.failedSignIns(email)}:${digest(source)}`,
-  // Not the token's own digest, which an older backup ties to the user.
+  // The token is digested with a prefix, because an older backup would link its plain digest to the user.
   deletion: token => `deletion:${digest(`deletion:${token}`)}`,
   health: 'health',
   nonce: nonce => `nonce:${digest(nonce)}`,
+  passwordProofs: userId => `proofs:${userId}`,
   reading: userId => `reading:${userId}`,
 }
 

@@ -1,6 +1,6 @@
 import { addToCounter, counterKeys } from './counters.js'
 
-const PATIENCE_MS = 3000
+const TIMEOUT_MS = 3000
 
 // Nearly every request writes a counter, so a database that can only be read is of no use.
 async function readAndWrite(db, now) {
@@ -12,7 +12,7 @@ async function readAndWrite(db, now) {
 export function checkDatabase(db, now) {
   return new Promise((resolve, reject) => {
     const timedOut = () => reject(Object.assign(new Error('No answer in time.'), { code: 'ETIMEDOUT' }))
-    const timer = setTimeout(timedOut, PATIENCE_MS)
+    const timer = setTimeout(timedOut, TIMEOUT_MS)
     readAndWrite(db, now)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer))

@@ -4,7 +4,7 @@ import * as devicesAndErasure from './migrations/002-devices-and-erasure.js'
 import { postgresDialect } from './postgres.js'
 import { sqliteDialect } from './sqlite.js'
 
-// Applied in order of name. A released migration is never edited: add the next one.
+// Migrations are applied in order of name. A released migration is never edited: add the next one.
 const migrations = { '001-accounts': accounts, '002-devices-and-erasure': devicesAndErasure }
 
 /** Opens PostgreSQL at `url`, or else SQLite in `directory`, and brings its tables up to date. */

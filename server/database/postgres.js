@@ -3,7 +3,8 @@ import pg from 'pg'
 
 const ignore = () => {}
 
-// A rollback fails when the connection is lost, which ends the transaction too. Its error would replace the cause.
+// A rollback fails when the connection is lost, which ends the transaction too. The rollback's error is
+// ignored, because it would hide the error that caused it.
 class QuietRollbackDriver extends PostgresDriver {
   rollbackTransaction(connection) {
     return super.rollbackTransaction(connection).catch(ignore)
@@ -12,7 +13,8 @@ class QuietRollbackDriver extends PostgresDriver {
 
 export function postgresDialect(connectionString) {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 })
-  // A dropped connection fails its own query and is replaced. Unheard, these events would end the process.
+  // A dropped connection fails its own query and is replaced. Without a listener, Node would end the
+  // process on these events.
   pool.on('error', ignore).on('connect', client => client.on('error', ignore))
   return Object.assign(new PostgresDialect({ pool }), {
     createDriver: () => new QuietRollbackDriver({ pool }),

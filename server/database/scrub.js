@@ -3,14 +3,14 @@ import { BUSY_TIMEOUT_MS, isSqlite } from './sqlite.js'
 
 /* Takes deleted e-mails and password hashes out of SQLite's files.
 
-secure_delete zeroes a deleted row. It misses the row's older versions in the log, and the copies left
+secure_delete zeroes a deleted row. It misses the row's older versions in the write-ahead log, and the copies left
 behind whenever the row moved between pages. So the log is emptied and the file rebuilt.
 
-Triggers add a row to pending_erasures with each such change, and it stays until that is done. A kill, a
-full disk or a backup in progress therefore only delays it.
+Triggers add a row to pending_erasures whenever an e-mail or a hash is deleted or replaced. That row stays
+until the rebuild has finished, so a kill, a full disk or a backup in progress only delays the erasure.
 */
 
-// The driver is synchronous: every request waits while the file is rebuilt, or the log's readers are awaited.
+// The SQLite driver is synchronous, so a rebuild, or a wait for the log's readers, holds up every request.
 export const QUICK_TO_REBUILD_BYTES = 4 * 1024 * 1024
 const WAIT_FOR_READERS_MS = 250
 
@@ -20,7 +20,7 @@ async function sizeOf(db) {
   return (await pragma(db, 'page_count')).page_count * (await pragma(db, 'page_size')).page_size
 }
 
-/** False if another connection still needs the log. */
+/** Empties the write-ahead log. Returns false if another connection still needs the log. */
 async function emptyLog(db) {
   await pragma(db, `busy_timeout = ${WAIT_FOR_READERS_MS}`)
   try {
@@ -30,7 +30,7 @@ async function emptyLog(db) {
   }
 }
 
-/** False if it must be called again: the log is in use, or the file is larger than `maxBytes`. */
+/** Returns false if the erasure must be tried again later: the log is in use, or the file is larger than `maxBytes`. */
 export async function scrub(database, { maxBytes = Infinity } = {}) {
   if (!isSqlite(database)) return true
   return database.connection().execute(async db => {

@@ -7,8 +7,8 @@ export const BUSY_TIMEOUT_MS = 5000
 
 export const isSqlite = db => db.getExecutor().adapter instanceof SqliteAdapter
 
-// After some failures, such as a full disk, SQLite has rolled back already. Asking again would fail, and
-// that error would replace the cause.
+// After some failures, such as a full disk, SQLite has rolled back already. A second rollback would fail,
+// and its error would hide the original one.
 function rollBack(connection) {
   if (connection.inTransaction) connection.exec('rollback')
 }
@@ -20,7 +20,7 @@ const COMMANDS = new Map([
   ['vacuum', connection => connection.exec('vacuum')],
 ])
 
-function whileLocked(connection, write) {
+function withWriteLock(connection, write) {
   if (connection.inTransaction) return write()
   connection.exec('begin immediate')
   try {
@@ -43,8 +43,8 @@ function prepareLockingFirst(connection, sql) {
 
   return {
     reader: statement.reader,
-    all: parameters => whileLocked(connection, () => statement.all(parameters)),
-    run: parameters => whileLocked(connection, () => statement.run(parameters)),
+    all: parameters => withWriteLock(connection, () => statement.all(parameters)),
+    run: parameters => withWriteLock(connection, () => statement.run(parameters)),
   }
 }
 
@@ -59,10 +59,11 @@ export function sqliteDialect(directory) {
     pragma secure_delete = on;
   `)
 
-  // Kysely prepares each query anew, which costs as much as running it. The server has a fixed set of them.
+  // Kysely prepares each query anew, which costs as much as running it, so statements are cached. The server
+  // has a fixed set of queries, so the cache stays small.
   const statements = new Map()
   function prepare(sql) {
-    // Some pragmas act as they are prepared, and some refuse a transaction.
+    // Pragmas are neither cached nor locked: some take effect when prepared, and some fail inside a transaction.
     if (sql.startsWith('pragma')) return connection.prepare(sql)
     if (!statements.has(sql)) statements.set(sql, prepareLockingFirst(connection, sql))
     return statements.get(sql)

@@ -8,12 +8,12 @@ export function createLimit({ db, clock, max, minutes = 1, message }) {
 
   return {
     /** Counts one event, and throws if it is one too many. */
-    async spend(key) {
+    async count(key) {
       const now = clock()
       const counter = await addToCounter(db, key, now, now + minutes * 60_000)
       if (counter.count > max) throw refusal(counter, now)
     },
-    /** The error that one more event would get, if any. Counts nothing. */
+    /** Returns the error that one more event would get, if any, without counting an event. */
     async refusalOf(key) {
       const now = clock()
       const counter = await readCounter(db, key, now)

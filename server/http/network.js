@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js'
 
-/** What a per-address limit counts by. One IPv6 subscriber holds a whole /64. */
+/** The key for limits per IP address. An IPv6 subscriber holds a whole /64, so that counts as one address. */
 export function networkOf(address) {
   if (!ipaddr.isValid(address)) return 'unknown'
   const parsed = ipaddr.process(address)

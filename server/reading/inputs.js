@@ -14,7 +14,8 @@ const timezone = string
   .transform(canonicalZone)
   .refine(Boolean, 'must be an IANA zone name or an offset such as UTC+1')
 
-// It only settles 4/5, which the zone can do too, so an odd one is dropped and not refused.
+// The locale only decides whether 4/5 is in April or May. The zone can decide that too, so a malformed
+// locale is ignored and not refused.
 const locale = z
   .string()
   .regex(/^[a-z]{2,3}(?:[-_][a-z\d]{1,8}){0,10}$/i)

@@ -23,7 +23,7 @@ export async function readerRoutes(app, { db, settings, clock, reader }) {
 
   app.addHook('onRequest', async request => {
     const session = await requireSession(db, request)
-    await readings.spend(counterKeys.reading(session.user_id))
+    await readings.count(counterKeys.reading(session.user_id))
   })
 
   app.post('/ai/parse', async request => reader.parse(readInput(parseInput, request.body)))
