@@ -5,8 +5,6 @@ import { story } from './support/suite.mjs'
 const FIELD = 'Search commitments'
 const LONG = `Send ${'W'.repeat(40)} the photos from the party, and שלום עולם to all who asked Zoë`
 
-const answerOn = ({ control }, title, answer) => control('group', title).getByRole('button', { name: answer })
-
 for (const [width, height, colorScheme, isLarge] of [
   [375, 667, 'light', false],
   [320, 568, 'dark', false],
@@ -14,7 +12,7 @@ for (const [width, height, colorScheme, isLarge] of [
   [320, 568, 'light', true],
 ]) {
   story(
-    `the daily round fits ${width}x${height}, ${colorScheme}${isLarge ? ', at 200% text' : ''}`,
+    `a day's answers and searches fit ${width}x${height}, ${colorScheme}${isLarge ? ', at 200% text' : ''}`,
     async person => {
       const { page, control } = person
       async function check(inView) {
@@ -33,9 +31,9 @@ for (const [width, height, colorScheme, isLarge] of [
       await person.skipTo('2027-01-07T10:59:00Z')
       await check(control('heading', 'Needs you · 3'))
 
-      await person.press(answerOn(person, 'Book the room', 'Done'))
+      await person.press(person.answerOn('Book the room', 'Done'))
       await check(control('button', 'Undo'))
-      await person.press(answerOn(person, 'Return the drill to Zoë', 'Not yet'))
+      await person.press(person.answerOn('Return the drill to Zoë', 'Not yet'))
       await check(control('button', 'Undo'))
 
       const last = page.getByRole('button', { name: 'Call mum' })
@@ -69,10 +67,7 @@ story(
   async person => {
     const { page, control } = person
     await person.signUp()
-    await person.tab('Settings')
-    await person.openRow('Subscription')
-    await person.tap('Buy')
-    await person.tab('Active')
+    await person.buyPro()
     for (let day = 10; day < 26; day++) await person.add(`Promise ${day}`, `2027-01-${day}T10:00`)
     await person.tap('Search')
     await page.keyboard.type('prom')
@@ -95,7 +90,7 @@ story(
     await person.add('Book the room', '2027-01-07T08:00')
     await person.add(LONG, '2027-01-07T09:00')
     await person.skipTo('2027-01-07T10:00:00Z')
-    await person.press(answerOn(person, 'Book the room', 'Done'))
+    await person.press(person.answerOn('Book the room', 'Done'))
     await person.openRow('Send WWW')
     const answers = ['Done', 'Cancel commitment'].map(name => person.control('button', name))
     const places = () => Promise.all(answers.map(answer => answer.boundingBox()))

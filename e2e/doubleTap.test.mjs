@@ -40,7 +40,7 @@ async function wakeUpToFive(person) {
   for (const number of [1, 2, 3, 4, 5]) await person.add(`Promise ${number}`, `2027-01-07T08:0${number}`)
   await person.skipTo('2027-01-09T10:00:00Z')
   await person.sees('Needs you · 5')
-  return (number, name) => placeOf(person.control('group', `Promise ${number}`).getByRole('button', { name }))
+  return (number, name) => placeOf(person.answerOn(`Promise ${number}`, name))
 }
 
 story(

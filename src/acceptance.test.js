@@ -79,7 +79,7 @@ test('6. Done', async () => {
   await tap(/Send the proposal/)
   sees('Did you send the proposal?')
   await tap('Done')
-  sees('Nothing tracked yet — add your first commitment.')
+  sees('Nothing open')
   await openTab('Resolved')
   sees('Send the proposal', 'Today 10:05')
   expect(app.latest()).toMatchObject({

@@ -36,10 +36,10 @@ export async function arrive(site, { time = '2027-01-06T10:00:00Z', ...options }
   const control = (role, name) => page.getByRole(role, { name, exact: true })
   const field = label => inFront(page.getByLabel(label, { exact: true })).and(page.locator('input, textarea'))
 
-  // A second tap at one place within 400 ms is a double tap, and nobody means two things by that.
+  // The app ignores a second tap at one place within 400 ms, so a press near the last one waits first.
   let lastPlace
   async function press(locator) {
-    // Not a trial click, which the app's guard can hear and take for the first of two.
+    // Hovering scrolls it into view. A trial click would too, but the app would count it as the first of two taps.
     await locator.hover()
     const { x, y, width, height } = await locator.boundingBox()
     const place = { x: x + width / 2, y: y + height / 2 }
@@ -61,6 +61,7 @@ export async function arrive(site, { time = '2027-01-06T10:00:00Z', ...options }
     type: (label, value) => field(label).fill(value),
     tab: name => press(page.getByRole('tab', { name })),
     openRow: title => press(page.getByRole('button', { name: title })),
+    answerOn: (title, answer) => control('group', title).getByRole('button', { name: answer }),
     misses: words => text(words).waitFor({ state: 'hidden' }),
     notifications: () => page.evaluate(() => window.shownNotifications.map(one => one.body)),
     tapNotification: () => page.evaluate(() => window.shownNotifications.at(-1).onclick()),
@@ -85,6 +86,13 @@ export async function arrive(site, { time = '2027-01-06T10:00:00Z', ...options }
       if (withAi) await person.tap('AI processing', 'switch')
       await person.tap('Continue')
       await control('button', 'Add').waitFor()
+    },
+
+    async buyPro() {
+      await person.tab('Settings')
+      await person.openRow('Subscription')
+      await person.tap('Buy')
+      await person.tab('Active')
     },
 
     /** `due` is wall time, as in 2027-01-07T10:00. */

@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
-import { isOpen, needsYou } from '../domain/commitment/lifecycle'
+import { isOpen } from '../domain/commitment/lifecycle'
 import { standingOf } from '../i18n/phrases'
 import { radius, space } from '../theme/tokens'
 
@@ -31,22 +31,18 @@ const StatusChip = memo(function StatusChip({ look, text }) {
   )
 })
 
-/** The state, unless it is plainly active, and how far off an open one is. `isSingle` keeps the more pressing. */
-export default function StatusChips({ commitment, format, isSingle }) {
+/**
+ * A commitment's state, unless it is plainly active, and how far off an open one is.
+ * `hidesState` is for a row under a heading that already names the state.
+ */
+export default function StatusChips({ commitment, format, hidesState }) {
   const { t } = useTranslation()
-  const state = STATES[commitment.state] && { look: commitment.state, text: t(STATES[commitment.state]) }
-  let chips = [state]
-  if (isOpen(commitment)) {
-    const { text, isOverdue } = standingOf(commitment, format)
-    const standing = { look: isOverdue ? 'overdue' : 'ahead', text }
-    if (!needsYou(commitment) || (isSingle && isOverdue)) chips = [standing]
-    else if (!isSingle) chips = [state, standing]
-  }
+  const { state } = commitment
+  const standing = isOpen(commitment) && standingOf(commitment, format)
   return (
     <View style={styles.row}>
-      {chips.map((chip, place) => (
-        <StatusChip key={place} {...chip} />
-      ))}
+      {STATES[state] && !hidesState && <StatusChip look={state} text={t(STATES[state])} />}
+      {standing && <StatusChip look={standing.isOverdue ? 'overdue' : 'ahead'} text={standing.text} />}
     </View>
   )
 }

@@ -25,12 +25,14 @@ function RescheduleScreen({ commitment, navigation }) {
   const leave = () => navigation.goBack()
   const { id, title, leadMin } = commitment
   const [due, setDue] = useState(isAhead(commitment, format.now, format.zone) ? dueOf(commitment) : null)
+  const [unchangedDue, setUnchangedDue] = useState(null)
   useOnlyWhileOpen(commitment)
 
   const { problem, submit } = useDueProblem(due, chosen => {
     const { via, note } = pending?.id === id ? pending.action : {}
     const outcome = dispatch(changeCommitment(id, { type: 'reschedule', ...chosen, via, note }))
-    if (outcome === 'changed' || outcome === 'unchanged') leave()
+    if (outcome === 'changed') leave()
+    if (outcome === 'unchanged') setUnchangedDue(chosen)
     return outcome
   })
 
@@ -38,9 +40,12 @@ function RescheduleScreen({ commitment, navigation }) {
     due && !isSameDue(due, commitment) ? describeLead(due, leadMin, scheduleContext, format) : {}
 
   const footer = (
-    <Button mode='contained' onPress={() => submit(due)}>
-      {t('common.save')}
-    </Button>
+    <>
+      <Hint isError>{due && due === unchangedDue && t('reschedule.unchanged')}</Hint>
+      <Button mode='contained' onPress={() => submit(due)}>
+        {t('common.save')}
+      </Button>
+    </>
   )
 
   return (

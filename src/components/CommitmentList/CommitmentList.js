@@ -2,7 +2,7 @@ import { SectionList, StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { space } from '../../theme/tokens'
 import Heading from '../Heading'
-import Row from './Row'
+import { Row, RowWithActions } from './Row'
 
 function SectionTitle({ children }) {
   const { colors } = useTheme()
@@ -22,20 +22,17 @@ const renderTitle = ({ section: { title } }) => (title ? <SectionTitle>{title}</
 export default function CommitmentList({ view, onOpen, lineOf, contentContainerStyle, ...list }) {
   return (
     <SectionList
-      renderItem={({ item, section }) => (
-        <Row
-          commitment={item}
-          view={view}
-          line={lineOf?.(item)}
-          isUnderToday={section.isToday}
-          Actions={section.Actions}
-          onOpen={onOpen}
-        />
-      )}
+      renderItem={({ item, section: { Actions, isToday } }) =>
+        Actions ? (
+          <RowWithActions commitment={item} view={view} Actions={Actions} onOpen={onOpen} />
+        ) : (
+          <Row commitment={item} view={view} line={lineOf?.(item)} isUnderToday={isToday} onOpen={onOpen} />
+        )
+      }
       renderSectionHeader={renderTitle}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.list, contentContainerStyle]}
-      // With no row to take the focus, a keyboard could not scroll it.
+      // An empty list has no row to take the focus, so it takes the focus itself for a keyboard to scroll it.
       tabIndex={list.sections.length === 0 ? 0 : undefined}
       initialNumToRender={10}
       windowSize={5}

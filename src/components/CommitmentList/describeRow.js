@@ -1,4 +1,4 @@
-import { isOpen, needsYou } from '../../domain/commitment/lifecycle'
+import { isOpen } from '../../domain/commitment/lifecycle'
 import { nextAlert } from '../../domain/schedule/nextAlert'
 import { isPostponed } from '../../domain/schedule/notYet'
 import i18n from '../../i18n'
@@ -15,9 +15,8 @@ function timeOf(commitment, { format, scheduleContext }, isUnderToday) {
     const { kind, at } = nextAlert(commitment, scheduleContext)
     return t(kind === 'reminder' ? 'row.reminds' : 'row.asks', { when: format.when(at) })
   }
-  // Whichever the chip does not say.
-  if (commitment.dueDay && format.isToday(commitment))
-    return t(needsYou(commitment) ? 'due.today' : 'row.anyTime')
+  // The row's chip already says "Due today".
+  if (commitment.dueDay && format.isToday(commitment)) return t('row.anyTime')
   return isUnderToday ? format.time(commitment) : format.stamp(commitment)
 }
 

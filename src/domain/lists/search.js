@@ -5,18 +5,21 @@ const BEYOND_ASCII = /[\u0080-\uffff]/
 const MARKS = /[\u0300-\u036f\u05b0-\u05bd\u064b-\u0652\u00ad\u200b-\u200f\u2060\ufe0f]/g
 const APOSTROPHES = /['`‘’ʼ]/g
 
-// What Unicode does not take apart, as it is typed on a keyboard that lacks it.
+// Unicode gives these characters no plain form, so each maps to what a keyboard without it would type.
 const PLAIN = {
   ...{ ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ς: 'σ' },
   ...{ '“': '"', '”': '"', '‐': '-', '–': '-', '—': '-' },
 }
 const SPECIAL = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g')
 
+// Thai, Lao, Tibetan, Burmese, Khmer, Japanese and Chinese put no spaces between words, so a word can start anywhere.
+const LETTER_OF_SPACED_SCRIPT = /(?![\u0e00-\u109f\u1780-\u17ff\u3000-\u9fff])[\p{L}\p{M}\p{N}]/u
+
 const WORDS_BEFORE_MATCH = 2
-const FITS_A_ROW = 40
+const CHARACTERS_IN_A_ROW = 40
 
 /** Text as it is compared: without case, accents or apostrophes. */
-function folded(text) {
+function normalise(text) {
   const lower = BEYOND_ASCII.test(text)
     ? text
         .normalize('NFKD')
@@ -27,67 +30,87 @@ function folded(text) {
   return lower.replace(APOSTROPHES, '')
 }
 
-/** The words that a commitment must all have, each anywhere in its text. */
-export const termsOf = query => folded(query).split(/\s+/).filter(Boolean)
+/** The words that a commitment must all have. */
+export const termsOf = query => normalise(query).split(/\s+/).filter(Boolean)
+
+const hasAnywhere = (text, term) => text.includes(term)
+
+function hasAtWordStart(text, term) {
+  for (let at = text.indexOf(term); at !== -1; at = text.indexOf(term, at + 1)) {
+    if (at === 0 || text[at - 1] === ' ') return true
+    if (!LETTER_OF_SPACED_SCRIPT.test(text[at - 1]) || !LETTER_OF_SPACED_SCRIPT.test(term[0])) return true
+  }
+  return false
+}
 
 const notesOf = ({ events }) => events.map(({ note }) => note).filter(Boolean)
 
-// A commitment never changes in place, so its text is prepared once.
-const knownTexts = new WeakMap()
+// A commitment never changes in place, so its text is normalised once.
+const normalisedTexts = new WeakMap()
 
 /**
- * The index that `find` takes, or null if more than `limit` commitments were new to it.
- * What was prepared is kept, so calling again goes on from there.
+ * The index that `search` takes, or null if more than `limit` commitments have not been indexed before.
+ * The work done is kept, so the next call goes on from there.
  */
-export function indexOf(commitments, limit = Infinity) {
-  let prepared = 0
+export function buildIndex(commitments, limit = Infinity) {
+  let added = 0
   const texts = []
   for (const commitment of commitments) {
-    let text = knownTexts.get(commitment)
+    let text = normalisedTexts.get(commitment)
     if (text === undefined) {
-      if (prepared++ === limit) return null
+      if (added++ === limit) return null
       const { title, forWhom, rawText } = commitment
-      text = folded([title, forWhom, rawText, ...notesOf(commitment)].join('\n'))
-      knownTexts.set(commitment, text)
+      text = normalise([title, forWhom, rawText, ...notesOf(commitment)].join('\n'))
+      normalisedTexts.set(commitment, text)
     }
     texts.push(text)
   }
   return { commitments, texts }
 }
 
-/** The commitments that have every term, in the index's order. */
-export function find({ commitments, texts }, terms) {
-  const found = []
-  for (let at = 0; at < texts.length; at++) {
-    let matched = 0
-    while (matched < terms.length && texts[at].includes(terms[matched])) matched++
-    if (matched === terms.length) found.push(commitments[at])
+/**
+ * The commitments that have every word of the query, in the index's order. A word matches at the start of a word, and
+ * inside words only if that finds nothing. The result is `{ found, terms, hasTerm }`, which `reasonFor` takes too.
+ */
+export function search({ commitments, texts }, query) {
+  const terms = termsOf(query)
+  function searchWith(hasTerm) {
+    const found = commitments.filter((_, at) => terms.every(term => hasTerm(texts[at], term)))
+    return { found, terms, hasTerm }
   }
-  return found
+  const atWordStarts = searchWith(hasAtWordStart)
+  return atWordStarts.found.length > 0 ? atWordStarts : searchWith(hasAnywhere)
 }
 
-const termsIn = (text, terms) => terms.filter(term => folded(text).includes(term))
+/** The commitments made to one person, however the name's case, accents and spaces were typed. */
+export function promisedTo(commitments, name) {
+  const spellingOf = person => termsOf(person).join(' ')
+  const wanted = spellingOf(name)
+  return commitments.filter(({ forWhom }) => forWhom && spellingOf(forWhom) === wanted)
+}
 
-function excerpt(text, terms) {
+function excerpt(text, isMatch) {
   const words = text.split(/\s+/)
-  const match = words.findIndex(word => termsIn(word, terms).length > 0)
-  const isInSight = words.slice(0, match + 1).join(' ').length <= FITS_A_ROW
-  const start = isInSight ? 0 : Math.max(0, match - WORDS_BEFORE_MATCH)
+  const match = words.findIndex(isMatch)
+  const isVisible = words.slice(0, match + 1).join(' ').length <= CHARACTERS_IN_A_ROW
+  const start = isVisible ? 0 : Math.max(0, match - WORDS_BEFORE_MATCH)
   return (start > 0 ? '…' : '') + words.slice(start).join(' ')
 }
 
 /**
- * Why a commitment was found, where its title and person do not show it: `{ source, text }`, the newest 'note'
- * that has most of the other terms, or else the user's own 'words', from just before the match. Otherwise null.
+ * Why a commitment was found, or null if its title and person show that already. The reason is `{ source, text }`:
+ * the newest 'note' that has most of the other terms, or else the user's own 'words', from just before the match.
  */
-export function reasonFor(commitment, terms) {
-  const shown = termsIn(`${commitment.title}\n${commitment.forWhom ?? ''}`, terms)
-  const unseen = terms.filter(term => !shown.includes(term))
-  if (unseen.length === 0) return null
+export function reasonFor(commitment, { terms, hasTerm }) {
+  const rowText = normalise(`${commitment.title}\n${commitment.forWhom ?? ''}`)
+  const otherTerms = terms.filter(term => !hasTerm(rowText, term))
+  if (otherTerms.length === 0) return null
+  const countTermsIn = text => otherTerms.filter(term => hasTerm(normalise(text), term)).length
+
   let best = { source: 'words', text: commitment.rawText, count: 1 }
   for (const text of notesOf(commitment)) {
-    const count = termsIn(text, unseen).length
+    const count = countTermsIn(text)
     if (count >= best.count) best = { source: 'note', text, count }
   }
-  return { source: best.source, text: excerpt(best.text, unseen) }
+  return { source: best.source, text: excerpt(best.text, word => countTermsIn(word) > 0) }
 }

@@ -1,82 +1,87 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { FAB, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import CommitmentList from '../../components/CommitmentList/CommitmentList'
 import MessageCard from '../../components/MessageCard'
 import { FREE_OPEN } from '../../domain/commitment/limits'
-import { selectCanAdd } from '../../redux/commitmentThunks'
+import { selectResolvedCommitments } from '../../redux/CommitmentsSlice'
 import { selectActiveSections, selectListView } from '../../redux/selectors'
-import { space } from '../../theme/tokens'
 import AccountPage from '../shared/AccountPage'
 import ImportOffer from '../shared/ImportOffer'
 import PermissionNotice from '../shared/PermissionNotice'
 import SearchButton from '../shared/SearchButton'
 import StorageNotice from '../shared/StorageNotice'
 import { useOpenRow } from '../shared/useOpenRow'
+import AddButton, { ADD_CLEARANCE, AddWidthContext } from './AddButton'
 import PlanNotice from './PlanNotice'
 import RowAnswers from './RowAnswers'
 
-const ADD_HEIGHT = 56
-// The free plan's rows, and a heading and a foot for each section.
-const FIRST_CELLS = FREE_OPEN + 2 * 4
+// The first frame holds a full free plan, even if each row has a section whose header and footer count as cells.
+const FIRST_CELLS = 3 * FREE_OPEN
 
 const SECTIONS = {
   needsYou: { heading: 'active.needsYou', Actions: RowAnswers },
   overdue: { heading: 'active.overdue' },
   today: { heading: 'active.today', isToday: true },
+  tomorrow: { heading: 'active.tomorrow' },
+  nextSevenDays: { heading: 'active.nextSevenDays' },
   later: { heading: 'active.later' },
 }
 
-export default function ActiveScreen({ navigation }) {
+function EmptyState() {
   const { t } = useTranslation()
-  const { colors } = useTheme()
+  const hasResolved = useSelector(state => selectResolvedCommitments(state).length > 0)
+  if (hasResolved)
+    return (
+      <MessageCard icon='check-all' message={t('active.nothingOpen')} help={t('active.nothingOpenHelp')} />
+    )
+  return (
+    <>
+      <MessageCard icon='flag-outline' message={t('active.empty')} />
+      <ImportOffer />
+    </>
+  )
+}
+
+export default function ActiveScreen() {
+  const { t } = useTranslation()
   const view = useSelector(selectListView)
-  const canAdd = useSelector(selectCanAdd)
   const open = useOpenRow()
+  const [addWidth, setAddWidth] = useState(0)
   const sections = useSelector(selectActiveSections).map(section => {
     const { heading, ...look } = SECTIONS[section.key]
     return { ...section, ...look, title: t(heading, { total: section.data.length }) }
   })
 
-  const add = () =>
-    canAdd ? navigation.navigate('Capture') : navigation.navigate('Paywall', { reason: 'add' })
-
   return (
-    <AccountPage title={t('active.title')} actions={<SearchButton />} ground='background' isTab>
-      <CommitmentList
-        sections={sections}
-        view={view}
-        onOpen={open}
-        // They scroll with the rows, which large text would otherwise leave no room for.
-        ListHeaderComponent={
-          <>
-            <StorageNotice />
-            <PermissionNotice />
-            <PlanNotice />
-          </>
-        }
-        ListEmptyComponent={
-          <>
-            <MessageCard icon='flag-outline' message={t('active.empty')} />
-            <ImportOffer />
-          </>
-        }
-        initialNumToRender={FIRST_CELLS}
-        contentContainerStyle={styles.clearOfAdd}
-      />
-      <FAB
-        icon='plus'
-        label={t('active.add')}
-        onPress={add}
-        color={colors.onPrimary}
-        style={[styles.add, { backgroundColor: colors.primary }]}
-      />
+    <AccountPage
+      title={t('active.title')}
+      actions={<SearchButton />}
+      ground='background'
+      isTab
+      footer={<AddButton onWidth={setAddWidth} />}
+    >
+      <AddWidthContext value={addWidth}>
+        <CommitmentList
+          sections={sections}
+          view={view}
+          onOpen={open}
+          // The notices scroll with the rows. Fixed in place, with large text they would leave the rows no room.
+          ListHeaderComponent={
+            <>
+              <StorageNotice />
+              <PermissionNotice />
+              <PlanNotice />
+            </>
+          }
+          ListEmptyComponent={EmptyState}
+          initialNumToRender={FIRST_CELLS}
+          contentContainerStyle={styles.clearOfAdd}
+        />
+      </AddWidthContext>
     </AccountPage>
   )
 }
 
-const styles = StyleSheet.create({
-  add: { position: 'absolute', right: space.l, bottom: space.l },
-  clearOfAdd: { paddingBottom: ADD_HEIGHT + 2 * space.l },
-})
+const styles = StyleSheet.create({ clearOfAdd: { paddingBottom: ADD_CLEARANCE } })

@@ -26,11 +26,11 @@ test('rows stand under their headings by due time, "Needs you" first, each with 
   await app.has('Row 3', '2027-01-06T11:00Z')
   await app.skipTo('2027-01-06T13:00Z')
   await app.dispatch(changeCommitment(app.latest().id, { type: 'not_yet' }))
-  expect(shown(/^(Row \d|Needs you.*|Overdue.*|Due .*|Today|Later)$/)).toEqual([
-    ...['Needs you · 2', 'Row 1', 'Overdue by 1 hour', 'Row 2', 'Needs you'],
+  expect(shown(/^(Row \d|Needs you.*|Overdue.*|Due .*|Today|Next 7 days)$/)).toEqual([
+    ...['Needs you · 2', 'Row 1', 'Overdue by 1 hour', 'Row 2', 'Due in 23 hours'],
     ...['Overdue', 'Row 3', 'Overdue by 2 hours'],
     ...['Today', 'Row 4', 'Due in 8 hours'],
-    ...['Later', 'Row 5', 'Due in 3 days'],
+    ...['Next 7 days', 'Row 5', 'Due in 3 days'],
   ])
   sees('Asks tomorrow, 13:00', '21:00')
   expect(screen.getAllByRole('button', { name: 'Done' })).toHaveLength(2)
@@ -68,11 +68,12 @@ test.each(['Done', 'Not yet'])(
   },
 )
 
-test('a fourth Not yet on a row opens the Paywall, and the row itself opens Check-in', async () => {
+test('a fourth Not yet on a row says that it needs Pro and opens the Paywall, and the row itself opens Check-in', async () => {
   const app = await openSignedIn()
   await app.dispatch(commitmentCaptured({ ...aCommitment(), snoozeCount: 3 }))
   await app.skipTo('2027-01-07T10:05Z')
-  await tap('Not yet')
+  sees('Needs Pro')
+  await tap(/^Not yet/)
   sees('Buy')
   expect(states(app)).toEqual([['needs_checkin', 3]])
   await tap('Back')

@@ -1,38 +1,79 @@
+import { use } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import Button from '../../components/Button'
-import { space } from '../../theme/tokens'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Text, TouchableRipple, useTheme } from 'react-native-paper'
+import { useSelector } from 'react-redux'
+import { CARD_INSET } from '../../components/CommitmentList/Row'
+import Hint from '../../components/Hint'
+import Icon from '../../components/Icon'
+import { freeNotYetsLeft } from '../../domain/schedule/notYet'
+import { selectHasPro } from '../../redux/EntitlementSlice'
+import { iconSize, space, TOUCH_TARGET } from '../../theme/tokens'
 import { useAnswer } from '../shared/useAnswer'
+import { AddWidthContext } from './AddButton'
 
-export default function RowAnswers({ commitment: { id, title } }) {
-  const { t } = useTranslation()
-  const answer = useAnswer(id)
+const PILL_HEIGHT = 36
+
+// Paper's button is drawn as large as its touch target, which would make a row too tall.
+function RowButton({ label, caption, icon, isTonal, ...props }) {
+  const { colors } = useTheme()
+  const color = isTonal ? colors.onSecondaryContainer : colors.primary
   return (
-    <View role='group' aria-label={title} style={styles.answers}>
-      <Button accessibilityHint={title} onPress={() => answer({ type: 'not_yet' })}>
-        {t('answer.not_yet')}
-      </Button>
-      <Button
-        mode='contained'
+    <TouchableRipple role='button' borderless style={styles.button} {...props}>
+      <View style={[styles.pill, isTonal && { backgroundColor: colors.secondaryContainer }]}>
+        {icon && <Icon name={icon} size={iconSize.small} color={color} />}
+        <View style={styles.words}>
+          <Text variant='labelLarge' style={{ color }}>
+            {label}
+          </Text>
+          <Hint variant='labelSmall'>{caption}</Hint>
+        </View>
+      </View>
+    </TouchableRipple>
+  )
+}
+
+/** Done and Not yet on a row. They wrap before the column in which Add floats, so that Add never covers one. */
+export default function RowAnswers({ commitment }) {
+  const { t } = useTranslation()
+  const { id, title } = commitment
+  const answer = useAnswer(id)
+  const needsPro = !useSelector(selectHasPro) && freeNotYetsLeft(commitment) === 0
+  const leftOfAdd = useWindowDimensions().width - space.l - use(AddWidthContext)
+  return (
+    <View role='group' aria-label={title} style={[styles.answers, { maxWidth: leftOfAdd - CARD_INSET }]}>
+      <RowButton
+        isTonal
         icon='check'
+        label={t('answer.done')}
         accessibilityHint={title}
-        labelStyle={styles.done}
         onPress={() => answer({ type: 'done' })}
-      >
-        {t('answer.done')}
-      </Button>
+      />
+      <RowButton
+        label={t('answer.not_yet')}
+        caption={needsPro && t('row.needsPro')}
+        accessibilityHint={title}
+        onPress={() => answer({ type: 'not_yet' })}
+      />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  answers: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: space.s,
+  answers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  button: {
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    borderRadius: TOUCH_TARGET / 2,
   },
-  done: { marginRight: space.l, marginLeft: space.l + space.xs },
+  pill: {
+    minHeight: PILL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    borderRadius: TOUCH_TARGET / 2,
+  },
+  words: { flexShrink: 1 },
 })

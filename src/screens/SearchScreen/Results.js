@@ -6,7 +6,8 @@ import { useSelector } from 'react-redux'
 import CommitmentList from '../../components/CommitmentList/CommitmentList'
 import { renderKeyboardScroll } from '../../components/FormScroll'
 import MessageCard from '../../components/MessageCard'
-import { find, reasonFor, termsOf } from '../../domain/lists/search'
+import { isOpen } from '../../domain/commitment/lifecycle'
+import { promisedTo, reasonFor, search, termsOf } from '../../domain/lists/search'
 import { selectActiveList, selectListView, selectResolvedList } from '../../redux/selectors'
 import { space } from '../../theme/tokens'
 import { useOpenRow } from '../shared/useOpenRow'
@@ -14,17 +15,28 @@ import { useIndex } from './useIndex'
 
 const REASONS = { note: 'search.note', words: 'search.words' }
 
-// A keystroke draws only the rows in sight, and rewords them rather than making new ones.
+// To keep typing smooth, a keystroke draws only the visible rows. Keyed by position, they are updated in place.
 const SCREENS_DRAWN = { atTop: 1, scrolled: 5 }
-const byPlace = (commitment, place) => `${place}`
+const byPosition = (commitment, position) => `${position}`
 
-function Results({ query }) {
+/** What `query` finds, or with a `person` the commitments made to them. It is null while the index is being built. */
+function useSearch(query, person) {
+  const open = useSelector(selectActiveList)
+  const resolved = useSelector(selectResolvedList)
+  const all = useMemo(() => open.concat(resolved), [open, resolved])
+  const index = useIndex(all)
+  return useMemo(() => {
+    if (person) return { found: promisedTo(all, person) }
+    if (termsOf(query).length === 0) return { found: [] }
+    return index && search(index, query)
+  }, [all, index, query, person])
+}
+
+function Results({ query, person }) {
   const { t } = useTranslation()
   const view = useSelector(selectListView)
-  const open = useIndex(useSelector(selectActiveList))
-  const resolved = useIndex(useSelector(selectResolvedList))
   const openRow = useOpenRow()
-  const terms = useMemo(() => termsOf(query), [query])
+  const result = useSearch(query, person)
   const [isScrolled, setIsScrolled] = useState(false)
   const list = useRef(null)
   useEffect(() => {
@@ -32,22 +44,24 @@ function Results({ query }) {
   }, [query])
 
   const sections = useMemo(() => {
-    if (terms.length === 0 || !open || !resolved) return []
-    const section = (key, index) => {
-      const data = find(index, terms)
-      return data.length === 0 ? [] : [{ key, data, title: t(key, { total: data.length }) }]
-    }
-    return [...section('search.open', open), ...section('search.resolved', resolved)]
-  }, [open, resolved, terms, t])
+    const found = result?.found ?? []
+    const firstResolved = found.findLastIndex(isOpen) + 1
+    return [
+      { key: 'search.open', data: found.slice(0, firstResolved) },
+      { key: 'search.resolved', data: found.slice(firstResolved) },
+    ]
+      .filter(({ data }) => data.length > 0)
+      .map(section => ({ ...section, title: t(section.key, { total: section.data.length }) }))
+  }, [result, t])
 
   function lineOf(commitment) {
-    const reason = reasonFor(commitment, terms)
-    return reason && t(REASONS[reason.source], { text: reason.text })
+    const reason = !person && reasonFor(commitment, result)
+    return reason ? t(REASONS[reason.source], { text: reason.text }) : null
   }
 
-  function instead() {
-    if (terms.length === 0) return <MessageCard icon='magnify' message={t('search.prompt')} />
-    if (!open || !resolved) return <ActivityIndicator aria-label={t('search.busy')} style={styles.busy} />
+  function emptyState() {
+    if (termsOf(query).length === 0) return <MessageCard icon='magnify' message={t('search.prompt')} />
+    if (!result) return <ActivityIndicator aria-label={t('search.busy')} style={styles.busy} />
     return <MessageCard icon='magnify-close' message={t('search.none')} help={t('search.noneHelp')} />
   }
 
@@ -58,8 +72,8 @@ function Results({ query }) {
       view={view}
       lineOf={lineOf}
       onOpen={openRow}
-      ListEmptyComponent={instead()}
-      keyExtractor={byPlace}
+      ListEmptyComponent={emptyState()}
+      keyExtractor={byPosition}
       windowSize={isScrolled ? SCREENS_DRAWN.scrolled : SCREENS_DRAWN.atTop}
       onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       onScrollBeginDrag={Keyboard.dismiss}

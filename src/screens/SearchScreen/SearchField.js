@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { TOUCH_TARGET } from '../../theme/tokens'
 
-/** Takes the title's place in the app bar. */
+/** The search field, which takes the title's place in the app bar. */
 export default function SearchField(props) {
   const { t } = useTranslation()
   const { colors, fonts } = useTheme()
@@ -28,7 +28,7 @@ export default function SearchField(props) {
   )
 }
 
-// The caret shows the focus.
+// The field needs no focus outline, because its caret shows the focus.
 const styles = StyleSheet.create({
   field: { minHeight: TOUCH_TARGET, outlineStyle: 'solid', outlineWidth: 0 },
 })

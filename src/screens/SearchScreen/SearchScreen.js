@@ -8,18 +8,19 @@ import AccountPage from '../shared/AccountPage'
 import Results from './Results'
 import SearchField from './SearchField'
 
-/** With `forWhomOf`, a commitment's id, it opens on that commitment's person. */
+/** With `forWhomOf`, a commitment's id, it lists the commitments made to that one's person, until the user types. */
 export default function SearchScreen({ navigation, route }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const person = useSelector(state => selectCommitment(state, route.params?.forWhomOf)?.forWhom)
-  const [query, setQuery] = useState(person ?? '')
+  const [typed, setTyped] = useState(null)
+  const query = typed ?? person ?? ''
   const field = useRef(null)
-  // The field is drawn first, on opening and at each letter, however much there is to sort and find.
-  const sought = useDeferredValue(query, null)
+  // Deferring the results lets the field show each letter at once, however much there is to search.
+  const deferredQuery = useDeferredValue(query, null)
 
   function clear() {
-    setQuery('')
+    setTyped('')
     field.current.focus()
   }
 
@@ -27,14 +28,14 @@ export default function SearchScreen({ navigation, route }) {
     <AccountPage
       ground='background'
       onBack={() => navigation.goBack()}
-      title={<SearchField ref={field} value={query} onChangeText={setQuery} autoFocus={!person} />}
+      title={<SearchField ref={field} value={query} onChangeText={setTyped} autoFocus={!person} />}
       actions={
         query !== '' && (
           <IconButton icon='close' label={t('search.clear')} color={colors.onAppBar} onPress={clear} />
         )
       }
     >
-      {sought !== null && <Results query={sought} />}
+      {deferredQuery !== null && <Results query={deferredQuery} person={typed === null ? person : null} />}
     </AccountPage>
   )
 }

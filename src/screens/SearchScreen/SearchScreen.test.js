@@ -44,12 +44,13 @@ test('a row leads to its check-in and back, where the results have followed the 
   sees('Still open · 1', 'Resolved · 2', 'Undo')
 })
 
-test("on Detail, the person's name opens it, and again after the words were changed", async () => {
+test("on Detail, the person's name lists that person alone, until other words are typed", async () => {
   await withSarah()
   await tap(/Send the invoice/)
   await tap(/^For Sàrah/)
   expect(field(FIELD)).toHaveDisplayValue('Sàrah')
-  sees('Still open · 2', 'Resolved · 1')
+  sees('Still open · 1')
+  misses('Resolved · 1')
   await type(FIELD, 'invoice')
   await tap(/Send the invoice/)
   await tap(/^For Sàrah/)

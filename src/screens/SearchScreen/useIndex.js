@@ -1,22 +1,22 @@
 import { useEffect, useMemo, useState } from 'react'
-import { indexOf } from '../../domain/lists/search'
+import { buildIndex } from '../../domain/lists/search'
 
-const AT_A_TIME = 250
+const COMMITMENTS_PER_PART = 250
 
-/** The search index of these commitments, or null while it is built, a part at a time so that typing goes on. */
+/** The search index of these commitments, or null while it is being built. It is built in parts, so typing stays smooth. */
 export function useIndex(commitments) {
-  const atOnce = useMemo(() => indexOf(commitments, AT_A_TIME), [commitments])
+  const readyIndex = useMemo(() => buildIndex(commitments, COMMITMENTS_PER_PART), [commitments])
   const [built, setBuilt] = useState(null)
 
   useEffect(() => {
-    if (atOnce) return
-    let timer = setTimeout(function goOn() {
-      const index = indexOf(commitments, AT_A_TIME)
+    if (readyIndex) return
+    let timer = setTimeout(function buildNextPart() {
+      const index = buildIndex(commitments, COMMITMENTS_PER_PART)
       if (index) setBuilt(index)
-      else timer = setTimeout(goOn)
+      else timer = setTimeout(buildNextPart)
     })
     return () => clearTimeout(timer)
-  }, [atOnce, commitments])
+  }, [readyIndex, commitments])
 
-  return atOnce ?? (built?.commitments === commitments ? built : null)
+  return readyIndex ?? (built?.commitments === commitments ? built : null)
 }
