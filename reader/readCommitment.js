@@ -1,6 +1,7 @@
 import { toWall } from './due/calendar.js'
 import { chooseDue } from './due/choose.js'
-import { isInDoubt } from './due/doubt.js'
+import { hasUnreadDate, isInDoubt } from './due/doubt.js'
+import { findRepeatingDue } from './due/repeatingDue.js'
 import { dueFields, resolve } from './due/resolve.js'
 import { withoutEnvelope } from './message/envelope.js'
 import { findPromise } from './message/promise.js'
@@ -24,6 +25,23 @@ function confidenceOf({ hasTask, due, inDoubt }) {
   return due ? CONFIDENCE.date : CONFIDENCE.nothing
 }
 
+const NO_TIMING = { due: null, repeats: false, repeat: null, used: [], inDoubt: false }
+const UNCLEAR = { ...NO_TIMING, inDoubt: true }
+
+/** When the task is due and how it repeats. `used` are the mentions that say so, which leave the title. */
+function findTiming(candidates, wholeText, setting) {
+  const repeating = findRepeatingDue(candidates, setting)
+  if (repeating) {
+    const isUnclear = repeating.due && hasUnreadDate(repeating.used, wholeText)
+    return { ...(isUnclear ? UNCLEAR : repeating), repeats: true }
+  }
+  const choice = chooseDue(candidates, setting.now)
+  if (!choice) return NO_TIMING
+  const due = !isInDoubt(choice, wholeText) && resolve(choice.said, setting)
+  return due ? { ...NO_TIMING, due, used: choice.used } : UNCLEAR
+}
+
+/** Reads a promise. `now` is a Date, and the answer has the fields of `POST /ai/parse` in docs/api.md. */
 export function readCommitment({ text: typed, now: instant, timezone: zone, locale }) {
   const source = withoutEnvelope(tidy(typed))
   const shielded = shield(source)
@@ -36,23 +54,25 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
   const candidates = dated.flatMap((clause, index) =>
     clause.mentions.map(mention => ({ ...mention, clause: index, hasOwnVerb })),
   )
-  const choice = chooseDue(candidates, now)
   const isEnglish = !isForeign(shielded)
-  const isClear = choice && isEnglish && !isInDoubt(choice, { text, mentions, asides })
   const hints = kept.map(clause => clause.words.toLowerCase()).join(' ')
-  const due = isClear ? resolve(choice.said, { instant, zone, now, text: hints }) : null
+  const { due, repeats, repeat, used, inDoubt } = isEnglish
+    ? findTiming(candidates, { text, mentions, asides }, { instant, zone, locale, now, text: hints })
+    : UNCLEAR
+  // Of two leads only one can be kept, so the other stays in the title.
+  const lead = mentions.find(({ said }) => 'leadMin' in said)
 
-  const words = keptWords(source, kept, due ? choice.used.map(sourceSpan) : [])
+  const words = keptWords(source, kept, [...used, ...(lead ? [lead] : [])].map(sourceSpan))
   const task = withoutPreambles(words)
   const hasTask = !NO_WORDS.test(task) && !SMALL_TALK.test(task)
   return {
     title: asTitle(task || source || typed),
     forWhom: isEnglish ? findPerson(words, source) : null,
     ...dueFields(due),
-    repeats: candidates.some(({ said }) => said.repeats),
-    repeat: null,
-    leadMin: null,
-    confidence: confidenceOf({ hasTask, due, inDoubt: !isEnglish || (choice && !due) }),
+    repeats,
+    repeat,
+    leadMin: lead?.said.leadMin ?? null,
+    confidence: confidenceOf({ hasTask, due, inDoubt }),
   }
 }
 

@@ -15,7 +15,7 @@ const isListedAfter = (main, other) =>
 function completes(main, other) {
   // "An hour before" shifts the date in its own clause. In ", remind me an hour before" it is only a lead.
   const isShift = other.said.origin === 'date' && other.clause === main.clause
-  if (other.role === ROLE.none) return !namesADay(other.said) && Boolean(isShift || other.said.repeats)
+  if (other.role === ROLE.none) return !namesADay(other.said) && isShift
   const [day, time] = namesADay(other.said) ? [other, main] : [main, other]
   const gap = gapBetween(main, other)
   // "Call Jo at 3 about the party on Friday" is due at 3 today.

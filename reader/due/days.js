@@ -1,3 +1,4 @@
+import { weekStartsOnSunday } from '../phrases/regions.js'
 import { calendarDay, inWeekOf, lastDayOf, nthWeekday, onOrAfter, plusWorkdays } from './calendar.js'
 
 const [MONDAY, WEDNESDAY, FRIDAY, SATURDAY, SUNDAY] = [1, 3, 5, 6, 0]
@@ -37,8 +38,11 @@ function inSpan(first, unit, { day, weekday, nth, edge, workday }) {
   return weekday === undefined ? first : onOrAfter(first, weekday)
 }
 
-function inPeriod(said, today) {
+function inPeriod(said, today, startsOnSunday) {
   const { unit, offset } = said.period
+  // Where Sunday opens the week, "this week" said on that day is the week that runs from tomorrow.
+  const opensTheWeek = startsOnSunday && today.weekday === 7 && unit === 'week' && offset === 0
+  if (opensTheWeek) return said.weekday === SUNDAY ? today : inWeek(said, today.plus({ days: 1 }))
   if (unit.startsWith('week')) return inWeek(said, today)
   const place = offset === 0 ? { edge: 'end', ...said } : said
   const dayAt = step => inSpan(today.startOf(unit).plus({ [unit]: offset + step }), unit, place)
@@ -73,13 +77,12 @@ function weekdays({ weekday, which }, today) {
   return [day, day.plus({ weeks: 1 })]
 }
 
-function namedDays(said, today, zone) {
+function namedDays(said, today, zone, locale) {
   if (said.holiday || said.month) return [inYear(said, today, zone)]
-  if (said.period) return [inPeriod({ weekday: said.weekdays?.[0], ...said }, today)]
+  if (said.period) return [inPeriod(said, today, weekStartsOnSunday(locale, zone))]
   if (said.day) return [dayOfMonth(said, today)]
   if ('fromToday' in said) return [today.plus({ days: said.fromToday })]
   if ('weekday' in said) return weekdays(said, today)
-  if (said.weekdays) return Array.from({ length: 8 }, (unused, days) => today.plus({ days }))
   return [today, today.plus({ days: 1 })]
 }
 
@@ -89,19 +92,18 @@ export function shifted(day, { months = 0, days = 0, workdays = 0 }) {
 }
 
 /** The days that a phrase may mean, the likeliest first: on a Friday, "Friday" is today or a week on. */
-export function candidateDays(said, today, zone) {
+export function candidateDays(said, today, zone, locale) {
   const { shift, origin, weekday, beside, ...named } = said
   if (beside) {
-    const [date] = candidateDays(named, today, zone)
+    const [date] = candidateDays(named, today, zone, locale)
     return date ? [onOrAfter(date.plus({ days: beside === 'after' ? 1 : -7 }), weekday)] : []
   }
   // In "two weeks from today on Friday" the shift finds the week; "a week on Friday" counts from Friday.
   const findsTheWeek = shift && weekday !== undefined && (origin !== 'date' || 'fromToday' in said)
   // "Monday 5 June" is a mistake if that is a Tuesday, and there is no telling which half is right.
   const agrees = day => weekday === undefined || !(said.day || said.holiday) || day.weekday % 7 === weekday
-  const isRepeatedOn = day => !said.weekdays || said.weekdays.includes(day.weekday % 7)
-  const fits = day => day?.isValid && agrees(day) && isRepeatedOn(day)
-  const days = namedDays(findsTheWeek ? named : said, today, zone).filter(fits)
+  const fits = day => day?.isValid && agrees(day)
+  const days = namedDays(findsTheWeek ? named : said, today, zone, locale).filter(fits)
   if (!shift || days.length === 0) return days
   const day = shifted(days[0], shift)
   if (!findsTheWeek) return [day]

@@ -16,20 +16,29 @@ const UNREAD_DAY = regex`\d[-/.]\d+\b(?! (?!at |by |from )[a-z])|\d(?:st|nd|rd|t
 const LOOSE_HOUR = /(?<!\b(?:for|of|to|buy|order|get|take|bring)) (?:[1-9]|1[0-2]) $/
 const LOOSE_CLOCK = /^,? (?:1\d|2[0-3]|0?[6-9])[.]?(?:15|30|45)\b/
 
+/** The stretches of the text that no mention covers. */
+function unreadParts({ text, mentions }) {
+  const starts = [0, ...mentions.map(({ end }) => end)]
+  return starts.map((start, index) => text.slice(start, mentions[index]?.start))
+}
+
+/** Whether the `used` mentions are unsure themselves, or leave out something that looks like a date or a time. */
+export function hasUnreadDate(used, wholeText) {
+  if (used.some(({ said }) => said.doubt) || unreadParts(wholeText).some(part => UNREAD.test(part)))
+    return true
+  // In "gym 7 Friday" the number may be the hour or part of the task, and 9:00 would be a guess.
+  const hasLooseNumber = ({ before, after }) => LOOSE_HOUR.test(before) || LOOSE_CLOCK.test(after)
+  return !used.some(({ said }) => namesATime(said)) && used.some(hasLooseNumber)
+}
+
 /**
  * Whether a choice of `chooseDue` may be wrong, given the normalized text and all of its mentions.
  * `asides` are the mentions in clauses that say something else.
  */
 export function isInDoubt({ said, used, hasRival }, { text, mentions, asides = [] }) {
-  if (hasRival || said.doubt) return true
-  const starts = [0, ...mentions.map(({ end }) => end)]
-  const unread = starts.map((start, index) => text.slice(start, mentions[index]?.start))
-  if (unread.some(part => UNREAD.test(part))) return true
-  // In "gym 7 Friday" the number may be the hour or part of the task, and 9:00 would be a guess.
-  const hasLooseNumber = ({ before, after }) => LOOSE_HOUR.test(before) || LOOSE_CLOCK.test(after)
-  if (!namesATime(said)) return used.some(hasLooseNumber)
-  if (namesADay(said) || said.shift) return false
+  if (hasRival || hasUnreadDate(used, { text, mentions })) return true
+  if (!namesATime(said) || namesADay(said) || said.shift) return false
   // "The recital is on Friday, leave at 2" is not today.
   const mayBeTheDay = ({ said: day }) => namesADay(day) && !(day.fromToday <= 0) && day.which !== 'last'
-  return said.needsADay || asides.some(mayBeTheDay) || unread.some(part => UNREAD_DAY.test(part))
+  return asides.some(mayBeTheDay) || unreadParts({ text, mentions }).some(part => UNREAD_DAY.test(part))
 }

@@ -35,10 +35,10 @@ function wallTimes(said, days, { text, now, usualTime }) {
   return days.filter(day => !isOver(day)).map(day => dayWithoutTime(day, now, usualTime))
 }
 
-function daysFor(said, { now, zone, firstDay }) {
+function daysFor(said, { now, zone, locale, firstDay }) {
   const today = now.startOf('day')
   const countsFromFirstDay = firstDay > today && (said.origin === 'due' || (!said.shift && !namesADay(said)))
-  const days = candidateDays(said, countsFromFirstDay ? firstDay : today, zone)
+  const days = candidateDays(said, countsFromFirstDay ? firstDay : today, zone, locale)
   if (!said.side) return days
   const beside = days.map(day => day.plus({ days: said.side }))
   return beside[0] < today && days[0] >= today ? days : beside
@@ -48,7 +48,7 @@ function daysFor(said, { now, zone, firstDay }) {
  * What a phrase means, as `{ instant, day }`, or null if that is past or does not exist. The instant is a
  * whole minute, and `day` is the calendar date where the phrase names no time.
  *
- * `setting` has the `instant` of asking, the `zone`, `now` as wall time there and lower-case `text` to hint
+ * `setting` has the `instant` of asking, the `zone`, the `locale`, `now` as wall time there and lower-case `text` to hint
  * at am or pm. A reply adds the commitment's `currentDue` instant, its `usualTime` of day and, if a bare time
  * is on it, its `firstDay`.
  */

@@ -7,8 +7,7 @@ import { EVENT, isLabel, isSubject } from './subjects.js'
 export const ROLE = { none: 0, label: 1, topic: 2, plain: 3, deadline: 4, newTime: 5 }
 
 const RULED_OUT = regex`\b(?:not(?: on| at| by| for)?|instead of|rather than|except|any day but|since
-  |(?:can't|cannot|cant|won't) (?:do|make)(?: it)?(?: on| at| by)?|${MOVE_VERB}\b.*\bfrom
-  |(?:every|each|daily|weekly|nightly)\b.*\b(?:until|through|for)) $`
+  |(?:can't|cannot|cant|won't) (?:do|make)(?: it)?(?: on| at| by)?|${MOVE_VERB}\b.*\bfrom) $`
 const SAID_EARLIER = /\b(?:said|(?:told|promised)(?: \w+){0,3}|agreed)(?: on)? $/
 const PROMISE_AFTER = /^,? (?:that )?(?:i'd|i would|we'd|i'll|i will|but)\b/
 const FIXED_NAME_AFTER = /^ (?:roast|times|school|paper|league|crossword|best)\b/

@@ -50,8 +50,7 @@ function withContinuations(main, clauses) {
 function titleClauses(main, clauses) {
   const isNote = !main || (main.kind === 'order' && !clauses.some(({ kind }) => kind === 'pleasantry'))
   const kept = isNote ? clauses.filter(({ kind }) => kind !== 'pleasantry') : withContinuations(main, clauses)
-  const isForTheApp = ({ kind, words }) => kind === 'empty' && /^remind me .*(?:before|early)/i.test(words)
-  return kept.some(({ kind }) => kind !== 'empty') ? kept.filter(clause => !isForTheApp(clause)) : clauses
+  return kept.some(({ kind }) => kind !== 'empty') ? kept : clauses
 }
 
 function dueClauses(main, clauses, kept) {

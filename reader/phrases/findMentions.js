@@ -4,6 +4,7 @@ import { checkChronoResults } from './chronoResults.js'
 import { delayParsers } from './delays.js'
 import { holidayParsers } from './holidays.js'
 import { joinNeighbours, statedBy } from './join.js'
+import { leadParsers } from './leads.js'
 import { namedDayParsers } from './namedDays.js'
 import { namedZoneParsers } from './namedZones.js'
 import { partOfDayParsers } from './partsOfDay.js'
@@ -22,7 +23,12 @@ function parserOf(sample, { parsers } = casual) {
 // These only report what the text states. Chrono's others count from a Date in the device's own zone.
 const SAMPLES = ['2027-04-06t10:00', '2027/04/06', '6 april', 'april 6', 'friday', '6:30pm']
 const OURS = [repeatParsers, holidayParsers, namedDayParsers, partOfDayParsers, periodParsers, delayParsers]
-const PARSERS = [...OURS.flat(), ...namedZoneParsers, ...SAMPLES.map(sample => parserOf(sample))]
+const PARSERS = [
+  ...OURS.flat(),
+  ...leadParsers,
+  ...namedZoneParsers,
+  ...SAMPLES.map(sample => parserOf(sample)),
+]
 
 /** A refiner that keeps the longer of two results that overlap. */
 const keepLongest = {

@@ -52,6 +52,8 @@ const HOLIDAYS = [
   ['easter(?: sunday)?', easterSunday],
 ]
 
+export const HOLIDAY_NAME = `(?:${HOLIDAYS.map(([names]) => names).join('|')})`
+
 const HOLIDAY = regex`\b(?:(?:the )?(?:next|this|following|coming) )?
   (?:${HOLIDAYS.map(([names]) => `(${names})`).join('|')})(?: day)?(?:,? (?:of |in )?(20\d\d))?(?![\w'])`
 

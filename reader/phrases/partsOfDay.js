@@ -7,7 +7,12 @@ import { parser } from './parser.js'
 const part = (at, until) => ({ at, until, half: at < 12 ? 'am' : at < 20 ? 'pm' : 'night' })
 
 const [NIGHT, LATE_NIGHT, END_OF_DAY] = [part(20, 24), part(22, 24), part(17, 24)]
-const PLAIN_PARTS = { morning: part(9, 12), afternoon: part(15, 18), evening: part(19, 24), night: NIGHT }
+export const PLAIN_PARTS = {
+  morning: part(9, 12),
+  afternoon: part(15, 18),
+  evening: part(19, 24),
+  night: NIGHT,
+}
 // The hours that "early" and "late" give them.
 const EARLY = { morning: 8, afternoon: 13, evening: 18 }
 const LATE = { morning: 11, afternoon: 16.5, night: 22 }

@@ -1,6 +1,7 @@
 import { anyOf, regex } from '../text/patterns.js'
-import { ENDS_PHRASE, MONTH, MONTHS, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
+import { ENDS_PHRASE, MAY_REPEAT, MONTH, MONTHS, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
 import { parser } from './parser.js'
+import { intervalOf } from './repeats.js'
 
 const UNIT = anyOf('weekend, week, month, quarter, year')
 const WHICH = anyOf('this coming, this, next, following, coming, upcoming, current, last, each, every')
@@ -19,22 +20,41 @@ function edgeOf(word) {
   return / (?:working|business) /.test(word) ? { edge, workday: true } : { edge }
 }
 
-function period([, edge, which, unit, afterNext], { before, after }) {
-  const isCuedWeekend = unit === 'weekend' && WEEKEND_CUE.test(before)
-  const isPartOfDate = /(?:\d(?:st|nd|rd|th)|day|week) of $/.test(before)
-  const isCued = isCuedWeekend || isPartOfDate || before.endsWith('within ')
-  if (!edge && !which && !afterNext && !isCued) return null
-  const repeats = which === 'each' || which === 'every'
-  if ((repeats && !edge && !isPartOfDate) || /^ of\b/.test(after)) return null
-  const offset = afterNext ? 2 : (OFFSETS[which] ?? 0)
-  return { period: { unit, offset }, ...edgeOf(edge), ...(repeats && { repeats }) }
+const WEEKDAY_AT = { start: 1, middle: 3, end: 5 }
+
+/** "The end of every month" is both a repeat and the date of its first round. */
+function edgeOfEach(unit, { edge, workday }) {
+  if (unit === 'week') return { repeats: true, repeat: { weekdays: [WEEKDAY_AT[edge]] } }
+  const repeat = workday ? { fitsNoPattern: true } : intervalOf(unit)
+  return { repeats: true, repeat, period: { unit, offset: 0 }, edge, ...(workday && { workday }) }
 }
 
-const MONTH_CUE = regex`\b(?:in|by|before|until|during|this|(?:reminder|calendar|it) (?:for|to)
+/** After "until" or "starting", a bare period is a date only where it bounds a repeat. */
+const boundsARepeat = ({ before, text }) =>
+  /\b(?:until|through|thru|starting|beginning|from|to|for) $/.test(before) && MAY_REPEAT.test(text)
+
+function period([, edge, which, unit, afterNext], around) {
+  const { before, after } = around
+  const isCuedWeekend = unit === 'weekend' && WEEKEND_CUE.test(before)
+  const isPartOfDate = /(?:\d(?:st|nd|rd|th)|day|week) of $/.test(before)
+  const isCued =
+    isCuedWeekend ||
+    isPartOfDate ||
+    before.endsWith('within ') ||
+    (before.endsWith('until ') && boundsARepeat(around))
+  if (!edge && !which && !afterNext && !isCued) return null
+  if (/^ of\b/.test(after)) return null
+  if (which === 'each' || which === 'every') return edge && edgeOfEach(unit, edgeOf(edge))
+  const offset = afterNext ? 2 : (OFFSETS[which] ?? 0)
+  return { period: { unit, offset }, ...edgeOf(edge) }
+}
+
+const MONTH_CUE = regex`\b(?:in|by|before|until|during|this|every|each|(?:reminder|calendar|it) (?:for|to)
   |(?:push|move|postpone) to|(?:\w*day|week|weekend) of) $`
 
-function month([, edge, next, name, year], { before, after }) {
-  const isCued = MONTH_CUE.test(before)
+function month([, edge, next, name, year], around) {
+  const { before, after } = around
+  const isCued = MONTH_CUE.test(before) || boundsARepeat(around)
   if (!edge && !((isCued || next || year) && ENDS_PHRASE.test(after))) return null
   return { month: MONTHS.indexOf(name.slice(0, 3)) + 1, ...(year && { year: Number(year) }), ...edgeOf(edge) }
 }

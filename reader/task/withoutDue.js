@@ -2,12 +2,12 @@ import { caseless } from '../text/patterns.js'
 import { BEFORE_A_NOUN } from '../text/vocabulary.js'
 
 const ROUGHLY = '(?:(?:about|around|like|approx|the|this|next|early|late|later|either|every|each) )*'
-const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|starting|latest
+const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|start(?:s|ing)?|beginning|commencing|effective|ending|ends|latest|repeat(?:s|ing)?|recurring|(?:and )?then
   |say|maybe|at some point) )*(?:(?<word>on|at|by|for|in|within|before|b4|after|until|till?|from|to|over
-  |during|around|between|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
+  |during|around|between|through|thru|as of|up (?:to|until)|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
 const TRAILS = caseless`^(?:'?s\b| (?:sharp|itself|onwards|at the latest|latest|or so|tops|is(?= \w))\b)+`
 
-const STANDS_ALONE = String.raw`to|tm|2[mn]|next|this|first thing|\d\d?(?::| ?[ap]m)`
+const STANDS_ALONE = String.raw`to|tm|2[mn]|next|this|first thing|e(?:very|ach)(?! \w+day| \d+(?:st|nd|rd|th))|[a-z]+ly\b|once|twice|\d\d?(?::| ?[ap]m)`
 // A small word leads into a date only if it fits that date. Else it is the task's: "hand it in tomorrow".
 const FITS = {
   in: caseless`^(?!${STANDS_ALONE}|(?:mon|tue|wed|thu|fri|sat|sun)(?!th)|\d\d?(?:st|nd|rd|th))`,

@@ -1,7 +1,7 @@
 import { glossary, regex, wordSet } from './patterns.js'
 import { rule } from './rewrite.js'
 import { intendedWord } from './typos.js'
-import { DAY_WORD, DETERMINER, WEEKDAYS } from './vocabulary.js'
+import { DAY_WORD, DETERMINER, MAY_REPEAT, WEEKDAYS } from './vocabulary.js'
 
 const SHORT_FORMS = glossary(`today: 2day tdy tday todya tody toady toda todat; yesterday: yday yest;
   tomorrow: tmrw tmr tmw tmrow tmro tmoro tmrrw tmmrw tmorow tomo tomoz tomm tomor tomoro tomrw tomrow tommo
@@ -10,7 +10,9 @@ const SHORT_FORMS = glossary(`today: 2day tdy tday todya tody toady toda todat; 
   thursday: thu thur thurs thrs; friday: fri frid; saturday: sat; sunday: sun; morning: morn mrng;
   afternoon: arvo aft aftn; evening: evng; night: nite; next: nxt nex; week: wk weke; weeks: wks;
   weekend: wknd wkend wkd; mid week: midweek; month: mth mnth; months: mths mnths; quarter: qtr;
-  minutes: mins; hours: hrs huors; before: b4; until: til till untill; christmas: xmas`)
+  minutes: mins; hours: hrs huors; before: b4; until: til till untill; christmas: xmas;
+  every: evry evey evrey evert ev; everyday: evryday everday; daily: dialy; weekly: wkly; monthly: mthly montly;
+  weekdays: wkdays; monday/wednesday/friday: mwf`)
 
 const OFTEN_MISTYPED =
   wordSet(`${WEEKDAYS.join(' ')} tomorrow tonight morning afternoon evening midnight weekend
@@ -46,6 +48,8 @@ export const spellingRules = [
   rule(/\b2?[a-z]+4?\b/, spellOut),
   rule(/\b(?:mid[ -](?:night|day)|week[ -]end|after noon)\b/, ([words]) => words.replace(/[ -]/, '')),
   rule(/(?<=\b(?:this|next) )(week|month|morning|afternoon|evening)s\b/, ([, unit]) => `${unit}'s`),
+  rule(/\bm-f\b/, 'monday-friday'),
+  rule(/\bfor the (?:rest|remainder) of\b/, (match, { text }) => MAY_REPEAT.test(text) && 'until'),
   rule(/\beo[wm](?= (?:next|this) )/, 'end of'),
   rule(/ ?[@~] ?(?=\d|noon|midnight|lunch)/, ' at '),
   rule(regex`(?<=\b(?:${DAY_WORD}|this|in the) )(?:eve|([ap])\.?m\b\.?)(?!\w| i\b)`, ([, half]) =>

@@ -25,10 +25,16 @@ export const PAST_VERB =
 
 export const MOVES_SOMETHING = regex`\b${MOVE_VERB}\b`
 
+/** Tests a whole text: it has a word that repeats are made of. Phrases such as "for 6 weeks" count only then. */
+export const MAY_REPEAT = regex`\b(?:every|each|alternat|(?:dai|night|week|month|quarter|year|annual)ly\b
+  |(?:bi|fort)\w+ly\b|week(?:day|night|end)s|${WEEKDAY}'s(?! (?!at |on |and |until |for |from |start)[a-z])
+  |(?:once|twice|times) (?:a|per) |(?:morning|evening)s\b)`
+
 export const LINKING_WORD = anyOf(`at, on, in, by, to, for, from, with, about, re, and, or, but, so, if, then,
   that, because, as, when, before, after, until, till, around, this, next, please, pls, plz, thanks, ok, okay,
   sharp, latest, instead, is, was, will, would, works?, should, i, we, you, he, she, it, they, there, not, no,
-  sorry, every, each, daily, weekly, monthly, now, too, again, though, maybe, probably, sometime, tops, max,
+  sorry, every, each, daily, weekly, monthly, quarterly, yearly, annually, starting,
+  now, too, again, though, maybe, probably, sometime, tops, max,
   promise, need, must, without, via, over, while, once, unless, since, near, regarding, either, hopefully,
   definitely, w, ${DETERMINER}`)
 
@@ -38,7 +44,7 @@ export const ENDS_PHRASE = regex`^(?:$|[.,:](?!\d)| ?[^\w\s.,:%/'$£€°+-]| -
 
 /** Tests the text after a date: a word follows that the date may describe, as in "Tuesday email". */
 export const BEFORE_A_NOUN = regex`^ (?!(?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}s?|noon
-  |starting)\b)[a-z]`
+  |starting|beginning|except|apart|excluding|through|ending|onwards)\b)[a-z]`
 
 /** Tests the text after a number: it counts something, or is part of an address. */
 export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:(?!(?:this|his|is|was|as|pls|thanks|works
