@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { KeyboardAvoidingView } from './keyboard'
 import { RevealingScroll } from './Reveal'
 
-/** A whole screen that gives up the keyboard's room, so that the buttons at its foot ride on the keyboard. */
+/** A whole screen that shrinks when the keyboard opens, so that the buttons at its bottom stay above the keyboard. */
 export default function AboveKeyboard({ style, children }) {
   const { bottom } = useSafeAreaInsets()
   return (

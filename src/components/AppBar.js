@@ -9,7 +9,7 @@ import IconButton from './IconButton'
 export default function AppBar({ title, onBack, actions }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  // Paper's own title has no level.
+  // Paper's own title has no heading level for screen readers.
   const heading = (
     <Heading
       level={1}

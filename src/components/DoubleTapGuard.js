@@ -2,18 +2,18 @@ import { useRef } from 'react'
 import { View } from 'react-native'
 import { isSamePlace, isSecondTap } from './doubleTap'
 
-// The touch's own time, which a busy JavaScript thread does not delay.
+// The time comes from the touch itself, because a busy JavaScript thread would delay a reading of the clock.
 const touchOf = ({ nativeEvent: { pageX, pageY, timestamp } }) => ({ x: pageX, y: pageY, time: timestamp })
 
 /**
- * The app's one guard against double taps, whose second half would land on whatever the first brought under the
- * finger. It sees every touch below it in React's tree, those in dialogs included.
+ * Ignores the second tap of a double tap, which would land on whatever the first tap moved under the finger.
+ * It sees every touch below it in React's tree, including those in dialogs.
  */
 export default function DoubleTapGuard(props) {
   const started = useRef(null)
   const lastTap = useRef(null)
 
-  // No view becomes the responder. If this one did, iOS would stop the touch from scrolling.
+  // This returns false so that the guard never becomes the responder, which on iOS would stop scrolling.
   function begin(event) {
     const isIgnored = isSecondTap(touchOf(event), lastTap.current)
     started.current = isIgnored ? null : touchOf(event)

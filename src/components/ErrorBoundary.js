@@ -3,7 +3,7 @@ import i18n from '../i18n'
 import MessageCard from './MessageCard'
 import Page from './Page'
 
-/** Shows a way back in place of a screen that failed to draw. `children` is a function of the failures so far. */
+/** Shows a way back in place of a screen that failed to draw. `children` is called with the number of failures. */
 export default class ErrorBoundary extends Component {
   state = { hasFailed: false, failures: 0 }
 

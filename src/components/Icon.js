@@ -1,7 +1,7 @@
 import Icons from '@expo/vector-icons/MaterialCommunityIcons'
 import { iconSize } from '../theme/tokens'
 
-/** Icons never speak for themselves: the control around them has the words. */
+/** An icon that screen readers skip, because the control around it has the label. */
 export default function Icon({ name, color, size = iconSize.large, style }) {
   return (
     <Icons

@@ -3,7 +3,7 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { iconSize, radius, space, TOUCH_TARGET } from '../theme/tokens'
 import Icon from './Icon'
 
-/** A quiet control in a form: an icon and words. Unlike those of Paper's button, the words can wrap. */
+/** A low-emphasis button in a form, with an icon and a label. Unlike in Paper's button, the label can wrap. */
 export default function InlineButton({ icon, trailingIcon, label, ...props }) {
   const { primary: color } = useTheme().colors
   return (

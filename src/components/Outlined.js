@@ -3,13 +3,13 @@ import { Text, useTheme } from 'react-native-paper'
 import { radius, space } from '../theme/tokens'
 import Icon from './Icon'
 
-// The measures of Paper's text field, so that fields of both kinds stand evenly.
+// These sizes match Paper's text field, so that both kinds of field line up in a form.
 const HEIGHT = 50
 const LABEL_ROOM = 6
 
 /**
- * The outline and label of a text field, around a control that is none. The label stands in a gap of the line, so it
- * needs no ground of its own. The control says its label to a screen reader itself.
+ * Draws a text field's outline and label around another kind of control. The label sits in a gap of the outline, so it
+ * needs no background. The control must give a screen reader its label itself.
  */
 export default function Outlined({ label, isError, isActive, children }) {
   const { colors } = useTheme()

@@ -2,21 +2,21 @@ import { createContext, use, useEffect, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '../theme/tokens'
 
-const ShowContext = createContext(null)
+const RevealContext = createContext(null)
 
 function createScroller() {
-  const parts = { frame: null, scroll: null, offset: 0, shown: null }
+  const current = { frame: null, scroll: null, offset: 0, target: null }
 
-  function show(shown) {
-    parts.shown = shown
-    parts.frame?.measureInWindow((frameX, frameTop, frameWidth, frameHeight) =>
-      shown.view?.current?.measureInWindow((x, top, width, height) => {
+  function show(target) {
+    current.target = target
+    current.frame?.measureInWindow((frameX, frameTop, frameWidth, frameHeight) =>
+      target.view?.current?.measureInWindow((x, top, width, height) => {
         const below = top + height + space.s - (frameTop + frameHeight)
         const above = top - space.s - frameTop
-        const shift = shown.keepsStart
+        const shift = target.keepsStart
           ? Math.min(above, Math.max(below, 0))
           : Math.max(below, Math.min(above, 0))
-        if (height > 0 && shift !== 0) parts.scroll?.scrollTo({ y: Math.max(0, parts.offset + shift) })
+        if (height > 0 && shift !== 0) current.scroll?.scrollTo({ y: Math.max(0, current.offset + shift) })
       }),
     )
   }
@@ -24,12 +24,12 @@ function createScroller() {
   return {
     show,
     frameProps: {
-      ref: frame => void (parts.frame = frame),
-      onLayout: () => parts.shown && show(parts.shown),
+      ref: frame => void (current.frame = frame),
+      onLayout: () => current.target && show(current.target),
     },
     scrollProps: {
-      ref: scroll => void (parts.scroll = scroll),
-      onScroll: ({ nativeEvent }) => (parts.offset = nativeEvent.contentOffset.y),
+      ref: scroll => void (current.scroll = scroll),
+      onScroll: ({ nativeEvent }) => (current.offset = nativeEvent.contentOffset.y),
       scrollEventThrottle: 16,
     },
   }
@@ -37,32 +37,32 @@ function createScroller() {
 
 /**
  * Wraps a scroll view, which `children(props)` draws, so that each Reveal inside it can come into view.
- * The latest stays in view when the keyboard takes some of the room.
+ * The one that was revealed last stays in view when the keyboard opens.
  */
 export function RevealingScroll({ style, children }) {
   const [{ show, frameProps, scrollProps }] = useState(createScroller)
   return (
     <View collapsable={false} style={[styles.frame, style]} {...frameProps}>
-      <ShowContext value={show}>{children(scrollProps)}</ShowContext>
+      <RevealContext value={show}>{children(scrollProps)}</RevealContext>
     </View>
   )
 }
 
 /**
- * Scrolls into view each time that `cue` takes a new value that is truthy. Where it is too tall its end is shown,
- * since that is where an error stands, unless it `keepsStart`.
+ * Scrolls into view whenever `cue` changes to a truthy value. If it is too tall to fit, its bottom is shown, because
+ * errors appear there. With `keepsStart` its top is shown instead.
  */
 export default function Reveal({ cue, keepsStart, ...props }) {
-  const show = use(ShowContext)
+  const show = use(RevealContext)
   const view = useRef(null)
   useEffect(() => {
     if (!cue || !show) return
-    const shown = { view, keepsStart }
-    const frame = requestAnimationFrame(() => show(shown))
+    const target = { view, keepsStart }
+    const frame = requestAnimationFrame(() => show(target))
     return () => {
       cancelAnimationFrame(frame)
-      // Once its cue is over, a change of room must not scroll back to it.
-      shown.view = null
+      // Forget the view once its cue has changed, or the keyboard's next opening would scroll back to it.
+      target.view = null
     }
   }, [cue, keepsStart, show])
   return <View ref={view} collapsable={false} {...props} />

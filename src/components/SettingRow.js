@@ -9,7 +9,7 @@ export default function SettingRow(props) {
   const { icon, title, help, value, isDestructive, isOn, onToggle, onPress, isExpanded, children } = props
   const { colors } = useTheme()
   const color = isDestructive ? colors.error : colors.onSurface
-  // The words widen a switch's target for a thumb; a screen reader uses the switch itself.
+  // A tap on the text toggles the switch too, which makes a larger target. A screen reader uses the switch itself.
   const control = onToggle
     ? { accessible: false, tabIndex: -1, onPress: () => onToggle(!isOn) }
     : onPress && { role: 'button', 'aria-expanded': isExpanded, onPress }

@@ -7,7 +7,7 @@ import AboveKeyboard, { ShrinkingScroll } from './AboveKeyboard'
 import Heading from './Heading'
 import IconButton from './IconButton'
 
-/** A bottom sheet that rides on the keyboard. `footer` stays in view while the rest scrolls. */
+/** A bottom sheet that stays above the keyboard. `footer` stays in view while the rest scrolls. */
 export default function Sheet({ title, onClose, footer, children }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
@@ -40,7 +40,7 @@ export default function Sheet({ title, onClose, footer, children }) {
           />
         </View>
         <ShrinkingScroll style={styles.content}>{children}</ShrinkingScroll>
-        <View style={styles.footer}>{footer}</View>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </AboveKeyboard>
   )

@@ -3,7 +3,7 @@ import { createURL } from 'expo-linking'
 
 const OVER_DETAIL = ['Edit', 'Note', 'Reschedule']
 
-// These screens change a commitment and then leave, so after a reload its Detail has to lie under them.
+// These screens change a commitment and then close, so after a page reload its Detail must be under them.
 function withDetailBeneath(path, config) {
   const state = getStateFromPath(path, config)
   const top = state?.routes.at(-1)

@@ -21,7 +21,7 @@ const FILTERS = {
 
 const NONE = []
 
-// Behind another tab the list waits, so that an answer given there sorts and draws nothing here.
+// The list is not updated while another tab is in front, so that an answer given there does not sort it again.
 function useResolvedList(route) {
   const isShown = useNavigationState(({ routes, index }) => routes[index].key === route.key)
   return useHeld(

@@ -49,6 +49,8 @@ export default {
     reschedule: 'Reschedule',
     cancel: 'Cancel it',
     reopen: 'Reopen',
+    skip: 'Skip',
+    askLater: 'Ask me later',
   },
   trouble: {
     crashed: 'Something went wrong',

@@ -1,4 +1,5 @@
 import account from './account'
+import answers from './answers'
 import capture from './capture'
 import common from './common'
 import detail from './detail'
@@ -7,4 +8,14 @@ import repeat from './repeat'
 import settings from './settings'
 import storage from './storage'
 
-export default { ...account, ...capture, ...common, ...detail, ...lists, ...repeat, ...settings, ...storage }
+export default {
+  ...account,
+  ...answers,
+  ...capture,
+  ...common,
+  ...detail,
+  ...lists,
+  ...repeat,
+  ...settings,
+  ...storage,
+}

@@ -26,7 +26,6 @@ export default {
     none: { done: 'Nothing is marked as done yet.', cancelled: 'Nothing was cancelled.' },
   },
   row: { asks: 'asks {{when}}', reminds: 'reminds {{when}}', anyTime: 'Any time', needsPro: 'Needs Pro' },
-  reschedule: { unchanged: 'It is already due then, so nothing changed. Pick another time.' },
   search: {
     title: 'Search',
     field: 'Search commitments',
@@ -39,18 +38,5 @@ export default {
     resolved: 'Resolved · {{total}}',
     note: 'Note: “{{text}}”',
     words: 'Your words: “{{text}}”',
-  },
-  checkIn: {
-    title: 'Check-in',
-    details: 'Details',
-    note: 'Your note, {{day}}',
-    reply: 'Your reply, {{day}}',
-    cancel: 'Cancel commitment',
-    asks: 'Asks again {{when}}',
-    asksInApp: 'Asks in the app {{when}}',
-    reminds: 'Reminds you {{when}}',
-    atTime: 'at {{time}}',
-    left: '{{left}} free left',
-    noneLeft: 'Needs Pro · 0 free left',
   },
 }

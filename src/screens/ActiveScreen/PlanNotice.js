@@ -7,14 +7,14 @@ import { selectNow } from '../../redux/ClockSlice'
 import { selectOpenCount } from '../../redux/CommitmentsSlice'
 import { selectEntitlement, selectHasPro } from '../../redux/EntitlementSlice'
 
-// An import can pass the limit too, so being over it does not show that there was a Pro.
+// An import can exceed the free limit too, so only the entitlement tells whether the user used to have Pro.
 function selectWhyFree(state) {
   const { isPro, expiresAt } = selectEntitlement(state)
   if (expiresAt && toMs(expiresAt) <= selectNow(state)) return 'active.proEnded'
   return isPro ? 'active.proUnconfirmed' : null
 }
 
-/** How full the free plan is. */
+/** Tells a free user how many of the plan's commitments are used. */
 export default function PlanNotice() {
   const { t } = useTranslation()
   const hasPro = useSelector(selectHasPro)

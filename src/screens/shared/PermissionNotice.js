@@ -6,11 +6,11 @@ import { selectNotifications, selectPermission } from '../../redux/Notifications
 import { selectSettings } from '../../redux/SettingsSlice'
 import { useSystem } from './useSystem'
 
-/** Says so when the phone will not show check-ins, and leads to what may mend it. */
+/** Warns that the phone will not show notifications, with a button that may fix it. */
 export default function PermissionNotice() {
   const { t } = useTranslation()
   const { askPermission, refresh } = useNotifications()
-  const handOver = useSystem()
+  const callSystem = useSystem()
   const permission = useSelector(selectPermission)
   const isRefused = useSelector(state => selectNotifications(state).isRefused)
   const { notificationsOn } = useSelector(selectSettings)
@@ -18,7 +18,7 @@ export default function PermissionNotice() {
 
   const [text, action, onAction] = {
     granted: [t('notification.refused'), t('common.retry'), refresh],
-    denied: [t('notification.inAppOnly'), t('notification.openSettings'), () => handOver('openSettings')],
+    denied: [t('notification.inAppOnly'), t('notification.openSettings'), () => callSystem('openSettings')],
     undetermined: [t('notification.inAppOnly'), t('onboarding.allow'), askPermission],
   }[permission]
   return <Notice isWarning icon='bell-off-outline' text={text} action={action} onAction={onAction} />

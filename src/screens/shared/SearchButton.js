@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useTheme } from 'react-native-paper'
 import IconButton from '../../components/IconButton'
 
-/** The app bar's way to Search. */
+/** The app bar's button that opens Search. */
 export default function SearchButton() {
   const { t } = useTranslation()
   const { colors } = useTheme()

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-/** `value`, or while `isHeld` the one that it had before. */
+/** Returns `value`. While `isHeld` is true, it keeps returning the value from before that. */
 export function useHeld(value, isHeld) {
   const [last, setLast] = useState(value)
   if (!isHeld && value !== last) setLast(value)

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react'
 
 /**
  * State for a menu or a dialog, which goes back to null when its screen is no longer in front.
- * They are drawn above every screen, and over another one they would seem to be about that one.
+ * Menus and dialogs are drawn above every screen, so one left open would seem to belong to the next screen.
  */
 export function useOverlayState() {
   const [value, setValue] = useState(null)

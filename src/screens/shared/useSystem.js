@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux'
 import { useOperatingSystem } from '../../account/AccountContext'
 import { announced } from '../../redux/SnackbarSlice'
 
-/** Hands something to the operating system, as `handOver('share', text)`, and shows what came of it. */
+/** Returns a function that calls the operating system, as in `('share', text)`, and shows the result in the snackbar. */
 export function useSystem() {
   const dispatch = useDispatch()
   const system = useOperatingSystem()

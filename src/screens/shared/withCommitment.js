@@ -12,7 +12,7 @@ export const withCommitment = Screen =>
     const commitment = useSelector(state => selectCommitment(state, route.params.id))
     const isFocused = useIsFocused()
     if (commitment) return <Screen commitment={commitment} navigation={navigation} route={route} />
-    // A screen that slides away after Delete has nothing to report.
+    // After Delete the screen is still visible while it slides away, and should not say that something is missing.
     if (!isFocused) return <AccountPage title={t('detail.title')} />
     const goHome = () => navigation.popTo('Tabs', { screen: 'Active' })
     return (
