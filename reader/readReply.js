@@ -18,7 +18,8 @@ const normalized = text => normalize(shield(tidy(text))).text
  * @returns `{ action, dueAt, dueDay, askAt, doneAt }`, where a time that the reply does not give is null
  */
 export function readReply(request) {
-  if (isForeign(shield(tidy(request.text)))) return readingOf('unknown')
+  // The short words in "y", "took em" and "done la" are also Spanish, Portuguese and French.
+  if (isForeign(shield(tidy(request.text)).replace(/^y\b| (?:em|la)\b/i, ''))) return readingOf('unknown')
 
   const terms = termsOf(request.commitment.title)
   const text = inReminderTerms(inTaskTerms(normalized(request.text), terms))
@@ -47,7 +48,7 @@ export function readTimedAction({ action, when, text = '', ...request }) {
   return readingOf(action, newTimeIn(words, setting), setting)
 }
 
-const BARE_YES = /^(?:yes|(?:yes )?(?:(?:all )?done|did it|i did|finished))(?: thanks)?$/
+const BARE_YES = /^(?:yes|(?:yes )?(?:(?:all )?done|did it|i did|finished))$/
 const BARE_NOT_YET = /^(?:no|(?:no )?not (?:yet|done|done yet))(?: sorry)?$/
 
 /** Whether a reply is a bare yes or not yet, which `readReply` reads rightly whatever the commitment is. */

@@ -3,34 +3,49 @@ import { PAST_VERB } from '../text/vocabulary.js'
 
 // These end any task. The second kind ends most, whatever its verb: "Finish the report", "sent".
 const FINISHES = wordSet('done did finished complete completed sorted handled resolved accomplished managed')
-const HANDS_IT_OVER =
-  wordSet(`sent paid submitted delivered shipped posted mailed filed fixed returned renewed
-  uploaded merged published deployed transferred`)
+const HANDS_IT_OVER = wordSet(`sent paid submitted delivered shipped posted mailed filed fixed uploaded merged
+  published deployed transferred`)
 
 const IDIOM = phrases`dealt with, (?:taken|took) care of, all set,
   (?:tick(?:ed)?|check(?:ed)?|crossed)(?: it| that)? off, wrapped(?: it| that)? up, hit send, got a?round to it,
   (?:nailed|smashed) it, out of the way, mark (?:it |this )?(?:as )?(?:done|complete),
   went (?:out|through|(?:down )?(?:\w+ )?(?:well|great|fine)),
   in (?:the (?:post|mail)|(?:her|his|their) inbox), (?:is|are|'s) (?:now )?live,
-  just (?:hung up|got off the phone),
+  just (?:hung up|got off the phone), ^(?:i )?(?:already )?had (?:it|them)(?: already)?$, fully (?:paid|done),
   (?:she|he|they)(?: has| have|'s|'ve)? (?:got|has|have|received) (?:it|them)`
 
-// What may stand between the start of a clause and a verb that reports the user's own deed.
-const LIGHT = wordSet(`i i've ive we we've we're it it's its that that's tis they're all both every everything
-  is are was were has have had been got just already finally now yes and then also fully successfully
-  actually oh ok okay well the my our a this these them thing task job no problem worries sir lol haha totally
-  definitely sure`)
+const BACK_FROM_IT =
+  /^(?:(?:i|we)(?:'ve| have)? )?(?:just |already )?(?:(?:got|came) back|been)(?: already| now)?$/
+const WHERE_IT_IS = /^(?:it'?s|it is|they'?re|they are|all(?: \d+)?) (out|in|back|up|off)(?: now| already)?$/
 
-const AN_OBJECT_OR_NONE = anyOf(String.raw`it, them, this, that, her, him, all, both, everything, and, in, on,
+// What may stand between the start of a clause and a verb that reports the user's own deed.
+const LIGHT =
+  wordSet(`i i've ive we we've we're it it's its that that's thats he's she's tis they're all both every everything
+  is are was were has have had been got just already finally now yes and then also successfully
+  actually oh ok literally only well the my our a this these them thing task job totally
+  definitely sure sorry at yesterday today morning afternoon earlier last night`)
+
+const AN_OBJECT_OR_NONE =
+  anyOf(String.raw`it, them, this, that, her, him, all, both, everything, done, some(?= up| on| at| from|$), and, in, on,
   at, off, up, out, over, back, to, with, by, via, for, from, through, across, round, last, earlier, already,
-  just, now, ages, finally, thanks, lol, \d+(?::| min| minutes| hours| days), \w+day, \w+ly, an hour ago, so,
-  until, mate, dear, too, a (?:while|week|few|minute), as, before, sir`)
+  just, now, ages, finally, \d+(?::| min| minutes| hours| days), \d+(?:[ap]m|[hm]|$), \d+ \d\d$, \w+day, \w+ly, (?:\w+ ){1,4}ago, so,
+  until, too, a (?:while|week|few|minute), as, before, after, around, about (?:\d|an|half), during, online, yes,
+  tonight, 1th thing, right, straight, ok, fine, i, while, when, here, there, deal, good, nice, way`)
 const ABOUT_THE_TASK = regex`^(?:$|${AN_OBJECT_OR_NONE}\b)`
 const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|(?:the )?\d|next|\w+day)|away|everything else|(?:(?:her
   |him|them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last
-  |rest|post|hour|day|week|while|few))`
+  |rest|post|hour|day|week|while|few|(?:up|on|at|from)\b))`
 const SOMEONE_ELSE = regex`^(?:the )?(?!(?:i|we|just|finally)\b|${PAST_VERB}\b)\w+ ${PAST_VERB}\b`
 const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| \w+ ago)|his|everything else)\b/
+
+// A particle gives these verbs another sense, unless the title has it too: "signed up", "ran into", "fed up".
+const TAKES_PARTICLES =
+  anyOf(`signed, checked, called, booked, ran, took, got, made, put, set, gave, packed, filed,
+  walked, fed, washed, brought, looked, turned, worked, cut`)
+const ANOTHER_SENSE = phrases`${TAKES_PARTICLES} (?:up|out|off|into|over|away|back|behind|home|in(?! the| time| \d| person)),
+  (?:they|s?he|i)(?:'re|'s|'m| are| is| am| were| was)(?: all)? booked, booked (?:until|through), called it a,
+  paid (?:no )?attention, took it easy, went (?:off|to (?:sleep|bed)), moved on$, dropped out, cleaned out,
+  (?:done|finished) (?:in|for)$, (?:i'm|i am) (?:so )?(?:done|finished) with, returned (?:from|home)`
 
 function isOwnDeed(words, index, terms) {
   const [lead, verb, rest] = [words.slice(0, index), words[index], words.slice(index + 1)]
@@ -43,7 +58,10 @@ function isOwnDeed(words, index, terms) {
     return false
   // On "Send the essay", "the essay is finished" is one step short.
   if (FINISHES.has(verb) && terms.past.has('sent') && subject.some(terms.names)) return false
-  const isMine = subject.every(word => LIGHT.has(word) || terms.names(word) || terms.past.has(word))
+  const isMine = subject.every(
+    word =>
+      LIGHT.has(word) || /^\d\d?:/.test(word) || terms.names(word) || terms.past.has(word) || word === verb,
+  )
   if (!isMine || /^i (?:was|got)\b/.test(subject.join(' '))) return false
   if (rest.slice(0, 4).some(word => terms.names(word) || terms.ongoing.includes(word))) return true
   return ABOUT_THE_TASK.test(rest.join(' ')) && !ANOTHER_OBJECT.test(rest.join(' '))
@@ -54,8 +72,15 @@ function isOwnDeed(words, index, terms) {
  * else ("fixed myself a drink"), "other" for any other deed ("paid the rent", "she called"), or nothing.
  */
 export function outcomeOf(clause, terms) {
-  if (IDIOM.test(clause)) return 'task'
-  const words = clause.match(/[a-z\d']+/g) ?? []
+  if (IDIOM.test(clause) || (terms.isAnOuting && BACK_FROM_IT.test(clause))) return 'task'
+  if (terms.past.has('collected') && /^(?:i |we )?have (?:him|her|it|them)$/.test(clause)) return 'task'
+  // On "Take the bins out", "they are out" is the result.
+  const [, particle] = WHERE_IT_IS.exec(clause) ?? []
+  if (particle && (terms.isInTitle(particle) || (particle === 'in' && terms.past.has('submitted'))))
+    return 'task'
+  const [otherSense] = ANOTHER_SENSE.exec(clause) ?? []
+  if (otherSense && !terms.isInTitle(otherSense.split(' ').at(-1))) return undefined
+  const words = clause.match(/[a-z\d':]+/g) ?? []
   const reports = word => FINISHES.has(word) || terms.past.has(word) || HANDS_IT_OVER.has(word)
   if (words.some((word, index) => reports(word) && isOwnDeed(words, index, terms))) return 'task'
   const verb = words.findIndex(word => terms.past.has(word) && !/^(?:got|took|went)$/.test(word))

@@ -2,18 +2,19 @@ import { anyOf, regex } from '../text/patterns.js'
 
 const PRODS =
   anyOf(`re?mi?n?de?, remid, remnd, reming, ask, ping, nudge, bug, poke, nag, prod, buzz, alert, notify,
-  pester, bother, prompt, chase, hassle, warn, try, catch, (?<!to )tell, text, message, wake`)
+  pester, bother, prompt, chase, hassle, warn, try, catch, text, message, wake`)
 const A_REMINDER = anyOf(`reminder, nudge, ping, poke, prod, shout, buzz, alert, notification`)
-const REQUEST = anyOf(String.raw`${PRODS} me(?: up)?, hit me up, (?:ask|remind|ping|nudge)(?= again| later),
-  ^(?:remind|ask), (?:check|circle|come|get|follow) (?:back|in|up|again)(?: (?:with|on|to) me)?,
+const REQUEST =
+  anyOf(String.raw`${PRODS} me(?: up)?, hit me up, (?:ask|remind|ping|nudge)(?= (?:again|later|tomorrow|tonight|in|at|on|\w+day)\b),
+  ^remind, bring (?:it|this) up again, let me know(?= again| (?:at|in) \d| tomorrow), (?:check|circle|come|get|follow) (?:back|in|up|again)(?: (?:with|on|to) me)?,
   check (?:with|on) me, (?:give|send) me (?:an?|another) ${A_REMINDER},
   (?:set |need )?(?:(?:an?|another) )?reminder(?= (?:at|for|in|on|again|tomorrow|tonight|\w+day|\d)),
   snoo+z(?:e|ing)`)
 // "I'll check back" and "they will text me" are plans, and ask nothing of the app.
 const ANOTHER_SUBJECT = String.raw`(?<!(?:\b(?:will|to|i|we|they|s?he|gonna|might|should)|'ll|'d|\bill) )`
-const PADDING = anyOf(
-  `it, this, that, again, (?:about|of|on|re) (?:it|this|that), the reminder, please, pls, me`,
-)
+const PADDING =
+  anyOf(String.raw`(?:(?:about|of|on|re) )?(?:it|that|this(?! (?:morning|afternoon|evening|week|month|time|\w+day))),
+  again, the reminder, please, pls, me`)
 
 const ANY_REQUEST = regex`(?:${ANOTHER_SUBJECT}|(?<=\b(?:you|u) to |\b(?:need|have|want) to (?=snooze)))\b${REQUEST}
   (?: ${PADDING})*\b`

@@ -1,21 +1,29 @@
+import { phrases, regex } from '../text/patterns.js'
 import * as cues from './cues.js'
 import { outcomeOf } from './outcome.js'
 import { CLAUSE_BREAK } from './wording.js'
 
+const WORK_LEFT = phrases`(?:just|still|only) (?:needs?|(?:have|got) to|gotta|the), still to do, to follow, yet to, ^not(?: yet| really| quite)?$,
+  (?:will|to|must) (?:do|finish)(?: it| that| this| them|$| to| on| by| in| at| later| soon),
+  (?:will|to|must) (?:send|submit|post|hand|upload|file) (?:it|them), ^will do`
+const ANOTHER_OCCASION = phrases`again, next (?:1|time|round), another, too, as well, also`
+
 /**
  * What one clause of a reply signals about the task whose `terms` are given:
  *
- *   done, not_yet, move, cancel
- *   keep      a refused cancel
- *   doubt     a hedged cancel
- *   other     something else was finished
- *   against   a negative, which may or may not be about the task
+ *   done, move, cancel
+ *   unfinished  the task itself fell short or is still to do, which contradicts a "done"
+ *   obstacle    something is ahead or in the way, which means "not yet" alone but is only news after a "done"
+ *   keep        a refused cancel
+ *   doubt       a hedged cancel, or a hedged deed
+ *   other       something else was finished
+ *   negative    a negative, which may or may not be about the task
  */
 function signalOf(clause, terms) {
   // On "Send the draft", "sent the draft" is no hedge: the title's own words are no cues.
-  const neutral = clause.replace(/[a-z]+/g, word =>
-    terms.names(word) && word !== terms.plain ? 'thing' : word,
-  )
+  const isTitleWord = word =>
+    (terms.names(word) && word !== terms.plain) || (word === 'out' && terms.isInTitle(word))
+  const neutral = clause.replace(/[a-z]+/g, word => (isTitleWord(word) ? 'thing' : word))
   const has = (...some) => some.some(cue => cue.test(neutral))
   if (has(cues.BESIDE_THE_POINT)) return undefined
   if (has(/^(?:(?:actually|no) )*keep (?:it|this|that)\b/)) return 'keep'
@@ -23,37 +31,40 @@ function signalOf(clause, terms) {
   const isNegated = has(cues.NEGATION)
   const outcome = outcomeOf(clause, terms)
 
-  if (has(cues.FINISHED_LATER)) return isNegated ? 'not_yet' : 'move'
+  if (has(cues.FINISHED_LATER)) return isNegated ? 'unfinished' : 'move'
+  if (has(cues.SKIP_IT) && !isNegated) return has(cues.NO_PLAIN_CANCEL) ? 'doubt' : 'cancel'
   if (has(cues.DROP_IT) && !(terms.endsAThing && outcome === 'task')) {
     // "No need to cancel" and "no longer needed cancel it" differ only in their punctuation, if at all.
     if (isNegated) return has(cues.NOT_WANTED, cues.NO_PLAIN_CANCEL) ? 'doubt' : 'keep'
     return has(cues.NO_PLAIN_CANCEL, cues.PART_WAY, cues.HEDGE, cues.FOR_NOW) ? 'doubt' : 'cancel'
   }
-  if (has(cues.NOT_WANTED)) return has(cues.FOR_NOW) ? 'not_yet' : 'cancel'
+  if (has(cues.NOT_WANTED)) return has(cues.FOR_NOW) ? 'unfinished' : 'cancel'
   if (has(cues.MOVE_IT) && !isNegated) return 'move'
-  const isUnderWay = clause.split(' ').some(word => terms.ongoing.includes(word)) && outcome !== 'task'
+
+  const words = clause.split(' ')
+  const isUnderWay = words.some(word => terms.ongoing.includes(word)) && outcome !== 'task'
   if (isUnderWay && isNegated && !has(cues.FOR_NOW)) return 'doubt'
-  if (has(cues.SETBACK, cues.PART_WAY, cues.STILL_AHEAD) || isUnderWay || outcome === 'decoy')
-    return 'not_yet'
-  if (outcome && (isNegated || has(cues.HEDGE)))
-    return outcome === 'task' || isNegated ? 'not_yet' : 'against'
-  if (outcome && has(cues.UNREAL)) return 'not_yet'
-  if (outcome === 'task') return 'done'
-  if (isNegated && has(cues.UNDONE)) return 'not_yet'
-  return isNegated || has(/\bagain$/) ? 'against' : outcome
+  const isTaskAhead = isUnderWay || has(WORK_LEFT) || (words.includes(terms.plain) && has(cues.TO_COME))
+  if (has(cues.FAILED_TRY, cues.PART_WAY) || outcome === 'decoy') return 'unfinished'
+  if (isTaskAhead && !has(ANOTHER_OCCASION)) return 'unfinished'
+  if (outcome && isNegated) return 'unfinished'
+  if (has(cues.EXCUSE, cues.STILL_AHEAD) || isUnderWay) return outcome === 'task' ? 'unfinished' : 'obstacle'
+  if (outcome && has(cues.HEDGE)) return outcome === 'task' ? 'unfinished' : 'negative'
+  if (outcome && has(cues.UNREAL)) return outcome === 'task' ? 'unfinished' : 'obstacle'
+  // "Done for today" ends a daily task, and only a day's work on a long one.
+  if (outcome === 'task') return has(/\bfor (?:today|the day)\b/) ? 'doubt' : 'done'
+  if (isNegated) return has(cues.UNDONE) ? 'obstacle' : 'negative'
+  return outcome
 }
 
-/** Each clause's signal, in order. A clause that opens with "but" and signals nothing else gives "but". */
-export function signalsOf(wording, terms) {
-  const found = []
-  for (const clause of wording.replace(/\b(?:but|though|although|however)\b/g, '$& ~').split(CLAUSE_BREAK)) {
-    const isContrast = clause.includes('~')
-    const signal = signalOf(clause.replace('~', '').trim(), terms)
-    // After "sent it", trouble may be about the task ("it bounced") or not ("the wifi was down").
-    if (signal === 'not_yet' && !isContrast && found.includes('done')) found.push('against')
-    else if (signal === 'against' && isContrast) found.push('not_yet')
-    else if (isContrast && (!signal || signal === 'other')) found.push('but')
-    else if (signal) found.push(signal)
-  }
-  return found
-}
+const CONTRAST = regex`\b(?:but|though|although|however)\b`
+const EACH_CONTRAST = new RegExp(CONTRAST, 'g')
+
+/** A reply's clauses in order, as `{ text, signal, isContrast }`. A contrast is one that follows "but". */
+export const clausesOf = (wording, terms) =>
+  wording
+    .replace(EACH_CONTRAST, '$& ~')
+    .split(CLAUSE_BREAK)
+    .map(clause => ({ text: clause.replace('~', '').trim(), isContrast: clause.includes('~') }))
+    .filter(({ text }) => text)
+    .map(clause => ({ ...clause, signal: signalOf(clause.text, terms) }))

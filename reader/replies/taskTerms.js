@@ -10,14 +10,15 @@ const FAMILIES = [
   ['call ring phone speak talk', 'called rang rung phoned spoke spoken talked chatted'],
   [
     'tell text message inform ask reply answer notify ping let',
-    'told texted messaged informed replied emailed',
+    'told texted messaged informed replied emailed answered responded wrote asked',
   ],
   ['pay transfer repay settle', 'paid transferred settled wired'],
   ['buy order get pick collect fetch', 'bought ordered got purchased picked collected grabbed'],
-  ['book reserve schedule arrange', 'booked reserved scheduled confirmed'],
+  ['book reserve schedule arrange', 'booked reserved scheduled confirmed got'],
   ['submit file hand lodge upload apply', 'submitted filed handed lodged uploaded sent'],
   ['return drop give take bring lend', 'returned dropped gave given took taken brought handed lent'],
   ['sort organise organize', 'booked bought ordered collected'],
+  ['practice practise rehearse', 'practiced practised rehearsed played'],
   ['fix repair mend', 'fixed repaired mended patched'],
   ['meet see visit go attend', 'met saw seen visited went attended'],
   ['reschedule postpone push rebook delay defer', 'moved pushed rescheduled postponed rebooked swapped'],
@@ -41,14 +42,18 @@ function formsOf(verb, ending) {
  *   plain        its verb, and `ongoing`, its -ing forms
  *   past         the past forms of that verb and of those that do the same job
  *   names        whether a word is one of the title's own
- *   setsATime    whether doing it fixes some other time, as booking does
+ *   isInTitle    the same, small words included
+ *   isACall      whether it is only done once somebody has answered
+ *   isAnOuting   whether being back means that it is done
+ *   setsATime     whether doing it fixes some other time, as booking does
  *   endsAThing   whether doing it sounds like a cancel, as "call off the trip" does
  *   isOpenEnded  whether it leaves its object open, as "buy a present" does
  */
 export function termsOf(title) {
   const task = withoutIntention(title).toLowerCase()
   const words = task.match(/[\p{L}\d'-]+/gu) ?? []
-  const nouns = new Set(words.filter(word => !SMALL_WORDS.has(word)).map(stem))
+  const implied = /^(?:pay|transfer|repay)\b/.test(task) ? ['money', 'payment'] : []
+  const nouns = new Set([...words, ...implied].filter(word => !SMALL_WORDS.has(word)).map(stem))
   // "Descale kettle" opens with a verb that no list has, so any first word gets its regular forms.
   const [verb = ''] = words
   // To get the tap fixed is not to get the tap.
@@ -62,6 +67,9 @@ export function termsOf(title) {
     ongoing: formsOf(verb, 'ing'),
     past: new Set([...deeds.flatMap(deed => formsOf(deed, 'ed')), ...family, ...irregular]),
     names: word => word.length > 2 && nouns.has(stem(word)),
+    isInTitle: word => words.includes(word),
+    isACall: /^(?:call|ring|phone|speak|talk|chase|ask|check|get|find)$/.test(verb),
+    isAnOuting: /^(?:go|walk|run|swim|visit|attend|see|meet)$/.test(verb),
     setsATime: SETS_A_TIME.has(verb),
     endsAThing: DROP_IT.test(task),
     isOpenEnded: /^(?:buy|get|order|find)\b|\b(?:an?|something) /.test(task),
