@@ -1,12 +1,11 @@
-import { rulesReader } from 'commitment-reader'
 import { buildApp } from './app.js'
 import { openDatabase } from './database/open.js'
-import { createModelReader } from './reading/model/index.js'
+import { chooseReader } from './reading/chooseReader.js'
 import { readSettings } from './settings.js'
 
 try {
   const settings = readSettings(process.env)
-  const reader = settings.model ? createModelReader(settings.model) : rulesReader
+  const reader = chooseReader(settings)
   const db = await openDatabase(settings.database)
   const app = buildApp({ db, reader, settings })
   app.addHook('onClose', () => db.destroy())
@@ -16,8 +15,8 @@ try {
   const address = await app.listen(settings.listen)
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.close())
   console.log(`Server listening at ${address} (reader: ${reader.name})`)
-  reader.warmUp?.(closing.signal).catch(err => {
-    if (!closing.signal.aborted) app.log.error({ err }, 'the model did not warm up')
+  reader.warmUp?.(closing.signal).catch(({ reason, cause }) => {
+    if (!closing.signal.aborted) app.log.error({ reason, err: cause }, 'The model did not warm up.')
   })
 } catch (error) {
   console.error(`The server could not start: ${error.message || error.code}`)

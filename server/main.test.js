@@ -33,19 +33,19 @@ test('SIGTERM lets a request in progress finish, and hangs up after it', async t
   const server = await startServer(t, { ...(await emptyDatabase()), AI_BASE_URL, AI_MODEL: 'small' })
   assert.match(server.banner, /reader: model small/)
 
-  // It is never answered, and must not hold the server open.
+  // The warm-up is never answered, and must not hold the server open.
   await warmUp
 
   const held = nextQuestion()
-  const reading = server.parse(await server.newToken())
+  const reading = server.parse(await server.newToken(), { text: 'Llamar a Marta, por favor' })
   const response = await held
   const stopped = server.stop('SIGTERM')
   while (await answers(server)) await setTimeout(10)
-  const answer = { title: 'Call mum', forWhom: null, date: null, time: null, inMinutes: null, confidence: 1 }
+  const answer = { when: null, lead: null, title: 'Llamar a Marta', forWhom: null }
   sendJson(response, completion(JSON.stringify(answer)))
 
   const { body, headers } = await reading
-  assert.deepEqual([body.title, headers.get('connection')], ['Call mum', 'close'])
+  assert.deepEqual([body.title, headers.get('connection')], ['Llamar a Marta', 'close'])
   assert.equal((await stopped).code, 0)
 })
 
@@ -77,6 +77,8 @@ test('a port in use or a bad setting stops the start, with the cause and no stac
     [{ PORT: port }, /EADDRINUSE/],
     [{ PORT: 'eighty' }, /PORT/],
     [{ AI_MODEL: 'small' }, /AI_BASE_URL and AI_MODEL/],
+    [{ AI_TEMPERATURE: 'low' }, /AI_TEMPERATURE/],
+    [{ AI_REASONING_EFFORT: 'off' }, /AI_REASONING_EFFORT/],
     [{ TRUST_PROXY: 'yes' }, /TRUST_PROXY/],
   ]) {
     const { code, output } = await run('main.js', { ...env, ...setting }).ended

@@ -26,12 +26,16 @@ const environment = z
     AI_BASE_URL: z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }).optional(),
     AI_MODEL: z.string().optional(),
     AI_API_KEY: z.string().optional(),
+    AI_TEMPERATURE: z.coerce.number().min(0).max(2).optional(),
+    AI_REASONING_EFFORT: z.enum(['none', 'minimal', 'low', 'medium', 'high']).optional(),
   })
   .refine(env => !env.AI_BASE_URL === !env.AI_MODEL, 'AI_BASE_URL and AI_MODEL must be set together')
 
 /** Reads the operator's settings. An empty variable counts as unset; a bad one throws, by name. */
 export function readSettings(variables) {
-  const result = environment.safeParse(Object.fromEntries(Object.entries(variables).filter(([, set]) => set)))
+  const result = environment.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+  )
   if (!result.success) {
     throw new Error(result.error.issues.map(({ path, message }) => [...path, message].join(': ')).join('; '))
   }
@@ -45,6 +49,12 @@ export function readSettings(variables) {
       apple: { audience: env.APPLE_BUNDLE_ID, keysUrl: 'https://appleid.apple.com/auth/keys' },
       google: { audience: env.GOOGLE_WEB_CLIENT_ID, keysUrl: 'https://www.googleapis.com/oauth2/v3/certs' },
     },
-    model: env.AI_BASE_URL && { baseUrl: env.AI_BASE_URL, name: env.AI_MODEL, apiKey: env.AI_API_KEY },
+    model: env.AI_BASE_URL && {
+      baseUrl: env.AI_BASE_URL,
+      name: env.AI_MODEL,
+      apiKey: env.AI_API_KEY,
+      temperature: env.AI_TEMPERATURE,
+      reasoningEffort: env.AI_REASONING_EFFORT,
+    },
   }
 }

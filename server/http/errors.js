@@ -7,10 +7,8 @@ const STATUS = {
   too_large: 413,
   rate_limited: 429,
   internal: 500,
-  model_failed: 502,
   provider_failed: 502,
   unavailable: 503,
-  model_timeout: 504,
 }
 
 /** A failure that the caller is told about. Its message never quotes what the caller sent. */

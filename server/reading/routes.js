@@ -4,17 +4,18 @@ import { readInput } from '../http/input.js'
 import { createLimit } from '../http/limits.js'
 import { parseInput, replyInput } from './inputs.js'
 
-/* A reader is { name, parse, reply }. Its functions may be async:
-
-  parse({ text, now, timezone, locale }) -> { title, forWhom, dueAt, dueDay, repeats, confidence }
-  reply({ text, commitment: { title, dueAt, dueDay }, now, timezone, locale }) -> { action, dueAt, dueDay }
-
-now is a Date, dueAt an ISO instant or null, and timezone a name that Luxon accepts. dueDay is a date like
-2027-01-06 where a day is named with no time, else null. The locale may be missing, and so may a reply's zone.
-*/
+/** Logs a fallback to the built-in reader, and returns the reading as the app gets it. */
+function toResponse(request, { modelCall, ...reading }) {
+  if (modelCall?.failure) {
+    const { reason, cause } = modelCall.failure
+    const route = request.routeOptions.url
+    request.log.warn({ route, code: 'model_fallback', reason, err: cause }, 'The built-in reader answered.')
+  }
+  return reading
+}
 
 export async function readerRoutes(app, { db, settings, clock, reader }) {
-  const readings = createLimit({
+  const readingLimit = createLimit({
     db,
     clock,
     max: settings.perMinute.ai,
@@ -23,13 +24,16 @@ export async function readerRoutes(app, { db, settings, clock, reader }) {
 
   app.addHook('onRequest', async request => {
     const session = await requireSession(db, request)
-    await readings.count(counterKeys.reading(session.user_id))
+    await readingLimit.count(counterKeys.reading(session.user_id))
   })
 
-  app.post('/ai/parse', async request => reader.parse(readInput(parseInput, request.body)))
+  app.post('/ai/parse', async request => {
+    const input = readInput(parseInput, request.body)
+    return toResponse(request, await reader.parse(input))
+  })
 
   app.post('/ai/reply', async request => {
     const input = readInput(replyInput, request.body)
-    return reader.reply({ ...input, now: input.now ?? new Date(clock()) })
+    return toResponse(request, await reader.reply({ ...input, now: input.now ?? new Date(clock()) }))
   })
 }

@@ -18,11 +18,34 @@ test('the built-in reader answers a sentence and a reply', async t => {
     dueAt: '2027-01-10T18:00:00.000Z',
     dueDay: null,
     repeats: false,
+    repeat: null,
+    leadMin: null,
   })
   assert.ok(confidence >= 0.5)
 
   const reply = await api.reply(token, { ...SENTENCE, text: 'push to Friday 10am', commitment })
-  assert.deepEqual(reply.body, { action: 'reschedule', dueAt: '2027-01-08T10:00:00.000Z', dueDay: null })
+  assert.deepEqual(reply.body, {
+    action: 'reschedule',
+    dueAt: '2027-01-08T10:00:00.000Z',
+    dueDay: null,
+    askAt: null,
+    doneAt: null,
+  })
+})
+
+test('a repeat, a lead, a time to ask again and a time it was done reach the app', async t => {
+  const api = await startApp(t)
+  const token = await api.newToken()
+  const parse = async text => (await api.parse(token, { text })).body
+  const reply = async text => (await api.reply(token, { ...SENTENCE, text, commitment })).body
+  assert.deepEqual((await parse('Call mum every Sunday 6pm')).repeat, {
+    unit: 'week',
+    every: 1,
+    weekdays: [7],
+  })
+  assert.equal((await parse('Call mum Sunday 6pm, remind me 2 days before')).leadMin, 2880)
+  assert.equal((await reply('remind me in an hour')).askAt, '2027-01-06T13:00:00.000Z')
+  assert.equal((await reply('did it an hour ago')).doneAt, '2027-01-06T11:00:00.000Z')
 })
 
 test("a two-field reply reaches the reader with the server's time, no zone and no extra field", async t => {
@@ -50,7 +73,7 @@ test('a reply that names only a day keeps the kind of the commitment', async t =
   const token = await api.newToken()
   const move = dueDay =>
     api.reply(token, { ...SENTENCE, text: 'Friday', commitment: { ...commitment, dueDay } })
-  const moved = (dueAt, dueDay) => ({ action: 'reschedule', dueAt, dueDay })
+  const moved = (dueAt, dueDay) => ({ action: 'reschedule', dueAt, dueDay, askAt: null, doneAt: null })
   assert.deepEqual((await move(null)).body, moved('2027-01-08T18:00:00.000Z', null))
   assert.deepEqual((await move('2027-01-06')).body, moved('2027-01-08T09:00:00.000Z', '2027-01-08'))
   assertError(await move('2027-02-30'), 400, 'invalid_input', /^commitment.dueDay must/)
