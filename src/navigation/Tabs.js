@@ -1,6 +1,6 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, useWindowDimensions, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
@@ -15,8 +15,8 @@ const Tab = createBottomTabNavigator()
 
 const BAR_HEIGHT = 58
 const MAX_BADGE = 99
-// Clear of the flag, which has its colour, and growing away from it.
-const BADGE_PLACE = { start: 25, end: 'auto' }
+// The badge has the same colour as the flag icon, so it starts beside the flag and grows away from it.
+const BADGE_POSITION = { start: 25, end: 'auto' }
 
 const TABS = [
   { name: 'Active', component: ActiveScreen, title: 'active.title', icon: 'flag' },
@@ -28,12 +28,15 @@ export default function Tabs() {
   const { t } = useTranslation()
   const { colors, fonts } = useTheme()
   const { bottom } = useSafeAreaInsets()
+  const { fontScale } = useWindowDimensions()
+  // On iOS the labels keep their size, and a long press shows them enlarged.
+  const labelGrowth = Platform.OS === 'ios' ? 0 : Math.max(0, fontScale - 1) * fonts.labelMedium.lineHeight
   const count = useSelector(selectNeedsYouCount)
   const badge = count > MAX_BADGE ? `${MAX_BADGE}+` : count
-  const counted = count > 0 && {
+  const badgeOptions = count > 0 && {
     tabBarBadge: badge,
     tabBarBadgeStyle: {
-      ...BADGE_PLACE,
+      ...BADGE_POSITION,
       fontSize: fonts.labelSmall.fontSize,
       backgroundColor: colors.primary,
       color: colors.onPrimary,
@@ -53,7 +56,7 @@ export default function Tabs() {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelStyle: fonts.labelMedium,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarStyle: { height: BAR_HEIGHT + labelGrowth + bottom },
       }}
     >
       {TABS.map(({ name, component, title, icon }) => (
@@ -63,7 +66,7 @@ export default function Tabs() {
           component={component}
           options={{
             title: t(title),
-            ...(name === 'Active' && counted),
+            ...(name === 'Active' && badgeOptions),
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} color={color} />
             ),
