@@ -17,7 +17,7 @@ import { selectPendingAnswer } from '../redux/PendingAnswerSlice'
 import { space } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
 
-// Why it opened: the Add button, saving a draft, Reopen or Not yet. From Settings there is no reason.
+// Why the Paywall opened: the Add button, saving a draft, Reopen or Not yet. From Settings there is no reason.
 const REASONS = new Map([
   ['add', 'paywall.reason.add'],
   ['save', 'paywall.reason.add'],
@@ -25,7 +25,7 @@ const REASONS = new Map([
   ['not_yet', 'paywall.reason.not_yet'],
 ])
 
-const WAYS = {
+const WAYS_TO_UNLOCK = {
   buy: { label: 'paywall.buy', refusal: 'paywall.refused.buy' },
   restore: { label: 'paywall.restore', refusal: 'paywall.refused.restore' },
 }
@@ -47,7 +47,8 @@ export default function PaywallScreen({ navigation, route }) {
     getPlan().then(setPrice, () => setProblem('paywall.failed'))
   }, [getPlan])
 
-  function carryOn() {
+  /** Does what the free limit had blocked. */
+  function resumeBlockedAction() {
     if (!navigation.isFocused()) return
     if (reason === 'add') return navigation.replace('Capture')
     if (pending && pending.action.type === reason) dispatch(changeCommitment(pending.id, pending.action))
@@ -59,8 +60,8 @@ export default function PaywallScreen({ navigation, route }) {
     setProblem(null)
     setBusyWith(how)
     try {
-      if (await dispatch(unlockPro(how))) carryOn()
-      else setProblem(WAYS[how].refusal)
+      if (await dispatch(unlockPro(how))) resumeBlockedAction()
+      else setProblem(WAYS_TO_UNLOCK[how].refusal)
     } catch {
       setProblem('paywall.failed')
     }
@@ -91,14 +92,14 @@ export default function PaywallScreen({ navigation, route }) {
         {hasPro ? (
           <Text variant='bodyLarge'>{t('paywall.unlocked')}</Text>
         ) : (
-          Object.keys(WAYS).map(how => (
+          Object.keys(WAYS_TO_UNLOCK).map(how => (
             <Button
               key={how}
               mode={how === 'buy' ? 'contained' : 'outlined'}
               loading={busyWith === how}
               onPress={() => unlock(how)}
             >
-              {t(WAYS[how].label)}
+              {t(WAYS_TO_UNLOCK[how].label)}
             </Button>
           ))
         )}

@@ -49,7 +49,7 @@ test('Reopen at the limit waits for Pro; a failed or refused purchase changes no
   sees('Reopened')
 })
 
-test('Pro survives a restart, is trusted for 7 days without a check, and lapses after a year with nothing lost', async () => {
+test('Pro survives a restart, is trusted for 7 days without a check, and lapses with nothing lost if a renewal is refused', async () => {
   const app = await openSignedIn()
   await app.dispatch(unlockPro('buy'))
   await app.hasFive()
@@ -63,6 +63,7 @@ test('Pro survives a restart, is trusted for 7 days without a check, and lapses 
   app.billingMode = 'grant'
   await app.restart()
   misses(BANNER)
+  app.billingMode = 'refuse'
   await app.skipTo('2028-01-07T10:00Z')
   sees('Pro has ended. All 6 commitments are still watched. The free plan has room for 5.')
   expect(new Set(app.phone.pending().map(one => one.data.commitmentId)).size).toBe(6)
