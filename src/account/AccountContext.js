@@ -1,10 +1,13 @@
 import { createContext, use } from 'react'
 
-/** Holds the open account, which openAccount.js and entering.js put together. Each hook gives one part of it. */
+/** Holds the open account, which openAccount.js and signingIn.js put together. Each hook gives one part of it. */
 export const AccountContext = createContext(null)
 
-/** Who is signed in, and the ways to leave: signing out and deleting. */
-export const useAccount = () => use(AccountContext).membership
+/** Who is signed in, and what the phone knows about their data. `detailsOf` in knownAccounts.js lists the fields. */
+export const useAccount = () => use(AccountContext).details
+
+/** Signing out, deleting the account, and opening or erasing hidden data. See accountActions.js. */
+export const useAccountActions = () => use(AccountContext).actions
 
 /** Saving, exporting and importing. */
 export const useStorage = () => use(AccountContext).storage

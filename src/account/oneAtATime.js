@@ -1,11 +1,11 @@
-/** The same functions, of which each waits for those called before it. */
+/** Wraps an object of async functions so that they share one queue: each call waits until the earlier calls have ended. */
 export function oneAtATime(functions) {
-  let latest = Promise.resolve()
+  let latestCall = Promise.resolve()
   const queued =
     run =>
     (...args) => {
-      const result = latest.then(() => run(...args))
-      latest = result.catch(() => {})
+      const result = latestCall.then(() => run(...args))
+      latestCall = result.catch(() => {})
       return result
     }
   return Object.fromEntries(Object.entries(functions).map(([name, run]) => [name, queued(run)]))

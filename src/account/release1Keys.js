@@ -1,32 +1,40 @@
 /*
-Release 1.0.0 kept no owners. It had pointers, each holding a data id:
+Release 1.0.0 stored no lists of owners. It stored these pointer keys, each with a data id as its value:
 
-  home:<user id>      this account took the data over, and the first one kept it too
-  lockedOut:<e-mail>  the server ended the sign-in of an account with this e-mail (or user id, if it had none)
-  signedOut:<e-mail>  a password account with this e-mail signed out
+  home:<user id>      This account took the data over, and the account that first stored it kept it too.
+  lockedOut:<e-mail>  The server ended the sign-in of an account with this e-mail (or user id, if it had none).
+  signedOut:<e-mail>  A password account with this e-mail signed out.
+
+The functions here translate those keys into today's. accountRows.js stores the result at launch.
 */
 
-const POINTER = /^(home|lockedOut|signedOut):(.*)$/
+const POINTER_KEY = /^(home|lockedOut|signedOut):(.*)$/
 
-export const isPointer = key => POINTER.test(key)
+export const isPointerKey = key => POINTER_KEY.test(key)
 
-/** The owners of data that has no row of owners, from the keys that point to it and the last sign-in. */
-export function impliedOwners(dataId, pointerKeys, last) {
-  const pointers = pointerKeys.map(key => key.match(POINTER)).map(([, kind, name]) => ({ kind, name }))
-  const user = last?.dataId === dataId ? last.user : null
-  const sharers = pointers.filter(({ kind }) => kind === 'home').map(({ name }) => name)
-  const ids = new Set([dataId, ...sharers, ...(user ? [user.id] : [])])
-  const owners = [...ids].map(id =>
-    id === user?.id ? { id, email: user.email, hasPassword: last.hasPassword } : { id },
+/** Release 1.0.0 called the data id of the saved sign-in `home`. */
+export const convertSignIn = ({ home, ...signIn }) => ({ dataId: home, ...signIn })
+
+/** Works out who owns some data from the keys that point to it, and from the saved sign-in, which may be null. */
+export function inferOwners(dataId, pointerKeys, lastSignIn) {
+  const pointers = pointerKeys.map(key => key.match(POINTER_KEY)).map(([, kind, name]) => ({ kind, name }))
+  const lastUser = lastSignIn?.dataId === dataId ? lastSignIn.user : null
+
+  // In that release, a data id was always the id of the user who first stored the data.
+  const takeoverIds = pointers.filter(({ kind }) => kind === 'home').map(({ name }) => name)
+  const userIds = new Set([dataId, ...takeoverIds, ...(lastUser ? [lastUser.id] : [])])
+  const ownersById = [...userIds].map(id =>
+    id === lastUser?.id ? { id, email: lastUser.email, hasPassword: lastSignIn.hasPassword } : { id },
   )
 
-  const left = pointers
+  const ownersByEmail = pointers
     .filter(({ kind, name }) => kind !== 'home' && name.includes('@'))
-    .filter(({ kind, name }) => !(kind === 'lockedOut' && name === user?.email))
+    .filter(({ kind, name }) => !(kind === 'lockedOut' && name === lastUser?.email))
     .map(({ kind, name: email }) =>
       kind === 'signedOut' ? { email, hasPassword: true, isSignedOut: true } : { email },
     )
-  // A pointer does not say which of several owners it stands for.
-  if (owners.length > 1) return [...owners, ...left]
-  return [{ ...left[0], ...owners[0] }]
+
+  // With several user ids there is no telling which one an e-mail belongs to, so it becomes an owner of its own.
+  if (ownersById.length > 1) return [...ownersById, ...ownersByEmail]
+  return [{ ...ownersByEmail[0], ...ownersById[0] }]
 }

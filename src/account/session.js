@@ -1,44 +1,78 @@
-import { createAccounts } from './accounts'
-import { createEntering } from './entering'
-import { createLeaving } from './leaving'
-import { createSessionState } from './sessionState'
+import { createKnownAccounts } from './knownAccounts'
+import { createSigningIn } from './signingIn'
+import { createSigningOut } from './signingOut'
 
-/** Who is signed in. sessionState.js lists the states. */
+/**
+ * Holds what the app shows, which is one of:
+ *   { status: 'starting' }
+ *   { status: 'signedOut', expired }               Welcome. `expired` is set if the last user did not sign out.
+ *   { status: 'askingToMoveData', email, answer }  May this password account take over a platform account's data?
+ *   { status: 'stopped', reason, retry }           'unreadable', 'newer', 'notErased' or 'elsewhere' (another tab).
+ *                                                  Without a `retry` of its own, it is retried by `start`.
+ *   { status: 'open', account }                    AccountContext.js lists the parts of `account`.
+ */
+function createSessionState() {
+  const listeners = new Set()
+  let state = { status: 'starting' }
+
+  function show(next) {
+    state = next
+    listeners.forEach(listener => listener())
+  }
+
+  const isOpen = signIn => state.account?.signIn === signIn
+
+  return {
+    get: () => state,
+    isOpen,
+    show,
+    showUnreadable: error =>
+      show({ status: 'stopped', reason: error.kind === 'newer' ? 'newer' : 'unreadable' }),
+
+    /** Changes what `useAccount` gives, unless that sign-in has ended meanwhile. */
+    updateDetails(signIn, changes) {
+      if (!isOpen(signIn)) return
+      show({ ...state, account: { ...state.account, details: { ...state.account.details, ...changes } } })
+    },
+
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+  }
+}
+
+/** The app's one entry to this folder: it knows who is signed in, and opens and closes their account. */
 export function createSession(services) {
   const { notifier, otherWindows, platformSignIn } = services
-  const accounts = createAccounts(services)
+  const accounts = createKnownAccounts(services)
   const state = createSessionState()
-  const leaving = createLeaving({ accounts, state }, services)
-  const { resume, signIn } = createEntering({ accounts, state, leaving }, services)
-  let starting = null
+  const signingOut = createSigningOut({ accounts, state }, services)
+  const { launch, signIn } = createSigningIn({ accounts, state, signingOut }, services)
+  let launching = null
 
-  otherWindows.onClaimed(async insists => {
-    await starting
-    const { account } = state.get()
-    // Changes that cannot be saved exist only here, so the other tab has to give way.
-    if (account && !insists && !(await account.storage.flush())) return otherWindows.claim(true)
-    state.show({ status: 'stopped', reason: 'elsewhere' })
-    await account?.close()
-    await notifier.clear()
+  otherWindows.onClaimed(async claim => {
+    await launching
+    await signingOut.giveWayToOtherWindow(claim)
   })
 
   return {
     getState: state.get,
     subscribe: state.subscribe,
 
-    /** Also "try again" after data could not be read. */
+    /** Opens the saved sign-in, at launch and for "Try again" after its data could not be read. */
     start() {
-      // One at a time: two stores for one account would write over each other.
-      starting ??= resume()
+      // A second call joins the first, since two stores for one account would write over each other.
+      launching ??= launch()
         .catch(state.showUnreadable)
-        .finally(() => (starting = null))
-      return starting
+        .finally(() => (launching = null))
+      return launching
     },
 
     signIn,
     async signOut() {
-      await starting
-      await leaving.signOut()
+      await launching
+      await signingOut.signOut()
     },
     onResponse: notifier.onResponse,
     platformProvider: () => platformSignIn.available(),

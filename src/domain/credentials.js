@@ -6,10 +6,10 @@ export const PASSWORD_LENGTH = { min: 8, max: 256 }
 /** An e-mail as the server stores it. */
 export const canonicalEmail = text => text.trim().toLowerCase().normalize()
 
-// An account from release 1.0.0 may have an address that a new one may not, so the server decides.
+// Release 1.0.0 accepted addresses that a sign-up now refuses, so a sign-in checks only their rough shape.
 const couldExist = email => /^[^\s@]+@[^\s@]+$/.test(email.trim())
 
-function passwordProblem(password, isNewAccount) {
+export function passwordProblem(password, isNewAccount) {
   const length = lengthOf(password)
   if (length === 0 && !isNewAccount) return 'passwordMissing'
   const isTooShort = isNewAccount && length < PASSWORD_LENGTH.min

@@ -11,12 +11,14 @@ import CheckInScreen from '../screens/CheckInScreen/CheckInScreen'
 import ConfirmScreen from '../screens/ConfirmScreen/ConfirmScreen'
 import DetailScreen from '../screens/DetailScreen/DetailScreen'
 import EditScreen from '../screens/EditScreen'
+import HiddenDataScreen from '../screens/HiddenDataScreen'
 import ImportScreen from '../screens/ImportScreen/ImportScreen'
 import NoteScreen from '../screens/NoteScreen'
 import OnboardingScreen from '../screens/OnboardingScreen/OnboardingScreen'
 import PaywallScreen from '../screens/PaywallScreen'
 import RescheduleScreen from '../screens/RescheduleScreen'
 import SearchScreen from '../screens/SearchScreen/SearchScreen'
+import SignOutScreen from '../screens/SignOutScreen'
 import { linking } from './links'
 import { screenLayout } from './screenLayout'
 import Tabs from './Tabs'
@@ -66,6 +68,8 @@ export default function AccountNavigator({ startsAtHome }) {
               <Stack.Screen name='Confirm' component={ConfirmScreen} />
               <Stack.Screen name='Import' component={ImportScreen} />
               <Stack.Screen name='Paywall' component={PaywallScreen} />
+              <Stack.Screen name='HiddenData' component={HiddenDataScreen} />
+              <Stack.Screen name='SignOut' component={SignOutScreen} />
             </Stack.Group>
             <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
               <Stack.Screen name='Capture' component={CaptureScreen} />

@@ -17,10 +17,11 @@ import UntakenAnswer from './UntakenAnswer'
 
 const PAPER_SETTINGS = { icon: props => <Icon {...props} /> }
 
-function Stage({ session, hasCrashed }) {
+/** Draws the screen for the session's state. session.js lists the states. */
+function SessionScreen({ session, hasCrashed }) {
   const state = useSyncExternalStore(session.subscribe, session.getState)
   const { status, account } = state
-  // A link is for the account that was signed in, not for whoever signs in next.
+  // The link that opened the app was meant for the account that was signed in then, not for whoever signs in next.
   const [wasSignedOut, setWasSignedOut] = useState(false)
   if (status === 'signedOut' && !wasSignedOut) setWasSignedOut(true)
 
@@ -39,7 +40,7 @@ function Stage({ session, hasCrashed }) {
       {status === 'signedOut' && (
         <WelcomeScreen key={state.expired?.userId} session={session} expired={state.expired} />
       )}
-      {status === 'asking' && <MoveDataScreen email={state.email} onAnswer={state.answer} />}
+      {status === 'askingToMoveData' && <MoveDataScreen email={state.email} onAnswer={state.answer} />}
       {status === 'stopped' && (
         <StoppedScreen
           reason={state.reason}
@@ -60,7 +61,9 @@ export default function Root({ session }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-            <ErrorBoundary>{failures => <Stage session={session} hasCrashed={failures > 0} />}</ErrorBoundary>
+            <ErrorBoundary>
+              {failures => <SessionScreen session={session} hasCrashed={failures > 0} />}
+            </ErrorBoundary>
           </PaperProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -9,21 +9,27 @@ import Hint from '../components/Hint'
 import Page from '../components/Page'
 import { space } from '../theme/tokens'
 
-/** Asks before a password account takes over a platform account's data. Not a dialog, which a stray tap answers. */
+/**
+ * Asks before a password account takes over the data of an Apple or Google account.
+ * It is a whole screen because a stray tap beside a dialog would answer the question.
+ */
 export default function MoveDataScreen({ email, onAnswer }) {
   const { t } = useTranslation()
   const [chosen, setChosen] = useState(null)
   const [hasFailed, setHasFailed] = useState(false)
 
-  async function answer(mayMove) {
+  async function answer(agreesToMove) {
     if (chosen !== null) return
-    setChosen(mayMove)
+    setChosen(agreesToMove)
     setHasFailed(false)
-    await onAnswer(mayMove).catch(() => setHasFailed(true))
+    await onAnswer(agreesToMove).catch(() => setHasFailed(true))
     setChosen(null)
   }
 
-  const buttonFor = mayMove => ({ loading: chosen === mayMove, onPress: () => answer(mayMove) })
+  const buttonFor = agreesToMove => ({
+    loading: chosen === agreesToMove,
+    onPress: () => answer(agreesToMove),
+  })
 
   return (
     <Page title={t('appName')}>

@@ -23,7 +23,7 @@ export function createApi({ baseUrl, fetch }) {
       throw failure('offline')
     })
     if (response.status === 204) return null
-    // A Wi-Fi login page or a proxy answers in HTML, and must not pass for the server's word.
+    // A Wi-Fi login page or a proxy answers in HTML, which must not be taken for the server's answer.
     const answer = await response.json().catch(() => {
       throw failure('unknown')
     })
@@ -36,9 +36,17 @@ export function createApi({ baseUrl, fetch }) {
   }
 
   return {
+    /** Whether any answer at all comes from the server's address. */
+    isReachable: () =>
+      request('GET', '/health', {}).then(
+        () => true,
+        ({ kind }) => kind !== 'offline' && kind !== 'insecure',
+      ),
     /** `how` is 'signup', 'login' or 'platform'. */
     authenticate: (how, body) => request('POST', `/auth/${how}`, { body }),
     logOut: token => request('POST', '/auth/logout', { token }),
+    /** Has the server compute the slow hash of `{ password, salt }` that a sign-in also returns. */
+    passwordProof: (body, token) => request('POST', '/auth/proof', { body, token }),
     deleteAccount: token => request('DELETE', '/account', { token }),
     ai: {
       parse: (body, token) => request('POST', '/ai/parse', { body, token }),

@@ -26,6 +26,12 @@ test.each([
   expect(fetch).toHaveBeenCalledTimes(1)
 })
 
+test('the server counts as reachable if anything answers, even with an error', async () => {
+  const isReachable = fetch => createApi({ baseUrl: 'https://server.test', fetch }).isReachable()
+  expect(await isReachable(answering(404, '<html>'))).toBe(true)
+  expect(await isReachable(() => Promise.reject(new TypeError()))).toBe(false)
+})
+
 test('a release build calls only an HTTPS address', async () => {
   const inRelease = apiUrl => serverUrl({ extra: { apiUrl, apiPort: '3000' } }, false)
   expect([undefined, 'http://server.test', 'https://server.test'].map(inRelease)).toEqual([

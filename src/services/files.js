@@ -1,56 +1,42 @@
 import { getDocumentAsync } from 'expo-document-picker'
-import { Directory, File, Paths } from 'expo-file-system'
+import { File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
+import { EXPORT_FOLDER, IMPORT_FOLDER, removeCopies, removeFromCache, writeFailure } from './cachedFiles'
 
-const EXPORTS = 'export'
-// Where expo-document-picker puts its copy of a chosen file.
-const IMPORTS = 'DocumentPicker'
-const MAX_BYTES_PER_CHARACTER = 3
-
-function removeFolder(name) {
+function writeToCache(name, text) {
+  removeFromCache(EXPORT_FOLDER)
   try {
-    const folder = new Directory(Paths.cache, name)
-    if (folder.exists) folder.delete()
-  } catch {
-    // The next launch tries again.
-  }
-}
-
-function writeCopy(name, text) {
-  removeFolder(EXPORTS)
-  try {
-    const file = new File(Paths.cache, EXPORTS, name)
+    const file = new File(Paths.cache, EXPORT_FOLDER, name)
     file.create({ intermediates: true, overwrite: true })
     file.write(text)
     return file
   } catch (cause) {
-    removeFolder(EXPORTS)
-    // The phones word this failure in the user's language, so the free space has to tell.
-    const isFull = Paths.availableDiskSpace < text.length * MAX_BYTES_PER_CHARACTER
-    throw Object.assign(new Error('The file was not written'), {
-      kind: isFull ? 'diskFull' : 'unknown',
-      cause,
-    })
+    removeFromCache(EXPORT_FOLDER)
+    throw writeFailure(text, cause)
   }
 }
 
-/** Files that leave the app and come into it. */
+/** Files that leave the app and come into it. This is the iOS version; Android and the web have twins. */
 export const files = {
-  /** Hands JSON text to the share sheet. It resolves alike whether the user keeps the file or backs out. */
+  /**
+   * Gives the user a file of JSON text. Resolves to 'saved' or 'cancelled' where the platform tells which it was, and
+   * otherwise to 'handedOver'. Rejects with the `kind` 'diskFull' or 'unknown'.
+   */
   async share(name, text) {
-    await shareAsync(writeCopy(name, text).uri, { mimeType: 'application/json', UTI: 'public.json' })
+    await shareAsync(writeToCache(name, text).uri, { mimeType: 'application/json', UTI: 'public.json' })
+    return 'handedOver'
   },
 
   /** The file that the user chooses, as `{ name, size, text() }`, or null if they back out. */
   async pick() {
-    removeFolder(IMPORTS)
-    // Any type: mail and cloud apps give a JSON file all sorts.
+    removeFromCache(IMPORT_FOLDER)
+    // Every type is allowed, since mail and cloud apps give a JSON file all sorts of types.
     const { canceled, assets } = await getDocumentAsync()
     if (canceled) return null
     const file = new File(assets[0].uri)
     return { name: assets[0].name, size: file.size, text: () => file.text() }
   },
 
-  /** Removes the app's own copies, which the receiving app may still be reading when `share` ends. Never rejects. */
-  forget: async () => [EXPORTS, IMPORTS].forEach(removeFolder),
+  /** Removes the app's own copies of exported and imported files. Never rejects. */
+  removeCopies,
 }

@@ -2,16 +2,18 @@ import { getDocumentAsync } from 'expo-document-picker'
 
 let copyUrl = null
 
-async function forget() {
+async function removeCopies() {
   if (copyUrl) URL.revokeObjectURL(copyUrl)
   copyUrl = null
 }
 
+/** The browser's twin of files.js, which describes each function. */
 export const files = {
   async share(name, text) {
-    forget()
+    removeCopies()
     copyUrl = URL.createObjectURL(new Blob([text], { type: 'application/json' }))
     Object.assign(document.createElement('a'), { href: copyUrl, download: name }).click()
+    return 'handedOver'
   },
 
   async pick() {
@@ -21,5 +23,5 @@ export const files = {
     return assets[0].file
   },
 
-  forget,
+  removeCopies,
 }

@@ -4,7 +4,7 @@ import { THIS_DEVICE_ONLY } from './token'
 
 const KEY = 'install'
 
-/** Names this copy of the app. The id is in no backup, so a restored phone gets a new one. */
+/** Identifies this installation of the app. The id is in no backup, so a restored phone gets a new one. */
 export const install = {
   async id() {
     const known = await SecureStore.getItemAsync(KEY, THIS_DEVICE_ONLY)

@@ -1,2 +1,2 @@
-/** A phone runs one copy of the app. */
+/** A phone runs one copy of the app, so only the web twin of this file has anything to do. */
 export const otherWindows = { claim: () => {}, onClaimed: () => {} }

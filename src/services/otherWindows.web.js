@@ -1,8 +1,8 @@
 const channel = new BroadcastChannel('commitment-tracker')
 
-/** Tabs share one storage and would write over each other, so one at a time has it. */
+/** Browser tabs share one storage and would write over each other, so only the tab that claimed it last uses it. */
 export const otherWindows = {
-  /** A claim that insists is obeyed even by a tab with unsaved changes. */
-  claim: (insists = false) => channel.postMessage(insists),
-  onClaimed: listener => channel.addEventListener('message', ({ data: insists }) => listener(insists)),
+  /** Tells the other tabs to close their account. One with unsaved changes obeys only if the claim is forced. */
+  claim: ({ isForced = false } = {}) => channel.postMessage(isForced),
+  onClaimed: listener => channel.addEventListener('message', ({ data: isForced }) => listener({ isForced })),
 }

@@ -14,7 +14,12 @@ test('without the native module, as in Expo Go, the service loads and offers not
 })
 
 describe('with the native module', () => {
-  const google = { configure: jest.fn(), presentExplicitSignIn: jest.fn() }
+  const google = {
+    configure: jest.fn(),
+    presentExplicitSignIn: jest.fn(),
+    getCurrentUser: jest.fn(),
+    revokeAccess: jest.fn(),
+  }
 
   // Only the native bridge is replaced, so the library's own JavaScript runs.
   beforeAll(() => {
@@ -39,6 +44,18 @@ describe('with the native module', () => {
     expect(second).toEqual({ provider: 'google', identityToken: 'jwt', nonce: expect.any(String) })
     expect(google.configure).toHaveBeenLastCalledWith({ webClientId: 'web-client', nonce: second.nonce })
     expect(second.nonce).not.toBe(first.nonce)
+  })
+
+  test.each([
+    ['ada@example.com', { id: '17', email: 'Ada@example.com' }, ['17']],
+    [null, { id: '17', email: 'Ada@example.com' }, ['17']],
+    ['ada@example.com', { id: '18', email: 'bo@example.com' }, ['ada@example.com']],
+    [null, null, []],
+  ])('forgetting %s, when the library last had %j, revokes %j', async (email, user, revoked) => {
+    google.revokeAccess.mockClear()
+    google.getCurrentUser.mockReturnValue(user && { user })
+    await platformSignIn.forget({ email })
+    expect(google.revokeAccess.mock.calls.flat()).toEqual(revoked)
   })
 
   test('cancelling gives null, and a phone with no Google account throws', async () => {

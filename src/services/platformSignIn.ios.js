@@ -19,4 +19,7 @@ export const platformSignIn = {
       throw error
     }
   },
+
+  // Apple's library stores nothing in the app.
+  forget: async () => {},
 }

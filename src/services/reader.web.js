@@ -3,5 +3,5 @@ export const loadReader = () => import('commitment-reader')
 
 const AFTER_LAUNCH_MS = 1000
 
-// Fetched ahead, or it would be missing just when it is needed most: offline. A failure is tried again by Capture.
+// The reader is fetched soon after launch, so that it is there offline. If that fails, Capture tries again.
 setTimeout(() => navigator.onLine && loadReader().catch(() => {}), AFTER_LAUNCH_MS)

@@ -4,7 +4,7 @@ import { Linking, Platform, Share } from 'react-native'
 
 const ANDROID_12 = 31
 
-/** What the app hands over to the operating system. A call resolves to the name of a message for the user, if there is one. */
+/** Hands things to the operating system. Each call resolves to null, or on the web to the name of a message to show. */
 export const system = {
   share: message => Share.share({ message }).then(() => null),
   openLink: url => Linking.openURL(url).then(() => null),
@@ -12,7 +12,7 @@ export const system = {
   openExactAlarmSettings:
     Platform.OS === 'android' && Platform.Version >= ANDROID_12
       ? () =>
-          // The package that is running, which in Expo Go is not the one in the app's config.
+          // In Expo Go the running package is not the one in the app's config, so the phone is asked for it.
           startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
             data: `package:${applicationId}`,
           }).then(() => null)

@@ -1,7 +1,7 @@
 import * as SecureStore from 'expo-secure-store'
 
 const KEY = 'token'
-// Readable while the phone is locked, and left out of backups.
+// With these options a value can be read while the phone is locked, and is left out of backups.
 export const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
 export const token = {

@@ -27,7 +27,7 @@ export function createDevice() {
     install: createInstall(),
     keyValue,
     loadReader: jest.fn(async () => require('commitment-reader')),
-    platformSignIn: { available: async () => null },
+    platformSignIn: { available: async () => null, forget: jest.fn(async () => {}) },
     system: {
       share: jest.fn(async () => null),
       openLink: jest.fn(async () => null),

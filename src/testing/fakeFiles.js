@@ -8,6 +8,8 @@ export function createFiles() {
     /** The app's own copy of the latest, or null. */
     copy: null,
     isDiskFull: false,
+    /** What `share` resolves to. */
+    delivery: 'handedOver',
     /** The `{ text, name?, size? }` that the user will choose, or null to back out. */
     chosen: null,
 
@@ -15,13 +17,14 @@ export function createFiles() {
       if (files.isDiskFull) throw Object.assign(new Error('No space left on device'), { kind: 'diskFull' })
       files.copy = { name, text }
       files.shared.push(files.copy)
+      return files.delivery
     },
     async pick() {
       if (!files.chosen) return null
       const { text, name = 'commitments.json', size = bytesOf(text) } = files.chosen
       return { name, size, text: async () => text }
     },
-    async forget() {
+    async removeCopies() {
       files.copy = null
     },
   }

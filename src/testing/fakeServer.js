@@ -18,15 +18,15 @@ export function createFakeServer() {
   const tokens = new Map()
   const deletedWith = new Set()
 
-  function admit(key, more) {
+  function signIn(key, more) {
     const token = newId()
     tokens.set(token, key)
     return answer(200, { user: accounts.get(key).user, token, ...more })
   }
 
-  function admitByPassword(email, body) {
+  function signInByPassword(email, body) {
     const deviceKey = (accounts.get(email).deviceKey ??= newId())
-    return admit(email, { deviceKey, ...(body.salt && { passwordProof: proofOf(body) }) })
+    return signIn(email, { deviceKey, ...(body.salt && { passwordProof: proofOf(body) }) })
   }
 
   const routes = {
@@ -34,20 +34,23 @@ export function createFakeServer() {
       const email = canonical(body.email)
       if (accounts.has(email)) return refusal(409, 'email_taken')
       accounts.set(email, { password: body.password, user: { id: newUserId(), email } })
-      return admitByPassword(email, body)
+      return signInByPassword(email, body)
     },
     '/auth/login'(body) {
       const email = canonical(body.email)
       if (server.locksFor) return refusal(429, 'rate_limited', { retryAfterSeconds: server.locksFor })
       if (accounts.get(email)?.password !== body.password) return refusal(401, 'wrong_password')
-      return admitByPassword(email, body)
+      return signInByPassword(email, body)
     },
     '/auth/platform'({ provider, identityToken }) {
       const key = `${provider}:${identityToken}`
       if (!accounts.has(key))
         accounts.set(key, { user: { id: newUserId(), email: `${identityToken}@example.com` } })
-      return admit(key, { identityProof: `proof of ${key}` })
+      return signIn(key, { identityProof: `proof of ${key}` })
     },
+    '/auth/proof': (body, token) =>
+      tokens.has(token) ? answer(200, { passwordProof: proofOf(body) }) : refusal(401, 'unauthorized'),
+    '/health': () => answer(200, { ok: true }),
     '/auth/logout': (body, token) => (tokens.delete(token) ? answer(204) : refusal(401, 'unauthorized')),
     '/account'(body, token) {
       if (!tokens.has(token) && !deletedWith.has(token)) return refusal(401, 'unauthorized')
@@ -64,7 +67,7 @@ export function createFakeServer() {
     tokens,
     requests: [],
     isReachable: true,
-    /** Requests are carried out, and their answers never arrive. */
+    /** Requests that change something are carried out, and their answers never arrive. */
     losesAnswers: false,
     /** The seconds that a sign-in is told to wait. */
     locksFor: 0,
@@ -81,7 +84,7 @@ export function createFakeServer() {
         headers.authorization?.replace('Bearer ', ''),
       )
       if (method === 'DELETE') await server.holdsDeletionFor
-      if (server.losesAnswers) throw new TypeError('Network request failed')
+      if (server.losesAnswers && method !== 'GET') throw new TypeError('Network request failed')
       return response
     },
   }

@@ -21,6 +21,8 @@ export default {
     insecure: 'This build has no secure (HTTPS) server address',
     unsaved: "Your latest changes aren't saved yet. Free some space on this phone and try again.",
     diskFull: 'This phone has no room for the file. Free some space and try again.',
+    notMerged:
+      'That is the password, but not all of the commitments could be saved in this account. Free some space on this phone. The app tries again when it next starts.',
     unknown: 'Something went wrong. Try again.',
   },
   welcome: {
@@ -51,6 +53,26 @@ export default {
     move: 'Move them',
     leave: 'Leave them',
   },
+  hiddenData: {
+    title: 'Hidden data',
+    notice: 'This phone holds data from an earlier account with your e-mail. Its password opens it.',
+    show: 'Open or erase',
+    rowHelp: 'From an earlier account with this e-mail. Open it or erase it.',
+    heading: 'An earlier account left data here',
+    body: 'It was an account for {{email}} with another password. Enter that password to add its commitments to this account. Until then they get no check-ins.',
+    password: 'Earlier password',
+    open: 'Open hidden data',
+    keep: 'Leave it hidden',
+    erase: 'Erase hidden data',
+    eraseTitle: 'Erase the hidden data?',
+    eraseBody:
+      "This erases all that earlier accounts with this e-mail have hidden on this phone, for good. This account's commitments stay.",
+    eraseBodyShared:
+      'After this, no earlier password opens the hidden data. What another account shares stays on this phone, and the rest is erased for good.',
+    opened: 'Its commitments are now in this account',
+    moreHidden: 'Data under yet another password is still hidden.',
+    erased: 'The hidden data is erased',
+  },
   stopped: {
     unreadable: "Couldn't read your data",
     notErased: "Couldn't finish erasing your data",
@@ -69,6 +91,12 @@ export default {
     signOutBody: 'Check-ins will stop until you sign in again. Your commitments stay on this phone.',
     signOutBodyUnconfirmed:
       'Your account may already be gone, but its commitments stay on this phone, and check-ins will stop. To erase them, stay signed in and finish Delete account.',
+    passwordHeading: 'Enter your password first',
+    passwordBody:
+      'You last signed in with an earlier version of the app, so your password does not protect the commitments on this phone yet.',
+    withoutPassword: 'Sign out without it',
+    withoutPasswordHelp:
+      'If the server loses your account before you sign in again, anyone who has this phone can then open your commitments with your e-mail alone.',
     stay: 'Stay signed in',
     notSignedOut: "Couldn't sign out",
     deleteAccount: 'Delete account',
@@ -79,6 +107,10 @@ export default {
     deleteTitle: 'Delete your account?',
     deleteBody: `This erases your account and all its commitments on this phone, for good. ${SUBSCRIPTION}`,
     deleteBodyShared: `This erases your account for good. ${SHARED} ${SUBSCRIPTION}`,
+    hiddenDataStays:
+      'The hidden data of an earlier account stays on this phone, and so does the e-mail address. To erase that too, first open “Hidden data” in Settings.',
+    notSentBody:
+      "The server can't be reached, so nothing was deleted. Your account and its commitments are as they were.",
     keepAccount: 'Keep account',
     unconfirmedTitle: 'Deletion not confirmed',
     unconfirmedBody:

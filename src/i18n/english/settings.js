@@ -1,3 +1,5 @@
+const EXPORT_AGAIN = 'Restart the app and export again before you erase anything.'
+
 export default {
   notification: {
     hidden: 'Commitment check-in',
@@ -18,7 +20,8 @@ export default {
     granted: 'Allowed',
     sample: { off: 'Previews off', on: 'Previews on', chosen: 'chosen', title: 'Call mum' },
     onThisPhone: 'Your data',
-    onThisPhoneHelp: 'Your commitments live on this phone only, and you can export a copy in Settings.',
+    onThisPhoneHelp:
+      "Your commitments are kept on this phone and in the phone's own backup, not on this app's server. You can export a copy in Settings.",
     continue: 'Continue',
   },
   settings: {
@@ -46,8 +49,23 @@ export default {
     free: 'Free',
     freeHelp: '{{open}} open commitments, and {{notYet}} “not yet” for each.',
     pro: 'Pro',
-    proUntil: 'No limits, until {{when}}.',
+    proRenews: 'No limits. Renews {{when}}.',
     proHelp: 'No limits.',
+  },
+  exporting: {
+    title: 'Export',
+    help: 'A file of every commitment and its history, to keep or to take to another phone. Settings and Pro are not in it.',
+    busy: 'Exporting…',
+    saved: 'Exported',
+    savedBody: 'The file is in the folder that you chose. Settings and Pro are not in it.',
+    failed: "Couldn't export",
+    incomplete: 'The file is not complete',
+    lacks_one: `1 commitment can't be read just now, and is not in the file. ${EXPORT_AGAIN}`,
+    lacks_other: `{{count}} commitments can't be read just now, and are not in the file. ${EXPORT_AGAIN}`,
+    lacksUncounted: `Some commitments can't be read just now, and are not in the file. ${EXPORT_AGAIN}`,
+    tooLarge: 'The file is too large to import',
+    tooLargeBody:
+      'Import takes files of up to {{megabytes}} MB, and this one is larger. Keep it as a record. To move your commitments, delete some old ones and export again.',
   },
   paywall: {
     title: 'Pro',
@@ -64,7 +82,7 @@ export default {
     buy: 'Buy',
     restore: 'Restore',
     unlocked: 'You have Pro.',
-    noMoney: 'This version takes no money: Buy grants a year of Pro on this phone.',
+    noMoney: 'This version takes no money: Buy grants Pro on this phone, and it renews each year at no cost.',
     refused: { buy: "The purchase didn't go through. Nothing changed.", restore: 'No purchase to restore.' },
     failed: "Couldn't reach the store. Nothing changed.",
   },

@@ -1,5 +1,3 @@
-const EXPORT_AGAIN = 'Restart the app and export again before you erase anything.'
-
 export default {
   storage: {
     writeFailed: "Couldn't save your latest changes. They are kept while the app is open.",
@@ -20,16 +18,6 @@ export default {
     dismiss: 'Dismiss',
     elsewhere:
       'Commitments live only on the phone where they were added. Export them in Settings there, and import the file here.',
-  },
-  exporting: {
-    title: 'Export',
-    help: 'A file of every commitment and its history, to keep or to take to another phone.',
-    busy: 'Exporting…',
-    failed: "Couldn't export",
-    incomplete: 'The file is not complete',
-    lacks_one: `1 commitment can't be read just now, and is not in the file. ${EXPORT_AGAIN}`,
-    lacks_other: `{{count}} commitments can't be read just now, and are not in the file. ${EXPORT_AGAIN}`,
-    lacksUncounted: `Some commitments can't be read just now, and are not in the file. ${EXPORT_AGAIN}`,
   },
   importing: {
     title: 'Import',

@@ -8,6 +8,7 @@ import { FREE_OPEN } from '../../domain/commitment/limits'
 import { selectResolvedCommitments } from '../../redux/CommitmentsSlice'
 import { selectActiveSections, selectListView } from '../../redux/selectors'
 import AccountPage from '../shared/AccountPage'
+import HiddenDataNotice from '../shared/HiddenDataNotice'
 import ImportOffer from '../shared/ImportOffer'
 import PermissionNotice from '../shared/PermissionNotice'
 import SearchButton from '../shared/SearchButton'
@@ -70,6 +71,7 @@ export default function ActiveScreen() {
           // The notices scroll with the rows. Fixed in place, with large text they would leave the rows no room.
           ListHeaderComponent={
             <>
+              <HiddenDataNotice />
               <StorageNotice />
               <PermissionNotice />
               <PlanNotice />

@@ -139,7 +139,7 @@ test('deleting the account erases the draft', async () => {
   const app = await interpret(DATED)
   const stored = () => [...app.keyValue.rows.values()].join()
   expect(stored()).toMatch(/Sarah/)
-  await happens(app.account().membership.deleteAccount)
+  await happens(app.account().actions.deleteAccount)
   await wait()
   expect(stored()).not.toMatch(/figures|Sarah/)
 })

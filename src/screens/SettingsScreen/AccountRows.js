@@ -1,54 +1,64 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useAccount, useStorage } from '../../account/AccountContext'
+import { useAccount, useAccountActions, useStorage } from '../../account/AccountContext'
 import SettingRow from '../../components/SettingRow'
 import DialogWithExport from '../shared/DialogWithExport'
 import { useOverlayState } from '../shared/useOverlayState'
 
-/** Sign out and Delete account. Each failure is a dialog, since these rows end at the screen's edge. */
+/** Hidden data, Sign out and Delete account. Failures are dialogs, since text below these last rows could be off screen. */
 export default function AccountRows() {
   const { t } = useTranslation()
-  const account = useAccount()
+  const navigation = useNavigation()
+  const { user, isShared, mayBeDeleted, lacksPasswordProof, hiddenData } = useAccount()
+  const actions = useAccountActions()
   const { exportFile } = useStorage()
   const [dialog, setDialog] = useOverlayState()
   const [isDeleting, setIsDeleting] = useState(false)
-  const close = () => setDialog(null)
+  const closeDialog = () => setDialog(null)
 
-  const tellOf = title => error =>
-    setDialog({
-      title,
-      body: t(error.kind === 'unsaved' ? 'error.unsaved' : 'error.unknown'),
-      decline: t('common.close'),
-    })
+  /** Makes the handler of a dialog's button. If `action` fails, a dialog with that title says so. */
+  const handlerFor = (action, failureTitle) => () => {
+    closeDialog()
+    return action().catch(({ kind }) =>
+      setDialog({
+        title: failureTitle,
+        body: t(kind === 'unsaved' ? 'error.unsaved' : 'error.unknown'),
+        decline: t('common.close'),
+      }),
+    )
+  }
 
-  const attempt = (step, onFailure) => () => {
-    close()
-    return step().catch(onFailure)
+  const withHiddenDataWarning = body => (hiddenData ? `${body}\n\n${t('account.hiddenDataStays')}` : body)
+
+  function askForPassword() {
+    closeDialog()
+    navigation.navigate('SignOut')
   }
 
   const askToSignOut = () =>
     setDialog({
       title: t('account.signOutTitle'),
-      body: t(account.mayBeDeleted() ? 'account.signOutBodyUnconfirmed' : 'account.signOutBody'),
+      body: t(mayBeDeleted ? 'account.signOutBodyUnconfirmed' : 'account.signOutBody'),
       confirm: t('account.signOut'),
       decline: t('account.stay'),
-      onConfirm: attempt(account.signOut, tellOf(t('account.notSignedOut'))),
+      onConfirm: lacksPasswordProof ? askForPassword : handlerFor(actions.signOut, t('account.notSignedOut')),
     })
 
-  const askToErase = () =>
+  const askToEraseAnyway = () =>
     setDialog({
       title: t('account.eraseAnywayTitle'),
-      body: t(account.isShared ? 'account.eraseAnywayBodyShared' : 'account.eraseAnywayBody'),
+      body: withHiddenDataWarning(t(isShared ? 'account.eraseAnywayBodyShared' : 'account.eraseAnywayBody')),
       confirm: t('account.erase'),
       decline: t('account.signInAgain'),
-      onConfirm: attempt(account.eraseData, tellOf(t('stopped.notErased'))),
-      onDecline: attempt(account.expire, tellOf(t('account.notSignedOut'))),
+      onConfirm: handlerFor(actions.eraseData, t('stopped.notErased')),
+      onDecline: handlerFor(actions.expireSignIn, t('account.notSignedOut')),
     })
 
-  const askToRetry = ({ kind }) =>
+  const askToRetryDeletion = ({ kind }) =>
     setDialog({
-      title: t(kind === 'offline' ? 'error.offline' : 'account.unconfirmedTitle'),
-      body: t('account.unconfirmedBody'),
+      title: t(kind === 'notSent' || kind === 'offline' ? 'error.offline' : 'account.unconfirmedTitle'),
+      body: t(kind === 'notSent' ? 'account.notSentBody' : 'account.unconfirmedBody'),
       confirm: t('common.retry'),
       decline: t('common.close'),
       onConfirm: deleteAccount,
@@ -56,17 +66,17 @@ export default function AccountRows() {
 
   async function deleteAccount() {
     setIsDeleting(true)
-    close()
-    await account
+    closeDialog()
+    await actions
       .deleteAccount()
-      .catch(error => (error.kind === 'unauthorized' ? askToErase() : askToRetry(error)))
+      .catch(error => (error.kind === 'unauthorized' ? askToEraseAnyway() : askToRetryDeletion(error)))
     setIsDeleting(false)
   }
 
   const askToDelete = () =>
     setDialog({
       title: t('account.deleteTitle'),
-      body: t(account.isShared ? 'account.deleteBodyShared' : 'account.deleteBody'),
+      body: withHiddenDataWarning(t(isShared ? 'account.deleteBodyShared' : 'account.deleteBody')),
       confirm: t('account.deleteAccount'),
       decline: t('account.keepAccount'),
       onConfirm: deleteAccount,
@@ -74,18 +84,21 @@ export default function AccountRows() {
 
   function deleteHelp() {
     if (isDeleting) return t('account.deleting')
-    if (account.mayBeDeleted()) return t('account.deleteHelpUnconfirmed')
-    return t(account.isShared ? 'account.deleteHelpShared' : 'account.deleteHelp')
+    if (mayBeDeleted) return t('account.deleteHelpUnconfirmed')
+    return t(isShared ? 'account.deleteHelpShared' : 'account.deleteHelp')
   }
 
   return (
     <>
-      <SettingRow
-        icon='logout'
-        title={t('account.signOut')}
-        help={account.user.email}
-        onPress={askToSignOut}
-      />
+      {hiddenData && (
+        <SettingRow
+          icon='lock-outline'
+          title={t('hiddenData.title')}
+          help={t('hiddenData.rowHelp')}
+          onPress={() => navigation.navigate('HiddenData')}
+        />
+      )}
+      <SettingRow icon='logout' title={t('account.signOut')} help={user.email} onPress={askToSignOut} />
       <SettingRow
         icon='delete-outline'
         title={t('account.deleteAccount')}
@@ -93,7 +106,7 @@ export default function AccountRows() {
         isDestructive
         onPress={() => isDeleting || askToDelete()}
       />
-      {dialog && <DialogWithExport exportFile={exportFile} onDecline={close} {...dialog} />}
+      {dialog && <DialogWithExport exportFile={exportFile} onDecline={closeDialog} {...dialog} />}
     </>
   )
 }

@@ -5,10 +5,11 @@ import ConfirmDialog from '../../components/ConfirmDialog'
 import SettingRow from '../../components/SettingRow'
 import { useExportAttempt } from '../shared/useExportAttempt'
 
+/** The Export and Import rows of Settings. */
 export default function FileRows() {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const { start, isBusy, problem, dismiss } = useExportAttempt(useStorage().exportFile)
+  const { start, isBusy, outcome, dismiss } = useExportAttempt(useStorage().exportFile)
   return (
     <>
       <SettingRow
@@ -23,7 +24,7 @@ export default function FileRows() {
         help={t('importing.help')}
         onPress={() => navigation.navigate('Import')}
       />
-      {problem && <ConfirmDialog {...problem} decline={t('common.close')} onDecline={dismiss} />}
+      {outcome && <ConfirmDialog {...outcome} decline={t('common.close')} onDecline={dismiss} />}
     </>
   )
 }

@@ -9,18 +9,18 @@ const LABELS = { quietStart: 'settings.quietStart', quietEnd: 'settings.quietEnd
 const OFF = { quietStart: null, quietEnd: null }
 
 // The pickers need a day to show a time on, and today may be one on which clocks skip an hour.
-const PLAIN_DAY = '2027-01-12T12:00:00Z'
+const DAY_WITHOUT_CLOCK_CHANGE = '2027-01-12T12:00:00Z'
 
 export default function QuietHoursRow({ settings, format, onChoose }) {
   const { t } = useTranslation()
   // Equal times stay on screen beside their error, unsaved, so that a picker can pass through them.
-  const [refused, setRefused] = useState(null)
-  const hours = refused ?? { quietStart: settings.quietStart, quietEnd: settings.quietEnd }
+  const [equalHours, setEqualHours] = useState(null)
+  const hours = equalHours ?? { quietStart: settings.quietStart, quietEnd: settings.quietEnd }
   const isOn = hours.quietStart !== null
 
   function choose(next) {
     const isEqual = next.quietStart !== null && next.quietStart === next.quietEnd
-    setRefused(isEqual ? next : null)
+    setEqualHours(isEqual ? next : null)
     if (!isEqual) onChoose(next)
   }
 
@@ -34,17 +34,17 @@ export default function QuietHoursRow({ settings, format, onChoose }) {
     >
       {isOn && (
         <>
-          {Object.keys(LABELS).map(end => (
+          {Object.keys(LABELS).map(field => (
             <MomentField
-              key={end}
+              key={field}
               mode='time'
-              label={t(LABELS[end])}
-              value={atTimeOfDay(format.local(PLAIN_DAY), hours[end])}
+              label={t(LABELS[field])}
+              value={atTimeOfDay(format.local(DAY_WITHOUT_CLOCK_CHANGE), hours[field])}
               format={format}
-              onChange={moment => moment && choose({ ...hours, [end]: timeOfDayOf(moment) })}
+              onChange={moment => moment && choose({ ...hours, [field]: timeOfDayOf(moment) })}
             />
           ))}
-          <Hint isError>{refused && t('settings.quietEqual')}</Hint>
+          <Hint isError>{equalHours && t('settings.quietEqual')}</Hint>
         </>
       )}
     </SettingRow>

@@ -34,7 +34,9 @@ export default function SettingsScreen({ navigation }) {
     setIsChoosingLead(false)
   }
 
-  const proHelp = expiresAt ? t('settings.proUntil', { when: format.date(expiresAt) }) : t('settings.proHelp')
+  const proHelp = expiresAt
+    ? t('settings.proRenews', { when: format.date(expiresAt) })
+    : t('settings.proHelp')
 
   return (
     <AccountPage title={t('settings.title')} isTab>

@@ -11,7 +11,7 @@ import DialogWithExport from '../shared/DialogWithExport'
 import { useExportAttempt } from '../shared/useExportAttempt'
 
 /** For a user who did not sign out: their data is still here, and they can take it or erase it. */
-export default function ExpiredCard({ email, arePaused, isShared, exportFile, eraseData }) {
+export default function ExpiredCard({ email, areCheckinsPaused, isShared, exportFile, eraseData }) {
   const { t } = useTranslation()
   const exporting = useExportAttempt(exportFile)
   const [isAsking, setIsAsking] = useState(false)
@@ -23,9 +23,9 @@ export default function ExpiredCard({ email, arePaused, isShared, exportFile, er
 
   return (
     <TintedCard style={styles.card}>
-      <Heading>{t(arePaused ? 'welcome.paused' : 'welcome.expired')}</Heading>
+      <Heading>{t(areCheckinsPaused ? 'welcome.paused' : 'welcome.expired')}</Heading>
       <Text variant='bodyMedium'>{t(email ? 'welcome.stillHere' : 'welcome.stillHereForPlatform')}</Text>
-      <Hint isError>{exporting.problem?.body}</Hint>
+      <Hint isError={exporting.outcome?.isProblem}>{exporting.outcome?.body}</Hint>
       <View style={styles.actions}>
         <Button onPress={() => exporting.isBusy || setIsAsking(true)}>{t('account.erase')}</Button>
         <Button loading={exporting.isBusy} onPress={exporting.start}>

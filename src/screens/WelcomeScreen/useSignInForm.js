@@ -1,30 +1,30 @@
 import { useState } from 'react'
 import { blamesEmail, credentialProblems } from '../../domain/credentials'
-
-const SECOND = 1000
+import { refusalFrom } from '../shared/Refusal'
 
 /**
- * The fields of Welcome and what is wrong with them. A field's problem shows from a submit until it is mended,
- * and the server's `refusal`, `{ kind, endsAt }`, until what it was about is changed.
+ * The state of Welcome's form. A field's problem appears at a submit and goes once the user has mended it.
+ * The server's `refusal` goes when the user types again.
  */
 export function useSignInForm(session, firstEmail) {
   const [values, setValues] = useState({ email: firstEmail, password: '' })
-  const [flagged, setFlagged] = useState({})
+  const [shownProblems, setShownProblems] = useState({})
   const [refusal, setRefusal] = useState(null)
   const [busyWith, setBusyWith] = useState(null)
 
-  function showFailure({ kind = 'unknown', retryAfterSeconds }, how) {
-    if (how === 'login' && blamesEmail(kind, values.email)) setFlagged({ email: true, isStrict: true })
-    else setRefusal({ kind, endsAt: retryAfterSeconds && Date.now() + retryAfterSeconds * SECOND })
+  function showFailure(error, how) {
+    if (how === 'login' && blamesEmail(error.kind, values.email))
+      setShownProblems({ email: true, isNewAccount: true })
+    else setRefusal(refusalFrom(error))
   }
 
   async function submit(how) {
     if (busyWith) return
-    const isStrict = how === 'signup'
-    const found = how === 'platform' ? {} : credentialProblems(values, isStrict)
-    setFlagged({ ...found, isStrict })
+    const isNewAccount = how === 'signup'
+    const problems = how === 'platform' ? {} : credentialProblems(values, isNewAccount)
+    setShownProblems({ ...problems, isNewAccount })
     setRefusal(null)
-    if (found.email || found.password) return
+    if (problems.email || problems.password) return
     setBusyWith(how)
     const body = { ...values, email: values.email.trim() }
     const attempt = how === 'platform' ? session.signInWithPlatform() : session.signIn(how, body)
@@ -34,17 +34,17 @@ export function useSignInForm(session, firstEmail) {
 
   const change = name => text => {
     setValues(current => ({ ...current, [name]: text }))
-    if (!credentialProblems({ ...values, [name]: text }, flagged.isStrict)[name])
-      setFlagged({ ...flagged, [name]: null })
-    // Another password does not end a wait.
+    if (!credentialProblems({ ...values, [name]: text }, shownProblems.isNewAccount)[name])
+      setShownProblems({ ...shownProblems, [name]: null })
+    // The server's wait is for an e-mail, so typing another password does not end it.
     if (name === 'email' || refusal?.kind !== 'rate_limited') setRefusal(null)
   }
 
-  const current = credentialProblems(values, flagged.isStrict)
+  const currentProblems = credentialProblems(values, shownProblems.isNewAccount)
   const fieldOf = name => ({
     value: values[name],
     onChangeText: change(name),
-    problem: flagged[name] && current[name],
+    problem: shownProblems[name] && currentProblems[name],
   })
 
   return { email: fieldOf('email'), password: fieldOf('password'), refusal, busyWith, submit }

@@ -5,13 +5,13 @@ import { openApp, openSignedIn } from '../../testing/renderApp'
 const PAUSED = 'Check-ins are paused'
 
 const LEAVE = {
-  'a 401': app => happens(app.account().membership.expire),
+  'a 401': app => happens(app.account().actions.expireSignIn),
   'a restored backup': app =>
     app.restart(async () => {
       app.savedToken = null
       await app.services().notifier.clear()
     }),
-  'a sign-out': app => happens(app.account().membership.signOut),
+  'a sign-out': app => happens(app.account().actions.signOut),
 }
 
 async function after(event) {

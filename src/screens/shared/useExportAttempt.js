@@ -1,33 +1,45 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { MAX_FILE_MB } from '../../domain/importing'
 import { isAny } from '../../redux/StorageSlice'
 
-/**
- * Runs `exportFile` once at a time, and words a failure or a file that is not whole as `problem`, `{ title, body }`.
- * Success says nothing: the user may have backed out.
- */
+/** Returns null where there is nothing to say: the user backed out, or the platform does not tell whether they did. */
+function describeExport({ delivery, unread, isTooLarge }, t) {
+  if (delivery === 'cancelled') return null
+  const tooLarge = isTooLarge ? t('exporting.tooLargeBody', { megabytes: MAX_FILE_MB }) : ''
+  if (isAny(unread)) {
+    const lacks = unread.isUncounted
+      ? t('exporting.lacksUncounted')
+      : t('exporting.lacks', { count: unread.count })
+    return { title: t('exporting.incomplete'), body: `${lacks} ${tooLarge}`.trim(), isProblem: true }
+  }
+  if (isTooLarge) return { title: t('exporting.tooLarge'), body: tooLarge, isProblem: true }
+  return delivery === 'saved' ? { title: t('exporting.saved'), body: t('exporting.savedBody') } : null
+}
+
+const describeFailure = ({ kind }, t) => ({
+  title: t('exporting.failed'),
+  body: t(kind === 'diskFull' ? 'error.diskFull' : 'error.unknown'),
+  isProblem: true,
+})
+
+/** Runs one `exportFile` at a time. `outcome` is what to tell the user afterwards: `{ title, body, isProblem }` or null. */
 export function useExportAttempt(exportFile) {
   const { t } = useTranslation()
   const [isBusy, setIsBusy] = useState(false)
-  const [problem, setProblem] = useState(null)
-
-  const failed = ({ kind }) => ({
-    title: t('exporting.failed'),
-    body: t(kind === 'diskFull' ? 'error.diskFull' : 'error.unknown'),
-  })
-
-  const lacking = ({ count, isUncounted }) => ({
-    title: t('exporting.incomplete'),
-    body: isUncounted ? t('exporting.lacksUncounted') : t('exporting.lacks', { count }),
-  })
+  const [outcome, setOutcome] = useState(null)
 
   async function start() {
     if (isBusy) return
     setIsBusy(true)
-    setProblem(null)
-    setProblem(await exportFile().then(unread => (isAny(unread) ? lacking(unread) : null), failed))
+    setOutcome(null)
+    try {
+      setOutcome(describeExport(await exportFile(), t))
+    } catch (error) {
+      setOutcome(describeFailure(error, t))
+    }
     setIsBusy(false)
   }
 
-  return { start, isBusy, problem, dismiss: () => setProblem(null) }
+  return { start, isBusy, outcome, dismiss: () => setOutcome(null) }
 }

@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import Hint from '../../components/Hint'
 import { MINUTE } from '../../domain/time'
-import { space } from '../../theme/tokens'
 
 const MESSAGES = {
   wrong_password: 'error.wrong_password',
@@ -13,32 +11,32 @@ const MESSAGES = {
   invalid_input: 'error.invalid_input',
   unauthorized: 'error.unauthorized',
   insecure: 'error.insecure',
+  unsaved: 'error.unsaved',
 }
 
-const TICK_MS = 1000
+const SECOND = 1000
 const minutesUntil = time => Math.max(0, Math.ceil((time - Date.now()) / MINUTE))
 
-/** Counts the wait down in whole minutes, rounded up, and goes when it is over. */
-function Wait({ endsAt }) {
+/** Turns an error into the props of `Refusal`. `waitEndsAt` is set if the server said how long to wait. */
+export const refusalFrom = ({ kind, retryAfterSeconds }) => ({
+  kind,
+  waitEndsAt: retryAfterSeconds && Date.now() + retryAfterSeconds * SECOND,
+})
+
+/** Counts down in whole minutes, rounded up, and disappears when the wait is over. */
+function Countdown({ endsAt }) {
   const { t } = useTranslation()
   const [count, setCount] = useState(() => minutesUntil(endsAt))
   useEffect(() => {
-    const timer = setInterval(() => setCount(minutesUntil(endsAt)), TICK_MS)
+    const timer = setInterval(() => setCount(minutesUntil(endsAt)), SECOND)
     return () => clearInterval(timer)
   }, [endsAt])
   return <Hint isError>{count > 0 && t('error.wait', { count })}</Hint>
 }
 
-/** Why a sign-in failed. */
-export default function Refusal({ kind, endsAt }) {
+/** Says why a form with a password did not go through. */
+export default function Refusal({ kind, waitEndsAt }) {
   const { t } = useTranslation()
-  if (endsAt) return <Wait key={endsAt} endsAt={endsAt} />
-  return (
-    <View style={styles.lines}>
-      <Hint isError>{t(MESSAGES[kind] ?? 'error.unknown')}</Hint>
-      {kind === 'wrong_password' && <Hint>{t('welcome.waysBack')}</Hint>}
-    </View>
-  )
+  if (waitEndsAt) return <Countdown key={waitEndsAt} endsAt={waitEndsAt} />
+  return <Hint isError>{t(MESSAGES[kind] ?? 'error.unknown')}</Hint>
 }
-
-const styles = StyleSheet.create({ lines: { gap: space.xs } })
