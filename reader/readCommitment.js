@@ -1,12 +1,13 @@
 import { toWall } from './due/calendar.js'
 import { chooseDue } from './due/choose.js'
 import { hasUnreadDate, isInDoubt } from './due/doubt.js'
-import { findRepeatingDue } from './due/repeatingDue.js'
 import { dueFields, resolve } from './due/resolve.js'
 import { withoutEnvelope } from './message/envelope.js'
 import { findPromise } from './message/promise.js'
 import { findMentions } from './phrases/findMentions.js'
+import { leadMinutes } from './phrases/leads.js'
 import { dateOrder } from './phrases/regions.js'
+import { findRepeat } from './repeats/findRepeat.js'
 import { findPerson } from './task/forWhom.js'
 import { withoutPreambles } from './task/preambles.js'
 import { asTitle, keptWords } from './task/title.js'
@@ -30,7 +31,7 @@ const UNCLEAR = { ...NO_TIMING, inDoubt: true }
 
 /** When the task is due and how it repeats. `used` are the mentions that say so, which leave the title. */
 function findTiming(candidates, wholeText, setting) {
-  const repeating = findRepeatingDue(candidates, setting)
+  const repeating = findRepeat(candidates, setting)
   if (repeating) {
     const isUnclear = repeating.due && hasUnreadDate(repeating.used, wholeText)
     return { ...(isUnclear ? UNCLEAR : repeating), repeats: true }
@@ -48,7 +49,8 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
   const { text, sourceSpan } = normalize(shielded)
   const now = toWall(instant, zone)
   const found = findMentions(text, { now, order: dateOrder(locale, zone), isReply: false })
-  const mentions = found.map(mention => ({ ...mention, span: sourceSpan(mention) }))
+  const spanOf = mention => ({ ...sourceSpan(mention), isRepeat: mention.said.repeats })
+  const mentions = found.map(mention => ({ ...mention, span: spanOf(mention) }))
 
   const { kept, dated, asides, hasOwnVerb } = findPromise(shielded, mentions)
   const candidates = dated.flatMap((clause, index) =>
@@ -62,7 +64,7 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
   // Of two leads only one can be kept, so the other stays in the title.
   const lead = mentions.find(({ said }) => 'leadMin' in said)
 
-  const words = keptWords(source, kept, [...used, ...(lead ? [lead] : [])].map(sourceSpan))
+  const words = keptWords(source, kept, [...used, ...(lead ? [lead] : [])].map(spanOf))
   const task = withoutPreambles(words)
   const hasTask = !NO_WORDS.test(task) && !SMALL_TALK.test(task)
   return {
@@ -71,7 +73,7 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
     ...dueFields(due),
     repeats,
     repeat,
-    leadMin: lead?.said.leadMin ?? null,
+    leadMin: lead ? leadMinutes(lead.said, due && !due.day && toWall(due.instant, zone)) : null,
     confidence: confidenceOf({ hasTask, due, inDoubt }),
   }
 }

@@ -1,5 +1,6 @@
 import { withoutIntention } from './task/intentions.js'
 import { opensWithVerb } from './task/verbs.js'
+import { caseless } from './text/patterns.js'
 
 // What the app and the reader both do to a title. The app loads this at launch, so it imports no date parser.
 
@@ -35,11 +36,21 @@ function asTask(title) {
   return task.replace(/^\p{Lu}(?=[\p{Ll}-]+(?![\p{L}\p{N}'’]))/u, letter => letter.toLowerCase())
 }
 
-/** A title for the question: `{ task, opensWithVerb }`. Without a verb, `task` is quoted as typed. */
+// These count from the day on which they were typed, so a later question that used them would be untrue.
+const RELATIVE_TIME = caseless`\b(?:today|tonight|tonite|tomm?orr?ow|yesterday|tmrw?|tmw|tomo|tomoz|tmoro|2morr?ow?|2day
+  |2nite|eo[dwm]|(?:this|next|nxt|last|coming) (?:week(?:end)?|wk|month|year|morning|afternoon|arvo|evening|night
+  |(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?)
+  |in (?:\d+ ?|(?:half )?an? (?:few |couple (?:of )?)?|(?:one|two|three|four|five|six|ten|twenty|thirty) )
+  (?:m|mins?|minutes?|h|hrs?|hours?|days?|weeks?|fortnight|months?))s?\b`
+const TWO_SENTENCES = /\p{Ll}{3}[.!?] \p{Lu}/u
+
+/**
+ * A title for the question "Did you …?", as `{ task, opensWithVerb }`. Where the title cannot complete that
+ * sentence, `opensWithVerb` is false and `task` is the title as typed, for quoting.
+ */
 export function taskOf(title) {
   const task = asTask(title)
-  // Two sentences make no one question.
-  return opensWithVerb(task) && !/\p{Ll}{3}[.!?] \p{Lu}/u.test(task)
+  return opensWithVerb(task) && !TWO_SENTENCES.test(task) && !RELATIVE_TIME.test(task)
     ? { task, opensWithVerb: true }
     : { task: title, opensWithVerb: false }
 }

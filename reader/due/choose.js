@@ -1,4 +1,4 @@
-import { canCombine, namesADay, namesATime } from '../phrases/join.js'
+import { canCombine, namesADay, namesATime, TIME_PARTS } from '../phrases/join.js'
 import { ROLE, roleOf } from './roles.js'
 
 const LIST_GAP = /^(?: ?[-/] ?|,? (?:or|and|to|until|through|thru)(?: maybe)? (?:on |at |by )?(?:the )?)$/
@@ -15,7 +15,7 @@ const isListedAfter = (main, other) =>
 function completes(main, other) {
   // "An hour before" shifts the date in its own clause. In ", remind me an hour before" it is only a lead.
   const isShift = other.said.origin === 'date' && other.clause === main.clause
-  if (other.role === ROLE.none) return !namesADay(other.said) && isShift
+  if (other.role === ROLE.none) return !namesADay(other.said) && Boolean(isShift || other.said.zone)
   const [day, time] = namesADay(other.said) ? [other, main] : [main, other]
   const gap = gapBetween(main, other)
   // "Call Jo at 3 about the party on Friday" is due at 3 today.
@@ -30,8 +30,6 @@ function completes(main, other) {
   const parts = { ...main.said, ...other.said }
   return Boolean(parts.period) && ('weekday' in parts || 'day' in parts)
 }
-
-const TIME_PARTS = ['hour', 'minute', 'meridiem', 'partOfDay']
 
 /** What a phrase takes from another: its time if it has none, and the other parts that it `shares`. */
 function borrowed(said, other, shares) {

@@ -56,7 +56,7 @@ function inYear(said, today, zone) {
   // A date just gone is a slip or the subject, far more often than the same date next year.
   const recently = today.minus({ days: said.isTopic ? RECENT_DAYS.topic : RECENT_DAYS.deadline })
   const isJustGone = day => day < today && day >= recently
-  if (said.day && !said.repeats && [today.year, today.year - 1].map(dayIn).some(isJustGone)) return undefined
+  if (said.day && !said.isYearly && [today.year, today.year - 1].map(dayIn).some(isJustGone)) return undefined
   if (said.month === today.month && !said.day && !said.edge && !said.nth) return lastDayOf(today, 'month')
   return firstAhead(today, YEARS_AHEAD, step => dayIn(today.year + step))
 }
@@ -103,7 +103,11 @@ export function candidateDays(said, today, zone, locale) {
   // "Monday 5 June" is a mistake if that is a Tuesday, and there is no telling which half is right.
   const agrees = day => weekday === undefined || !(said.day || said.holiday) || day.weekday % 7 === weekday
   const fits = day => day?.isValid && agrees(day)
-  const days = namedDays(findsTheWeek ? named : said, today, zone, locale).filter(fits)
+  // "14 days after 2 January" can still be ahead when 2 January is past.
+  const isAfterADate =
+    origin === 'date' && said.month && (shift.days > 0 || shift.months > 0 || shift.workdays > 0)
+  const from = isAfterADate ? today.minus(shifted(today, shift).diff(today)) : today
+  const days = namedDays(findsTheWeek ? named : said, from, zone, locale).filter(fits)
   if (!shift || days.length === 0) return days
   const day = shifted(days[0], shift)
   if (!findsTheWeek) return [day]

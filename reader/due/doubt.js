@@ -1,6 +1,7 @@
 import { namesADay, namesATime } from '../phrases/join.js'
 import { regex } from '../text/patterns.js'
 import { LINKING_WORD, MONTH, TASK_VERB } from '../text/vocabulary.js'
+import { isLabel } from './subjects.js'
 
 // What looks like a time or a date wherever it stands: "25:00", "on 13/13", "the week of the fair".
 const UNREAD = regex`\d:\d\d(?!\d)|\d ?[ap]m\b|\b(?:on|by|due) (?:the )?\d+(?:[-/.]\d|(?:st|nd|rd|th)\W*$)
@@ -15,6 +16,13 @@ const UNREAD_DAY = regex`\d[-/.]\d+\b(?! (?!at |by |from )[a-z])|\d(?:st|nd|rd|t
 
 const LOOSE_HOUR = /(?<!\b(?:for|of|to|buy|order|get|take|bring)) (?:[1-9]|1[0-2]) $/
 const LOOSE_CLOCK = /^,? (?:1\d|2[0-3]|0?[6-9])[.]?(?:15|30|45)\b/
+
+// The time in "cancel the 7pm booking" is only the task's subject. In "meet Jo off the 6:15" it may be the due time.
+const ONLY_ARRANGES = regex`\b(?:about|re|regarding|for|cancel|book|rebook|buy|move|change|reschedule|confirm|skip
+  |decline|reserve|that|if|whether|of)\b`
+const mayBeTheTime = mention =>
+  'hour' in mention.said && isLabel(mention) && !ONLY_ARRANGES.test(mention.before)
+const isUnclearZone = ({ said }) => said.doubt && !namesADay(said)
 
 /** The stretches of the text that no mention covers. */
 function unreadParts({ text, mentions }) {
@@ -37,6 +45,14 @@ export function hasUnreadDate(used, wholeText) {
  */
 export function isInDoubt({ said, used, hasRival }, { text, mentions, asides = [] }) {
   if (hasRival || hasUnreadDate(used, { text, mentions })) return true
+  // "At 6:15" is the evening, but "the 6:15 train" leaves as often in the morning.
+  const isEarlyOrLate = [5, 6].includes(said.hour) && !('meridiem' in said) && !said.partOfDay
+  if (isEarlyOrLate && used.some(mention => !namesADay(mention.said) && isLabel(mention))) return true
+  const others = mentions.filter(mention => !used.some(({ start }) => start === mention.start))
+  if (others.some(isUnclearZone)) return true
+  const isInSameClause = other => !asides.some(({ start }) => start === other.start)
+  const isWholeDay = !namesATime(said) && !said.shift?.minutes
+  if (isWholeDay && others.some(other => mayBeTheTime(other) && isInSameClause(other))) return true
   if (!namesATime(said) || namesADay(said) || said.shift) return false
   // "The recital is on Friday, leave at 2" is not today.
   const mayBeTheDay = ({ said: day }) => namesADay(day) && !(day.fromToday <= 0) && day.which !== 'last'

@@ -25,6 +25,9 @@ const IN_A_TOPIC = regex`\b(?:(?:for|about|re|of|from|is|are|'s|(?:start|leave|a
   |leaving|coming|arriving)(?: on| at| in)? |(?:about|re|regarding|because|since|as|before|ahead of|for (?:the
   |my|our|his|her)|if|whether|that) (?:[^\s,.;!?]+ ){1,7})$`
 
+const TRAVELS_ON = /\b(?:catch|board|take|get|get on|be on|make|off|from) (?:the|my|our) $/
+const VEHICLE_AFTER = /^ (?:train|bus|coach|ferry|flight|plane|boat|tram|shuttle)\b(?! tickets?)/
+
 function isNoDueTime({ said, before, after }) {
   if (said.fromToday < 0 || said.which === 'last' || said.period?.offset < 0) return true
   if (RULED_OUT.test(before) || (SAID_EARLIER.test(before) && PROMISE_AFTER.test(after))) return true
@@ -35,6 +38,7 @@ function isNoDueTime({ said, before, after }) {
 /** `mention.hasOwnVerb` tells a task, whose dates may be its subject, from an event, due at its own. */
 export function roleOf(mention) {
   const { before, after, hasOwnVerb } = mention
+  if ('hour' in mention.said && TRAVELS_ON.test(before) && VEHICLE_AFTER.test(after)) return ROLE.label
   if (isNoDueTime(mention) || isSubject(mention)) return ROLE.none
   const movesAnotherThing = hasOwnVerb && !/\band \w+ it \w+ $/.test(before)
   if (MOVED_TO.test(before)) return movesAnotherThing ? ROLE.topic : ROLE.newTime

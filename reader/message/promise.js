@@ -14,11 +14,15 @@ const isDated = ({ mentions }) => mentions.length > 0
 
 function describe(text, clause, mentions) {
   const own = mentions.filter(({ span }) => span.start >= clause.start && span.start < clause.end)
-  const spans = own.map(({ span }) => ({ start: span.start - clause.start, end: span.end - clause.start }))
+  const spans = own.map(({ span }) => ({
+    ...span,
+    start: span.start - clause.start,
+    end: span.end - clause.start,
+  }))
   const words = text.slice(clause.start, clause.end)
   const isGreeting = /^(?:good )?(?:morning|afternoon|evening)(?: \w+)?$/i.test(words) && clause.start === 0
   const kind = isGreeting ? 'pleasantry' : kindOf(withoutDue(words, spans))
-  return { ...clause, words, mentions: own, kind }
+  return { ...clause, words, mentions: own, kind, opensALine: text.endsWith('\n ', clause.start) }
 }
 
 function mainClause(clauses) {
@@ -63,7 +67,9 @@ function dueClauses(main, clauses, kept) {
   const isPartOfIt = clause => clause.kind !== 'statement' && kept.includes(clause)
   const lends = clause => LENDS_ITS_DATE.test(clause.words) || isMeantByThen(clause) || isPartOfIt(clause)
   const counts = clause => clause.kind === 'empty' || (!isDated(main) && lends(clause))
-  return clauses.filter(clause => clause === main || (counts(clause) && isNear(clause)))
+  // A date on a line of its own belongs to the promise wherever it stands, as in an invitation.
+  const isOwnLine = clause => clause.kind === 'empty' && clause.opensALine
+  return clauses.filter(clause => clause === main || isOwnLine(clause) || (counts(clause) && isNear(clause)))
 }
 
 /**

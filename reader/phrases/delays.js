@@ -47,6 +47,7 @@ function delay({ groups: { words, direction = '' } }, { before, after: rest, tex
   const shift = shiftOf(words, 1)
   const isCued = FROM_NOW_BEFORE.test(before)
   if (FROM_NOW_AFTER.test(after)) return fromNow(shift)
+  if (before.endsWith('within ') && after.startsWith(' of ')) return { shift, origin: 'date' }
   if (!isCued && BEFORE_A_DATE.test(after)) return { shift: shiftOf(words, -1), origin: 'date' }
   if (AFTER_A_DATE.test(after) && !(isCued && shift.minutes)) return { shift, origin: 'date' }
   // "in 30 minute slots" describes the slots.

@@ -28,13 +28,16 @@ const AMOUNT = anyOf(String.raw`(?:a |3 )?quarters? (?:of )?(?:an )?, (?:a )?hal
   \d{1,4}(?:\.\d+)?(?:(?:-| to | or )\d\d?)?(?: and a half)? ?`)
 const UNIT = `(?:${[...UNITS.keys()].join('|')})`
 const REMAINDER = String.raw` and a half|[0-5]\d\b| [0-5]\d$`
-const TERM = `(${AMOUNT})(?:more |extra |full )?(${UNIT})(?![a-z])(${REMAINDER})?`
-const EACH_TERM = new RegExp(TERM, 'g')
+const term = group =>
+  `(${group}${AMOUNT})(?:more |extra |full )?(${group}${UNIT})(?![a-z])(${group}${REMAINDER})?`
+const EACH_TERM = new RegExp(term(''), 'g')
 const DIRECTION = anyOf(`from now, later, hence, before(?:hand)?, prior(?: to)?, ahead(?: of time| of)?,
   in advance, early, earlier, after`)
+
+/** A length of time, as a pattern with no groups of its own. */
+export const DURATION_WORDS = `(?:${term('?:')}(?:,? (?:and )?)?){1,3}(?<![ ,]|and)(?:'?s?'? time)?`
 /** A length of time in `words`, and the `direction` that may follow it. */
-export const DURATION = regex`\b(?<words>(?:${TERM}(?:,? (?:and )?)?){1,3}(?<![ ,]|and)(?:'?s?'? time)?)
-  (?<direction> ${DIRECTION}\b)?`
+export const DURATION = regex`\b(?<words>${DURATION_WORDS})(?<direction> ${DIRECTION}\b)?`
 
 /** The `shift` component for the words of a duration; `sign` is -1 to count back. */
 export function shiftOf(words, sign) {

@@ -1,4 +1,6 @@
 import { casual, Chrono, GB } from 'chrono-node/en'
+import { repeatDayParsers } from '../repeats/dayPhrases.js'
+import { repeatIntervalParsers } from '../repeats/intervalPhrases.js'
 import { surroundings } from '../text/patterns.js'
 import { checkChronoResults } from './chronoResults.js'
 import { delayParsers } from './delays.js'
@@ -9,7 +11,6 @@ import { namedDayParsers } from './namedDays.js'
 import { namedZoneParsers } from './namedZones.js'
 import { partOfDayParsers } from './partsOfDay.js'
 import { periodParsers } from './periods.js'
-import { repeatParsers } from './repeats.js'
 
 // Chrono exports its parsers only inside its ready-made configurations, and minifying takes their names.
 // So each is known by a sample that it reads whole.
@@ -22,7 +23,15 @@ function parserOf(sample, { parsers } = casual) {
 
 // These only report what the text states. Chrono's others count from a Date in the device's own zone.
 const SAMPLES = ['2027-04-06t10:00', '2027/04/06', '6 april', 'april 6', 'friday', '6:30pm']
-const OURS = [repeatParsers, holidayParsers, namedDayParsers, partOfDayParsers, periodParsers, delayParsers]
+const OURS = [
+  repeatDayParsers,
+  repeatIntervalParsers,
+  holidayParsers,
+  namedDayParsers,
+  partOfDayParsers,
+  periodParsers,
+  delayParsers,
+]
 const PARSERS = [
   ...OURS.flat(),
   ...leadParsers,

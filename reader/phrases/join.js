@@ -2,6 +2,7 @@ import { anyOf, regex } from '../text/patterns.js'
 import { MAY_REPEAT } from '../text/vocabulary.js'
 
 const DAY_PARTS = ['fromToday', 'holiday', 'period', 'month', 'day', 'weekday', 'nth']
+export const TIME_PARTS = ['hour', 'minute', 'meridiem', 'partOfDay']
 const EXCLUDES = { fromToday: ['holiday', 'period', 'month', 'day'], holiday: ['month', 'day'] }
 
 export const namesADay = said => DAY_PARTS.some(part => part in said)
@@ -33,7 +34,7 @@ export function canCombine(a, b, now) {
 
 const FILLER = anyOf(`at, on, by, of, the, in, around, about, from, for, before, after, this, sometime,
   some time, say, like, is, until, due, starting, early, late, later, now, 's`)
-const GAP = regex`^[\s,.()@-]*(?:${FILLER}[\s,]+){0,3}$`
+const GAP = regex`^[\s,.()[@-]*(?:${FILLER}[\s,]+){0,3}$`
 const OPENS_A_CLAUSE = /^(?:'s| (?:i|we|you|he|she|they|it|is|was|will|would|works|suits))\b/
 
 function belongTogether(left, right, { gap, after, isFirst, text }, now) {

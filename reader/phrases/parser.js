@@ -17,7 +17,8 @@ export const OWN_PHRASE = 'parser/rules'
  *   partOfDay   { at, until, half }
  *   zone        a zone named in the text
  *   workday     true if the day must not be in a weekend
- *   repeats     true for a repeat; `repeat` is a piece of its pattern, as repeats.js describes
+ *   repeats     true for a repeat; `repeat` is a piece of its pattern, as repeats/pieces.js describes
+ *   isAdjective true for the piece in "monthly review", which alone makes no repeat
  *   leadMin     how many minutes ahead the user asks to be reminded
  *   noDate      true for words that are claimed only so that no other parser reads them
  *   doubt       true if the phrase could well mean something else

@@ -1,7 +1,7 @@
+import { intervalOf, NO_PATTERN, repeating } from '../repeats/pieces.js'
 import { anyOf, regex } from '../text/patterns.js'
 import { ENDS_PHRASE, MAY_REPEAT, MONTH, MONTHS, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
 import { parser } from './parser.js'
-import { intervalOf } from './repeats.js'
 
 const UNIT = anyOf('weekend, week, month, quarter, year')
 const WHICH = anyOf('this coming, this, next, following, coming, upcoming, current, last, each, every')
@@ -24,9 +24,9 @@ const WEEKDAY_AT = { start: 1, middle: 3, end: 5 }
 
 /** "The end of every month" is both a repeat and the date of its first round. */
 function edgeOfEach(unit, { edge, workday }) {
-  if (unit === 'week') return { repeats: true, repeat: { weekdays: [WEEKDAY_AT[edge]] } }
-  const repeat = workday ? { fitsNoPattern: true } : intervalOf(unit)
-  return { repeats: true, repeat, period: { unit, offset: 0 }, edge, ...(workday && { workday }) }
+  if (unit === 'week') return repeating({ weekdays: [WEEKDAY_AT[edge]] })
+  const piece = workday ? NO_PATTERN : intervalOf(unit)
+  return { ...repeating(piece), period: { unit, offset: 0 }, edge, ...(workday && { workday }) }
 }
 
 /** After "until" or "starting", a bare period is a date only where it bounds a repeat. */
@@ -35,7 +35,10 @@ const boundsARepeat = ({ before, text }) =>
 
 function period([, edge, which, unit, afterNext], around) {
   const { before, after } = around
-  const isCuedWeekend = unit === 'weekend' && WEEKEND_CUE.test(before)
+  const isCuedWeekend =
+    unit === 'weekend' &&
+    WEEKEND_CUE.test(before) &&
+    !(/\b(?:for|to) $/.test(before) && !ENDS_PHRASE.test(after))
   const isPartOfDate = /(?:\d(?:st|nd|rd|th)|day|week) of $/.test(before)
   const isCued =
     isCuedWeekend ||

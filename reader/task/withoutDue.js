@@ -2,7 +2,7 @@ import { caseless } from '../text/patterns.js'
 import { BEFORE_A_NOUN } from '../text/vocabulary.js'
 
 const ROUGHLY = '(?:(?:about|around|like|approx|the|this|next|early|late|later|either|every|each) )*'
-const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|start(?:s|ing)?|beginning|commencing|effective|ending|ends|latest|repeat(?:s|ing)?|recurring|(?:and )?then
+const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|start(?:s|ing)?|beginning|commencing|(?:first|next) (?:one|time|payment)|effective|ending|ends|latest|repeat(?:s|ing)?|recurring|(?:and )?then
   |say|maybe|at some point) )*(?:(?<word>on|at|by|for|in|within|before|b4|after|until|till?|from|to|over
   |during|around|between|through|thru|as of|up (?:to|until)|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
 const TRAILS = caseless`^(?:'?s\b| (?:sharp|itself|onwards|at the latest|latest|or so|tops|is(?= \w))\b)+`
@@ -12,7 +12,7 @@ const STANDS_ALONE = String.raw`to|tm|2[mn]|next|this|first thing|e(?:very|ach)(
 const FITS = {
   in: caseless`^(?!${STANDS_ALONE}|(?:mon|tue|wed|thu|fri|sat|sun)(?!th)|\d\d?(?:st|nd|rd|th))`,
   on: caseless`^(?!${STANDS_ALONE})`,
-  over: /week|christmas|easter|lunch/i,
+  over: /^(?:the |this |next )?week|christmas|easter|lunch/i,
   around: /^(?!to|tm|next|this|mon|tue|wed|thu|fri|sat|sun)/i,
 }
 const PLURAL_DAY = /(?:day|row|(?:this|next) week)'?s$/i
@@ -41,9 +41,9 @@ function wholeWords(text, { start, end }) {
 
 function merged(spans) {
   const apart = []
-  for (const { start, end } of spans.sort((a, b) => a.start - b.start)) {
+  for (const { start, end, isRepeat } of spans.sort((a, b) => a.start - b.start)) {
     if (start <= apart.at(-1)?.end) apart.at(-1).end = Math.max(end, apart.at(-1).end)
-    else apart.push({ start, end })
+    else apart.push({ start, end, isRepeat })
   }
   return apart
 }
@@ -52,13 +52,18 @@ function merged(spans) {
 export function withoutDue(text, spans) {
   if (spans.length === 0) return text
   let words = text
-  for (const span of merged(spans.map(each => wholeWords(text, each))).reverse()) {
+  for (const span of merged(spans.map(each => ({ ...each, ...wholeWords(text, each) }))).reverse()) {
     const date = words.slice(span.start, span.end)
     const head = words.slice(0, span.start)
-    const tail = words.slice(span.end).replace(TRAILS, '')
+    // The date in "3pm (PST)" ends before its closing bracket.
+    const rest = words.slice(span.end)
+    const tail = (/[([][^)\]]*$/.test(date) ? rest.replace(/^[)\]]/, '') : rest).replace(TRAILS, '')
     // In "about tomorrow's meeting" and "for the 9 May party", the words before the date lead into the noun.
     const isPossessive = words.startsWith("'s", span.end) || PLURAL_DAY.test(date)
-    const isLabel = (isPossessive || DETERMINER_BEFORE.test(head)) && BEFORE_A_NOUN.test(tail.toLowerCase())
+    const isLabel =
+      !span.isRepeat &&
+      (isPossessive || DETERMINER_BEFORE.test(head)) &&
+      BEFORE_A_NOUN.test(tail.toLowerCase())
     words = `${isLabel ? head : wordsBefore(head, date)} ${tail}`
   }
   return words

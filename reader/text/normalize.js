@@ -8,12 +8,18 @@ import { spokenRules } from './spokenClock.js'
 
 const RULES = [spellingRules, numberWordRules, maskRules, dateSpellingRules, clockRules, spokenRules].flat()
 
-/** The user's words with plain spaces, apostrophes and digits. Line breaks stay. Titles are cut from this. */
+// Joiners and tags are parts of emoji and of some scripts' words, so they go only from beside plain characters.
+const INVISIBLE =
+  /(?![\u200c\u200d\u{e0020}-\u{e007f}])\p{Cf}|\u034f|(?<=[ -~])[\u200c\u200d]+|(?<=[a-z ])\ufe0f/giu
+// Full-width characters, and the bold and italic letters that are pasted from social media.
+const STYLED_LETTERS = /[\uff01-\uff5e\u{1d400}-\u{1d7ff}]/gu
+const EMPHASIS = /(?<![^\s("])(\*{1,3}|_{1,3}|`)([^\s*_`](?:[^\n`]{0,120}?[^\s*_`])??)\1(?![\w*])/g
+const withoutEmphasis = text => text.replace(EMPHASIS, (marked, mark, words) => withoutEmphasis(words))
+
+/** The user's words with plain spaces, apostrophes and digits, and no emphasis. Line breaks stay. Titles are cut from this. */
 export const tidy = text =>
-  text
-    .normalize('NFC')
-    .replace(/[\u200b\u200e\u200f\u2060\u00ad]/g, '')
-    .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'))
+  withoutEmphasis(text.normalize('NFC').replace(INVISIBLE, ''))
+    .replace(STYLED_LETTERS, letter => letter.normalize('NFKC'))
     .replace(/[‘’ʼ`´]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[\s\p{Cc}]+/gu, gap => (gap.includes('\n') ? '\n ' : ' '))

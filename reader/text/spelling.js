@@ -48,6 +48,10 @@ export const spellingRules = [
   rule(/\b2?[a-z]+4?\b/, spellOut),
   rule(/\b(?:mid[ -](?:night|day)|week[ -]end|after noon)\b/, ([words]) => words.replace(/[ -]/, '')),
   rule(/(?<=\b(?:this|next) )(week|month|morning|afternoon|evening)s\b/, ([, unit]) => `${unit}'s`),
+  rule(
+    /\b(?:first|next) (?:one|time|payment)(?: is)?(?: due)?\b/,
+    (match, { before }) => MAY_REPEAT.test(before) && 'starting',
+  ),
   rule(/\bm-f\b/, 'monday-friday'),
   rule(/\bfor the (?:rest|remainder) of\b/, (match, { text }) => MAY_REPEAT.test(text) && 'until'),
   rule(/\beo[wm](?= (?:next|this) )/, 'end of'),

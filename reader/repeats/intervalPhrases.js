@@ -1,0 +1,78 @@
+import { DURATION_WORDS, shiftOf } from '../phrases/durations.js'
+import { HOLIDAY_NAME } from '../phrases/holidays.js'
+import { parser } from '../phrases/parser.js'
+import { anyOf, regex } from '../text/patterns.js'
+import { MAY_REPEAT, MONTH, PART_OF_DAY, WEEKDAY } from '../text/vocabulary.js'
+import { countOf, intervalOf, NO_PATTERN, repeating, saysWhen } from './pieces.js'
+
+const TIMES = String.raw`(once|twice|thrice|(?:\d+(?:-\d)?|a few|a couple of) ?(?:times?|x|days|nights))`
+
+function timesOf(words) {
+  if (!words || words === 'once') return {}
+  return { times: words === 'twice' ? 2 : Number(words.replace(/[a-z ]+$/, '')) }
+}
+
+const HOW_MANY = anyOf(String.raw`other, alternate, single, couple(?: of)?, few, half(?: an?)?,
+  \d+(?:\.\d|(?:-| to | or )\d+)?(?:st|nd|rd|th)?`)
+const UNIT = anyOf('minute, min, hour, day, week, fortnight, month, quarter, year')
+const INTERVAL = regex`\b(?:of |(?<=day )in )?(?:${TIMES} ?(?:(?:every|each|an?|per|in) |/ ?)|(every ?|each |alternate ))
+  (?:(${HOW_MANY}) ?)?(?:(${UNIT})s?(?:[ -](end))?|(${PART_OF_DAY})s?)\b(?!')`
+
+function interval([words, times, opener, howMany, unit, end, partOfDay], around) {
+  // "Everyday shoes" are not worn to a schedule, and "3 times in 2 days" is over after them.
+  if (words === 'everyday' && around.before && !saysWhen(around)) return null
+  if (words.includes(' in ') && times !== 'once') return null
+  const count = countOf(opener?.startsWith('alt') ? opener : howMany)
+  const said = repeating({ ...intervalOf(unit ?? 'day', count), ...timesOf(times) }, partOfDay)
+  return end ? { ...said, period: { unit, offset: 0 }, edge: 'end' } : said
+}
+
+const ADVERB = regex`\b(?:on an? (?=\S+ basis))?(?:${TIMES} ?)?(bi-?|semi-?|half[ -])?(hour|dai|night|week|fortnight|month
+  |quarter|year|annual)ly( basis)?\b`
+const ADVERB_UNITS = { dai: 'day', night: 'day', annual: 'year' }
+// "Switch the bill to monthly" and "ask if it is paid weekly" describe something else.
+const DESCRIBES_A_THING = /\b(?:to|from|of|than|billed|charged|paid) $/
+
+function adverbInterval(prefix, name) {
+  if (!prefix) return intervalOf(name)
+  // "Bimonthly" and "biannually" each have two meanings.
+  if (prefix.startsWith('bi')) return name === 'week' ? intervalOf(name, 2) : NO_PATTERN
+  return name === 'year' ? intervalOf('month', 6) : NO_PATTERN
+}
+
+function adverb([, times, prefix, stem, basis], around) {
+  if (DESCRIBES_A_THING.test(around.before)) return null
+  const piece = { ...adverbInterval(prefix, ADVERB_UNITS[stem] ?? stem), ...timesOf(times) }
+  if (times || basis || saysWhen(around)) return repeating(piece, stem === 'night' && stem)
+  // "Monthly review Friday" is one review. Such a word counts only if others say that the task repeats.
+  return !around.before && { repeat: piece, isAdjective: true }
+}
+
+const ROUNDS =
+  anyOf(`times, sessions, lessons, classes, rounds, payments, instal+ments, nights, mornings, evenings,
+  weekends, ${WEEKDAY}'s`)
+const LENGTH = regex`\bfor (?:the (?:next|coming|following) |next )?(?:(\d+) ${ROUNDS}\b|(${DURATION_WORDS}))
+  |\b(?:(\d+) ${ROUNDS}(?: in total| in all| total)?|x ?(\d+))(?= ?(?:$|[,.)])| starting| from)`
+
+function length([, rounds, duration, ...otherCounts], { before, text }) {
+  // In "gargle 3 times, every day" and "rent a cottage for 2 weeks every August" it is the task that lasts.
+  if (!MAY_REPEAT.test(before || text)) return null
+  if (!duration) return { repeat: { count: Number(rounds ?? otherCounts.findLast(Boolean)) } }
+  const lasts = shiftOf(duration, 1)
+  return Boolean(lasts.days || lasts.months) && { repeat: { lasts } }
+}
+
+const BEFORE_A_DATE = regex`\b(?:every|each)(?= (?:\d\d?(?:st|nd|rd|th)? (?:of )?)?${MONTH}\b| ${HOLIDAY_NAME}\b)`
+const PLURAL_PART = regex`\b(?:in the (${PART_OF_DAY})s|(${PART_OF_DAY})s(?= at \d))\b`
+
+/** How often a repeat comes, and for how long: "every 3 days", "twice a week", "monthly", "for 6 weeks". */
+export const repeatIntervalParsers = [
+  parser(INTERVAL, interval),
+  parser(ADVERB, adverb),
+  parser(LENGTH, length),
+  parser(BEFORE_A_DATE, () => repeating(intervalOf('year'))),
+  parser(PLURAL_PART, ([, part, otherPart], { text }) => {
+    const said = repeating({}, part ?? otherPart)
+    return !/\b(?:free|usually|prefers?)\b/.test(text) && said
+  }),
+]
