@@ -1,3 +1,4 @@
+import { MAX_FILE_MB } from '../../domain/importing'
 import { inZone, toIso } from '../../domain/time'
 import { MIGRATIONS } from '../formats/migrations'
 import { withoutOwner } from '../engine/pageFormat'
@@ -27,8 +28,10 @@ export async function shareExport(readContents, { clock, files }) {
     const { state, damaged } = await readContents()
     const now = clock.now()
     const day = inZone(now, clock.preferences().timezone).toISODate()
-    await files.share(`commitments-${day}.json`, exportText({ commitments: state.commitments, damaged }, now))
-    return state.storage.unread
+    const text = exportText({ commitments: state.commitments, damaged }, now)
+    const delivery = await files.share(`commitments-${day}.json`, text)
+    const isTooLarge = new TextEncoder().encode(text).length > MAX_FILE_MB * 1e6
+    return { delivery, unread: state.storage.unread, isTooLarge }
   } catch (cause) {
     const kind = cause?.kind === 'diskFull' ? 'diskFull' : 'unknown'
     throw Object.assign(new Error('Nothing was exported'), { kind, cause })
