@@ -1,33 +1,56 @@
-import { agendaOf } from '../domain/schedule/agenda'
 import { REFILL } from '../domain/schedule/plan'
-import { toMs } from '../domain/time'
 import { buttonsFor } from '../domain/schedule/tray'
+import { toMs } from '../domain/time'
 import i18n from '../i18n'
 import { questionFor } from '../i18n/phrases'
 import { selectCommitment } from '../redux/CommitmentsSlice'
+import { selectFormat } from '../redux/selectors'
 
 export const hiddenBody = () => i18n.t('notification.hidden')
 
-/** Gives a function from a notification to what it should hold: `{ body, buttons, badge, owner }`. */
-export function contentsFor(state, watched, { hasBadge, owner }) {
-  const needingAt = hasBadge ? agendaOf(watched).countDueBy : () => null
-  const questions = new Map()
-  const hidden = hiddenBody()
-
-  function bodyOf({ title }) {
-    if (state.settings.lockPreview !== 'full') return hidden
-    if (!questions.has(title)) questions.set(title, questionFor(title))
-    return questions.get(title)
-  }
-
-  return notification => {
-    const common = { owner, badge: needingAt(toMs(notification.fireAt)) }
-    if (notification.commitmentId === REFILL)
-      return { ...common, body: i18n.t('notification.refill'), buttons: [] }
-    const commitment = selectCommitment(state, notification.commitmentId)
-    return { ...common, body: bodyOf(commitment), buttons: buttonsFor(notification, commitment, state) }
+// Gives a function from an instant (ms) to how many of the commitments need the user by then, if none is answered.
+function badgeCounter(commitments) {
+  const checkinTimes = Float64Array.from(commitments, ({ nextCheckinAt }) => toMs(nextCheckinAt)).sort()
+  return time => {
+    const firstAhead = checkinTimes.findIndex(at => at > time)
+    return firstAhead < 0 ? checkinTimes.length : firstAhead
   }
 }
 
+/**
+ * What the notifications of these open commitments should hold. `contentOf(notification)` gives
+ * `{ body, buttons, badge, owner, round }`, and `badgeAt(ms)` the count for the app's icon, or null if it has none.
+ */
+export function contentsFor(state, commitments, { hasBadge, owner }) {
+  const badgeAt = hasBadge ? badgeCounter(commitments) : () => null
+  const hidden = hiddenBody()
+  const questions = new Map()
+
+  function bodyOf({ title }, round) {
+    if (state.settings.lockPreview !== 'full') return hidden
+    if (!questions.has(title)) questions.set(title, questionFor(title))
+    const question = questions.get(title)
+    // The body is read days later, so it names the round by its date and never says "today".
+    return round
+      ? i18n.t('roundNotification', { question, day: selectFormat(state).exactDay({ dueDay: round }) })
+      : question
+  }
+
+  function contentOf(notification) {
+    const { commitmentId, fireAt, round = null } = notification
+    const common = { owner, round, badge: badgeAt(toMs(fireAt)) }
+    if (commitmentId === REFILL) return { ...common, body: i18n.t('notification.refill'), buttons: [] }
+    const commitment = selectCommitment(state, commitmentId)
+    return {
+      ...common,
+      body: bodyOf(commitment, round),
+      buttons: buttonsFor(notification, commitment, state),
+    }
+  }
+
+  return { contentOf, badgeAt }
+}
+
 export const haveSameContent = (a, b) =>
-  a.body === b.body && a.badge === b.badge && a.owner === b.owner && `${a.buttons}` === `${b.buttons}`
+  ['body', 'badge', 'owner', 'round'].every(field => a[field] === b[field]) &&
+  `${a.buttons}` === `${b.buttons}`

@@ -1,101 +1,115 @@
-import { agendaOf } from '../domain/schedule/agenda'
-import { MAX_PENDING, planNotifications } from '../domain/schedule/plan'
-import { MINUTE, toMs } from '../domain/time'
-import { keptInTray, mayComeLate } from '../domain/schedule/tray'
-import { selectCommitment, selectOpenCommitments } from '../redux/CommitmentsSlice'
+import { MAX_PENDING } from '../domain/schedule/plan'
+import { toMs } from '../domain/time'
 import { notificationsScheduled, selectScheduled } from '../redux/NotificationsSlice'
-import { contentsFor, haveSameContent, hiddenBody } from './contents'
+import { haveSameContent, hiddenBody } from './contents'
+import { wantedNotifications } from './wantedNotifications'
 
-const byId = list => new Map(list.map(one => [one.localId, one]))
+const byId = notifications => new Map(notifications.map(one => [one.localId, one]))
 
-function findWanted({ pending, shown, isAllowed }, state, now) {
-  const notifies = isAllowed && state.settings.notificationsOn
-  const watched = notifies ? selectOpenCommitments(state) : []
-  const commitmentOf = id => notifies && selectCommitment(state, id)
-  const { notifications, validUntil } = planNotifications(watched, state.settings, now)
-  const late = pending.filter(one => mayComeLate(one, commitmentOf(one.commitmentId), state.settings, now))
-  return {
-    watched,
-    planned: byId(notifications),
-    late,
-    kept: keptInTray(shown, commitmentOf, now),
-    validUntil: late.length > 0 ? Math.min(validUntil, now + MINUTE) : validUntil,
+// Calls the notifier in such a way that a failure stops no other call. Each call resolves to whether it succeeded.
+function createCaller(notifier) {
+  const failedMethods = new Set()
+  const call = (method, ...args) =>
+    notifier[method](...args).then(
+      () => true,
+      () => void failedMethods.add(method),
+    )
+  const send = (method, { commitmentId, fireAt }, { body, ...extras }) =>
+    call(method, commitmentId, fireAt, body, extras)
+  return { call, send, failedMethods }
+}
+
+/** Resolves to the ids of those that were cancelled. */
+async function cancelUnwanted({ pending, shown }, { planned, late, kept }, { call }) {
+  const plannedById = byId(planned)
+  const unwanted = [
+    ...pending.filter(one => !plannedById.has(one.localId) && !late.includes(one)),
+    ...shown.filter(one => !kept.includes(one)),
+  ]
+  const cancelledIds = new Set()
+  for (const { commitmentId, fireAt, localId } of byId(unwanted).values())
+    if (await call('cancel', commitmentId, fireAt)) cancelledIds.add(localId)
+  return cancelledIds
+}
+
+// A check-in without its buttons is better than none, so scheduling goes on if this fails.
+async function registerButtons(contents, { call }) {
+  const sets = new Map(contents.map(({ buttons }) => [`${buttons}`, buttons]))
+  for (const buttons of sets.values()) await call('registerButtons', buttons)
+}
+
+// Rewords late and shown notifications whose title has changed or must now be hidden. A force-stop may have lost
+// the late ones, so a launch sends those again anyway.
+async function updateDueNotifications({ late, kept, contentOf }, badge, isLaunch, { send }) {
+  for (const one of [...late, ...kept]) {
+    const content = contentOf(one)
+    const isLate = late.includes(one)
+    const hasRightWords = one.body === content.body || one.body === hiddenBody()
+    if (hasRightWords && !(isLate && isLaunch)) continue
+    const buttons = content.buttons.filter(button => one.buttons.includes(button))
+    await send(isLate ? 'schedule' : 'reword', one, { ...content, badge, buttons })
   }
 }
 
+/** Schedules what is missing or differs. Resolves to all that are then pending, by id. */
+async function schedulePlanned(planned, contents, stillPending, mustResend, { send }) {
+  const pendingById = byId(stillPending)
+  for (const [index, one] of planned.entries()) {
+    const present = pendingById.get(one.localId)
+    const isInPlace = present && haveSameContent(present, contents[index]) && !mustResend(one)
+    // One that could not be cancelled still counts towards the limit, so that iOS never has to drop any.
+    const isFull = !present && pendingById.size >= MAX_PENDING
+    if (!isInPlace && !isFull && (await send('schedule', one, contents[index])))
+      pendingById.set(one.localId, one)
+  }
+  return pendingById
+}
+
+// A notification whose time has passed stays in the list until the phone has been asked whether it was shown.
+function scheduledAfterMatching(earlier, planned, { pendingById, cancelledIds }, now) {
+  const plannedById = byId(planned)
+  const remains = ({ localId, fireAt }) =>
+    toMs(fireAt) > now ? pendingById.has(localId) : !cancelledIds.has(localId)
+  return [
+    ...earlier.filter(one => !plannedById.has(one.localId) && remains(one)),
+    ...planned.filter(one => pendingById.has(one.localId)),
+  ]
+}
+
 /**
- * Makes what is pending, the tray and the icon's badge match the state, and records what is scheduled.
- * `phone` is `{ pending, shown, isAllowed }` as just read; a list that could not be read is null.
- * `rearm` also schedules again what the phone already lists as ahead, and `isLaunch` what it lists as late, which a
- * force-stop may have lost. A failed call stops no other.
+ * Makes the phone's pending notifications, its tray and the icon's badge match the store, and notes in the store what
+ * is scheduled. `report` is `{ pending, shown, isAllowed }` as just read, with null for a list that could not be read.
+ * `resendsAll` also schedules again what the phone already lists, and `isLaunch` is true until this has once succeeded.
  * Resolves to the instant (ms) until which the result holds, or to null if a call failed.
  */
-export async function matchNotifications({ store, notifier, clock, owner }, phone, { rearm, isLaunch }) {
-  const failed = new Set(phone.pending && phone.shown ? [] : ['list'])
-  const succeeds = (call, ...args) =>
-    notifier[call](...args).then(
-      () => true,
-      () => void failed.add(call),
-    )
-
-  const state = store.getState()
+export async function matchNotifications(account, report, { resendsAll, isLaunch }) {
+  const { store, notifier, clock } = account
   const now = clock.now()
   const isAhead = one => toMs(one.fireAt) > now
-  const pending = phone.pending ?? selectScheduled(state).filter(isAhead)
-  const shown = phone.shown ?? []
-  const { watched, planned, late, kept, validUntil } = findWanted({ ...phone, pending, shown }, state, now)
-  const contentOf = contentsFor(state, watched, { hasBadge: notifier.hasBadge, owner })
-  const put = (call, one, { body, ...extras }) => succeeds(call, one.commitmentId, one.fireAt, body, extras)
+  const pending = report.pending ?? selectScheduled(store.getState()).filter(isAhead)
+  const phone = { ...report, pending, shown: report.shown ?? [] }
+  const wanted = wantedNotifications(store.getState(), phone, account, now)
+  const { planned, contentOf, badgeAt } = wanted
+  const contents = planned.map(contentOf)
+  const caller = createCaller(notifier)
 
-  // Cancelling comes first, and a place that it failed to free stays taken, so iOS never has to drop one.
-  const onPhone = byId(pending.filter(isAhead))
-  const cancelled = new Set()
-  const unwanted = [
-    ...pending.filter(one => !planned.has(one.localId) && !late.includes(one)),
-    ...shown.filter(one => !kept.includes(one)),
-  ]
-  for (const { commitmentId, fireAt, localId } of byId(unwanted).values()) {
-    if (!(await succeeds('cancel', commitmentId, fireAt))) continue
-    onPhone.delete(localId)
-    cancelled.add(localId)
-  }
+  // Cancelling comes first, to make room.
+  const cancelledIds = await cancelUnwanted(phone, wanted, caller)
+  await registerButtons(contents, caller)
+  await updateDueNotifications(wanted, badgeAt(now), isLaunch, caller)
+  const stillPending = pending.filter(one => isAhead(one) && !cancelledIds.has(one.localId))
+  // One that has been shown while this was running must not be sent a second time.
+  const mustResend = one => resendsAll && toMs(one.fireAt) > clock.now()
+  const pendingById = await schedulePlanned(planned, contents, stillPending, mustResend, caller)
+  if (notifier.hasBadge) await caller.call('setBadge', badgeAt(now))
 
-  // A check-in without its buttons is better than none, so a failure here only brings another run.
-  const offered = [...planned.values()].map(one => contentOf(one).buttons)
-  for (const buttons of new Map(offered.map(set => [`${set}`, set])).values())
-    await succeeds('registerButtons', buttons)
-
-  // One whose time has come is put in new words where its own are no longer true, or may no longer be shown.
-  const needing = notifier.hasBadge ? agendaOf(watched).askedCount : null
-  for (const one of [...late, ...kept]) {
-    const { body, buttons } = contentOf(one)
-    const isLate = late.includes(one)
-    if ([body, hiddenBody()].includes(one.body) && !(isLate && isLaunch)) continue
-    const content = {
-      body,
-      owner,
-      badge: needing,
-      buttons: buttons.filter(button => one.buttons.includes(button)),
-    }
-    await put(isLate ? 'schedule' : 'reword', one, content)
-  }
-
-  for (const one of planned.values()) {
-    const present = onPhone.get(one.localId)
-    const content = contentOf(one)
-    const isInPlace =
-      present && haveSameContent(present, content) && (!rearm || toMs(one.fireAt) <= clock.now())
-    if (isInPlace || (!present && onPhone.size >= MAX_PENDING)) continue
-    if (await put('schedule', one, content)) onPhone.set(one.localId, one)
-  }
-  if (notifier.hasBadge) await succeeds('setBadge', needing)
-
-  // A record whose time has passed stays until the phone's word on it is taken.
-  const unplanned = selectScheduled(store.getState()).filter(
-    one =>
-      !planned.has(one.localId) && (isAhead(one) ? onPhone.has(one.localId) : !cancelled.has(one.localId)),
+  const scheduled = scheduledAfterMatching(
+    selectScheduled(store.getState()),
+    planned,
+    { pendingById, cancelledIds },
+    now,
   )
-  const records = [...unplanned, ...[...planned.values()].filter(one => onPhone.has(one.localId))]
-  store.dispatch(notificationsScheduled({ records, isRefused: failed.has('schedule') }))
-  return failed.size > 0 ? null : validUntil
+  store.dispatch(notificationsScheduled({ scheduled, isRefused: caller.failedMethods.has('schedule') }))
+  const hasSucceeded = report.pending && report.shown && caller.failedMethods.size === 0
+  return hasSucceeded ? wanted.validUntil : null
 }

@@ -1,100 +1,111 @@
 import { toMs } from '../domain/time'
 import { catchUpWithClock } from '../redux/catchUpWithClock'
 import { selectEntitlement } from '../redux/EntitlementSlice'
-import { permissionRead, selectPermission, selectScheduled } from '../redux/NotificationsSlice'
+import { onChange } from '../redux/listeners'
+import {
+  permissionRead,
+  selectPermission,
+  selectScheduled,
+  selectTimeOverrides,
+} from '../redux/NotificationsSlice'
 import { selectSettings } from '../redux/SettingsSlice'
 import { matchNotifications } from './matchNotifications'
 
-const INPUTS = [state => state.commitments, selectSettings, selectPermission, selectEntitlement]
+// What the notifications depend on. Pro decides whether one has a Not yet button.
+const INPUTS = [
+  state => state.commitments,
+  selectSettings,
+  selectTimeOverrides,
+  selectPermission,
+  selectEntitlement,
+]
 
-/** Decides when the phone's notifications are matched to the store. Runs never overlap. */
-export function createNotificationSync(services) {
-  const { store, notifier, clock } = services
-  const owed = { run: false, rearm: false, permission: false }
-  const awaitingCatchUp = []
+/**
+ * Decides when the phone's notifications are matched to the store. One "run" asks the phone what it has, catches up
+ * with the clock, and calls `matchNotifications`. Runs never overlap. `account` is `{ store, notifier, clock, owner }`.
+ */
+export function createNotificationSync(account) {
+  const { store, notifier, clock } = account
+  const needs = { run: false, resendAll: false, permission: false }
+  const waitingForCatchUp = []
   let knowsPermission = false
   let isLaunch = true
   let running = null
   let validUntil = null
-  let lastRunAt, seen, unsubscribe
+  let listeners = null
+  let lastRunAt
 
-  async function learnPermission(ask) {
-    owed.permission = false
+  async function learnPermission(getPermission) {
+    needs.permission = false
     try {
-      const permission = await ask()
+      const permission = await getPermission()
       knowsPermission = true
       store.dispatch(permissionRead(permission))
     } catch {
-      owed.permission = true
+      needs.permission = true
     }
   }
   const readPermission = () => learnPermission(notifier.permission)
 
-  const hasRecordsToJudge = () =>
-    selectScheduled(store.getState()).some(record => toMs(record.fireAt) <= clock.now())
+  const isAnyNotificationDue = () =>
+    selectScheduled(store.getState()).some(({ fireAt }) => toMs(fireAt) <= clock.now())
 
-  async function lookAtPhone() {
-    if (owed.permission) await readPermission()
+  async function readPhone() {
+    if (needs.permission) await readPermission()
     const pending = await notifier.pending().catch(() => null)
-    return { pending, shown: await notifier.shown().catch(() => null) }
+    const shown = await notifier.shown().catch(() => null)
+    // A permission that could not be read is no reason to cancel anything.
+    return { pending, shown, isAllowed: !knowsPermission || selectPermission(store.getState()) === 'granted' }
   }
 
   async function run() {
-    // A clock that went back puts alarms ahead again that may have been lost.
-    const rearm = owed.rearm || clock.now() < lastRunAt
-    const waiters = awaitingCatchUp.splice(0)
+    // When the clock goes back, alarms that the phone may have dropped lie ahead again.
+    const resendsAll = needs.resendAll || clock.now() < lastRunAt
+    const waiting = waitingForCatchUp.splice(0)
     lastRunAt = clock.now()
-    Object.assign(owed, { run: false, rearm: false })
+    Object.assign(needs, { run: false, resendAll: false })
     validUntil = null
 
-    const { pending, shown } = await lookAtPhone()
-    // A permission that could not be read is no reason to cancel anything.
-    const isAllowed = !knowsPermission || selectPermission(store.getState()) === 'granted'
-    if (waiters.length > 0 || hasRecordsToJudge()) {
-      store.dispatch(catchUpWithClock({ isAllowed, pendingIds: pending?.map(one => one.localId) }))
+    const report = await readPhone()
+    if (waiting.length > 0 || isAnyNotificationDue()) {
+      const pendingIds = report.pending?.map(one => one.localId)
+      store.dispatch(catchUpWithClock({ isAllowed: report.isAllowed, pendingIds }))
     }
-    waiters.forEach(resolve => resolve())
-    // This run works on the state as it is now, so only a caller that came meanwhile needs another.
-    owed.run = awaitingCatchUp.length > 0
-    validUntil = await matchNotifications(services, { pending, shown, isAllowed }, { rearm, isLaunch })
+    waiting.forEach(resolve => resolve())
+    // This run covers every change so far, so another is needed only for a caller that began to wait meanwhile.
+    needs.run = waitingForCatchUp.length > 0
+    validUntil = await matchNotifications(account, report, { resendsAll, isLaunch })
     if (validUntil) isLaunch = false
-    else owed.rearm ||= rearm
+    else needs.resendAll ||= resendsAll
   }
 
-  async function runWhileOwed() {
+  async function runWhileNeeded() {
     try {
-      while (owed.run) await run()
+      while (needs.run) await run()
     } finally {
       running = null
     }
   }
 
-  function request(work) {
-    if (!unsubscribe) return
-    Object.assign(owed, work, { run: true })
+  function requestRun(extraNeeds) {
+    Object.assign(needs, extraNeeds, { run: true })
     // Starting a moment later lets all the actions of one tap share a run.
-    running ??= Promise.resolve().then(runWhileOwed)
+    running ??= Promise.resolve().then(runWhileNeeded)
   }
 
   /** Resolves once the state has caught up with the clock and with what the phone showed. The run goes on. */
-  async function catchUp(work) {
-    if (!unsubscribe) return
-    request(work)
-    await new Promise(resolve => awaitingCatchUp.push(resolve))
+  async function catchUpWithPhone(extraNeeds) {
+    if (!listeners) return
+    requestRun(extraNeeds)
+    await new Promise(resolve => waitingForCatchUp.push(resolve))
   }
 
-  function isOutdated() {
+  function runIfOutdated() {
     const now = clock.now()
-    return owed.permission || !validUntil || now >= validUntil || now < lastRunAt
+    if (needs.permission || !validUntil || now >= validUntil || now < lastRunAt) requestRun()
   }
 
-  function follow() {
-    const before = seen
-    seen = store.getState()
-    const hasChanged = INPUTS.some(select => select(seen) !== select(before))
-    if (hasChanged || (seen.clock !== before.clock && isOutdated())) request()
-  }
-
+  /** Resolves when no run is under way. */
   async function settled() {
     while (running) await running
   }
@@ -103,18 +114,21 @@ export function createNotificationSync(services) {
     readPermission,
     askPermission: () => learnPermission(notifier.askPermission),
     settled,
-    // Android still lists the alarms that it lost to a force-stop, so these two schedule everything again.
+    // Android still lists the alarms that it lost to a force-stop, so `start` and `refresh` schedule everything again.
     start() {
-      seen = store.getState()
-      unsubscribe = store.subscribe(follow)
-      return catchUp({ rearm: true })
+      listeners = [
+        onChange(store, INPUTS, () => requestRun()),
+        onChange(store, [state => state.clock], runIfOutdated),
+      ]
+      return catchUpWithPhone({ resendAll: true })
     },
-    refresh: () => catchUp({ rearm: true, permission: true }),
+    refresh: () => catchUpWithPhone({ resendAll: true, permission: true }),
     /** Time has passed. The phone is asked only if a notification should have shown meanwhile. */
-    tick: () => (hasRecordsToJudge() ? catchUp({ permission: true }) : store.dispatch(catchUpWithClock())),
+    tick: () =>
+      isAnyNotificationDue() ? catchUpWithPhone({ permission: true }) : store.dispatch(catchUpWithClock()),
     stop() {
-      unsubscribe?.()
-      unsubscribe = null
+      listeners?.forEach(stopListening => stopListening())
+      listeners = null
       return settled()
     },
   }

@@ -1,35 +1,46 @@
-import { stillAsks } from '../domain/schedule/tray'
+import { isUnanswered } from '../domain/schedule/tray'
 import { catchUpWithClock } from '../redux/catchUpWithClock'
+import { selectNow } from '../redux/ClockSlice'
 import { commitmentRestored, selectCommitment } from '../redux/CommitmentsSlice'
 import { changeCommitment } from '../redux/commitmentThunks'
-import { answerDeferred } from '../redux/PendingAnswerSlice'
 import { buttonsUsed, selectNotifications } from '../redux/NotificationsSlice'
-import { announced, selectSnackbar } from '../redux/SnackbarSlice'
+import { answerDeferred } from '../redux/PendingAnswerSlice'
+import { announced } from '../redux/SnackbarSlice'
+import { selectReplyDraft } from '../redux/WordDraftsSlice'
 
+// A button counts once, and answers the round that its notification asked about.
 const pressButton =
-  ({ commitmentId, fireAt, button }) =>
+  ({ commitmentId, fireAt, round, button }) =>
   (dispatch, getState) => {
-    const { now } = dispatch(catchUpWithClock())
-    const asks = one => stillAsks(one, selectCommitment(getState(), one.commitmentId), now)
+    const state = getState()
+    const isOpenQuestion = one =>
+      isUnanswered(one, selectCommitment(state, one.commitmentId), selectNow(state))
     // Only a button that was undone needs remembering: any other has its answer in the log.
-    const undone = selectNotifications(getState()).usedButtons.filter(asks)
+    const undone = selectNotifications(state).usedButtons.filter(isOpenQuestion)
     const isUsed = undone.some(one => one.commitmentId === commitmentId && one.fireAt === fireAt)
-    if (isUsed || !asks({ commitmentId, fireAt })) return 'unchanged'
+    const pressed = { commitmentId, fireAt, round }
+    if (isUsed || !isOpenQuestion(pressed)) return 'unchanged'
 
-    dispatch(buttonsUsed([...undone, { commitmentId, fireAt }]))
-    const action = { type: button, via: 'notification' }
+    dispatch(buttonsUsed([...undone, pressed]))
+    const action = { type: button, round, via: 'notification' }
     const outcome = dispatch(changeCommitment(commitmentId, action))
     if (outcome === 'needsPro') dispatch(answerDeferred({ id: commitmentId, action }))
     return outcome
   }
 
-async function answer({ store, flush }, response) {
+// The phone has removed the notification, so an answer that is only in memory would look given and then be lost.
+// One that cannot be saved is therefore taken back, with any words that it took from the reply box.
+async function answerAndSave({ store, flush }, response) {
+  const id = response.commitmentId
+  store.dispatch(catchUpWithClock())
+  const before = store.getState()
   const outcome = store.dispatch(pressButton(response))
-  if (outcome !== 'changed') return outcome
-  const { before, commitment, words } = selectSnackbar(store.getState())
-  if ((await flush()) || selectCommitment(store.getState(), before.id) !== commitment) return outcome
-  // The phone has removed the notification, so an answer that is only in memory would look given and then be lost.
-  store.dispatch(commitmentRestored({ commitment: before, words }))
+  const after = store.getState()
+  if (outcome !== 'changed' || (await flush())) return outcome
+  const hasChangedAgain = selectCommitment(store.getState(), id) !== selectCommitment(after, id)
+  if (hasChangedAgain) return outcome
+  const words = selectReplyDraft(after, id) ? null : selectReplyDraft(before, id)
+  store.dispatch(commitmentRestored({ commitment: selectCommitment(before, id), words }))
   store.dispatch(announced('answerNotTaken'))
   return 'unchanged'
 }
@@ -42,12 +53,12 @@ async function answer({ store, flush }, response) {
 export function followResponses(account, listener) {
   const { notifier, owner, sync } = account
   return notifier.onResponse(async response => {
-    // Release 1.0.0 named no owner, and had no buttons.
+    // Notifications that release 1.0.0 scheduled name no owner, and have no buttons.
     if (response.owner && response.owner !== owner) return listener({ id: null, outcome: 'unchanged' })
     await sync.tick()
     listener({
       id: response.commitmentId,
-      outcome: response.button ? await answer(account, response) : 'tapped',
+      outcome: response.button ? await answerAndSave(account, response) : 'tapped',
     })
   })
 }

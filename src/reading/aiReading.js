@@ -30,7 +30,9 @@ export function createAiReading(store, { ai, clock, token }, onUnauthorized) {
   // Resolves to null on any failure.
   async function ask(call, body, writtenAt) {
     if (selectAiStatus(store.getState()) !== 'ready') return null
-    const { now, settings } = store.dispatch(catchUpWithClock())
+    store.dispatch(catchUpWithClock())
+    const { settings } = store.getState()
+    const now = clock.now()
     const { locale } = clock.preferences()
     const moment = {
       now: toIso(Math.min(now, writtenAt ?? now)),

@@ -1,5 +1,5 @@
 import { createAction, createEntityAdapter, createSelector } from '@reduxjs/toolkit'
-import { isOpen } from '../domain/commitment/lifecycle'
+import { isOpen } from '../domain/commitment/state'
 import { timePassed } from './ClockSlice'
 
 /*
@@ -7,15 +7,16 @@ import { timePassed } from './ClockSlice'
   ids: [id],
   entities: {
     [id]: {
-      id, userId, rawText, title, forWhom, dueAt, dueDay, leadMin, nextCheckinAt (null once resolved),
+      id, userId, rawText, title, forWhom, dueAt, dueDay, dueZone, leadMin, nextCheckinAt (null once resolved),
       state, source, snoozeCount, createdAt, updatedAt, resolvedAt, doneAt,
+      patterns: how it repeats or has repeated (see domain/commitment/patterns.js), round: the present one or null,
       noteEdits: [{ id, eventId }], one for each time that an entry's note was set or removed, if any was,
-      events: [{ id, commitmentId, at, kind, note, via, changes }] in the order they happened
+      events: [{ id, commitmentId, at, zone, round, kind, note, via, changes }] in the order they happened
     }
   }
 }
 A commitment holds its events, so one action changes both and one stored record keeps both.
-The state machine is domain/lifecycle.js; these actions carry its results.
+The state machine is domain/commitment/lifecycle.js; these actions carry its results.
 */
 
 export const commitmentCaptured = createAction('commitments/commitmentCaptured')
@@ -24,6 +25,7 @@ export const commitmentAnnotated = createAction('commitments/commitmentAnnotated
 export const commitmentRestored = createAction('commitments/commitmentRestored')
 export const commitmentDeleted = createAction('commitments/commitmentDeleted')
 export const commitmentsImported = createAction('commitments/commitmentsImported')
+export const commitmentsTravelled = createAction('commitments/commitmentsTravelled')
 /** Its stored history proved to be damaged. */
 export const commitmentLost = createAction('commitments/commitmentLost')
 
@@ -56,7 +58,8 @@ export default function reducer(state = adapter.getInitialState(), { type, paylo
     case commitmentAdvanced.type:
       return put(state, [payload.after])
     case timePassed.type:
-      return put(state, payload.asked)
+      return put(state, payload.changed)
+    case commitmentsTravelled.type:
     case commitmentsImported.type:
       return put(state, payload)
     case commitmentLost.type:

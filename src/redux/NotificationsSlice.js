@@ -1,16 +1,25 @@
 import { createSlice } from '@reduxjs/toolkit'
-import { timePassed } from './ClockSlice'
+import { hasExpired } from '../domain/schedule/timeOverrides'
+import { timePassed, zoneChanged } from './ClockSlice'
 import { commitmentDeleted } from './CommitmentsSlice'
+import { settingsChosen } from './SettingsSlice'
 
 /*
 {
   permission: 'undetermined' | 'granted' | 'denied' (not stored),
-  isRefused: whether the phone refused to schedule in the latest run (not stored),
-  scheduled: [{ commitmentId, localId, fireAt, kind }], those that the phone accepted and has not delivered,
-  usedButtons: [{ commitmentId, fireAt }], notifications whose button has counted,
-  installId: the install that scheduled them, or null if release 1.0.0 did
+  isRefused: whether the phone refused to schedule something the last time it was asked to (not stored),
+  scheduled: [{ commitmentId, localId, fireAt, kind, round }], those that the phone accepted and has not yet
+    reported as shown,
+  timeOverrides: [{ commitmentId, key, fireAt, since }], see domain/schedule/timeOverrides.js,
+  usedButtons: [{ commitmentId, fireAt, round }], notifications whose button has already counted once,
+  installId: the install of the app that scheduled them, or null if release 1.0.0 did
 }
 */
+
+// A list that loses nothing stays the same array, so that nothing is saved or planned again.
+function dropFrom(state, listName, isDropped) {
+  if (state[listName].some(isDropped)) state[listName] = state[listName].filter(item => !isDropped(item))
+}
 
 const slice = createSlice({
   name: 'notifications',
@@ -18,6 +27,7 @@ const slice = createSlice({
     permission: 'undetermined',
     isRefused: false,
     scheduled: [],
+    timeOverrides: [],
     usedButtons: [],
     installId: null,
   },
@@ -25,29 +35,35 @@ const slice = createSlice({
     permissionRead: (state, { payload }) => {
       state.permission = payload
     },
-    notificationsScheduled: (state, { payload: { records, isRefused } }) => {
-      // Most runs change no record, and then nothing needs saving.
-      const isSame = JSON.stringify(records) === JSON.stringify(state.scheduled)
-      return isSame && isRefused === state.isRefused ? state : { ...state, isRefused, scheduled: records }
+    notificationsScheduled: (state, { payload: { scheduled, isRefused } }) => {
+      // Most of the time the list is as before, and then nothing needs saving.
+      const isSame = JSON.stringify(scheduled) === JSON.stringify(state.scheduled)
+      return isSame && isRefused === state.isRefused ? state : { ...state, isRefused, scheduled }
     },
     buttonsUsed: (state, { payload }) => {
       state.usedButtons = payload
     },
-    /** `keepsRecords` is false where the phone no longer has what was scheduled. */
-    openedOnInstall: (state, { payload: { installId, keepsRecords } }) => {
+    /** `keepsScheduled` is false where the phone no longer has the notifications that were scheduled. */
+    openedOnInstall: (state, { payload: { installId, keepsScheduled } }) => {
       state.installId = installId
-      if (!keepsRecords) state.scheduled = []
+      if (!keepsScheduled) state.scheduled = []
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(timePassed, (state, { payload: { awaited } }) => {
-        if (awaited && awaited.length < state.scheduled.length) state.scheduled = awaited
+      .addCase(timePassed, (state, { payload: { now, awaited } }) => {
+        if (awaited.length < state.scheduled.length) state.scheduled = awaited
+        dropFrom(state, 'timeOverrides', override => hasExpired(override, now))
+      })
+      .addCase(zoneChanged, (state, { payload }) => {
+        state.timeOverrides = payload.timeOverrides
+      })
+      .addCase(settingsChosen, (state, { meta }) => {
+        if (meta.timeOverrides) state.timeOverrides = meta.timeOverrides
       })
       .addCase(commitmentDeleted, (state, { payload: id }) => {
-        const isOthers = ({ commitmentId }) => commitmentId !== id
-        state.scheduled = state.scheduled.filter(isOthers)
-        state.usedButtons = state.usedButtons.filter(isOthers)
+        for (const listName of ['scheduled', 'timeOverrides', 'usedButtons'])
+          dropFrom(state, listName, ({ commitmentId }) => commitmentId === id)
       }),
 })
 
@@ -57,4 +73,5 @@ export default slice.reducer
 export const selectNotifications = state => state.notifications
 export const selectPermission = state => state.notifications.permission
 export const selectScheduled = state => state.notifications.scheduled
+export const selectTimeOverrides = state => state.notifications.timeOverrides
 export const selectNotifies = state => state.settings.notificationsOn && selectPermission(state) === 'granted'

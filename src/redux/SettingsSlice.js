@@ -1,7 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit'
-import { isSpent } from '../domain/schedule/timeOverrides'
-import { timePassed } from './ClockSlice'
-import { commitmentDeleted } from './CommitmentsSlice'
+import { createAction, createSlice } from '@reduxjs/toolkit'
+import { zoneChanged } from './ClockSlice'
 
 /*
 {
@@ -11,13 +9,15 @@ import { commitmentDeleted } from './CommitmentsSlice'
   lastQuietHours: { quietStart, quietEnd }, which switching them on brings back,
   defaultLeadMin: 0-1440,
   timezone: the phone's zone when the clock was last read,
-  pinned: [{ commitmentId, key, fireAt, since }], see domain/pins.js
+  isZoneOfferDismissed: whether the offer to move repeats to local time has been answered in this zone
 }
 */
 
-function dropPins(state, isDropped) {
-  if (state.pinned.some(isDropped)) state.pinned = state.pinned.filter(pin => !isDropped(pin))
-}
+/** The payload holds the settings that change. Where they move quiet hours, `meta.timeOverrides` is set too. */
+export const settingsChosen = createAction('settings/settingsChosen', (changes, timeOverrides) => ({
+  payload: changes,
+  meta: { timeOverrides },
+}))
 
 const slice = createSlice({
   name: 'settings',
@@ -31,28 +31,23 @@ const slice = createSlice({
     lastQuietHours: { quietStart: '22:00', quietEnd: '07:00' },
     defaultLeadMin: 0,
     timezone: 'UTC',
-    pinned: [],
+    isZoneOfferDismissed: false,
   },
-  reducers: {
-    settingsChosen: (state, { payload }) => {
-      const { quietStart, quietEnd } = state
-      if (quietStart && payload.quietStart === null) state.lastQuietHours = { quietStart, quietEnd }
-      Object.assign(state, payload)
-    },
-  },
+  reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(timePassed, (state, { payload: { now, timezone, pinned } }) => {
-        state.timezone = timezone
-        if (pinned) state.pinned = pinned
-        dropPins(state, pin => isSpent(pin, now))
+      .addCase(settingsChosen, (state, { payload }) => {
+        const { quietStart, quietEnd } = state
+        if (quietStart && payload.quietStart === null) state.lastQuietHours = { quietStart, quietEnd }
+        Object.assign(state, payload)
       })
-      .addCase(commitmentDeleted, (state, { payload: id }) =>
-        dropPins(state, pin => pin.commitmentId === id),
-      ),
+      .addCase(zoneChanged, (state, { payload: { timezone } }) => ({
+        ...state,
+        timezone,
+        isZoneOfferDismissed: false,
+      })),
 })
 
-export const { settingsChosen } = slice.actions
 export default slice.reducer
 
 export const selectSettings = state => state.settings

@@ -12,22 +12,30 @@ import {
 import { settingsChosen } from './SettingsSlice'
 
 /*
-null, or { kind, shownAt, commitment, before, words, news }
-`kind` names the message. After a change it is the kind of event logged, and `before` is what Undo restores,
+null, or { kind, event, shownAt, commitment, before, words, news }
+`kind` names the message. After a change it is the kind of the `event` logged, and `before` is what Undo restores,
 where Undo is offered, with the `words` that the change took from the reply box. `news` names a message that
 came while Undo was on offer, and stands beside it. Not stored.
 */
 
 export const SNACKBAR_MS = 8000
 
-function reportOn({ before, after, words }) {
-  const { kind, at } = before ? eventBetween(before, after) : after.events[0]
-  return { kind, shownAt: toMs(at), commitment: after, before: kind === 'edited' ? null : before, words }
+function messageForChange({ before, after, words }) {
+  const event = before ? eventBetween(before, after) : after.events[0]
+  const { kind, at } = event
+  return {
+    kind,
+    event,
+    shownAt: toMs(at),
+    commitment: after,
+    before: kind === 'edited' ? null : before,
+    words,
+  }
 }
 
-function reportOnNote({ before, after, isRemoval }) {
-  const report = { shownAt: toMs(after.updatedAt), commitment: after }
-  return isRemoval ? { ...report, kind: 'noteRemoved', before } : { ...report, kind: 'noteSaved' }
+function messageForNote({ before, after, isRemoval }) {
+  const message = { shownAt: toMs(after.updatedAt), commitment: after }
+  return isRemoval ? { ...message, kind: 'noteRemoved', before } : { ...message, kind: 'noteSaved' }
 }
 
 const slice = createSlice({
@@ -39,9 +47,9 @@ const slice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(commitmentCaptured, (state, { payload }) => reportOn({ after: payload }))
-      .addCase(commitmentAdvanced, (state, { payload }) => reportOn(payload))
-      .addCase(commitmentAnnotated, (state, { payload }) => reportOnNote(payload))
+      .addCase(commitmentCaptured, (state, { payload }) => messageForChange({ after: payload }))
+      .addCase(commitmentAdvanced, (state, { payload }) => messageForChange(payload))
+      .addCase(commitmentAnnotated, (state, { payload }) => messageForNote(payload))
       .addCase(commitmentRestored, () => ({ kind: 'undone' }))
       .addCase(settingsChosen, () => null)
       .addCase(commitmentsImported, () => null)

@@ -1,31 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit'
-import { agendaOf } from '../domain/schedule/agenda'
-import { needsYou } from '../domain/commitment/lifecycle'
-import { sectionsOf } from '../domain/lists/sections'
-import { compareText, createSorter } from '../domain/sorter'
+import { isInOtherZone } from '../domain/commitment/repeat'
+import { needsYou } from '../domain/commitment/state'
+import { inActiveOrder, inResolvedOrder, sectionsOf } from '../domain/lists/sections'
 import { wholeMinute } from '../domain/time'
 import { createFormat } from '../i18n/format'
 import { selectNow } from './ClockSlice'
 import { selectOpenCommitments, selectResolvedCommitments } from './CommitmentsSlice'
 import { selectIsOnline } from './NetworkSlice'
-import { selectNotifies } from './NotificationsSlice'
+import { selectNotifies, selectTimeOverrides } from './NotificationsSlice'
 
 export const selectFormat = createSelector(
   [selectNow, state => state.settings.timezone, state => state.clock.uses24h],
   (now, zone, uses24h) => createFormat({ now, zone, uses24h }),
 )
 
-const byId = (a, b) => compareText(a.id, b.id)
-
 export const selectActiveList = createSelector(
-  [selectOpenCommitments],
-  createSorter(
-    (a, b) =>
-      needsYou(b) - needsYou(a) ||
-      compareText(a.dueAt, b.dueAt) ||
-      compareText(a.createdAt, b.createdAt) ||
-      byId(a, b),
-  ),
+  [selectOpenCommitments, state => state.settings.timezone],
+  inActiveOrder,
 )
 
 // The clock is read at each change, but a list can differ only from one minute to the next.
@@ -33,10 +24,10 @@ const selectMinute = state => wholeMinute(selectNow(state))
 
 /** What a list's rows are worded by: a format, and a schedule context as `selectScheduleContext` gives. */
 export const selectListView = createSelector(
-  [selectMinute, state => state.settings, state => state.clock.uses24h, selectNotifies],
-  (now, settings, uses24h, notifies) => ({
+  [selectMinute, state => state.settings, state => state.clock.uses24h, selectNotifies, selectTimeOverrides],
+  (now, settings, uses24h, notifies, timeOverrides) => ({
     format: createFormat({ now, zone: settings.timezone, uses24h }),
-    scheduleContext: { settings, notifies, now },
+    scheduleContext: { settings, notifies, now, timeOverrides },
   }),
 )
 
@@ -45,11 +36,18 @@ export const selectActiveSections = createSelector(
   sectionsOf,
 )
 
-export const selectNeedsYouCount = state => agendaOf(selectOpenCommitments(state)).askedCount
+export const selectNeedsYouCount = createSelector(
+  [selectOpenCommitments],
+  open => open.filter(needsYou).length,
+)
 
-export const selectResolvedList = createSelector(
-  [selectResolvedCommitments],
-  createSorter((a, b) => compareText(b.resolvedAt, a.resolvedAt) || byId(a, b)),
+export const selectResolvedList = createSelector([selectResolvedCommitments], inResolvedOrder)
+
+/** The timed repeats that Active offers to move to local time. None once the offer has been answered in this zone. */
+export const selectZoneOffer = createSelector(
+  [selectOpenCommitments, state => state.settings],
+  (open, { timezone, isZoneOfferDismissed }) =>
+    isZoneOfferDismissed ? [] : open.filter(commitment => isInOtherZone(commitment, timezone)),
 )
 
 /** 'off' without consent, then 'offline' or 'ready'. */
@@ -60,6 +58,6 @@ export function selectAiStatus(state) {
 
 /** What the schedule depends on besides the commitment. */
 export const selectScheduleContext = createSelector(
-  [state => state.settings, selectNotifies, selectNow],
-  (settings, notifies, now) => ({ settings, notifies, now }),
+  [state => state.settings, selectNotifies, selectNow, selectTimeOverrides],
+  (settings, notifies, now, timeOverrides) => ({ settings, notifies, now, timeOverrides }),
 )

@@ -1,4 +1,4 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit'
+import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 import captureDraft from './CaptureDraftSlice'
 import clock from './ClockSlice'
 import commitments from './CommitmentsSlice'
@@ -25,11 +25,15 @@ export const rootReducer = combineReducers({
   wordDrafts,
 })
 
-/** A store whose thunks get `services` as their third argument. */
+/** A store whose thunks get `services` as their third argument. `onChange` in listeners.js listens to it. */
 export const createStore = (reducer, services) =>
   configureStore({
     reducer,
     middleware: getDefault =>
       // Both checks walk the whole state on each action, which is too slow with thousands of commitments.
-      getDefault({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }),
+      getDefault({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(createListenerMiddleware().middleware),
   })

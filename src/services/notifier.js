@@ -24,27 +24,31 @@ function inForeground({ request }) {
 
 // The time is read from `data` because iOS lists a pending date as an interval. Android adds entries of its
 // own to the tray, such as a group's summary, and dismissing that would take the whole group along.
-const toCheckins = requests =>
+const toNotifications = requests =>
   requests
     .filter(({ content }) => content.data?.commitmentId)
     .map(({ identifier, content: { body, data } }) => {
-      const { commitmentId, fireAt, owner, buttons = [], badge = null } = data
-      return { localId: identifier, commitmentId, fireAt, body, owner, buttons, badge }
+      const { commitmentId, fireAt, owner, round = null, buttons = [], badge = null } = data
+      return { localId: identifier, commitmentId, fireAt, body, owner, round, buttons, badge }
     })
 
-function contentOf(commitmentId, fireAt, body, { owner, buttons = [], badge = null } = {}) {
+function contentOf(commitmentId, fireAt, body, { owner, round = null, buttons = [], badge = null } = {}) {
   const counted = badge !== null && { badge }
   return {
     title: i18n.t('appName'),
     body,
     sound: true,
-    data: { commitmentId, fireAt, owner, buttons, ...counted },
+    data: { commitmentId, fireAt, owner, buttons, ...(round && { round }), ...counted },
     ...counted,
     ...(buttons.length > 0 && { categoryIdentifier: categoryOf(buttons) }),
   }
 }
 
-/** The phone's local notifications. Times are ISO strings. docs/notifications.md lists the interface. */
+/**
+ * The phone's local notifications. Times are ISO strings, and all calls but `onResponse` return promises.
+ * A notification is listed as `{ localId, commitmentId, fireAt, body, buttons, badge, owner, round }`, where `owner`
+ * names the account's data and `round` the round of a repeating commitment.
+ */
 export function createNotifier(expo = require('expo-notifications'), platform = Platform.OS) {
   expo.setNotificationHandler({ handleNotification: async notification => inForeground(notification) })
 
@@ -89,8 +93,9 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
     })
   }
 
-  const pending = async () => toCheckins(await expo.getAllScheduledNotificationsAsync())
-  const shown = async () => toCheckins((await expo.getPresentedNotificationsAsync()).map(one => one.request))
+  const pending = async () => toNotifications(await expo.getAllScheduledNotificationsAsync())
+  const shown = async () =>
+    toNotifications((await expo.getPresentedNotificationsAsync()).map(one => one.request))
 
   async function remove(localId) {
     await expo.cancelScheduledNotificationAsync(localId)
@@ -102,27 +107,35 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
   const setBadge = async count => hasBadge && expo.setBadgeCountAsync(count)
 
   return {
+    /** Whether what is scheduled stays so when the app ends. */
     outlivesApp: true,
+    /** Android stops an app that goes unused for a few months, and its alarms with it. */
+    maxDaysUnopened: platform === 'android' ? 60 : null,
     hasBadge,
     setBadge,
+    /** Makes a set of buttons known to the phone. Until then a notification shows without them. */
     registerButtons,
     pending,
+    /** Those in the tray. */
     shown,
+    /** 'granted', 'denied' or 'undetermined'. Android also says 'denied' before its first prompt. */
     permission: () => permissionFrom(() => expo.getPermissionsAsync()),
     askPermission: () => permissionFrom(() => expo.requestPermissionsAsync(IOS_OPTIONS)),
 
+    /** Adds or replaces the notification for that commitment and time. `extras` are its other listed fields. */
     schedule: (commitmentId, fireAt, body, extras) =>
       send(contentOf(commitmentId, fireAt, body, extras), {
         type: 'date',
         date: Math.max(toMs(fireAt), Date.now() + MIN_NOTICE_MS),
       }),
 
-    // A trigger without a date shows it at once, in place of the one with the same identifier.
+    /** Silently replaces one that is in the tray: without a date it shows at once, under the same identifier. */
     reword(commitmentId, fireAt, body, extras) {
       const content = contentOf(commitmentId, fireAt, body, extras)
       return send({ ...content, sound: false, data: { ...content.data, isReworded: true } })
     },
 
+    /** Removes that one or, without `fireAt`, all of the commitment's, whether pending or in the tray. */
     async cancel(commitmentId, fireAt) {
       if (fireAt) return remove(notificationId(commitmentId, fireAt))
       for (const one of [...(await pending()), ...(await shown())]) {
@@ -137,6 +150,7 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
         setBadge(0),
       ]),
 
+    /** Tells the listener of each tap or button, including the one that launched the app. Returns how to stop. */
     onResponse(listener) {
       function deliver(response) {
         if (!response) return
@@ -146,8 +160,8 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
         if (name === lastResponse?.name && Math.abs(Date.now() - lastResponse.at) < ECHO_MS) return
         lastResponse = { name, at: Date.now() }
         const button = Object.hasOwn(BUTTON_TITLES, actionIdentifier) ? actionIdentifier : null
-        for (const { commitmentId, fireAt, owner } of toCheckins([notification.request])) {
-          listener({ commitmentId, fireAt, owner, button })
+        for (const { commitmentId, fireAt, owner, round } of toNotifications([notification.request])) {
+          listener({ commitmentId, fireAt, owner, round, button })
         }
       }
       const subscription = expo.addNotificationResponseReceivedListener(deliver)

@@ -20,80 +20,91 @@ export function createNotifier() {
   }
 
   function removeWhere(matches) {
-    const all = [...pending.values(), ...[...shown.values()].map(one => one.record)]
-    all.filter(matches).forEach(record => remove(record.localId))
-    watch()
+    const all = [...pending.values(), ...[...shown.values()].map(one => one.notification)]
+    all.filter(matches).forEach(notification => remove(notification.localId))
+    setTimer()
   }
 
-  function tap({ localId, commitmentId, fireAt, owner }) {
-    const response = { commitmentId, fireAt, owner, button: null }
+  function tap({ localId, commitmentId, fireAt, owner, round }) {
+    const response = { commitmentId, fireAt, owner, round, button: null }
     globalThis.focus()
     remove(localId)
     if (listeners.size === 0) unheardTap = response
     listeners.forEach(listener => listener(response))
   }
 
-  function show(record, silent = false) {
-    pending.delete(record.localId)
+  function show(notification, silent = false) {
+    pending.delete(notification.localId)
     try {
-      const popup = new Notification(i18n.t('appName'), { body: record.body, tag: record.localId, silent })
-      popup.onclick = () => tap(record)
-      shown.set(record.localId, { record, popup })
+      const popup = new Notification(i18n.t('appName'), {
+        body: notification.body,
+        tag: notification.localId,
+        silent,
+      })
+      popup.onclick = () => tap(notification)
+      shown.set(notification.localId, { notification, popup })
     } catch {
       // Phone browsers notify only from a service worker. The check-in still comes due in the page.
     }
   }
 
   // Waits a minute at most: timers stand still while a computer sleeps, and fire at once beyond 24.8 days.
-  function watch() {
+  function setTimer() {
     clearTimeout(timer)
     if (pending.size === 0) return
-    const waitFor = record => toMs(record.fireAt) - Date.now()
+    const waitFor = notification => toMs(notification.fireAt) - Date.now()
     timer = setTimeout(
       () => {
-        const due = [...pending.values()].filter(record => waitFor(record) <= 0)
-        due.forEach(record => show(record))
-        watch()
+        const due = [...pending.values()].filter(notification => waitFor(notification) <= 0)
+        due.forEach(notification => show(notification))
+        setTimer()
       },
       Math.min(MINUTE, ...[...pending.values()].map(waitFor)),
     )
   }
 
-  const recordOf = (commitmentId, fireAt, body, { owner, buttons = [], badge = null } = {}) => ({
+  const notificationOf = (
+    commitmentId,
+    fireAt,
+    body,
+    { owner, round = null, buttons = [], badge = null } = {},
+  ) => ({
     localId: notificationId(commitmentId, fireAt),
     commitmentId,
     fireAt,
     body,
     owner,
+    round,
     buttons,
     badge,
   })
 
   return {
     outlivesApp: false,
+    maxDaysUnopened: null,
     hasBadge: false,
     setBadge: async () => {},
     registerButtons: async () => {},
     permission,
     pending: async () => [...pending.values()],
-    shown: async () => [...shown.values()].map(one => one.record),
+    shown: async () => [...shown.values()].map(one => one.notification),
 
     async askPermission() {
       await globalThis.Notification?.requestPermission()
       return permission()
     },
 
-    async schedule(...notification) {
-      const record = recordOf(...notification)
-      pending.set(record.localId, record)
-      watch()
-      return record.localId
+    async schedule(...args) {
+      const notification = notificationOf(...args)
+      pending.set(notification.localId, notification)
+      setTimer()
+      return notification.localId
     },
 
-    async reword(...notification) {
-      const record = recordOf(...notification)
-      remove(record.localId)
-      show(record, true)
+    async reword(...args) {
+      const notification = notificationOf(...args)
+      remove(notification.localId)
+      show(notification, true)
     },
 
     cancel: async (commitmentId, fireAt) =>

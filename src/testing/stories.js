@@ -5,7 +5,7 @@ import { afterQuietHours } from '../domain/schedule/quietHours'
 import { timelineRows } from '../domain/history/timeline'
 import { createFormat } from '../i18n/format'
 import { describeRow, sentenceOf } from '../screens/DetailScreen/timeline/describeRow'
-import { aCommitment, contextAt, firedAt, iso } from './builders'
+import { aCommitment, contextAt, shownAt, iso } from './builders'
 
 export const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }
 
@@ -18,8 +18,8 @@ export const lived = (steps, fields, settings) =>
     const context = contextAt(time, settings)
     const fireAt =
       commitment.nextCheckinAt && afterQuietHours(Date.parse(commitment.nextCheckinAt), context.settings)
-    const awaited = firedAt([fireAt ?? 0], 'first').fired
-    if (Array.isArray(action)) return catchUp(commitment, { ...firedAt(action), awaited }, context)
+    const awaited = shownAt([fireAt ?? 0], 'checkin').shown
+    if (Array.isArray(action)) return catchUp(commitment, { ...shownAt(action), awaited }, context)
     const current = catchUp(commitment, { awaited }, context)
     if (typeof action === 'string') return addNote(current, action, context)
     return advance(current, { ...commitment, ...action }, context)

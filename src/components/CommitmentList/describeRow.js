@@ -1,6 +1,6 @@
 import { isOpen } from '../../domain/commitment/lifecycle'
 import { nextAlert } from '../../domain/schedule/nextAlert'
-import { isPostponed } from '../../domain/schedule/notYet'
+import { isPostponed } from '../../domain/commitment/notYet'
 import i18n from '../../i18n'
 import { capitalised, dotted } from '../../i18n/phrases'
 

@@ -1,5 +1,5 @@
 import { dayWithoutTime } from 'commitment-reader/dayWithoutTime'
-import { inZone, startOfDay, toIso, toMs, wholeMinute } from '../time'
+import { atTimeOfDay, inZone, startOfDay, toIso, toMs, wholeMinute } from '../time'
 
 /*
 A due is `{ dueAt, dueDay }`, so a commitment is one too. `dueAt` is an instant, which drives sorting and the
@@ -9,6 +9,9 @@ is shown and when the deadline passes.
 
 /** Due dates lie before this year. */
 export const YEAR_LIMIT = 2200
+
+/** When a day with no time has its check-in, and what "tomorrow morning" means. */
+export const MORNING = '09:00'
 
 export const dueOf = ({ dueAt, dueDay = null }) => ({ dueAt, dueDay })
 
@@ -42,3 +45,9 @@ export function dueToStore({ dueAt, dueDay }, now, zone) {
   if (!dueDay) return dueAtTime(toMs(dueAt))
   return toMs(dueAt) > now ? { dueAt, dueDay } : dueOnDay(dueDay, now, zone)
 }
+
+/** The morning of a day with no time, whether or not it has passed. */
+export const morningOf = (dueDay, zone) => toIso(atTimeOfDay(startOfDay(dueDay, zone), MORNING).toMillis())
+
+/** The calendar date on which a due falls. */
+export const dateOf = ({ dueAt, dueDay }, zone) => dueDay ?? inZone(toMs(dueAt), zone).toISODate()

@@ -1,15 +1,35 @@
-import { MINUTE, toMs } from '../time'
+import { MINUTE, toIso, toMs } from '../time'
+import { dueToStore } from './due'
 
-export const MAX_LEAD_MIN = 1440
+// The lead is how many minutes before the due time the check-in comes.
 
-/** The leads on offer, in minutes. A day with no time has "that morning" and "the day before". */
-export const leadsFor = due => (due?.dueDay ? [0, MAX_LEAD_MIN] : [0, 15, 30, 60, 180, MAX_LEAD_MIN])
+export const DAY_MIN = 1440
+export const MAX_LEAD_MIN = 7 * DAY_MIN
 
-/** What a lead becomes on this due. */
-export const leadFor = (due, leadMin) => (due?.dueDay && leadMin < MAX_LEAD_MIN ? 0 : leadMin)
+/** The longest lead that Settings can make the default. */
+export const MAX_DEFAULT_LEAD_MIN = DAY_MIN
 
-export const leadTime = ({ dueAt, leadMin }) => toMs(dueAt) - leadMin * MINUTE
+const LEADS_UNDER_A_DAY = [15, 30, 60, 180]
+const LEADS_IN_DAYS = [1, 2, 3, 7].map(days => days * DAY_MIN)
+
+export const DEFAULT_LEADS = [0, ...LEADS_UNDER_A_DAY, MAX_DEFAULT_LEAD_MIN]
+
+/** The leads on offer for a due. A day with no time has "that morning", which is 0, and whole days before. */
+export const leadsFor = due => [0, ...(due?.dueDay ? [] : LEADS_UNDER_A_DAY), ...LEADS_IN_DAYS]
+
+/** What a lead becomes on this due: a day with no time keeps only its whole days. */
+export const leadFor = (due, leadMin) => (due?.dueDay ? leadMin - (leadMin % DAY_MIN) : leadMin)
+
+/** The instant (ms) that lies the lead before the due time. */
+export const leadTime = fields => toMs(fields.dueAt) - leadFor(fields, fields.leadMin) * MINUTE
 
 /** When to ask first. A lead that reaches into the past gives the due time, or saving would ask at once. */
 export const firstCheckinAt = (fields, now) =>
   leadTime(fields) > now ? leadTime(fields) : toMs(fields.dueAt)
+
+/** The fields that give a commitment a new due, with the check-in worked out afresh. */
+export function fieldsForDue(due, leadMin, { now, settings: { timezone } }) {
+  const stored = dueToStore(due, now, timezone)
+  const nextCheckinAt = toIso(firstCheckinAt({ ...stored, leadMin }, now))
+  return { state: 'active', ...stored, dueZone: due.dueZone ?? timezone, nextCheckinAt }
+}

@@ -1,123 +1,127 @@
-import { oneLine, shorten } from 'commitment-reader/wording'
-import { dueAtTime, dueOf, dueProblem, dueToStore, isAhead, isSameDue } from './due'
-import { changed } from './events'
-import { firstCheckinAt, leadFor } from './lead'
-import { afterQuietHours } from '../schedule/quietHours'
-import { isBlank, MAX_LENGTH } from './text'
-import { DAY, HOUR, toIso, toMs, wholeMinute } from '../time'
+import { addDays } from 'commitment-reader/repeatDates'
+import { HOUR, toIso, toMs } from '../time'
+import { acceptedDoneAt } from './doneTime'
+import { dueAtTime, dueOf, dueProblem, isAhead, isSameDue } from './due'
+import { edit, formProblem, moveToLocalTime } from './editing'
+import { logChange } from './events'
+import { fieldsForDue, leadFor } from './lead'
+import { askAtProblem, fieldsAfterNotYet } from './notYet'
+import { patternsBefore } from './patterns'
+import { reachesNextRound } from './quickOptions'
+import { answerRound, reopenRound, resumeSeries, setRoundDoneTime } from './roundAnswers'
+import { fieldsOfEndedSeries } from './rounds'
+import { isOpen, isRepeating } from './state'
 
 /*
-What the user can do to a commitment. Each function returns the next commitment, with the event that explains the
-change. What the state does not allow returns the very same object.
-
-The context is { now, settings, newId }.
+What the user can do to a commitment. Each function takes the commitment, the user's action, the start of the event
+to log, and the context { now, settings, newId }. It returns the next commitment with that event in its log, or the
+very same object if nothing changes.
 */
 
-export const STATES = ['active', 'needs_checkin', 'done', 'cancelled']
+export { create } from './editing'
+export { isOpen, needsYou, ON_TIME, STATES } from './state'
 
-/** A `doneAt` that says only that the deadline was kept. Any other is the instant that the user gave. */
-export const ON_TIME = 'on_time'
+const fieldsOfResolved = (state, now) => ({ state, resolvedAt: toIso(now), nextCheckinAt: null })
 
-export const isOpen = ({ state }) => state === 'active' || state === 'needs_checkin'
-export const needsYou = ({ state }) => state === 'needs_checkin'
-
-function watched(due, leadMin, { now, settings }) {
-  const fields = { ...dueToStore(due, now, settings.timezone), leadMin: leadFor(due, leadMin) }
-  return { state: 'active', ...fields, nextCheckinAt: toIso(firstCheckinAt(fields, now)) }
-}
-
-const worded = ({ title, forWhom }) => ({
-  title: shorten(title, MAX_LENGTH.title),
-  forWhom: isBlank(forWhom ?? '') ? null : oneLine(forWhom),
-})
-
-/** What is wrong with the due that an action would set (see `dueProblem`), or null. A capture's type is 'add'. */
-export function refusalOf(commitment, action, { now, settings }) {
-  const { type, dueAt } = action
-  const setsDue =
-    type === 'edit' ? !dueAt || !isSameDue(action, commitment) : type === 'add' || type === 'reschedule'
-  return setsDue ? dueProblem(action, now, settings.timezone) : null
-}
-
-/** A new commitment, or null without a title or a due that it can have. */
-export function create(fields, context) {
-  const { userId, rawText, title = rawText, forWhom, leadMin, source } = fields
-  if (isBlank(title) || refusalOf(null, { ...fields, type: 'add' }, context)) return null
-  const blank = {
-    id: context.newId(),
-    userId,
-    rawText: rawText.trim(),
-    source,
-    snoozeCount: 0,
-    createdAt: toIso(context.now),
-    resolvedAt: null,
-    doneAt: null,
-    events: [],
-  }
-  const first = { ...worded({ title, forWhom }), ...watched(fields, leadMin, context) }
-  return changed(blank, first, { kind: 'created', via: 'button' }, context)
-}
-
-const resolve =
-  state =>
-  (commitment, action, { now }) => ({ state, resolvedAt: toIso(now), nextCheckinAt: null })
-
-const notYet = ({ snoozeCount }, action, { now, settings }) => ({
-  state: 'active',
-  snoozeCount: snoozeCount + 1,
-  nextCheckinAt: toIso(afterQuietHours(now + DAY, settings)),
-})
-
-const reschedule = (commitment, due, context) =>
-  isSameDue(due, commitment) ? {} : watched(due, commitment.leadMin, context)
-
-// The due stays to the second, and only the check-in is worked out again.
-const rewatched = (fields, now) => ({ state: 'active', nextCheckinAt: toIso(firstCheckinAt(fields, now)) })
-
-function edit(commitment, action, context) {
-  if (isBlank(action.title)) return {}
-  if (!isSameDue(action, commitment))
-    return { ...worded(action), ...watched(action, action.leadMin, context) }
-  const { dueAt } = commitment
-  const leadMin = leadFor(commitment, action.leadMin)
-  const isRetimed = leadMin !== commitment.leadMin && toMs(dueAt) > context.now
-  return { ...worded(action), leadMin, ...(isRetimed && rewatched({ dueAt, leadMin }, context.now)) }
-}
-
-function reopen(commitment, action, context) {
+function markDone(commitment, action, event, context) {
+  if (action.round || isRepeating(commitment)) return answerRound(commitment, action, event, context)
   const { now, settings } = context
-  const due = isAhead(commitment, now, settings.timezone) ? dueOf(commitment) : dueAtTime(now + HOUR)
-  return { ...watched(due, commitment.leadMin, context), resolvedAt: null, doneAt: null }
+  const doneAt = acceptedDoneAt(commitment, action.doneAt, now, settings.timezone)
+  return logChange(commitment, { ...fieldsOfResolved('done', now), doneAt }, event, context)
 }
 
-// Nothing was done after it was marked done.
-function dateTheDeed({ resolvedAt }, { doneAt }) {
-  if (doneAt === ON_TIME) return { doneAt }
-  const at = wholeMinute(toMs(doneAt))
-  return at <= toMs(resolvedAt) ? { doneAt: toIso(at) } : {}
+function cancel(commitment, action, event, context) {
+  const fields = isRepeating(commitment)
+    ? fieldsOfEndedSeries(commitment, toIso(context.now))
+    : fieldsOfResolved('cancelled', context.now)
+  return logChange(commitment, fields, event, context)
 }
 
-const isResolved = commitment => !isOpen(commitment)
+const notYet = (commitment, { askAt }, event, context) =>
+  logChange(commitment, fieldsAfterNotYet(commitment, askAt, context), event, context)
 
-const TRANSITIONS = {
-  done: { kind: 'done', allows: isOpen, fields: resolve('done') },
-  cancel: { kind: 'cancelled', allows: isOpen, fields: resolve('cancelled') },
-  not_yet: { kind: 'not_yet', allows: isOpen, fields: notYet },
-  reschedule: { kind: 'rescheduled', allows: isOpen, fields: reschedule },
-  edit: { kind: 'edited', allows: isOpen, fields: edit, via: 'edit' },
-  reopen: { kind: 'reopened', allows: isResolved, fields: reopen },
-  set_done_time: {
-    kind: 'edited',
-    allows: ({ state }) => state === 'done',
-    fields: dateTheDeed,
-    via: 'edit',
-  },
+function reschedule(commitment, action, event, context) {
+  if (isSameDue(action, commitment)) return commitment
+  // The lead of a repeating commitment belongs to all its rounds, so moving one leaves it alone.
+  const leadMin = isRepeating(commitment) ? commitment.leadMin : leadFor(action, commitment.leadMin)
+  return logChange(commitment, { ...fieldsForDue(dueOf(action), leadMin, context), leadMin }, event, context)
 }
 
-/** Applies what the user did: `{ type, via?, note?, …the type's fields }`. A reply's words are its `note`. */
+function reopen(commitment, action, event, context) {
+  const { now, settings } = context
+  const { round, patterns, leadMin, dueZone } = commitment
+  const isStillAhead = isAhead(commitment, now, settings.timezone)
+  const resumed = isRepeating(commitment) && resumeSeries(commitment, isStillAhead, event, context)
+  if (resumed) return resumed
+  const due = isStillAhead ? { ...dueOf(commitment), dueZone } : dueAtTime(now + HOUR)
+  const asOneOff = isRepeating(commitment) && {
+    patterns: patternsBefore(patterns, addDays(round, 1)),
+    round: null,
+  }
+  const fields = { ...fieldsForDue(due, leadMin, context), resolvedAt: null, doneAt: null, ...asOneOff }
+  return logChange(commitment, fields, event, context)
+}
+
+function setDoneTime(commitment, action, event, context) {
+  if (action.round) return setRoundDoneTime(commitment, action, event, context)
+  if (commitment.state !== 'done' || isRepeating(commitment)) return commitment
+  const doneAt = acceptedDoneAt(
+    commitment,
+    action.doneAt,
+    toMs(commitment.resolvedAt),
+    context.settings.timezone,
+  )
+  return doneAt ? logChange(commitment, { doneAt }, event, context) : commitment
+}
+
+// An old screen or notification names a round that has since passed, and must not change the present one.
+const namesPresentRound = (commitment, { round = null }) => isOpen(commitment) && round === commitment.round
+
+const ACTIONS = {
+  done: { kind: 'done', isAllowed: isOpen, apply: markDone },
+  skip: { kind: 'skipped', isAllowed: isOpen, apply: answerRound },
+  cancel: { kind: 'cancelled', isAllowed: isOpen, apply: cancel },
+  not_yet: { kind: 'not_yet', isAllowed: namesPresentRound, apply: notYet },
+  reschedule: { kind: 'rescheduled', isAllowed: namesPresentRound, apply: reschedule },
+  edit: { kind: 'edited', isAllowed: isOpen, apply: edit, via: 'edit' },
+  move_to_local_time: { kind: 'edited', isAllowed: isOpen, apply: moveToLocalTime, via: 'edit' },
+  reopen: { kind: 'reopened', isAllowed: commitment => !isOpen(commitment), apply: reopen },
+  reopen_round: { kind: 'reopened', isAllowed: isOpen, apply: reopenRound },
+  set_done_time: { kind: 'edited', isAllowed: () => true, apply: setDoneTime, via: 'edit' },
+}
+
+function rescheduleProblem(commitment, due, { now, settings: { timezone } }) {
+  return (
+    dueProblem(due, now, timezone) ?? (reachesNextRound(commitment, due, timezone) ? 'afterNextRound' : null)
+  )
+}
+
+/**
+ * What is wrong with the time or the repeat that an action would set, or null: what `dueProblem` or `repeatProblem`
+ * finds, or 'afterNextRound'. For a new commitment, `commitment` is null and the action's type is 'add'.
+ */
+export function refusalOf(commitment, action, context) {
+  const { type, askAt } = action
+  if (type === 'add') return formProblem(action, null, context)
+  if (!ACTIONS[type].isAllowed(commitment, action)) return null
+  if (type === 'edit') return formProblem(action, commitment, context)
+  if (type === 'reschedule') return rescheduleProblem(commitment, action, context)
+  return type === 'not_yet' && askAt ? askAtProblem(commitment, askAt, context) : null
+}
+
+/**
+ * Applies what the user did. An action is `{ type, via?, note? }`, where a reply's words are the `note`, with the
+ * fields of its type. An answer to a repeating commitment also names its `round`.
+ *   done             doneAt?, isCorrection? (replaces a past round's Skip)
+ *   skip             until? (the date from which it asks again), isCorrection? (replaces a past round's Done)
+ *   not_yet          askAt?
+ *   reschedule       dueAt, dueDay
+ *   edit             title, forWhom, dueAt, dueDay, leadMin, repeat?
+ *   set_done_time    doneAt
+ *   cancel, reopen, reopen_round, move_to_local_time
+ */
 export function advance(commitment, action, context) {
-  const { kind, allows, fields, via = 'button' } = TRANSITIONS[action.type]
-  if (!allows(commitment) || refusalOf(commitment, action, context)) return commitment
-  const event = { kind, via: action.via ?? via, note: action.note ?? null }
-  return changed(commitment, fields(commitment, action, context), event, context)
+  const { kind, isAllowed, apply, via = 'button' } = ACTIONS[action.type]
+  if (!isAllowed(commitment, action) || refusalOf(commitment, action, context)) return commitment
+  return apply(commitment, action, { kind, via: action.via ?? via, note: action.note ?? null }, context)
 }

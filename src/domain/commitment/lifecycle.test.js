@@ -1,6 +1,7 @@
 import { aCommitment, contextAt, iso, NOW } from '../../testing/builders'
 import { catchUp } from '../schedule/checkins'
-import { advance, ON_TIME } from './lifecycle'
+import { advance } from './lifecycle'
+import { ON_TIME } from './state'
 import { toMs } from '../time'
 
 const NIGHT = { quietStart: '22:00', quietEnd: '07:00' }
@@ -36,7 +37,7 @@ describe('answering', () => {
   test.each([
     ['done', 'done'],
     ['cancel', 'cancelled'],
-  ])('%s ends the watch, and nothing but Reopen applies afterwards', (type, state) => {
+  ])('%s resolves it, and nothing but Reopen applies afterwards', (type, state) => {
     const resolved = apply(asked(), { type })
     expect(resolved).toMatchObject({ state, resolvedAt: iso(LATE), nextCheckinAt: null })
     for (const next of ['done', 'cancel', 'not_yet', 'reschedule', 'edit']) {

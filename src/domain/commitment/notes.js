@@ -1,4 +1,4 @@
-import { logged } from './events'
+import { logEvent } from './events'
 import { isBlank } from './text'
 import { toIso } from '../time'
 
@@ -9,7 +9,7 @@ export const takesNote = ({ via }) => via !== null && via !== 'ai_reply'
 export const addNote = (commitment, text, context) =>
   isBlank(text)
     ? commitment
-    : logged(commitment, { kind: 'note', via: 'button', note: text.trim(), changes: null }, context)
+    : logEvent(commitment, { kind: 'note', via: 'button', note: text.trim(), changes: null }, context)
 
 /** Sets the note on an entry. Blank text removes it, and with it an entry that is nothing but a note. */
 export function annotate(commitment, eventId, text, { now, newId }) {

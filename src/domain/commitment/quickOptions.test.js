@@ -1,4 +1,4 @@
-import { iso, NOW } from '../../testing/builders'
+import { aCommitment, iso, NOW } from '../../testing/builders'
 import { quickOptions } from './quickOptions'
 import { toMs } from '../time'
 
@@ -19,11 +19,21 @@ test('tomorrow 9:00 is wall time across a clock change', () => {
   expect(times({ now: toMs('2027-03-27T20:00Z') })[1]).toBe(iso('2027-03-28T08:00Z'))
 })
 
-test('next week keeps a day a day, with its check-in in the morning, and the others give it a time', () => {
+test('next week keeps a day a day, with its check-in in the morning, and +1 h is left out while the day lasts', () => {
   const from = { dueAt: iso('2027-01-06T17:00Z'), dueDay: '2027-01-06' }
   expect(quickOptions({ now: NOW, zone: 'Europe/London', from }).map(option => option.due)).toEqual([
-    { dueAt: iso('2027-01-06T18:00Z'), dueDay: null },
     { dueAt: iso('2027-01-07T09:00Z'), dueDay: null },
     { dueAt: iso('2027-01-13T09:00Z'), dueDay: '2027-01-13' },
   ])
+})
+
+test('+1 h comes back once a day with no time is over', () => {
+  expect(times({ from: { dueAt: iso('2027-01-05T09:00Z'), dueDay: '2027-01-05' } })[0]).toBe(
+    iso('2027-01-06T11:00Z'),
+  )
+})
+
+test('a round is offered nothing that reaches the next round', () => {
+  const daily = aCommitment({ dueAt: '2027-01-06T12:00Z', repeat: { unit: 'day', every: 1 } })
+  expect(times({ from: daily })).toEqual(['2027-01-06T13:00Z', '2027-01-07T09:00Z'].map(iso))
 })

@@ -3,7 +3,7 @@ import { eventsAsOf, isAnswer, isCheckin } from '../commitment/events'
 import { dueBefore, moveOf } from './dueHistory'
 import { isOpen, needsYou } from '../commitment/lifecycle'
 import { nextAlert } from '../schedule/nextAlert'
-import { isPostponed } from '../schedule/notYet'
+import { isPostponed } from '../commitment/notYet'
 import { verdictOnTap } from './outcome'
 import { calendarDay, inZone, toMs } from '../time'
 
@@ -78,8 +78,8 @@ function* pastRows(commitment, scheduleContext, isUnfolded) {
  * to open than a short one.
  */
 export function timelineRows(commitment, options) {
-  const { settings, notifies, now, isUnfolded = () => false, limit = Infinity } = options
-  const scheduleContext = { settings, notifies, now }
+  const { settings, notifies, now, timeOverrides, isUnfolded = () => false, limit = Infinity } = options
+  const scheduleContext = { settings, notifies, now, timeOverrides }
   const rows = isOpen(commitment) ? [nextRow(commitment, scheduleContext)] : []
   let headedDay
   for (const row of pastRows(commitment, scheduleContext, isUnfolded)) {

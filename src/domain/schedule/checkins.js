@@ -1,44 +1,22 @@
-import { agendaOf } from './agenda'
-import { changed, eventsAsOf, isAnswer, isCheckin, logged } from '../commitment/events'
-import { isOpen, needsYou } from '../commitment/lifecycle'
+import { eventsAsOf, lastAnswerOf, logChange } from '../commitment/events'
+import { atRound, presentRoundId, takeoverTime } from '../commitment/rounds'
+import { isOpen, isRepeating, needsYou } from '../commitment/state'
+import { DAY, MINUTE, toIso, toMs } from '../time'
+import { logShownNotifications } from './delivery'
 import { afterQuietHours } from './quietHours'
-import { HOUR, toIso, toMs } from '../time'
 
-/*
-What time does to a commitment. A record is a notification that the phone accepted:
-{ commitmentId, localId, fireAt, kind }, where `kind` is 'first', 'again' or 'reminder'.
-*/
+// What the passing of time does to a commitment: check-ins come due, and rounds take over from each other.
 
-/** Android's inexact alarms come up to an hour late. One that is still listed long after that was lost. */
-export const MAX_LATENESS = 2 * HOUR
-
-/**
- * Tells from what the phone says, `{ isAllowed, pendingIds }`, which records have `fired` and which are still
- * `awaited`. The rest never showed. Where the phone could not list its notifications, all stay awaited.
- */
-export function splitByDelivery(records, { isAllowed, pendingIds }, now) {
-  if (!isAllowed) return { fired: [], awaited: [] }
-  if (!pendingIds) return { fired: [], awaited: records }
-  const isListed = record => pendingIds.includes(record.localId)
-  return {
-    fired: records.filter(record => toMs(record.fireAt) <= now && !isListed(record)),
-    awaited: records.filter(record => toMs(record.fireAt) + (isListed(record) ? MAX_LATENESS : 0) > now),
-  }
-}
-
-const isLogged = ({ events }, at) =>
-  events.slice(events.findLastIndex(isAnswer) + 1).some(event => isCheckin(event) && event.at === at)
-
-// `changes.fireAt` says when the notification comes instead, or with null that there is none.
-function comeDue(commitment, records, context) {
+// `changes.fireAt` tells the timeline when the notification comes instead, or with null that there is none.
+function logCheckin(commitment, scheduled, context) {
   const at = commitment.nextCheckinAt
-  // After Undo or an import, the records can still be those of another check-in.
+  // After Undo or an import, the scheduled notifications can still be those of another check-in.
   const isItsOwn = ({ kind, fireAt }) =>
-    kind === 'first' && (fireAt === at || toMs(fireAt) === afterQuietHours(toMs(at), context.settings))
-  const fireAt = records.find(isItsOwn)?.fireAt ?? null
+    kind === 'checkin' && (fireAt === at || toMs(fireAt) === afterQuietHours(toMs(at), context.settings))
+  const fireAt = scheduled.find(isItsOwn)?.fireAt ?? null
   const changes = fireAt === at ? null : { fireAt: { from: at, to: fireAt } }
-  // Whatever was logged for it before the clock went back gives way to what happens this time.
-  return changed(
+  // If this check-in was logged before the clock went back, the new entry replaces that one.
+  return logChange(
     { ...commitment, events: eventsAsOf(commitment, toMs(at) - 1) },
     { state: 'needs_checkin' },
     { kind: 'checkin_sent', via: null, at, changes },
@@ -46,37 +24,50 @@ function comeDue(commitment, records, context) {
   )
 }
 
-function followClock(commitment, records, context) {
-  const isDue = commitment.nextCheckinAt <= toIso(context.now)
+function withStateByClock(commitment, scheduled, context) {
+  const checkinAt = toMs(commitment.nextCheckinAt)
+  const isDue = checkinAt <= context.now && checkinAt < takeoverTime(commitment, context.settings.timezone)
   if (isDue === needsYou(commitment)) return commitment
-  // After the clock went back the check-in stays in the log, unseen, until it comes due again or is answered.
-  return isDue ? comeDue(commitment, records, context) : { ...commitment, state: 'active' }
+  // After the clock went back, the check-in stays in the log, unseen, until it comes due again or is answered.
+  return isDue ? logCheckin(commitment, scheduled, context) : { ...commitment, state: 'active' }
 }
 
-function askedAgain(commitment, { kind, fireAt: at }, context) {
-  const isNew = kind === 'again' && at > commitment.nextCheckinAt && !isLogged(commitment, at)
-  return isNew
-    ? logged(commitment, { kind: 'checkin_sent', via: null, at, changes: null }, context)
+// A Not yet that was given while the clock ran ahead would otherwise silence the commitment until that date.
+function withFollowUpInReach(commitment, { now, settings }) {
+  const answer = lastAnswerOf(commitment)
+  // Phones correct their clocks by a few seconds all the time.
+  if (answer?.kind !== 'not_yet' || toMs(answer.at) <= now + MINUTE) return commitment
+  const latest = afterQuietHours(now + DAY, settings)
+  return toMs(commitment.nextCheckinAt) > latest
+    ? { ...commitment, nextCheckinAt: toIso(latest) }
     : commitment
 }
 
-/**
- * Brings the state in line with the clock, and logs each repeat that fired. The records are this commitment's, and
- * the context's settings those that they were scheduled under.
- */
-export function catchUp(commitment, { fired = [], awaited = [] }, context) {
-  if (!isOpen(commitment)) return commitment
-  const current = followClock(commitment, [...fired, ...awaited], context)
-  return fired.reduce((next, record) => askedAgain(next, record, context), current)
+function withRoundByClock(commitment, { now, settings: { timezone } }) {
+  const hasClockGoneBack = toMs(commitment.updatedAt) > now
+  if (!isRepeating(commitment) || !(hasClockGoneBack || takeoverTime(commitment, timezone) <= now))
+    return commitment
+  const id = presentRoundId(commitment, now, timezone)
+  return id && id !== commitment.round ? atRound(commitment, id, timezone) : commitment
 }
 
-/** Those of the open commitments that time has changed, as they are now. */
-export function catchUpAll(commitments, { fired, awaited }, context) {
-  const notifiedIds = new Set(fired.map(record => record.commitmentId))
-  const notified = fired.length > 0 ? commitments.filter(({ id }) => notifiedIds.has(id)) : []
-  return [...new Set([...agendaOf(commitments).outOfStep(context.now), ...notified])].flatMap(commitment => {
-    const isOwn = record => record.commitmentId === commitment.id
-    const next = catchUp(commitment, { fired: fired.filter(isOwn), awaited: awaited.filter(isOwn) }, context)
-    return next === commitment ? [] : [next]
-  })
+/**
+ * Brings a commitment up to the clock, and logs its notifications that were `shown` (see `splitByDelivery`).
+ * The context's settings are those that the notifications were scheduled under.
+ */
+export function catchUp(commitment, { shown = [], awaited = [] }, context) {
+  let current = commitment
+  if (isOpen(commitment)) {
+    const scheduled = [...shown, ...awaited]
+    // The round that was the present one has its check-in logged before a later round takes over.
+    current = withRoundByClock(withStateByClock(current, scheduled, context), context)
+    current = withStateByClock(withFollowUpInReach(current, context), scheduled, context)
+  }
+  return logShownNotifications(current, shown, context)
 }
+
+/** A quick test, for every open commitment at every tick, of whether `catchUp` might change it. */
+export const mayNeedCatchingUp = (commitment, nowIso) =>
+  commitment.nextCheckinAt <= nowIso !== needsYou(commitment) ||
+  commitment.updatedAt > nowIso ||
+  isRepeating(commitment)

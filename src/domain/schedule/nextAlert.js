@@ -1,53 +1,77 @@
 import { deadlineOf, dueProblem, dueToStore } from '../commitment/due'
-import { isAnswer } from '../commitment/events'
-import { firstCheckinAt, leadFor, leadTime } from '../commitment/lead'
-import { needsYou } from '../commitment/lifecycle'
-import { afterQuietHours } from './quietHours'
-import { upcomingAlerts } from './alerts'
+import { lastAnswerOf } from '../commitment/events'
+import { firstCheckinAt, leadTime } from '../commitment/lead'
+import { advance } from '../commitment/lifecycle'
+import { nextRoundOf, takeoverTime } from '../commitment/rounds'
+import { needsYou } from '../commitment/state'
 import { toMs } from '../time'
+import { upcomingAlerts } from './alerts'
+import { afterQuietHours } from './quietHours'
 
-const checkinTime = ({ nextCheckinAt }) => toMs(nextCheckinAt)
+// What the screens say about the next notification. Their `scheduleContext` also has `notifies`, which is false while
+// notifications are off or not permitted.
 
-function aboutCheckin(commitment) {
-  if (commitment.events.findLast(isAnswer)?.kind === 'not_yet') return 'notYet'
-  if (checkinTime(commitment) === toMs(commitment.dueAt)) return commitment.leadMin > 0 ? 'leadPassed' : 'due'
-  return checkinTime(commitment) === leadTime(commitment) ? 'lead' : 'checkin'
+function reasonForCheckin(commitment) {
+  const checkinAt = toMs(commitment.nextCheckinAt)
+  if (lastAnswerOf(commitment)?.kind === 'not_yet') return 'notYet'
+  if (checkinAt === toMs(commitment.dueAt)) return leadTime(commitment) < checkinAt ? 'leadPassed' : 'due'
+  return checkinAt === leadTime(commitment) ? 'lead' : 'checkin'
+}
+
+// Without notifications there are no reminders or nudges, but check-ins still come due inside the app.
+function nextCheckinInApp(commitment, zone) {
+  const isAhead = !needsYou(commitment) && toMs(commitment.nextCheckinAt) < takeoverTime(commitment, zone)
+  const asking = isAhead ? commitment : nextRoundOf(commitment, zone)
+  if (!asking) return { kind: 'waiting', about: 'checkin', at: null, fireAt: null, round: commitment.round }
+  const at = toMs(asking.nextCheckinAt)
+  return { kind: 'checkin', about: 'checkin', at, fireAt: at, round: asking.round }
 }
 
 /**
- * What the user will next hear of an open commitment, given the `scheduleContext`, `{ settings, notifies, now }`.
- * Every screen that promises a check-in asks here.
- *   kind           'first', 'again', 'reminder', or 'waiting': the question is open and nothing more will be sent
- *   about          'lead', 'due', 'endOfDay', 'repeat', 'notYet', 'leadPassed', or 'checkin' where none of these holds
- *   at             when (ms), or null while waiting
- *   heldFrom       the time from which quiet hours hold it, or null; `isHeldPastDue` if that crosses the deadline
- *   inAppOnly      no notification comes
+ * What the user will next hear of an open commitment. Every screen that promises a check-in asks here.
+ *   kind        'checkin', 'nudge', 'reminder', or 'waiting': the question is open and nothing more will be sent
+ *   about       'lead', 'due', 'endOfDay', 'nudge', 'notYet', 'leadPassed', 'nextRound' for the check-in of the round
+ *               after the present one, or 'checkin' where none of these holds
+ *   round       the round that it asks about, or null
+ *   at          when (ms), or null while waiting
+ *   heldFrom    the time from which quiet hours hold it, or null; `isHeldPastDue` if that crosses the deadline
+ *   inAppOnly   no notification comes
  */
-export function nextAlert(commitment, { settings, notifies, now }) {
-  const at = checkinTime(commitment)
-  const inApp = needsYou(commitment)
-    ? { kind: 'waiting', at: null, fireAt: null }
-    : { kind: 'first', at, fireAt: at }
-  const ask = notifies
-    ? upcomingAlerts(commitment, settings, now).next().value
-    : { ...inApp, about: 'checkin' }
-  const isHeld = ask.fireAt > ask.at && afterQuietHours(ask.at, settings) === ask.fireAt
-  const deadline = deadlineOf(commitment, settings.timezone)
+export function nextAlert(commitment, scheduleContext) {
+  const { settings, notifies } = scheduleContext
+  const zone = settings.timezone
+  const alert = notifies
+    ? upcomingAlerts(commitment, scheduleContext).next().value
+    : nextCheckinInApp(commitment, zone)
+  const isNextRound = alert.round !== commitment.round
+  const isHeld = alert.fireAt > alert.at && afterQuietHours(alert.at, settings) === alert.fireAt
+  const deadline = deadlineOf(isNextRound ? nextRoundOf(commitment, zone) : commitment, zone)
+  const aboutPresentRound = alert.kind === 'checkin' ? reasonForCheckin(commitment) : alert.about
   return {
-    kind: ask.kind,
-    about: ask.kind === 'first' ? aboutCheckin(commitment) : ask.about,
-    at: ask.fireAt,
-    heldFrom: isHeld ? ask.at : null,
-    isHeldPastDue: isHeld && ask.at <= deadline && ask.fireAt > deadline,
+    kind: alert.kind,
+    about: isNextRound ? 'nextRound' : aboutPresentRound,
+    round: alert.round,
+    at: alert.fireAt,
+    heldFrom: isHeld ? alert.at : null,
+    isHeldPastDue: isHeld && alert.at <= deadline && alert.fireAt > deadline,
     inAppOnly: !notifies,
   }
+}
+
+/** What `nextAlert` would say after a Not yet now, with or without a chosen time. */
+export function alertAfterNotYet(commitment, scheduleContext, askAt) {
+  const action = { type: 'not_yet', round: commitment.round, askAt }
+  return nextAlert(
+    advance(commitment, action, { ...scheduleContext, newId: () => 'preview' }),
+    scheduleContext,
+  )
 }
 
 /** For a due and a lead not yet saved: the first check-in, `{ at, fireAt, isHeldPastDue }`, or null. */
 export function previewCheckin(due, leadMin, { settings, notifies, now }) {
   const { timezone } = settings
   if (dueProblem(due, now, timezone)) return null
-  const at = firstCheckinAt({ ...dueToStore(due, now, timezone), leadMin: leadFor(due, leadMin) }, now)
+  const at = firstCheckinAt({ ...dueToStore(due, now, timezone), leadMin }, now)
   const fireAt = notifies ? afterQuietHours(at, settings) : at
   return { at, fireAt, isHeldPastDue: fireAt > deadlineOf(due, timezone) }
 }

@@ -1,113 +1,109 @@
+import { MORNING } from '../commitment/due'
+import { nextRoundOf } from '../commitment/rounds'
+import { isRepeating } from '../commitment/state'
+import { compareText } from '../compareText'
+import { atTimeOfDay, DAY, inZone, toIso } from '../time'
+import { upcomingAlerts } from './alerts'
 import { afterQuietHours } from './quietHours'
-import { earliestAsk, owedSince, upcomingAlerts } from './alerts'
-import { compareText, countLeading, createSorter } from '../sorter'
-import { DAY, toIso } from '../time'
 
-// iOS keeps 64 pending notifications and drops the rest without a word.
-const PLACES = 60
-const KEPT_FOR_REPEATS = 15
-const MAX_EACH = 8
-const HORIZON = 30 * DAY
+// Which alerts are scheduled as notifications. iOS keeps 64 pending ones and drops the rest without a word.
+const MAX_SCHEDULED = 60
+const MAX_RESERVED = 45
+const ROUNDS_RESERVED_FOR = 7 * DAY
 
-/** The places, and the notification that asks the user to open the app. */
-export const MAX_PENDING = PLACES + 1
+/** The scheduled alerts, and the one notification that asks the user to open the app. */
+export const MAX_PENDING = MAX_SCHEDULED + 1
 
-/** Stands for the commitment of the notification that asks the user to open the app. */
+/** Stands in for the commitment's id in the notification that asks the user to open the app. */
 export const REFILL = 'refill'
 
-/** One id for each commitment and instant: scheduling it again replaces it, and no other does. */
+/** One id for each commitment and instant, so that scheduling a notification again replaces it. */
 export const notificationId = (commitmentId, fireAt) => `${commitmentId}@${fireAt}`
 
-// At one instant the newest check-in goes first, so long-ignored commitments cannot crowd it out.
+// Below, an entry is `{ alert, commitment }`. At one instant the commitment with the newest check-in goes first,
+// so that long-ignored commitments cannot crowd it out.
 const soonestFirst = (a, b) =>
-  a.fireAt - b.fireAt ||
+  a.alert.fireAt - b.alert.fireAt ||
   compareText(b.commitment.nextCheckinAt, a.commitment.nextCheckinAt) ||
   compareText(a.commitment.id, b.commitment.id)
 
-function insertInOrder(asks, ask) {
-  asks.splice(
-    countLeading(asks, other => soonestFirst(other, ask) < 0),
-    0,
-    ask,
-  )
-}
-
-const askAfter = ({ commitment, rest, nth }) => ({ ...rest.next().value, commitment, rest, nth: nth + 1 })
-
-const sortEstimates = createSorter(soonestFirst)
-
-let estimator = {}
-
-// The same function for as long as its arguments last, so that the estimates need no sorting again.
-function estimatorFor(pinned, since) {
-  if (pinned !== estimator.pinned || since !== estimator.since) {
-    const estimate = commitment => ({ commitment, fireAt: earliestAsk(commitment, { pinned }, since) })
-    estimator = { pinned, since, estimate }
+// A commitment's next check-in or deadline, followed by the check-ins of its rounds in the week after that.
+function essentialAlerts(commitment, scheduleContext) {
+  const found = []
+  const hasLaterRounds = isRepeating(commitment) && nextRoundOf(commitment, scheduleContext.settings.timezone)
+  for (const alert of upcomingAlerts(commitment, scheduleContext)) {
+    if (found.length > 0 && alert.fireAt >= found[0].fireAt + ROUNDS_RESERVED_FOR) return found
+    if (found.length === 0 ? alert.about !== 'nudge' : alert.kind === 'checkin') found.push(alert)
+    if (!hasLaterRounds) return found
   }
-  return estimator.estimate
 }
 
-// Each commitment with a time no later than its next notification, soonest first.
-function estimatesOf(commitments, settings, now) {
-  const estimates = sortEstimates(commitments, estimatorFor(settings.pinned, owedSince(settings, now)))
-  const notBefore = afterQuietHours(now, settings)
-  const early = countLeading(estimates, ({ fireAt }) => fireAt <= notBefore)
-  const held = estimates.slice(0, early).map(({ commitment }) => ({ commitment, fireAt: notBefore }))
-  return held.sort(soonestFirst).concat(estimates.slice(early))
-}
-
-// The next ask of each commitment that can make the plan. Only these cost any work in a named zone.
-function soonestAsks(commitments, settings, now) {
-  const soonest = []
-  for (const estimate of estimatesOf(commitments, settings, now)) {
-    if (soonest.length === MAX_PENDING && soonestFirst(estimate, soonest.at(-1)) > 0) break
-    const { commitment } = estimate
-    insertInOrder(soonest, askAfter({ commitment, rest: upcomingAlerts(commitment, settings, now), nth: 0 }))
-    soonest.splice(MAX_PENDING)
+// These come before any nudge, however many commitments are being ignored.
+function reservedEntries(commitments, scheduleContext) {
+  const [next, laterRounds] = [[], []]
+  for (const commitment of commitments) {
+    essentialAlerts(commitment, scheduleContext).forEach((alert, index) =>
+      (index === 0 ? next : laterRounds).push({ alert, commitment }),
+    )
   }
-  return soonest
+  return [...next.sort(soonestFirst), ...laterRounds.sort(soonestFirst)].slice(0, MAX_RESERVED)
 }
 
-// Returns the asks that got a place, and the time of the first that did not.
-function givePlaces(nextAsks, now) {
-  const nearCount = nextAsks.filter(ask => ask.fireAt <= now + HORIZON).length
-  const chosen = nextAsks.slice(0, Math.min(PLACES, Math.max(nearCount, PLACES - KEPT_FOR_REPEATS)))
-  const others = [...nextAsks.slice(chosen.length), ...chosen.map(askAfter)].sort(soonestFirst)
-  let runsOutAt = Infinity
-  while (chosen.length < PLACES && others.length > 0) {
-    const ask = others.shift()
-    if (ask.nth > MAX_EACH) {
-      runsOutAt = Math.min(runsOutAt, ask.fireAt)
-    } else {
-      chosen.push(ask)
-      insertInOrder(others, askAfter(ask))
-    }
+// The alerts of all the commitments, soonest first, for as far as a plan can reach.
+function* allEntries(commitments, scheduleContext) {
+  const nextOf = ({ commitment, alerts }) => ({ commitment, alerts, alert: alerts.next().value })
+  const queue = commitments
+    .map(commitment => nextOf({ commitment, alerts: upcomingAlerts(commitment, scheduleContext) }))
+    .sort(soonestFirst)
+    .slice(0, MAX_PENDING)
+  for (;;) {
+    const entry = queue.shift()
+    yield entry
+    const following = nextOf(entry)
+    queue.splice(queue.findLastIndex(other => soonestFirst(other, following) < 0) + 1, 0, following)
   }
-  return { chosen, runsOutAt: Math.min(runsOutAt, others[0]?.fireAt ?? Infinity) }
 }
 
-function toNotification(commitmentId, ms, kind) {
+// The last morning before the phone may stop an app that has not been opened since today.
+function lastSafeMorning(maxDaysUnopened, { now, settings }) {
+  const day = inZone(now, settings.timezone).plus({ days: maxDaysUnopened - 1 })
+  return afterQuietHours(atTimeOfDay(day, MORNING).toMillis(), settings)
+}
+
+function toNotification(commitmentId, { fireAt: ms, kind, round }) {
   const fireAt = toIso(ms)
-  return { commitmentId, localId: notificationId(commitmentId, fireAt), fireAt, kind }
+  return { commitmentId, localId: notificationId(commitmentId, fireAt), fireAt, kind, round }
 }
 
 /**
- * What should be pending for these open commitments: each one's next notification if within 30 days, then that of
- * further ones while 15 places stay free, then all others, soonest first. Where the first one that got no place
- * would have come, one more asks the user to open the app.
- * Returns `notifications`, `[{ commitmentId, localId, fireAt, kind }]` in order of time with that one last,
+ * What should be pending for these open commitments. First come up to 45 check-ins and deadlines, and then all other
+ * alerts, soonest first, up to 60 in all. One more asks the user to open the app: when the first alert that was left
+ * out would have come, or within `maxDaysUnopened` on a phone that stops unused apps.
+ *
+ * Returns `notifications`, `[{ commitmentId, localId, fireAt, kind, round }]` in order of time with that request last,
  * and `validUntil`, the instant (ms) at which time alone can change them.
  */
-export function planNotifications(commitments, settings, now) {
+export function planNotifications(commitments, scheduleContext, maxDaysUnopened = null) {
   if (commitments.length === 0) return { notifications: [], validUntil: Infinity }
-  const nextAsks = soonestAsks(commitments, settings, now)
-  const { chosen, runsOutAt } = givePlaces(nextAsks, now)
-  const firstDistant = nextAsks.find(ask => ask.fireAt > now + HORIZON)
+  const chosen = reservedEntries(commitments, scheduleContext)
+  const reserved = new Set(chosen.map(({ alert }) => alert))
+  let refillAt
+  for (const entry of allEntries(commitments, scheduleContext)) {
+    if (reserved.has(entry.alert)) continue
+    refillAt = entry.alert.fireAt
+    if (chosen.length === MAX_SCHEDULED) break
+    chosen.push(entry)
+  }
+  chosen.sort(soonestFirst)
+
+  const { now, settings } = scheduleContext
+  if (maxDaysUnopened) refillAt = Math.min(refillAt, lastSafeMorning(maxDaysUnopened, scheduleContext))
+  const endOfToday = inZone(now, settings.timezone).endOf('day').toMillis() + 1
   return {
     notifications: [
-      ...chosen.sort(soonestFirst).map(ask => toNotification(ask.commitment.id, ask.fireAt, ask.kind)),
-      toNotification(REFILL, runsOutAt, 'refill'),
+      ...chosen.map(({ commitment, alert }) => toNotification(commitment.id, alert)),
+      toNotification(REFILL, { fireAt: refillAt, kind: 'refill', round: null }),
     ],
-    validUntil: Math.min(chosen[0].fireAt, (firstDistant?.fireAt ?? Infinity) - HORIZON),
+    validUntil: Math.min(chosen[0].alert.fireAt, refillAt, endOfToday),
   }
 }

@@ -1,42 +1,48 @@
 import { isAhead } from '../commitment/due'
-import { afterQuietHours } from './quietHours'
-import { asksSince, earliestAsk, MAX_SHIFT, owedSince } from './alerts'
 import { toIso, toMs } from '../time'
+import { MAX_SHIFT, recentAndComingAlerts, stillToCome } from './alerts'
+import { afterQuietHours } from './quietHours'
 
 /*
-New quiet hours, or a new zone, move notifications. One that they move across the present would come twice, or
-never. A pin, { commitmentId, key, fireAt, since }, fixes such an ask: where it came, or just ahead if it is still owed.
+New quiet hours or a new zone move alerts. One that moves from the past into the future would notify twice, and one
+that moves the other way would never notify. A time override fixes such an alert's time: to when it came, or to a
+moment from now if it has yet to come.
+
+An override is { commitmentId, key, fireAt, since }. `key` names the alert, and `since` is when the override was made.
 */
 
-// Long enough for the phone to accept it as a time ahead.
-const RELEASE_DELAY = 10_000
+/** "At once" is this many ms from now, which is long enough for the phone to accept it as a time ahead. */
+export const MOMENT = 10_000
 
-function asksAround(commitment, settings, now) {
-  const asks = []
-  for (const ask of asksSince(commitment, settings, now)) {
-    if (ask.at > now + MAX_SHIFT) return asks
-    if (ask.at > now - MAX_SHIFT) asks.push(ask)
+function alertsNearNow(commitment, scheduleContext) {
+  const { now } = scheduleContext
+  const alerts = []
+  for (const alert of recentAndComingAlerts(commitment, scheduleContext)) {
+    if (alert.at > now + MAX_SHIFT) return alerts
+    if (alert.at > now - MAX_SHIFT) alerts.push(alert)
   }
 }
 
-/** The pins that these open commitments need when the settings go from `before` to `after` now. */
-export function pinsFor(commitments, before, after, now) {
-  const unpinned = { ...after, pinned: [] }
-  const release = afterQuietHours(now + RELEASE_DELAY, after)
-  const since = Math.min(owedSince(before, now), owedSince(after, now))
-  // Only those with an ask near the present cost any work in a named zone.
-  const near = commitments.filter(commitment => earliestAsk(commitment, before, since) <= now)
-  return near.flatMap(commitment => {
-    const moved = asksAround(commitment, unpinned, now)
-    return asksAround(commitment, before, now).flatMap(({ key, fireAt, about }) => {
-      const isOwed = fireAt > now
-      const counterpart = moved.find(ask => ask.key === key)
-      if (!counterpart || isOwed === counterpart.fireAt > now) return []
-      if (isOwed && about === 'endOfDay' && !isAhead(commitment, release, after.timezone)) return []
-      return { commitmentId: commitment.id, key, fireAt: toIso(isOwed ? release : fireAt), since: toIso(now) }
-    })
+/**
+ * The overrides that an open commitment needs when `settings` replace those of the `scheduleContext`.
+ * `moved` is the same commitment under the new settings: it differs where a day with no time has travelled.
+ */
+export function overridesFor(commitment, moved, scheduleContext, settings) {
+  const { now } = scheduleContext
+  const atOnce = afterQuietHours(now + MOMENT, settings)
+  const isToCome = stillToCome(commitment, now)
+  const movedAlerts = alertsNearNow(moved, { now, settings, timeOverrides: [] })
+  return alertsNearNow(commitment, scheduleContext).flatMap(alert => {
+    const { key, about } = alert
+    const counterpart = movedAlerts.find(other => other.key === key && other.about === about)
+    const wasToCome = isToCome(alert)
+    if (!counterpart || wasToCome === isToCome(counterpart)) return []
+    // The reminder that a day is ending is of no use once that day is over.
+    if (wasToCome && about === 'endOfDay' && !isAhead({ dueDay: key }, atOnce, settings.timezone)) return []
+    const fireAt = toIso(wasToCome ? atOnce : Math.min(now, alert.fireAt))
+    return { commitmentId: commitment.id, key, fireAt, since: toIso(now) }
   })
 }
 
-/** Whether its ask is long past, or the clock has gone back to before it was made. */
-export const isSpent = ({ fireAt, since }, now) => toMs(fireAt) < now - MAX_SHIFT || toMs(since) > now
+/** Whether its alert is long past, or the clock has gone back to before it was made. */
+export const hasExpired = ({ fireAt, since }, now) => toMs(fireAt) < now - MAX_SHIFT || toMs(since) > now

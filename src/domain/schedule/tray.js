@@ -1,22 +1,27 @@
-import { MAX_LATENESS } from './checkins'
 import { lastAnsweredAt } from '../commitment/events'
-import { isOpen } from '../commitment/lifecycle'
 import { hasPro, needsPro } from '../commitment/limits'
-import { afterQuietHours } from './quietHours'
+import { isOpen } from '../commitment/state'
 import { toMs } from '../time'
+import { MAX_LATENESS } from './delivery'
+import { afterQuietHours } from './quietHours'
 
-// The rules for a notification, `{ commitmentId, fireAt }`, whose time has come.
+// The rules for a notification, `{ commitmentId, fireAt, round }`, whose time has come. The tray is where the phone
+// keeps the notifications that it has shown.
 
-/** Whether it still asks an open question: its commitment has had no answer or move since it was due. */
-export const stillAsks = ({ fireAt }, commitment, now) =>
+/** Whether its buttons still count: its round has had no answer or move since the notification was due. */
+export const isUnanswered = ({ fireAt, round = null }, commitment, now) =>
   Boolean(commitment) &&
   isOpen(commitment) &&
+  (round === commitment.round || round < commitment.round) &&
   toMs(fireAt) <= now &&
-  toMs(fireAt) > lastAnsweredAt(commitment)
+  toMs(fireAt) > lastAnsweredAt(commitment, now, round)
 
-/** Of those shown, the ones that stay in the tray: each commitment's newest, if it still asks. */
+const asksAboutPresentRound = (notification, commitment, now) =>
+  isUnanswered(notification, commitment, now) && (notification.round ?? null) === commitment.round
+
+/** Of those shown, the ones that stay in the tray: each commitment's newest, if its question is still open. */
 export function keptInTray(shown, commitmentOf, now) {
-  const asking = shown.filter(one => stillAsks(one, commitmentOf(one.commitmentId), now))
+  const asking = shown.filter(one => asksAboutPresentRound(one, commitmentOf(one.commitmentId), now))
   return asking.filter(
     one => !asking.some(other => other.commitmentId === one.commitmentId && other.fireAt > one.fireAt),
   )
@@ -24,13 +29,14 @@ export function keptInTray(shown, commitmentOf, now) {
 
 /** Whether one that the phone has not delivered yet is left to come late. */
 export const mayComeLate = (notification, commitment, settings, now) =>
-  stillAsks(notification, commitment, now) &&
+  asksAboutPresentRound(notification, commitment, now) &&
   now < toMs(notification.fireAt) + MAX_LATENESS &&
   afterQuietHours(now, settings) === now
 
-/** The answers that a notification offers as buttons. Nobody can answer what they cannot read. */
-export function buttonsFor({ kind, fireAt }, { snoozeCount }, { settings, entitlement }) {
+/** The answers that a notification offers as buttons. With previews hidden it has none, since it names no task. */
+export function buttonsFor({ kind, fireAt, round = null }, commitment, { settings, entitlement }) {
   if (settings.lockPreview !== 'full') return []
+  const snoozeCount = round === commitment.round ? commitment.snoozeCount : 0
   const hasNotYetLeft = !needsPro('not_yet', { snoozeCount }) || hasPro(entitlement, toMs(fireAt))
   return kind !== 'reminder' && hasNotYetLeft ? ['done', 'not_yet'] : ['done']
 }

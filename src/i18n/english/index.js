@@ -4,6 +4,7 @@ import capture from './capture'
 import common from './common'
 import detail from './detail'
 import lists from './lists'
+import notifications from './notifications'
 import repeat from './repeat'
 import settings from './settings'
 import storage from './storage'
@@ -15,6 +16,7 @@ export default {
   ...common,
   ...detail,
   ...lists,
+  ...notifications,
   ...repeat,
   ...settings,
   ...storage,

@@ -6,7 +6,7 @@ import { carryOut, MAX_FILE_MB, planImport } from '../../domain/importing'
 import { advance, ON_TIME } from '../../domain/commitment/lifecycle'
 import { addNote, annotate } from '../../domain/commitment/notes'
 import { DAY, toIso } from '../../domain/time'
-import { aCommitment, contextAt, firedAt, NOW } from '../../testing/builders'
+import { aCommitment, contextAt, shownAt, NOW } from '../../testing/builders'
 import { createFiles } from '../../testing/fakeFiles'
 import { exportText, FILE_FORMAT } from './exportFile'
 import { chooseExport, parseExport } from './importFile'
@@ -51,7 +51,7 @@ test('whatever the rules can make goes out and comes back equal', () => {
       const dueAt = toIso(now + dueInMs)
       const due = isDay ? dueOnDay(dueAt.slice(0, 10), now, context.settings.timezone) : { dueAt }
       const doneAt = isDay ? ON_TIME : dueAt
-      one = advance(catchUp(one, firedAt([now]), context), { ...action, ...due, doneAt }, context)
+      one = advance(catchUp(one, shownAt([now]), context), { ...action, ...due, doneAt }, context)
       one = addNote(annotate(one, one.events.at(-1).id, action.title, context), action.forWhom ?? '', context)
     }
     expect(takenIn(textOf([one]))).toEqual([one])

@@ -4,7 +4,7 @@ import { dueProblem } from '../../domain/commitment/due'
 import { advance, create } from '../../domain/commitment/lifecycle'
 import { annotate } from '../../domain/commitment/notes'
 import { DAY, toIso } from '../../domain/time'
-import { aCommitment, contextAt, firedAt, NOW } from '../../testing/builders'
+import { aCommitment, contextAt, shownAt, NOW } from '../../testing/builders'
 import { isCommitment } from './commitment'
 
 const step = fc.record({
@@ -24,7 +24,7 @@ test('nothing that the rules can make counts as damaged', () => {
     for (const { afterMs, dueInMs, ...action } of steps) {
       const context = contextAt((now += afterMs), { quietStart: '22:00', quietEnd: '11:00' })
       one = advance(
-        catchUp(one, firedAt([now]), context),
+        catchUp(one, shownAt([now]), context),
         { ...action, dueAt: toIso(now + dueInMs) },
         context,
       )

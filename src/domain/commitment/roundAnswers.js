@@ -1,0 +1,94 @@
+import { addDays } from 'commitment-reader/repeatDates'
+import { HOUR, toIso, toMs, wholeMinute } from '../time'
+import { acceptedDoneAt } from './doneTime'
+import { logChange, logEvent } from './events'
+import { firstCheckinAt } from './lead'
+import { firstIndexAhead, isRoundId, patternFrom, patternsBefore, roundIdAt, roundIdBefore } from './patterns'
+import { reopenableRound } from './roundChoices'
+import {
+  answerTo,
+  atRound,
+  fieldsOfEndedSeries,
+  nextRoundOf,
+  openRoundIdAfter,
+  pausesOf,
+  roundOf,
+} from './rounds'
+import { isOpen } from './state'
+
+// What the user can do to the rounds of a repeating commitment. lifecycle.js says how these functions are called.
+
+// Besides past rounds and the present one, the next can be answered, since Done offers it when it is the nearer.
+function canAnswer(commitment, { round, isCorrection }, kind, zone) {
+  if (!round || !isRoundId(commitment, round)) return false
+  if (commitment.round && round > commitment.round) return round === nextRoundOf(commitment, zone)?.round
+  const answer = answerTo(commitment, round)
+  return !answer || (Boolean(isCorrection) && answer.kind !== kind)
+}
+
+/** Done or Skip. A Skip with `until` is a pause: it covers every round before that date. */
+export function answerRound(commitment, action, event, context) {
+  const { now, settings } = context
+  const { round, until } = action
+  if (!canAnswer(commitment, action, event.kind, settings.timezone)) return commitment
+  const isPast = !commitment.round || round < commitment.round
+  const lastRound = event.kind === 'skipped' && !isPast && until && roundIdBefore(commitment, until)
+  const doneAt = event.kind === 'done' && acceptedDoneAt(commitment, action.doneAt, now, settings.timezone)
+  const answer = {
+    ...event,
+    round,
+    ...(lastRound > round && { lastRound }),
+    changes: doneAt ? { doneAt: { from: null, to: doneAt } } : {},
+  }
+  const answered = logEvent(commitment, answer, context)
+  if (isPast) return answered
+  const next = openRoundIdAfter(answered, round)
+  if (next) return atRound(answered, next, settings.timezone)
+  const last = round === commitment.round ? commitment : atRound(commitment, round, settings.timezone)
+  return logChange(last, fieldsOfEndedSeries(answered, toIso(now)), answer, context)
+}
+
+/** Says when a round that is done was done. */
+export function setRoundDoneTime(commitment, { round, doneAt: given }, event, context) {
+  const zone = context.settings.timezone
+  if (!isRoundId(commitment, round)) return commitment
+  const { status, answer, doneAt: from } = roundOf(commitment, round, zone)
+  const to = status === 'done' && acceptedDoneAt(commitment, given, toMs(answer.at), zone)
+  return to && to !== from
+    ? logEvent(commitment, { ...event, round, changes: { doneAt: { from, to } } }, context)
+    : commitment
+}
+
+// Makes a round the present one again, and ends any pause from there on. One whose time has passed asks in an hour.
+function resumeAt(commitment, id, fields, event, context) {
+  const { now, settings } = context
+  const { state, resolvedAt } = commitment
+  const round = atRound({ ...commitment, ...fields }, id, settings.timezone)
+  const checkinAt = toMs(round.dueAt) > now ? firstCheckinAt(round, now) : wholeMinute(now + HOUR)
+  const pause = pausesOf(commitment).findLast(({ to }) => to >= id)
+  return logChange(
+    { ...round, patterns: commitment.patterns, state, resolvedAt, nextCheckinAt: null },
+    { ...fields, state: 'active', resolvedAt: null, nextCheckinAt: toIso(checkinAt) },
+    { ...event, ...(pause && { lastRound: pause.to }) },
+    context,
+  )
+}
+
+/** Takes back the latest round's answer, or ends a pause. An action that names a `round` reopens no other. */
+export function reopenRound(commitment, action, event, context) {
+  const round = isOpen(commitment) && reopenableRound(commitment, context.now, context.settings.timezone)
+  if (!round || (action.round && action.round !== round.id)) return commitment
+  return resumeAt(commitment, round.id, {}, event, context)
+}
+
+/** Takes a resolved series up again with its next round that is ahead. Null if it has none left. */
+export function resumeSeries(commitment, isRoundAhead, event, context) {
+  const { round, patterns } = commitment
+  if (isRoundAhead) return resumeAt(commitment, round, {}, event, context)
+  const pattern = patterns.at(-1)
+  const index = firstIndexAhead(pattern, round, context.now, context.settings.timezone)
+  const id = roundIdAt(pattern, index)
+  // The dates that passed while it was stopped were never rounds, so the pattern starts afresh after them.
+  const resumed = [...patternsBefore(patterns, addDays(round, 1)), patternFrom(pattern, index)]
+  return id && resumeAt(commitment, id, { patterns: resumed }, event, context)
+}

@@ -1,0 +1,1 @@
+export default { roundNotification: '{{question}} ({{day}})' }
