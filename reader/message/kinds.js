@@ -4,7 +4,7 @@ import { opensWithVerb } from '../task/verbs.js'
 import { caseless } from '../text/patterns.js'
 import { LINKING_WORD } from '../text/vocabulary.js'
 
-const PLEASANTRY = caseless`^(?:(?:and|but|so|oh|ah|many|do|please|just|really|i'm|i|that's|it was) )*(?:hi
+export const PLEASANTRY = caseless`^(?:(?:and|but|so|oh|ah|many|do|please|just|really|i'm|i|that's|it was) )*(?:hi
   |hiya|hello|hey|dear|greetings|(?:good )?(?:morning|afternoon|evening)(?: \w+)?$|thanks|thank you|thx|ta
   |cheers|regards|best(?: \w+)?$|love|sorry|apolog\w+(?! to)|no (?:worries|problem|rush|hurry|prob)|hope
   |hoping|lovely|great|glad|nice|good (?:to|luck)|happy(?! to)|congrats|sounds|perfect|noted|got it|will do$

@@ -75,7 +75,8 @@ function placeInMonth([, every, place, morePlaces, name, ofTheMonth], { before, 
   const isWeekday = WEEKDAYS.includes(name)
   const isMonthly = NAMES_A_MONTH.test(text)
   // "The first Monday of the month" is how people say a habit, unless it is a deadline.
-  const isHabit = ofTheMonth && (morePlaces || (isWeekday && !/\b(?:by|before|until) $/.test(before)))
+  const isHabit =
+    ofTheMonth && (morePlaces || (isWeekday && !/\b(?:by|before|until) (?:the )?$/.test(before)))
   if (!every && !isHabit && !(isMonthly && MAY_REPEAT.test(text))) return null
   if (morePlaces) return repeating(NO_PATTERN)
 
@@ -88,6 +89,8 @@ function placeInMonth([, every, place, morePlaces, name, ofTheMonth], { before, 
   return every && (ofTheMonth || nth > 0) && ENDS_PHRASE.test(after) && repeating({ monthDay: nth })
 }
 
+const SO_MANY_WEEKDAYS = regex`\b(?:for )?(?:the )?next (\d\d?) (${WEEKDAY})'s\b`
+
 /** On which days a repeat falls: "every Monday", "Mon/Wed/Fri", "except Sundays", "every third Tuesday". */
 export const repeatDayParsers = [
   parser(DAYS_OF_WEEK, daysOfWeek),
@@ -96,4 +99,7 @@ export const repeatDayParsers = [
     ([, list], { text }) => MAY_REPEAT.test(text) && { repeat: { except: weekdaysOf(list) } },
   ),
   parser(PLACE_IN_MONTH, placeInMonth),
+  parser(SO_MANY_WEEKDAYS, ([, count, name]) =>
+    repeating({ weekdays: [weekdayNumber(name)], count: Number(count) }),
+  ),
 ]

@@ -1,9 +1,9 @@
 import { resolve } from '../due/resolve.js'
 import { ROLE, roleOf } from '../due/roles.js'
-import { isSubject } from '../due/subjects.js'
+import { isLabel, isSubject } from '../due/subjects.js'
 import { canCombine, namesADay, namesATime, TIME_PARTS } from '../phrases/join.js'
 import { regex } from '../text/patterns.js'
-import { PART_OF_DAY } from '../text/vocabulary.js'
+import { BEFORE_A_NOUN, ORDINAL, PART_OF_DAY } from '../text/vocabulary.js'
 import { isWholePeriod, readSeries } from './series.js'
 
 const START_CUE = regex`\b(?:start(?:s|ing)?|begin(?:s|ning)?|commencing|from|as of|effective):?
@@ -39,7 +39,10 @@ function isOnlyATopic(repeat, mentions) {
 function saysItRepeats(mention, mentions) {
   const { repeats, repeat, isAdjective } = mention.said
   if (isAdjective) return repeat.unit === 'day' && !mentions.some(namesADate) && mentions.length > 1
-  return repeats && !isOnlyATopic(mention, mentions)
+  // "The twice weekly delivery" is a thing, but "a weekly reminder" is a request to the app.
+  const describesAThing =
+    isLabel(mention) && BEFORE_A_NOUN.test(mention.after) && !/^ (?:reminder|al)/.test(mention.after)
+  return repeats && !describesAThing && !isOnlyATopic(mention, mentions)
 }
 
 /** The pieces of the pattern. An adjective counts only where the other words leave the interval open. */
@@ -63,11 +66,12 @@ function timeOf(mentions, now) {
 
 // Words that no parser read and that would change the pattern: "except in the holidays", "and evening".
 const UNREAD_CONDITION = regex`\b(?:except|excluding|apart from|other than|but not)\b
-  |^,? (?:and|&|or) (?:at |in the )?(?:${PART_OF_DAY}|\d\d?\b(?! [a-z]))|^,? (?:twice|${PART_OF_DAY} (?:and|&))`
+  |^,? (?:and|&|or) (?:at |in the )?(?:${PART_OF_DAY}|\d\d?\b)|^,? (?:twice|on (?:\S+ )?(?:\w*day|anniversary)\b)
+  |\b${PART_OF_DAY},? (?:and|&) (?:$|${PART_OF_DAY})|${ORDINAL},? (?:and|&) (?:the )?$`
 
 function hasUnreadCondition(mentions) {
   const gapAfter = ({ after, end }, index) => after.slice(0, (mentions[index + 1]?.start ?? Infinity) - end)
-  return mentions.map(gapAfter).some(gap => UNREAD_CONDITION.test(gap))
+  return [mentions[0].before, ...mentions.map(gapAfter)].some(gap => UNREAD_CONDITION.test(gap))
 }
 
 /**

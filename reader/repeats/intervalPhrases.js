@@ -43,7 +43,8 @@ function adverbInterval(prefix, name) {
 function adverb([, times, prefix, stem, basis], around) {
   if (DESCRIBES_A_THING.test(around.before)) return null
   const piece = { ...adverbInterval(prefix, ADVERB_UNITS[stem] ?? stem), ...timesOf(times) }
-  if (times || basis || saysWhen(around)) return repeating(piece, stem === 'night' && stem)
+  const isOfTheReminder = /^ (?:reminder|alarm|alert)\b(?! e-?mail| text| letter)/.test(around.after)
+  if (times || basis || isOfTheReminder || saysWhen(around)) return repeating(piece, stem === 'night' && stem)
   // "Monthly review Friday" is one review. Such a word counts only if others say that the task repeats.
   return !around.before && { repeat: piece, isAdjective: true }
 }
@@ -62,6 +63,8 @@ function length([, rounds, duration, ...otherCounts], { before, text }) {
   return Boolean(lasts.days || lasts.months) && { repeat: { lasts } }
 }
 
+// "£100 a month" is only a price, until the words say when it starts or for how long it is paid.
+const RATE = /\b(?:a|per) (day|week|fortnight|month)(?=,? (?:for \d|starting|from|until|on the \d))/
 const BEFORE_A_DATE = regex`\b(?:every|each)(?= (?:\d\d?(?:st|nd|rd|th)? (?:of )?)?${MONTH}\b| ${HOLIDAY_NAME}\b)`
 const PLURAL_PART = regex`\b(?:in the (${PART_OF_DAY})s|(${PART_OF_DAY})s(?= at \d))\b`
 
@@ -69,6 +72,7 @@ const PLURAL_PART = regex`\b(?:in the (${PART_OF_DAY})s|(${PART_OF_DAY})s(?= at 
 export const repeatIntervalParsers = [
   parser(INTERVAL, interval),
   parser(ADVERB, adverb),
+  parser(RATE, ([, unit], { before }) => /(?:\d|number) $/.test(before) && repeating(intervalOf(unit))),
   parser(LENGTH, length),
   parser(BEFORE_A_DATE, () => repeating(intervalOf('year'))),
   parser(PLURAL_PART, ([, part, otherPart], { text }) => {

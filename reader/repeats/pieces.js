@@ -51,6 +51,8 @@ const AFTER_A_DETERMINER = regex`\b${DETERMINER} $`
 /** Whether a word such as "weekly" or "Mondays" says when, and does not describe a noun: "the weekly shop". */
 export function saysWhen({ before, after }) {
   const opensATask = /^(?:on |remind me (?:on )?)?$/.test(before) && opensWithVerb(after.trim())
-  const describesANoun = AFTER_A_DETERMINER.test(before) || BEFORE_A_NOUN.test(after.replace(/^ \w+ly\b/, ''))
+  const followsADeterminer =
+    AFTER_A_DETERMINER.test(before) && !(before.endsWith('on the ') && /^\W*$|^ at /.test(after))
+  const describesANoun = followsADeterminer || BEFORE_A_NOUN.test(after.replace(/^ \w+ly\b/, ''))
   return opensATask || !describesANoun
 }

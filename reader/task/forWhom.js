@@ -1,8 +1,11 @@
+import { PLEASANTRY } from '../message/kinds.js'
 import { caseless } from '../text/patterns.js'
 import { shield } from '../text/shields.js'
+import { FIRST_NAMES } from './firstNames.js'
 import { couldBeAName, isKnownName, personAt, PROOF, splitIntoWords } from './names.js'
-import { FIRST_NAMES, isPlaceOrProduct, ROLES } from './people.js'
+import { HONORIFICS, isPlaceOrProduct, ROLES } from './people.js'
 import { POSITIONS } from './positions.js'
+import { withoutPreambles } from './preambles.js'
 
 const MAX_LENGTH = 80
 
@@ -21,16 +24,21 @@ function inAPosition(words) {
   return undefined
 }
 
-/** "Tom's drill" and "my wife birthday", but not "at Tom's". */
+/** "Tom's drill" and "my wife birthday", but not "eat at Tom's", "order Domino's" or "Mother's Day". */
 const asAnOwner = words =>
   words.find((word, index) => {
-    if (ROLES.has(word.lower)) return word.owns || words[index + 1]?.lower === 'birthday'
+    const next = words[index + 1]?.lower
+    if (next === 'day') return false
+    if (ROLES.has(word.lower)) return word.owns || next === 'birthday'
     const isAName = isKnownName(word) || (couldBeAName(word) && !isPlaceOrProduct(word.lower))
-    return word.owns && isAName && !/^(?:at|the|my|from)$/.test(words[index - 1]?.lower)
+    if (!word.owns || !isAName) return false
+    const previous = words[index - 1]?.lower
+    if (previous === 'at') return /^(?:drop|leave|deliver|return)$/.test(words[0].lower)
+    return !/^(?:the|my|from)$/.test(previous) && (next || previous === 'to' || isKnownName(word))
   })?.typed
 
 const GREETING = caseless`(?:^|[.!?] )(?:hi|hiya|hello|hey|dear|happy \w+|(?:good )?(?:morning|afternoon
-  |evening)|(?:\w+ ){0,2}thanks|thank you|cheers|sorry|sure|ok(?:ay)?|yes|no (?:worries|problem)),? `
+  |evening)|(?:\w+ ){0,2}thanks|thank you|cheers|sorry|sure(?: thing)?|of course|will do|yep|yeah|ok(?:ay)?|yes|no (?:worries|problem)),? `
 
 /** The one whom a pasted message greets. */
 function asGreeted(message) {
@@ -43,10 +51,34 @@ function asGreeted(message) {
   return personAt(words, 1, { proof: PROOF.capital })
 }
 
+// "Anjali - will send it" and "I'll send it, Helga".
+const ADDRESSED =
+  /^(?:@|(?=\S+ ?[,:–—-] (?:I\b|[Ww]ill\b|[Ww]e\b)))(\p{L}+)|\byour?\b[^\n]*, (\p{Lu}\p{Ll}+)\W*$/u
+
+/** The one whom a message names at its start or its end, with no greeting. */
+function asAddressed(message) {
+  const [, opening, closing] = ADDRESSED.exec(message) ?? []
+  const name = opening ?? closing
+  if (!name || withoutPreambles(name) !== name || PLEASANTRY.test(name)) return undefined
+  return personAt(splitIntoWords(`to ${name}`), 1, { proof: PROOF.capital })
+}
+
+/** "Mrs Patel" is a person wherever she stands. */
+function byHonorific(words) {
+  const index = words.findIndex(({ lower }, at) => HONORIFICS.has(lower) && words[at + 1]?.hasCapital)
+  return index < 0 ? undefined : personAt(words, index, { proof: PROOF.capital })
+}
+
 /** The other party of a task, as the user wrote it, or null. `message` is the whole text around it. */
 export function findPerson(task, message) {
-  const words = splitIntoWords(shield(task))
+  const words = splitIntoWords(shield(task), message)
   const byName = () => words.find(({ lower }) => FIRST_NAMES.has(lower) && lower !== 'mark')?.typed
-  const person = inAPosition(words) ?? asGreeted(message) ?? asAnOwner(words) ?? byName()
+  const person =
+    inAPosition(words) ??
+    asGreeted(message) ??
+    byHonorific(words) ??
+    asAnOwner(words) ??
+    asAddressed(message) ??
+    byName()
   return person?.length <= MAX_LENGTH ? person : null
 }

@@ -1,14 +1,7 @@
 import { regex, wordSet } from '../text/patterns.js'
 import { LINKING_WORD } from '../text/vocabulary.js'
-import {
-  BUSINESSES,
-  FIRST_NAMES,
-  HONORIFICS,
-  isPlaceOrProduct,
-  NOT_NAMES,
-  ROLES,
-  WORDS_TOO,
-} from './people.js'
+import { FIRST_NAMES } from './firstNames.js'
+import { BUSINESSES, HONORIFICS, isPlaceOrProduct, NOT_NAMES, ROLES, WORDS_TOO } from './people.js'
 import { isTaskVerb, NOUNS_TOO } from './verbs.js'
 
 const DETERMINERS = wordSet('the my our a an his her their')
@@ -21,9 +14,9 @@ const WORD = /([$£€]?[\p{L}\d](?:[\p{L}\p{M}\d'&/_-]|\.(?=\w))*)(\.?)([,;:!?\
 export const PROOF = { known: 0, capital: 1, any: 2 }
 
 /** Each word as `{ typed, lower, owns, ends, hasCapital }`: `owns` if possessive, `ends` if a name ends. */
-export function splitIntoWords(text) {
-  // In "Pick Up Milk" capitals say nothing about names.
-  const capitalsTell = /(?:^| )\p{Ll}/u.test(text) || text.split(' ').length < 3
+export function splitIntoWords(text, message = text) {
+  // In "Pick Up Milk" capitals say nothing about names. The words left out of a task can still show that they do.
+  const capitalsTell = /(?:^| )\p{Ll}/u.test(`${text} ${message}`) || text.split(' ').length < 3
   return Array.from(text.matchAll(WORD), ({ 1: raw, 2: dot, 3: mark, index }) => {
     const word = raw.replace(/'s?$/i, '')
     const lower = word.toLowerCase()
@@ -59,7 +52,11 @@ function roleAt(words, index, isContacted) {
   if (second && (isKnownName(second) || (second.hasCapital && couldBeAName(second)))) return second.typed
   // "The team jerseys" and "the client database" are things.
   const describesAThing =
-    !isContacted && second && A_GROUP.test(first.lower) && !IS_LINKING.test(second.lower)
+    !isContacted &&
+    second &&
+    A_GROUP.test(first.lower) &&
+    !IS_LINKING.test(second.lower) &&
+    second.lower !== 'know'
   return describesAThing ? undefined : first.typed
 }
 
@@ -71,12 +68,17 @@ function tradeAt(words, index) {
   return isTrade(first) ? first.typed : undefined
 }
 
+// A capitalized word before one of these is a brand: "the Octopus bill".
+const BRANDED_THING = regex`^(?:bill|subscription|account|membership|order|card|plan|app|renewal|premium|policy|balance
+  |fees?|password|login|day|panels?)$`
+
 function isName(word, next, proof) {
   if (FIRST_NAMES.has(word.lower)) return true
   // "June 12", "Ubuntu 24.04"
   const isNumbered = !word.ends && /^\d/.test(next?.lower)
   if (WORDS_TOO.has(word.lower)) return proof === PROOF.any || (word.hasCapital && !isNumbered)
-  if (!couldBeAName(word) || isPlaceOrProduct(word.lower)) return false
+  const isABrand = !word.ends && BRANDED_THING.test(next?.lower)
+  if (!couldBeAName(word) || isPlaceOrProduct(word.lower) || isABrand) return false
   return proof === PROOF.any || (proof === PROOF.capital && word.hasCapital && !isNumbered)
 }
 
@@ -85,6 +87,9 @@ export function personAt(words, index, { proof, isContacted }) {
   const [first, second] = words.slice(index, index + 2)
   const trade = isContacted ? tradeAt(words, index + 1) : undefined
   if (DETERMINERS.has(first.lower)) return roleAt(words, index + 1, isContacted) ?? trade
+  const couple = words.slice(index, index + 4)
+  if (couple.length === 4 && /^mr (?:and|&) mrs /.test(couple.map(({ lower }) => lower).join(' ')))
+    return couple.map(({ typed }) => typed).join(' ')
   const runsOn = !first.ends && couldBeAName(second)
   if (HONORIFICS.has(first.lower) && runsOn) return both(first, second)
   const role = roleAt(words, index, isContacted)

@@ -17,35 +17,15 @@ export const ROLES = wordSet(`mum mom mommy mummy mam mama mother dad daddy papa
   electrician builder gardener cleaner mechanic painter roofer babysitter sitter nanny doctor doc gp dentist
   vet physio therapist optician pharmacist lawyer solicitor attorney accountant adviser advisor broker teacher
   tutor professor coach trainer students caterer florist photographer cook maid driver nurse bank council
-  insurer company`)
+  insurer company amma appa ammi abba dadi dada nani didi bhaiya chachi mami masi abuela abuelo nonno
+  stepdad stepmum stepmom grandson granddaughter grandkids godson goddaughter mentor mentee leadership management
+  auditor bookkeeper realtor surveyor architect handyman decorator locksmith hairdresser barber childminder midwife
+  counsellor counselor principal headteacher instructor secretary treasurer`)
 
 /** Parties only when they are contacted: "call the garage", but not "clean the garage". */
 export const BUSINESSES =
   wordSet(`garage school office pharmacy clinic hospital surgery hotel restaurant airline gym
   insurance nursery daycare venue shop store library agency`)
-
-/** Names found without a capital, where the sentence alone cannot tell "fetch ella" from "fetch milk". */
-export const FIRST_NAMES = wordSet(`aaron abby adam ahmed aisha alan alex ali alice amanda amir amy ana andrew
-  andy anna anne arjun ava barbara bea ben beth bob brad brian carl carla carlos carol charlie chen chloe
-  chris claire dan dana daniel danny dave david debbie diana diego ed elena eli ella ellie emily emma eric
-  erin ethan eva fatima finn fiona frank fred gary gemma george greg hana hannah harry hassan helen henry hugo
-  ian isla ivan jack jake james jamie jane jason jeff jen jenny jess jessica jill jim jo joe john jon jorge
-  jose josh juan julia julie kai karen kat kate katie kelly ken kevin kim kyle lara laura lauren leah lee lena
-  leo liam lily linda lisa liz lou lucas lucy luis luke marco marcus maria mark mona marta martin mary matt
-  max maya meg megan mei mia michael michelle mike mo molly nadia nat neil nick nina noah nora olga oliver
-  olivia omar oscar owen pam paul pedro pete peter phil priya rachel rahul raj ravi rebecca richard rick rita
-  robert rosa ruth ryan sam sara sarah scott sean simon sofia sophie stan steph steve susan tara ted tess theo
-  tim tina toby tom tony vera vic wei yuki zach zara zoe abdul adrian aiden alison amber amelia andre angela
-  anita ann annie anthony arthur ashley barry becky betty billy bobby brenda bruno caleb callum cam cameron
-  carmen caroline cathy charles charlotte cindy clara colin connor craig daisy darren dean deepak denise derek
-  dom donna doug dylan eddie edward elizabeth ellen erica evan evie felix freya gabe gabriel gail gavin gina
-  glen gordon grace graham gus heather holly imran ines irene isaac isabel jacob jan janet jay jean jennifer
-  jeremy jerry jesse jimmy joan joanna joel johnny jonathan jordan joseph judy julian justin kathy keith
-  kirsty kofi larry lars laurie leila lewis lila logan lola louis louise lynn maggie mandy margaret marie
-  mario mason matthew mel melissa miguel mila mohammed nancy naomi natalie nathan neha nico nicole nikhil
-  ollie pablo patrick paula pierre polly rex robin roger ron rosie ross roy ruby sally samantha samir sandra
-  sandy sanjay sasha seb shane sharon sonia stacy stella stephanie steven stuart suzy tanya terry thomas todd
-  tommy tracy trevor tyler val vanessa vicky victor vikram vince walter wendy william yasmin yusuf`)
 
 /** Names that are ordinary words too. They need a capital, or a place where only a person fits. */
 export const WORDS_TOO = wordSet(
@@ -66,7 +46,9 @@ export const NOT_NAMES = wordSet(`its these those some any all both i'd i'll me 
   exam conference sprint retro gym yoga football kitchen garden house office bathroom business insurance
   budget everything something anything sale fun real dessert tea date college uni speed bike fence plants lawn
   bins oven boiler room desk laptop parcel package letter storage cloud charity recycling dump airport station
-  printer folder group thread channel portal system i'm i've we'll we're guys sir round`)
+  printer folder group thread channel portal system i'm i've we'll we're guys sir round rego tax fine fines toll tuition mortgage loan deposit
+  balance electric electricity power internet broadband wifi rates dues subs premium invoice fee cash online extra half
+  rest remainder childcare daycare utilities emi hoa vat gst tv`)
 
 const PLACES_AND_PRODUCTS = wordSet(`london leeds york bristol liverpool glasgow edinburgh cardiff belfast
   dublin cork galway oxford cambridge newcastle bath reading paris lyon berlin munich vienna zurich geneva
@@ -80,10 +62,13 @@ const PLACES_AND_PRODUCTS = wordSet(`london leeds york bristol liverpool glasgow
   powerpoint outlook teams slack zoom jira trello notion figma github gitlab git docker kubernetes python java
   rust react node postgres linux ubuntu windows android chrome google drive dropbox icloud gmail salesforce
   xero quickbooks canva photoshop netflix spotify youtube instagram facebook linkedin ebay amazon paypal venmo
-  zelle ikea costco tesco aldi lidl walmart target bunnings goodwill diwali eid ramadan thanksgiving`)
+  zelle visa mastercard amex monzo revolut stripe adobe microsoft apple
+  vimeo tiktok twitter reddit discord whatsapp sharepoint onedrive confluence asana hubspot shopify etsy vinted airbnb
+  aws azure workday moodle canvas blackboard turnitin duolingo strava fedex ups dhl usps asda waitrose argos kmart
+  coles woolies woolworths asos uniqlo starbucks costa vodafone verizon telstra comcast ikea costco tesco aldi lidl walmart target bunnings goodwill diwali eid ramadan thanksgiving`)
 
 const LIKE_A_PLACE = regex`\w{2}(?:bury|burgh?|borough|chester|mouth|ville|field|ford|[gnt]ham|[gph]ton|abad
-  |rdam|pur|land|shire|port)$`
+  |rdam|pur|land|shire|port|gate|pool|bridge|stead|minster)$`
 
 /** Whether a lower-case word is a well-known place, language or product, or ends like the name of a town. */
 export const isPlaceOrProduct = word => PLACES_AND_PRODUCTS.has(word) || LIKE_A_PLACE.test(word)

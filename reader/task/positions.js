@@ -1,4 +1,5 @@
 import { anyOf, regex } from '../text/patterns.js'
+import { TASK_VERB } from '../text/vocabulary.js'
 import { PROOF } from './names.js'
 
 const CONTACT = anyOf(
@@ -6,7 +7,7 @@ const CONTACT = anyOf(
     slack, contact, tell, ask, thank, remind, chase(?: up)?, nudge, invite, congratulate, wish, meet, brief,
     owe, venmo, repay, notify, inform, warn,
     (?:reply|respond|revert|back|talk|speak|write|apologi[sz]e|out|report) to,
-    (?:up|in|base|meet|meeting|chat|call|speak|talk) with`,
+    (?:up|in|base|meet|meeting|chat|call|speak|talk) (?:with|w/?)`,
 )
 const GIVE = anyOf(
   `send, forward, mail, post, hand, offer, give, pay, lend, wire, transfer, bring, buy, get, show, make,
@@ -14,7 +15,8 @@ const GIVE = anyOf(
 )
 const LOOK_AFTER = anyOf(
   `see, seeing, meeting, calling, visit, help, pick, pick up, collect, fetch, drop, drop off, take, drive,
-    let, invoice, wake, interview, check on`,
+    let, invoice, wake, interview, (?:check|in|up) on, train, tutor, coach, treat, host, pay,
+    ask, join, surprise, accompany, refund, reimburse`,
 )
 
 const HANDS_OVER = regex`\b(?:send|give|get|hand(?:over)?|return|ship|deliver|submit|forward|transfer|pay|lend
@@ -24,11 +26,16 @@ const GOES_SOMEWHERE = regex`\b(?:go|going|drive|fly|flights?|train|trip|travel|
 const TOGETHER = regex`\b(?:share|discuss|confirm|review|check|go|sync|agree|lunch|dinner|brunch|breakfast
   |coffee|drinks?|date|meeting|call|appointment|session|interview|tennis|walk|stay|book|schedule)\b`
 const FOR_A_PURPOSE = regex`\b(?:reminder|alarm|calendar|pack|register|sign up|apply|study|revise|tickets?
-  |flights?|hotel|visa|pay) (?:\S+ )?for $`
+  |flights?|hotel|visa|pay|pass(?:es)?|train|van|car|directions|parking) (?:\S+ )?for $`
 
 const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
-const ASKS = /^(?:\S+ ){1,2}(?:asked|wants|needs|expects) (?!to\b)/
-const ONLY_OF_A_PERSON = /^\S+ (?:know|(?:up )?from (?:school|nursery|daycare|practice))/
+const ASKS = /^(?:\S+ ){1,2}(?:(?:asked|wants|needs|expects) (?!to\b)|is (?:waiting|expecting|asking))/
+const ONLY_OF_A_PERSON =
+  /^\S+ (?:know|(?:up )?from (?:school|nursery|daycare|practice)|(?:up )?(?:at|from) the (?:station|airport)|to (?:school|nursery|daycare|practice|football|soccer|cricket|ballet|swimming|the (?:airport|station|dentist|doctors?)))/
+const HELPED_WITH = regex`^\S+ (?:with|to|out|${TASK_VERB})\b`
+const IS_TOLD_TO = regex`^\S+ to ${TASK_VERB}\b`
+const HAS_DONE =
+  /^\S+ (?:sent|lent|gave|left|wrote|asked|requested|wanted|wants|needs|mentioned|recommended)\b/
 const ENDS_THERE = /^\S*[^s\s]$/
 
 const anyIf = isCertain => (isCertain ? PROOF.any : PROOF.capital)
@@ -43,6 +50,16 @@ function proofOfGift({ before, after }) {
   const isPaid = /\b(?:pay|lend|give|wire) $/.test(before) && /^\S+ (?:\d|back\b)/.test(after)
   return AN_OBJECT.test(after) || isPaid ? PROOF.any : undefined
 }
+
+function proofOfCare({ before, after }) {
+  const helpsWithATask = before.endsWith('help ') && HELPED_WITH.test(after)
+  // The task's date is gone by now, so in "pay wojciech" nothing follows the name.
+  const isPaid = before.endsWith('pay ') && ENDS_THERE.test(after)
+  return anyIf(ONLY_OF_A_PERSON.test(after) || helpsWithATask || isPaid)
+}
+
+/** "Take Grandad to the optician" is for Grandad, so someone who is taken counts before where they go. */
+const proofOfTaking = ({ after }) => (/^(?:\S+ ){1,3}to /.test(after) ? PROOF.known : undefined)
 
 function proofAfterTo({ before, after }) {
   const opensATask = AN_OBJECT.test(after) || (/^(?:\S+ )?to $/.test(before) && !HANDS_OVER.test(before))
@@ -61,11 +78,23 @@ export const POSITIONS = [
   { cue: /^$/, proof: proofOfAsking },
   { cue: regex`\b${CONTACT} $`, proof: proofOfContact, isContacted: true },
   { cue: regex`\b${GIVE} $`, proof: proofOfGift },
+  { cue: /\b(?:take|drive|drop|walk|run) $/, proof: proofOfTaking },
+  { cue: /\bintroduce $/, proof: () => PROOF.capital },
   { cue: /(?<!\bgo )\bto $/, proof: proofAfterTo },
   { cue: /\b(?:with|w\/?) $/, proof: proofAfterWith },
-  { cue: regex`\b${LOOK_AFTER} $`, proof: ({ after }) => anyIf(ONLY_OF_A_PERSON.test(after)) },
+  { cue: regex`\b${LOOK_AFTER} $`, proof: proofOfCare },
   // "Send Wojtek slides", but not "bring Prosecco" or "book dentist".
   { cue: /\b(?:send|give|pay|lend|show|teach) $/, proof: () => PROOF.capital },
-  { cue: /\b(?:bring|cook|bake|update) $/, proof: () => PROOF.known },
+  {
+    cue: /\bupdate $/,
+    proof: ({ after }) => (/^\S+ (?:on|about|re)\b/.test(after) ? PROOF.capital : PROOF.known),
+  },
+  { cue: /\b(?:bring|cook|bake) $/, proof: () => PROOF.known },
+  // "Get Tarquin to sign it", "the contract Leopold sent".
+  { cue: /\b(?:get|have) $/, proof: ({ after }) => (IS_TOLD_TO.test(after) ? PROOF.capital : undefined) },
+  {
+    cue: /(?<!\b(?:mrs?|ms|miss|dr))\b $/,
+    proof: ({ after }) => (HAS_DONE.test(after) ? PROOF.capital : undefined),
+  },
   { cue: /\b(?:for|4) $/, proof: ({ before }) => (FOR_A_PURPOSE.test(before) ? PROOF.known : PROOF.capital) },
 ]

@@ -22,7 +22,7 @@ const OPENERS = [
     |make sure(?: that)? i)(?: again)?${ABOUT}(?![^\s,.:])`,
   // Only the app is asked for "a reminder" with no more said. One "to Robin" is sent, and "the alarm" is set.
   caseless`^(?:(?:i(?:'d
-    | would)? )?${ASK_FOR} )?(?:an? )?(?:new |calendar |event |repeating |recurring |daily |weekly |monthly )?(?:reminder(?: notification)?
+    | would)? )?${ASK_FOR} )?(?:an? )?(?:new |calendar |event |repeating |recurring )?(?:reminder(?: notification)?
     |notification)(?! (?:e-?mail|text|letter|call|(?:on|in) (?!my )))${ABOUT}(?![^\s,.:])`,
   caseless`^(?:i )?${ASK_FOR} (?:an? )?(?:new |calendar )?(?:alert|alarm|timer|entry|event|note(?= to ))(?=$
     |[,:.]| (?:for|to|that|about|called|(?:in|on) my) )${ABOUT}(?![^\s,.:])`,

@@ -5,7 +5,7 @@ const ROUGHLY = '(?:(?:about|around|like|approx|the|this|next|early|late|later|e
 const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|start(?:s|ing)?|beginning|commencing|(?:first|next) (?:one|time|payment)|effective|ending|ends|latest|repeat(?:s|ing)?|recurring|(?:and )?then
   |say|maybe|at some point) )*(?:(?<word>on|at|by|for|in|within|before|b4|after|until|till?|from|to|over
   |during|around|between|through|thru|as of|up (?:to|until)|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
-const TRAILS = caseless`^(?:'?s\b| (?:sharp|itself|onwards|at the latest|latest|or so|tops|is(?= \w))\b)+`
+const TRAILS = caseless`^(?:'?s\b| (?:sharp|itself|onwards|thereafter|after that(?=\W*$)|at the latest|latest|or so|tops|is(?= \w))\b)+`
 
 const STANDS_ALONE = String.raw`to|tm|2[mn]|next|this|first thing|e(?:very|ach)(?! \w+day| \d+(?:st|nd|rd|th))|[a-z]+ly\b|once|twice|\d\d?(?::| ?[ap]m)`
 // A small word leads into a date only if it fits that date. Else it is the task's: "hand it in tomorrow".
@@ -39,10 +39,13 @@ function wholeWords(text, { start, end }) {
   return cuts(end) ? wholeWords(text, { start, end: end + 1 }) : { start, end }
 }
 
-function merged(spans) {
+const JOINS_TWO_DATES = caseless`^[ ,]*(?:(?:and|then|every|each) )*$`
+
+function merged(text, spans) {
   const apart = []
   for (const { start, end, isRepeat } of spans.sort((a, b) => a.start - b.start)) {
-    if (start <= apart.at(-1)?.end) apart.at(-1).end = Math.max(end, apart.at(-1).end)
+    const last = apart.at(-1)
+    if (last && JOINS_TWO_DATES.test(text.slice(last.end, start))) last.end = Math.max(end, last.end)
     else apart.push({ start, end, isRepeat })
   }
   return apart
@@ -52,9 +55,15 @@ function merged(spans) {
 export function withoutDue(text, spans) {
   if (spans.length === 0) return text
   let words = text
-  for (const span of merged(spans.map(each => ({ ...each, ...wholeWords(text, each) }))).reverse()) {
+  const apart = merged(
+    text,
+    spans.map(each => ({ ...each, ...wholeWords(text, each) })),
+  )
+  // From the last span to the first, so that the positions of those still to go stay true.
+  for (let span = apart.pop(); span; span = apart.pop()) {
+    const earlier = words.slice(0, apart.at(-1)?.end ?? 0)
     const date = words.slice(span.start, span.end)
-    const head = words.slice(0, span.start)
+    const head = words.slice(earlier.length, span.start)
     // The date in "3pm (PST)" ends before its closing bracket.
     const rest = words.slice(span.end)
     const tail = (/[([][^)\]]*$/.test(date) ? rest.replace(/^[)\]]/, '') : rest).replace(TRAILS, '')
@@ -64,7 +73,7 @@ export function withoutDue(text, spans) {
       !span.isRepeat &&
       (isPossessive || DETERMINER_BEFORE.test(head)) &&
       BEFORE_A_NOUN.test(tail.toLowerCase())
-    words = `${isLabel ? head : wordsBefore(head, date)} ${tail}`
+    words = `${earlier}${isLabel ? head : wordsBefore(head, date)} ${tail}`
   }
   return words
     .replace(/\([ ,]*\)/g, '')

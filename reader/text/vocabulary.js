@@ -26,9 +26,11 @@ export const PAST_VERB =
 export const MOVES_SOMETHING = regex`\b${MOVE_VERB}\b`
 
 /** Tests a whole text: it has a word that repeats are made of. Phrases such as "for 6 weeks" count only then. */
-export const MAY_REPEAT = regex`\b(?:every|each|alternat|(?:dai|night|week|month|quarter|year|annual)ly\b
-  |(?:bi|fort)\w+ly\b|week(?:day|night|end)s|${WEEKDAY}'s(?! (?!at |on |and |until |for |from |start)[a-z])
-  |(?:once|twice|times) (?:a|per) |(?:morning|evening)s\b)`
+export const MAY_REPEAT = regex`\b(?:(?:every|each|alternate|alternating) ?(?:other|single|couple|few|last|final|\d|day
+  |week|work|business|school|fortnight|month|quarter|year|hour|${PART_OF_DAY}|${WEEKDAY}|${MONTH}\b)
+  |(?<!\b${DETERMINER} )(?:bi|fort)?(?:dai|night|week|month|quarter|year|annual)ly\b|week(?:day|night|end)s
+  |${WEEKDAY}'s(?! (?!at |on |and |until |for |from |in |start)[a-z])|(?:once|twice|times|\dx) (?:a|per|every)\b
+  |${PART_OF_DAY}s\b|(?:a|per) (?:day|week|fortnight|month)(?: for| starting| until|(?<=(?:\d|number) \w+ \w+) $)|(?:dai|week|month)ly (?:remind|al))`
 
 export const LINKING_WORD = anyOf(`at, on, in, by, to, for, from, with, about, re, and, or, but, so, if, then,
   that, because, as, when, before, after, until, till, around, this, next, please, pls, plz, thanks, ok, okay,
