@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { Buffer } from 'node:buffer'
 import { readFile } from 'node:fs/promises'
 import { assertAccessible, assertFits } from './support/checks.mjs'
 import { arrive } from './support/person.mjs'
@@ -36,7 +37,7 @@ story('an account’s commitments move to a second browser by file', async (firs
   await second.page.goto(site.url)
   await second.enter('Sign in', first.email)
   await second.tap('Continue')
-  await second.sees(/^Commitments live only on the phone where they were added/)
+  await second.sees(/^Commitments are not kept on the server/)
   await second.tap('Import')
   await choose(second, file)
   await second.sees('Found 2 commitments', '2 are new to this phone.')
@@ -52,4 +53,26 @@ story('an account’s commitments move to a second browser by file', async (firs
   await choose(second, file)
   await second.sees('All 2 commitments are already here')
   await second.leave()
+})
+
+story('a file that does not fit the browser’s storage is refused, and leaves it as it was', async person => {
+  await person.signUp()
+  await person.add('Book the dentist', '2027-01-09T10:00')
+  const file = await exportFrom(person)
+  const [one] = commitmentsIn(file)
+  const commitments = Array.from({ length: 2500 }, (_, index) => ({
+    ...one,
+    id: `other-${index}`,
+    events: [{ ...one.events[0], id: `event-${index}`, note: 'A long note. '.repeat(130) }],
+  }))
+  const buffer = Buffer.from(JSON.stringify({ ...JSON.parse(file.buffer), commitments }))
+  const storedPages = () =>
+    person.page.evaluate(() => Object.entries(localStorage).filter(([key]) => key.includes(':page:')))
+  const before = await storedPages()
+
+  await person.openRow(/^Import/)
+  await choose(person, { ...file, buffer })
+  await person.tap('Import 2500 commitments')
+  await person.sees(/^There isn't room to save all of this file/)
+  assert.deepEqual(await storedPages(), before)
 })

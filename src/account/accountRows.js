@@ -1,4 +1,4 @@
-import { parseJson } from '../storage/formats/records'
+import { parseJson } from '../storage/formats/codec'
 import { convertSignIn, inferOwners, isPointerKey } from './release1Keys'
 
 /*

@@ -1,10 +1,19 @@
+import { deletionsInherited } from '../redux/DeletedSlice'
 import { importCommitments } from '../redux/importThunks'
+import { selectSettings } from '../redux/SettingsSlice'
 import { isAny, lossInherited } from '../redux/StorageSlice'
 import { openEngine } from '../storage/engine/engine'
-import { MIGRATIONS } from '../storage/formats/migrations'
+import { withoutOwner } from '../storage/formats/commitment'
 import { keyPrefixOf } from './accountRows'
 
 const NO_COMMITMENTS = { ids: [], entities: {} }
+
+// Nobody is asked about a conflict here, so the open account's version stays, with the notes of both. The other is kept
+// with the damaged text, where an export finds it.
+const losingVersionsIn = plan =>
+  plan
+    .filter(({ outcome }) => outcome === 'conflict')
+    .map(({ theirs }) => JSON.stringify(withoutOwner(theirs)))
 
 /**
  * Moves the commitments of the user's other datasets into the open account, whose settings stay. A user has several
@@ -19,13 +28,14 @@ export async function mergeDatasets(account, signIn, { accounts, keyValue }) {
       keyValue,
       keyPrefix: keyPrefixOf(dataId),
       userId: signIn.user.id,
-      migrations: MIGRATIONS,
+      phoneZone: selectSettings(store.getState()).timezone,
     })
     const { commitments, storage } = state
     const isComplete = !isAny(storage.unread)
-    store.dispatch(importCommitments(Object.values(commitments.entities)))
+    const { plan } = store.dispatch(importCommitments(Object.values(commitments.entities)))
+    store.dispatch(deletionsInherited(state.deleted?.ids ?? []))
     if (isComplete && isAny(storage.loss)) store.dispatch(lossInherited())
-    const isDamagedTextSaved = await keepDamaged(await readDamaged())
+    const isDamagedTextSaved = await keepDamaged([...(await readDamaged()), ...losingVersionsIn(plan)])
     if (!(await flush()) || !isDamagedTextSaved()) continue
     await accounts.finishMerge(signIn, dataId, isComplete)
     // The next launch retries the rows that could not be read. It must not bring the other commitments a second time.

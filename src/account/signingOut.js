@@ -1,4 +1,4 @@
-import { exportStored } from '../storage/export/exportStored'
+import { exportStored } from '../storage/export/exportFile'
 import { keyPrefixOf } from './accountRows'
 import { oneAtATime } from './oneAtATime'
 

@@ -25,6 +25,7 @@ export const commitmentAnnotated = createAction('commitments/commitmentAnnotated
 export const commitmentRestored = createAction('commitments/commitmentRestored')
 export const commitmentDeleted = createAction('commitments/commitmentDeleted')
 export const commitmentsImported = createAction('commitments/commitmentsImported')
+export const importTakenBack = createAction('commitments/importTakenBack')
 export const commitmentsTravelled = createAction('commitments/commitmentsTravelled')
 /** Its stored history proved to be damaged. */
 export const commitmentLost = createAction('commitments/commitmentLost')
@@ -40,11 +41,11 @@ function put(state, commitments) {
   return { ids: added.length > 0 ? [...state.ids, ...added] : state.ids, entities }
 }
 
-function remove(state, id) {
-  if (!Object.hasOwn(state.entities, id)) return state
+function remove(state, ids) {
+  if (!ids.some(id => Object.hasOwn(state.entities, id))) return state
   const entities = { ...state.entities }
-  delete entities[id]
-  return { ids: state.ids.filter(other => other !== id), entities }
+  for (const id of ids) delete entities[id]
+  return { ids: state.ids.filter(id => Object.hasOwn(entities, id)), entities }
 }
 
 // Not createSlice: Immer would freeze every commitment at launch, and walk them all again at each answer.
@@ -64,7 +65,9 @@ export default function reducer(state = adapter.getInitialState(), { type, paylo
       return put(state, payload)
     case commitmentLost.type:
     case commitmentDeleted.type:
-      return remove(state, payload)
+      return remove(state, [payload])
+    case importTakenBack.type:
+      return put(remove(state, payload.removedIds), payload.restored)
     default:
       return state
   }

@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit'
-import { commitmentCaptured, commitmentLost, commitmentsImported } from './CommitmentsSlice'
+import { commitmentCaptured, commitmentLost, commitmentsImported, importTakenBack } from './CommitmentsSlice'
 
 /*
 {
@@ -32,7 +32,7 @@ const slice = createSlice({
       state.loss = NO_LOSS
       state.dismissedUnread = isAny(state.unread) ? state.unread.count : null
     },
-    // Without a count, so that a merge which is repeated tells of nothing twice.
+    // Data that was merged into this account had a loss. It adds no count, since a kill makes the merge run again.
     lossInherited: state => {
       state.loss.isUncounted = true
     },
@@ -44,6 +44,9 @@ const slice = createSlice({
     builder
       .addCase(commitmentLost, state => {
         state.loss.count += 1
+      })
+      .addCase(importTakenBack, (state, { payload }) => {
+        state.offersImport = payload.offersImport
       })
       .addMatcher(isAnyOf(commitmentCaptured, commitmentsImported), state => {
         state.offersImport = false

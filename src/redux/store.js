@@ -2,6 +2,7 @@ import { combineReducers, configureStore, createListenerMiddleware } from '@redu
 import captureDraft from './CaptureDraftSlice'
 import clock from './ClockSlice'
 import commitments from './CommitmentsSlice'
+import deleted from './DeletedSlice'
 import entitlement from './EntitlementSlice'
 import network from './NetworkSlice'
 import notifications from './NotificationsSlice'
@@ -15,6 +16,7 @@ export const rootReducer = combineReducers({
   captureDraft,
   clock,
   commitments,
+  deleted,
   entitlement,
   network,
   notifications,

@@ -1,21 +1,21 @@
 import { persistReducer, persistStore } from 'redux-persist'
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2'
-import { openEngine, refusal, STORED_SLICES } from './engine/engine'
-import { MIGRATIONS } from './formats/migrations'
-import { createSaver } from './engine/saver'
-import { commitmentDeleted, commitmentLost } from '../redux/CommitmentsSlice'
+import { commitmentLost } from '../redux/CommitmentsSlice'
+import { strayIdFound } from '../redux/DeletedSlice'
 import { selectStorage, writeEnded } from '../redux/StorageSlice'
+import { notOpenedError, openEngine, STORED_SLICES } from './engine/engine'
+import { createSaver } from './engine/saver'
 
-// Events that the launch left are read soon after it, in batches short enough for a frame.
+// The events that a launch left unread are read soon after it, in batches short enough for one frame.
 const FIRST_BATCH_MS = 1000
 const BATCH_SIZE = 50
 
 /**
- * Keeps one account's state in `keyValue`, under keys that start with `keyPrefix`. See docs/storage.md.
- * redux-persist notices changes and rehydrates; the engine turns state into rows and back.
+ * Keeps one account's state in AsyncStorage, as docs/storage.md describes. The options are those of `openEngine`.
+ * redux-persist notices changes and rehydrates the store, and the engine turns state into rows and back.
  */
-export function createPersistence({ keyValue, keyPrefix, userId, phoneZone, migrations = MIGRATIONS }) {
-  let stored, persistor, saver, closing, readDamaged, keepDamaged, batchTimer
+export function createPersistence(options) {
+  let engine, persistor, saver, closing, batchTimer
 
   const config = {
     key: 'account',
@@ -24,37 +24,35 @@ export function createPersistence({ keyValue, keyPrefix, userId, phoneZone, migr
     serialize: false,
     deserialize: false,
     timeout: 0,
-    storage: { getItem: async () => stored, setItem: (key, state) => saver.save({ ...state }) },
+    storage: { getItem: async () => engine.state, setItem: (key, state) => saver.save({ ...state }) },
   }
 
-  /** Rejects with an error whose `kind` is 'newer' or 'unreadable'. */
+  function readLateEventsAfter(ms) {
+    if (closing || !engine.lateEvents.hasUnread()) return
+    batchTimer = setTimeout(() => {
+      engine.lateEvents.read(BATCH_SIZE)
+      readLateEventsAfter(0)
+    }, ms)
+  }
+
+  /** Fills the store. Rejects, having written nothing, with an error whose `kind` is 'newer' or 'unreadable'. */
   async function load(store) {
-    // redux-persist saves the initial state over a read that fails, so it starts only after a good one.
-    // Events can first be read while a screen is drawn, when nothing may be dispatched.
+    // Damage in late events can be found while a screen is being drawn, when nothing may be dispatched.
     const onLost = id => Promise.resolve(commitmentLost(id)).then(store.dispatch)
-    const engine = await openEngine({ keyValue, keyPrefix, userId, migrations, onLost, phoneZone })
-    // The defaults would be saved over the user's choices.
-    if (!engine.areSettingsReadable) throw refusal(new Error('The settings cannot be read'))
+    // redux-persist would save the initial state over a read that fails, so it starts only after a good one.
+    engine = await openEngine({ ...options, onLost })
+    // Without the settings, the defaults would be saved over the user's choices.
+    if (!engine.areSettingsReadable) throw notOpenedError(new Error('The settings cannot be read'))
     if (closing) return { isEmpty: engine.isEmpty }
-    stored = engine.state
-    readDamaged = engine.readDamaged
-    keepDamaged = engine.keepDamaged
     saver = createSaver(engine.write, isSaved => {
       if (selectStorage(store.getState()).writeFailed === isSaved) store.dispatch(writeEnded(isSaved))
     })
     await new Promise(resolve => {
       persistor = persistStore(store, null, resolve)
     })
-    // Or a deleted commitment would stay in memory.
-    stored = engine.state = null
-    engine.strayIds.forEach(id => store.dispatch(commitmentDeleted(id)))
-    readEventsLater(engine, FIRST_BATCH_MS)
+    engine.strayIds.forEach(id => store.dispatch(strayIdFound(id)))
+    readLateEventsAfter(FIRST_BATCH_MS)
     return { isEmpty: engine.isEmpty }
-  }
-
-  function readEventsLater(engine, ms) {
-    if (closing || !engine.readSomeEvents(0)) return
-    batchTimer = setTimeout(() => engine.readSomeEvents(BATCH_SIZE) && readEventsLater(engine, 0), ms)
   }
 
   /** Saves now, and resolves to whether everything is saved. */
@@ -65,7 +63,7 @@ export function createPersistence({ keyValue, keyPrefix, userId, phoneZone, migr
     return saver.flush()
   }
 
-  async function finish() {
+  async function saveAndStop() {
     const saving = flush()
     clearTimeout(batchTimer)
     persistor?.pause()
@@ -77,8 +75,8 @@ export function createPersistence({ keyValue, keyPrefix, userId, phoneZone, migr
     wrap: reducer => persistReducer(config, reducer),
     load,
     flush,
-    readDamaged: () => readDamaged(),
-    keepDamaged: texts => keepDamaged(texts),
-    close: () => (closing ??= finish()),
+    readDamaged: () => engine.readDamaged(),
+    keepDamaged: texts => engine.keepDamaged(texts),
+    close: () => (closing ??= saveAndStop()),
   }
 }

@@ -6,12 +6,14 @@ import { useStorage } from '../../account/AccountContext'
 import Button from '../../components/Button'
 import MessageCard from '../../components/MessageCard'
 import { useAnnouncement } from '../../components/useAnnouncement'
-import { MAX_FILE_MB, planImport } from '../../domain/importing'
+import { MAX_FILE_MB, planImport, resultOf } from '../../domain/importing/planImport'
 import { selectAllCommitments } from '../../redux/CommitmentsSlice'
-import { importCommitments } from '../../redux/importThunks'
+import { selectDeletedIds } from '../../redux/DeletedSlice'
+import { importAndSave } from '../../redux/importThunks'
 import { space } from '../../theme/tokens'
 import AccountPage from '../shared/AccountPage'
-import Findings, { countTaken } from './Findings'
+import Preview from './Preview'
+import { ImportedSummary } from './Summary'
 
 const REFUSALS = {
   foreign: 'importing.refusal.foreign',
@@ -21,52 +23,69 @@ const REFUSALS = {
   newer: 'importing.refusal.newer',
   tooLarge: 'importing.refusal.tooLarge',
   unreadable: 'importing.refusal.unreadable',
+  noRoom: 'importing.refusal.noRoom',
 }
 
 export default function ImportScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { chooseExport, flush } = useStorage()
-  const here = useSelector(selectAllCommitments)
+  const onPhone = useSelector(selectAllCommitments)
+  const deletedIds = useSelector(selectDeletedIds)
+  // This is what `chooseExport` gave. An import replaces its `commitments` with those `imported`, or with a `refusal`.
   const [file, setFile] = useState(null)
-  const [isBusy, setIsBusy] = useState(false)
-  // The plan that was followed, once it has been.
-  const [followed, setFollowed] = useState(null)
+  const [chosenIds, setChosenIds] = useState(new Set())
+  const [isChoosing, setIsChoosing] = useState(false)
+  // The preview holds still during the import, although the store already has the file's commitments.
+  const [planUnderWay, setPlanUnderWay] = useState(null)
   const plan = useMemo(
-    () => followed ?? (file?.commitments && planImport(file.commitments, here)),
-    [file, followed, here],
+    () => planUnderWay ?? (file?.commitments && planImport(file.commitments, onPhone, deletedIds)),
+    [planUnderWay, file, onPhone, deletedIds],
   )
-  const count = plan ? countTaken(plan) : 0
+  const count = plan ? plan.filter(item => resultOf(item, chosenIds)).length : 0
   const refusal = file?.refusal && t(REFUSALS[file.refusal], { megabytes: MAX_FILE_MB })
+  const isBusy = isChoosing || Boolean(planUnderWay)
   useAnnouncement(refusal)
 
-  async function choose() {
+  async function chooseFile() {
     if (isBusy) return
-    setIsBusy(true)
+    setIsChoosing(true)
     const chosen = await chooseExport()
-    if (chosen) setFile(chosen)
-    setIsBusy(false)
+    if (chosen) {
+      setFile(chosen)
+      setChosenIds(new Set())
+    }
+    setIsChoosing(false)
   }
 
-  function take() {
-    setFollowed(dispatch(importCommitments(file.commitments)))
-    flush()
+  function chooseVersion(id, takesFilesVersion) {
+    if (isBusy) return
+    setChosenIds(ids => new Set(takesFilesVersion ? [...ids, id] : [...ids].filter(other => other !== id)))
+  }
+
+  async function importFile() {
+    if (isBusy) return
+    setPlanUnderWay(plan)
+    const { commitments, ...aboutFile } = file
+    const imported = await dispatch(importAndSave(commitments, chosenIds, flush))
+    setFile(imported ? { ...aboutFile, imported } : { ...aboutFile, refusal: 'noRoom' })
+    setPlanUnderWay(null)
   }
 
   const footer = (
     <View style={styles.footer}>
-      {followed ? (
+      {file?.imported ? (
         <Button mode='contained' onPress={() => navigation.popTo('Tabs', { screen: 'Active' })}>
           {t('importing.toActive')}
         </Button>
       ) : (
         <>
           {count > 0 && (
-            <Button mode='contained' onPress={take}>
+            <Button mode='contained' loading={Boolean(planUnderWay)} onPress={importFile}>
               {t('importing.take', { count })}
             </Button>
           )}
-          <Button mode={count > 0 ? 'text' : 'contained'} loading={isBusy} onPress={choose}>
+          <Button mode={count > 0 ? 'text' : 'contained'} loading={isChoosing} onPress={chooseFile}>
             {t(file ? 'importing.chooseAnother' : 'importing.choose')}
           </Button>
         </>
@@ -76,11 +95,17 @@ export default function ImportScreen({ navigation }) {
 
   return (
     <AccountPage title={t('importing.title')} onBack={() => navigation.goBack()} footer={footer}>
-      <ScrollView>
-        {!file && <MessageCard icon='import' message={t('importing.intro')} help={t('importing.promise')} />}
-        {refusal && <MessageCard icon='file-alert-outline' message={refusal} help={file.name} />}
-        {plan && <Findings file={file} plan={plan} isDone={Boolean(followed)} />}
-      </ScrollView>
+      {plan ? (
+        <Preview file={file} plan={plan} chosenIds={chosenIds} onChoose={chooseVersion} />
+      ) : (
+        <ScrollView>
+          {!file && (
+            <MessageCard icon='import' message={t('importing.intro')} help={t('importing.promise')} />
+          )}
+          {refusal && <MessageCard icon='file-alert-outline' message={refusal} help={file.name} />}
+          {file?.imported && <ImportedSummary file={file} />}
+        </ScrollView>
+      )}
     </AccountPage>
   )
 }

@@ -1,6 +1,6 @@
 import { changeCommitment, undo } from '../../redux/commitmentThunks'
 import { chooseSettings } from '../../redux/settingsThunks'
-import { exportStored } from '../../storage/export/exportStored'
+import { exportStored } from '../../storage/export/exportFile'
 import { enter, happens, misses, openTab, sees, tap } from '../../testing/person'
 import { openSignedIn } from '../../testing/renderApp'
 import { watchWrites } from '../../testing/storedApp'
@@ -66,7 +66,7 @@ describe('Export', () => {
 
 test('on another phone, Active offers Import, which watches all at once, also beyond the free limit', async () => {
   const app = await openSignedIn()
-  misses(/live only on the phone/)
+  misses(/not kept on the server/)
   await app.hasFive()
   const five = app.commitments()
   const file = await exported(app)
@@ -75,7 +75,7 @@ test('on another phone, Active offers Import, which watches all at once, also be
   await enter('Sign in')
   await app.dispatch(chooseSettings({ onboarded: true }))
   await app.restart()
-  sees(/live only on the phone/)
+  sees(/not kept on the server/)
   app.files.chosen = file
   await tap('Import')
   await tap('Choose a file')

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
 import { catchUp } from '../../domain/schedule/checkins'
-import { advance, isOpen } from '../../domain/commitment/lifecycle'
+import { advance } from '../../domain/commitment/lifecycle'
+import { isOpen } from '../../domain/commitment/state'
 import { planNotifications } from '../../domain/schedule/plan'
 import { DAY, toIso } from '../../domain/time'
 import file from '../../storage/formats/fixtures/export2.json'
@@ -35,7 +36,7 @@ test('whatever a changed file gets in can be planned, described, answered and st
     const commitments = [JSON.parse(withValueAt(index, value)(record))]
     for (const one of parseExport(JSON.stringify({ ...file, commitments })).commitments) {
       const current = catchUp(one, {}, later)
-      planNotifications([current].filter(isOpen), later.settings, later.now)
+      planNotifications([current].filter(isOpen), later)
       const answered = advance(current, { type: isOpen(current) ? 'not_yet' : 'reopen' }, later)
       for (const version of [current, answered]) {
         asPlainText(version, later, { now: later.now, zone: later.settings.timezone, uses24h: true })

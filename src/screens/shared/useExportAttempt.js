@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { MAX_FILE_MB } from '../../domain/importing'
+import { MAX_FILE_MB } from '../../domain/importing/planImport'
 import { isAny } from '../../redux/StorageSlice'
 
 /** Returns null where there is nothing to say: the user backed out, or the platform does not tell whether they did. */

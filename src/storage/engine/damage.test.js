@@ -1,6 +1,7 @@
 import * as fc from 'fast-check'
 import { catchUp } from '../../domain/schedule/checkins'
-import { advance, isOpen } from '../../domain/commitment/lifecycle'
+import { advance } from '../../domain/commitment/lifecycle'
+import { isOpen } from '../../domain/commitment/state'
 import { planNotifications } from '../../domain/schedule/plan'
 import { DAY } from '../../domain/time'
 import { timelineRows } from '../../domain/history/timeline'
@@ -94,7 +95,7 @@ describe('a damaged commitment', () => {
     const property = fc.asyncProperty(fc.nat(), junk, async (index, value) => {
       const app = await launchDamaged(keyValue, 'page:1', secondLine(withValueAt(index, value)))
       expect(app.all().length + (lossOf(app).lost ?? 0)).toBe(3)
-      planNotifications(app.all().filter(isOpen), later.settings, later.now)
+      planNotifications(app.all().filter(isOpen), later)
       for (const one of app.all())
         timelineRows(advance(catchUp(one, {}, later), { type: 'not_yet' }, later), later)
     })

@@ -4,6 +4,7 @@ import { commitmentDeleted } from '../../redux/CommitmentsSlice'
 import { settingsChosen } from '../../redux/SettingsSlice'
 import { lossDismissed } from '../../redux/StorageSlice'
 import { replyTyped } from '../../redux/WordDraftsSlice'
+import { asFormat2 } from '../../testing/asFormat2'
 import { aCommitment } from '../../testing/builders'
 import { bytesOf, createKeyValue } from '../../testing/fakeKeyValue'
 import {
@@ -48,10 +49,10 @@ describe('with storage full', () => {
       same,
       app => app.put(withNotes(all[0], 45, 'n'.repeat(500))),
     ],
-    ['a damaged record', 'page:1', cut, app => app.put(done(all[0]))],
-    ['a damaged long record', 'part:1', text => text.slice(9), app => app.put(done(all[0]))],
+    ['a damaged commitment', 'page:1', cut, app => app.put(done(all[0]))],
+    ['a damaged long commitment', 'part:1', text => text.slice(9), app => app.put(done(all[0]))],
     ['damaged settings', 'settings', text => text.slice(9), () => {}],
-    ['no ledger', 'ledger', () => null, app => app.put(aCommitment())],
+    ['no page counts', 'ledger', () => null, app => app.put(aCommitment())],
     ['no version', 'version', () => null, () => {}],
     ['a long draft', 'page:1', same, app => app.dispatch(captureDrafted({ text: 'd'.repeat(9000) }))],
   ])('and %s waiting, each deletion is saved, and then all is', async (_, name, damage, change) => {
@@ -63,7 +64,7 @@ describe('with storage full', () => {
     for (let index = 3; !isSaved; index++) {
       app.dispatch(commitmentDeleted(all[index].id))
       isSaved = await app.flush()
-      expect(storedText(app.keyValue)).not.toContain(`"${all[index].id}"`)
+      expect(storedText(app.keyValue, 'pa')).not.toContain(`"${all[index].id}"`)
       expect(lossOf(await relaunch(app.keyValue)).lost).toBe(lost)
     }
     expect((await relaunch(app.keyValue)).all()).toEqual(app.all())
@@ -81,7 +82,7 @@ describe('with storage full', () => {
     expect(next.getState().settings.defaultLeadMin).toBe(15)
   })
 
-  test('a damaged record stays in its page, and is no unsaved change', async () => {
+  test('a damaged commitment stays in its page, and is no unsaved change', async () => {
     const app = filled(await launchDamaged((await launchWith(all)).keyValue, 'page:1', cut))
     app.dispatch(lossDismissed())
     expect(await app.flush()).toBe(true)
@@ -97,6 +98,13 @@ describe('with storage full', () => {
       expect(storedText(app.keyValue, 'pa')).not.toContain(id)
     }
     expect(await app.flush()).toBe(true)
+  })
+
+  test('a commitment in parts can be deleted just after an upgrade, although its neighbours would grow', async () => {
+    const app = filled(await launch(asFormat2((await launchWith(all)).keyValue)))
+    app.dispatch(commitmentDeleted(all[2].id))
+    expect(await app.flush()).toBe(true)
+    expect((await relaunch(app.keyValue)).getState().commitments.ids).not.toContain(all[2].id)
   })
 
   test('a draft stays stored until its commitment is', async () => {

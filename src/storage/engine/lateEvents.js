@@ -1,55 +1,79 @@
-import { isOpen } from '../../domain/commitment/lifecycle'
-import { parseJson } from '../formats/records'
+import { isOpen } from '../../domain/commitment/state'
+import { openingOf, parseJson } from '../formats/codec'
 import { hasSoundFields } from '../formats/commitment'
+import { migrate } from '../formats/migrations'
 
-// A record's events come last. Inside a string, these quotes would be escaped.
-const EVENTS = ',"events":['
-const RESOLVED = '"nextCheckinAt":null'
+// A stored commitment has its events last. These marks cannot come from a user's text, where quotes are escaped.
+const START_OF_EVENTS = ',"events":['
+const END_OF_EVENTS = '}]}'
+const MARK_OF_RESOLVED = '"nextCheckinAt":null'
 
-// What is drawn for the moment until a commitment with a damaged history has left the state.
-const standInFor = ({ id, createdAt, dueAt }) => [
+// If the events prove damaged, screens draw this history for the moment until the commitment has left the store.
+const placeholderEvents = ({ id, createdAt, dueAt, dueZone }) => [
   {
     id,
     commitmentId: id,
     at: createdAt,
+    zone: dueZone,
     kind: 'created',
     via: null,
     note: null,
+    round: null,
     changes: { dueAt: { from: null, to: dueAt } },
   },
 ]
 
+// The formats whose fields can be brought up to date without the events, newest first.
+function formatsThatCanWait(codec) {
+  const formats = []
+  for (let format = codec.version; format >= 1; format--) {
+    const steps = codec.stepsFrom(format)
+    if (steps.every(step => step.commitmentFields || !step.commitment))
+      formats.push({ opening: openingOf(format), steps })
+  }
+  return formats
+}
+
 /**
- * Most of a launch would go on the events of resolved commitments. These get an `events` getter instead, which
- * reads and checks the whole line when it is first used. Nothing else can tell them from other commitments.
+ * A large account's launch would mostly be spent parsing the events of resolved commitments. So these get an `events`
+ * getter, which reads and checks them when they are first used. Other code cannot tell the difference.
  */
-export function createLateEvents({ records, userId }) {
-  const opening = `{"v":${records.version},`
-  const unread = []
+export function createLateEvents({ codec, userId, upgradeZone }) {
+  const formats = formatsThatCanWait(codec)
+  const migrationContext = { upgradeZone }
+  const unusedGetters = []
 
-  function withEvents(commitment, readWhole) {
-    let events
-    const get = () => (events ??= readWhole()?.events ?? standInFor(commitment))
-    unread.push(get)
-    commitment.userId = userId
-    return Object.defineProperty(commitment, 'events', { get, enumerable: true })
-  }
-
-  /** Undefined if the line must be read whole now. `readWhole` does that later, and gives nothing for damage. */
-  function decode({ page, start, end }, readWhole) {
-    const split = page.indexOf(EVENTS, start)
-    if (split < 0 || split > end || !page.startsWith(opening, start) || !page.endsWith('}]}', end))
+  function resolvedFieldsIn({ text, start, end }) {
+    const format = formats.find(({ opening }) => text.startsWith(opening, start))
+    const eventsStart = text.indexOf(START_OF_EVENTS, start)
+    if (!format || eventsStart < 0 || eventsStart > end || !text.endsWith(END_OF_EVENTS, end))
       return undefined
-    const fields = page.slice(start + opening.length, split)
-    const commitment = fields.includes(RESOLVED) && parseJson(`{${fields}}`)
-    return hasSoundFields(commitment) && !isOpen(commitment) ? withEvents(commitment, readWhole) : undefined
+    const fieldsText = text.slice(start + format.opening.length, eventsStart)
+    const stored = fieldsText.includes(MARK_OF_RESOLVED) && parseJson(`{${fieldsText}}`)
+    const fields = stored && migrate(format.steps, 'commitmentFields', stored, migrationContext)
+    return hasSoundFields(fields) && !isOpen(fields) ? fields : undefined
   }
 
-  /** Reads the events of this many more, newest first, and tells whether any are left. */
-  function readSome(count) {
-    for (let done = 0; done < count && unread.length > 0; done++) unread.pop()()
-    return unread.length > 0
-  }
+  return {
+    /**
+     * The resolved commitment in a line's span, or undefined if the line must be read whole now. The getter will call
+     * `readWhole`, which gives the whole commitment, or undefined if it is damaged.
+     */
+    decode(span, readWhole) {
+      const commitment = resolvedFieldsIn(span)
+      if (!commitment) return undefined
+      let events
+      const get = () => (events ??= readWhole()?.events ?? placeholderEvents(commitment))
+      unusedGetters.push(get)
+      commitment.userId = userId
+      return Object.defineProperty(commitment, 'events', { get, enumerable: true })
+    },
 
-  return { decode, readSome }
+    hasUnread: () => unusedGetters.length > 0,
+
+    /** Reads the events of this many more commitments, newest first. */
+    read(count) {
+      for (let done = 0; done < count && unusedGetters.length > 0; done++) unusedGetters.pop()()
+    },
+  }
 }

@@ -1,9 +1,10 @@
 import { addNote } from '../../domain/commitment/notes'
-import { timePassed } from '../../redux/ClockSlice'
-import { commitmentDeleted } from '../../redux/CommitmentsSlice'
+import { commitmentDeleted, commitmentsImported } from '../../redux/CommitmentsSlice'
+import { settingsChosen } from '../../redux/SettingsSlice'
 import { contextAt, NOW } from '../../testing/builders'
 import { createFiles } from '../../testing/fakeFiles'
 import { createClock } from '../../testing/standIns'
+import { asFormat2 } from '../../testing/asFormat2'
 import {
   done,
   launch,
@@ -16,20 +17,21 @@ import {
   storedText,
   withFakeTimers,
 } from '../../testing/storedApp'
-import { exportStored } from '../export/exportStored'
+import { exportStored } from '../export/exportFile'
 import { PAGE_SIZE } from './pageFormat'
-import { LATE_FROM_PAGES } from './readPages'
+import { MIN_PAGES_FOR_LATE_EVENTS } from './readPages'
 
 withFakeTimers()
 
-const all = someCommitments(LATE_FROM_PAGES * PAGE_SIZE).map((one, index) =>
+const all = someCommitments(MIN_PAGES_FOR_LATE_EVENTS * PAGE_SIZE).map((one, index) =>
   index % 10 === 0 ? one : done(addNote(one, 'A note with ,"events":[ in it }]}', contextAt(NOW))),
 )
 const others = all.filter(one => one !== all[1])
 
 async function saved() {
   const app = await launch()
-  app.dispatch(timePassed({ timezone: 'UTC', asked: all }))
+  app.dispatch(settingsChosen({ timezone: 'Europe/London' }))
+  app.dispatch(commitmentsImported(all))
   await app.flush()
   return app.keyValue
 }
@@ -37,17 +39,25 @@ async function saved() {
 const withDamagedEvent = secondLine(line => line.replace('"kind":"note"', '"kind":"n\0te"'))
 const settle = () => jest.advanceTimersByTimeAsync(2000)
 
-test('a large account opens without parsing resolved events, and nothing else can tell', async () => {
-  const keyValue = await saved()
-  const parse = jest.spyOn(JSON, 'parse')
-  const app = await relaunch(keyValue)
-  expect(parse.mock.calls.filter(([text]) => text?.includes('A note'))).toEqual([])
-  parse.mockRestore()
-  const [, spread, frozen, written] = app.all()
-  expect([{ ...spread }, Object.freeze(frozen), JSON.parse(JSON.stringify(written))]).toEqual(all.slice(1, 4))
-  expect(frozen.events).toBe(frozen.events)
-  expect(app.all()).toEqual(all)
-})
+test.each([
+  [3, keyValue => keyValue],
+  [2, asFormat2],
+])(
+  'a large account of format %i opens without parsing resolved events, and nothing else can tell',
+  async (_, convert) => {
+    const keyValue = convert(await saved())
+    const parse = jest.spyOn(JSON, 'parse')
+    const app = await relaunch(keyValue)
+    expect(parse.mock.calls.filter(([text]) => text?.includes('A note'))).toEqual([])
+    parse.mockRestore()
+    const [, spread, frozen, written] = app.all()
+    expect([{ ...spread }, Object.freeze(frozen), JSON.parse(JSON.stringify(written))]).toEqual(
+      all.slice(1, 4),
+    )
+    expect(frozen.events).toBe(frozen.events)
+    expect(app.all()).toEqual(all)
+  },
+)
 
 test('a page is rewritten whole, whether its events were read or not', async () => {
   const app = await relaunch(await saved())

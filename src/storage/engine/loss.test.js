@@ -87,7 +87,7 @@ test('the parts of a missing page are set aside', async () => {
   expect(storedText(app.keyValue, 'damaged')).toBe(storedText(keyValue, 'part'))
 })
 
-test.each([gone, zeroed])('without its ledger the app hides nothing, and counts again', async damage => {
+test.each([gone, zeroed])('without its page counts the app hides nothing, and counts again', async damage => {
   const app = await launchDamaged(await saved(), 'ledger', damage)
   expect([app.all(), lossOf(app)]).toEqual([all, {}])
   expect(lossOf(await launchDamaged(app.keyValue, 'page:1', zeroed))).toEqual({ isUncounted: true })
@@ -131,5 +131,5 @@ test('a commitment that was imported and changed while its page was unreadable k
   await app.flush()
   const next = await relaunch(keyValue)
   await next.flush()
-  expect((await relaunch(next.keyValue)).all()).toEqual([...all.slice(1), changed])
+  expect((await relaunch(next.keyValue)).all()).toEqual([changed, ...all.slice(1)])
 })

@@ -1,42 +1,57 @@
-import { parseJson } from '../formats/records'
+import { parseJson } from '../formats/codec'
+import { isCommitment, withoutOwner } from '../formats/commitment'
 import { MAX_ROW_LENGTH, MIN_FILE_LENGTH } from './rows'
-import { isCommitment } from '../formats/commitment'
 
 /*
-A page is a row with one line for each of up to 16 commitments. The line is the commitment's record or,
-where that is too long, a JSON list of the names of the part rows that hold it.
+A page is a row with one line for each of up to 16 commitments. A line is the commitment's JSON. Where that is too
+long, it is cut into "part:<n>" rows, and the line is a JSON list of their names.
+
+In memory a page is { name, entries }, with an entry { id, line } for each commitment that it has or is to have.
+`line` describes what the stored row has for that entry, and is null while it has nothing:
+{
+  commitment:   the object that the line stands for. The page needs writing when the store has another one.
+  partNames:    the part rows that the line names
+  span:         { text, start, end }, where the line's characters are. Without it, they are encoded again.
+  canBeDropped: only on a line that is damaged or a duplicate. Given the store's commitments, it tells whether
+                the line's contents are safe elsewhere.
+}
+An entry has no `id`, and its line no `commitment`, where the line is damaged, is a duplicate, or has unreadable parts.
 */
 
 export const PAGE_SIZE = 16
 export const MAX_LINE_LENGTH = Math.floor(MAX_ROW_LENGTH / PAGE_SIZE) - 1
 
-export const joinPage = lines => lines.join('\n').padEnd(MIN_FILE_LENGTH)
+export const spanOver = text => ({ text, start: 0, end: text.length })
+export const textOfSpan = ({ text, start, end }) => text.slice(start, end)
 
-/** Where each line is, as `{ page, start, end }`. Cutting them all out would copy every byte of the account. */
-export function spansOf(text) {
-  const page = text.endsWith('}') ? text : text.trimEnd()
+/** Where each line of a page is. Cutting them all out would copy every byte of the account at each launch. */
+export function spansOfLines(paddedText) {
+  const text = paddedText.endsWith('}') ? paddedText : paddedText.trimEnd()
   const spans = []
   let start = 0
-  for (let end; (end = page.indexOf('\n', start)) >= 0; start = end + 1) spans.push({ page, start, end })
-  spans.push({ page, start, end: page.length })
+  for (let end; (end = text.indexOf('\n', start)) >= 0; start = end + 1) spans.push({ text, start, end })
+  spans.push({ text, start, end: text.length })
   return spans
 }
 
-export const lineFor = partNames => JSON.stringify(partNames)
-export const partNamesIn = line => (line.startsWith('["part:') && parseJson(line)) || []
+export const encodeCommitment = (commitment, codec) => codec.encode(withoutOwner(commitment))
 
-export const withoutOwner = ({ userId, events, ...fields }) => ({
-  ...fields,
-  events: events.map(({ commitmentId, ...event }) => event),
-})
+export const encodePage = (lines, codec) =>
+  lines
+    .map(({ span, commitment }) => (span ? textOfSpan(span) : encodeCommitment(commitment, codec)))
+    .join('\n')
+    .padEnd(MIN_FILE_LENGTH)
 
-export const encodeCommitment = (commitment, records) => records.encode(withoutOwner(commitment))
-
-/** Undefined if the record is damaged. */
-export function decodeCommitment(text, records, userId, upgradeZone) {
-  const commitment = records.decode('commitment', text, isCommitment, { upgradeZone })
+/** The commitment that this JSON holds, or undefined if it is damaged. */
+export function decodeCommitment(text, { codec, userId, upgradeZone }) {
+  const commitment = codec.decode('commitment', text, isCommitment, { upgradeZone })
   if (!commitment) return undefined
   commitment.userId = userId
   for (const event of commitment.events) event.commitmentId = commitment.id
   return commitment
 }
+
+export const partNamesIn = lineText => (lineText.startsWith('["part:') && parseJson(lineText)) || []
+
+/** How many commitments these lines hold, for the page counts. */
+export const countCommitments = lines => lines.filter(line => line && !line.canBeDropped).length

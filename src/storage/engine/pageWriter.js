@@ -1,96 +1,136 @@
-import { joinPage, PAGE_SIZE } from './pageFormat'
-import { createParts } from './parts'
-import { succeeds } from './rows'
-import { countHeld, lineOf } from './pageEntries'
+import {
+  countCommitments,
+  encodeCommitment,
+  encodePage,
+  MAX_LINE_LENGTH,
+  PAGE_SIZE,
+  spanOver,
+} from './pageFormat'
+import { splitIntoRows, tryWrite } from './rows'
+
+const partNamesOf = lines => lines.flatMap(line => line?.partNames ?? [])
+const storedLinesOf = page => page.entries.map(entry => entry.line)
+
+// In these helpers `commitments` is the store's slice, and entries and lines are those of pageFormat.js.
+
+const isOutOfDate = ({ id, line }, commitments) =>
+  id === undefined ? Boolean(line?.canBeDropped) : line?.commitment !== commitments.entities[id]
+
+const isToBeDropped = ({ id, line }, commitments) =>
+  id === undefined ? line?.canBeDropped?.(commitments) : !commitments.entities[id]
+
+const linesAfterDeletions = (page, commitments) =>
+  page.entries.map(entry => (isToBeDropped(entry, commitments) ? null : entry.line))
+
+// Each answer runs this on every page, and on Hermes a plain loop is much quicker than `some`.
+function hasOutOfDateEntry({ entries }, commitments) {
+  for (let index = 0; index < entries.length; index++)
+    if (isOutOfDate(entries[index], commitments)) return true
+  return false
+}
 
 /**
- * Takes over the pages that `readPages` found, and writes each by itself, so that one without room holds up no
- * other. A commitment never leaves its page, so no order of writes can double or lose it.
+ * Keeps the pages that `readPages` found in line with the store. Each page is written by itself, so one that has no
+ * room holds up no other. A commitment never leaves its page, so no order of writes can double or lose it.
  */
-export function createPageWriter({ commitments, pages, leftovers }, { rows, series, records, ledger }) {
-  const parts = createParts(leftovers, { rows, series, records })
-  // A deleted commitment keeps its slot until the next launch, in case it is restored.
-  const added = new Set()
-  const isPlaced = id => Object.hasOwn(commitments.entities, id) || added.has(id)
-  let placedIds = commitments.ids
-  let settled = null
+export function createPageWriter(found, { rows, pageRows, partRows, codec, pageCounts }) {
+  const { pages, unusedParts } = found
+  // A deleted commitment keeps its entry until the next launch, so that it returns to the same page if imported.
+  const idsWithEntry = new Set(found.commitments.ids)
+  let lastIds = found.commitments.ids
+  let fullySaved = null
 
-  const differs = ({ id, saved }, { entities }) =>
-    id === undefined ? Boolean(saved?.isCopied) : saved?.commitment !== entities[id]
-  const isGone = ({ id, saved }, { entities }) => (id === undefined ? saved?.isCopied?.() : !entities[id])
-  const withoutDeleted = ({ slots }, next) => slots.map(slot => (isGone(slot, next) ? null : slot.saved))
-
-  // Every answer asks this of every page.
-  function hasDifference(slots, next) {
-    for (let at = 0; at < slots.length; at++) if (differs(slots[at], next)) return true
-    return false
-  }
-
-  function addSlot(id) {
-    if (pages.length === 0 || pages.at(-1).slots.length >= PAGE_SIZE) {
-      pages.push({ name: series.page.nextName(), slots: [] })
+  function addEntry(id) {
+    if (pages.length === 0 || pages.at(-1).entries.length >= PAGE_SIZE) {
+      pages.push({ name: pageRows.nextName(), entries: [] })
     }
-    pages.at(-1).slots.push({ id, saved: null })
-    added.add(id)
+    pages.at(-1).entries.push({ id, line: null })
+    idsWithEntry.add(id)
   }
 
-  // A write that fails may still have landed, so the page is in doubt and keeps every part that it may name.
-  async function write(page, entries) {
-    const partsOf = list => list.flatMap(entry => entry?.partNames ?? [])
-    const needed = partsOf(entries)
-    const mayName = [...(page.doubtfulParts ?? partsOf(page.slots.map(slot => slot.saved))), ...needed]
-    page.doubtfulParts = [...new Set(mayName)]
-    const lines = entries.filter(Boolean).map(entry => lineOf(entry, records))
-    await (lines.length > 0 ? rows.set(page.name, joinPage(lines)) : rows.remove([page.name]))
-    page.slots.forEach((slot, index) => (slot.saved = entries[index]))
-    parts.discard(page.doubtfulParts.filter(name => !needed.includes(name)))
-    page.doubtfulParts = null
-    ledger.hold(page.name, countHeld(entries))
+  const markUnused = partNames => partNames.forEach(name => unusedParts.set(name, () => true))
+
+  const removeUnusedParts = () =>
+    tryWrite(async () => {
+      const names = [...unusedParts.keys()].filter(name => unusedParts.get(name)())
+      if (names.length > 0) await rows.remove(names)
+      names.forEach(name => unusedParts.delete(name))
+    })
+
+  // The line for a commitment, or null if it needs parts and they find no room. New parts take new names, so the old
+  // ones stay whole until the page no longer names them.
+  async function prepareLine(commitment) {
+    const text = encodeCommitment(commitment, codec)
+    if (text.length <= MAX_LINE_LENGTH) return { commitment, partNames: [], span: spanOver(text) }
+    const pieces = splitIntoRows(text)
+    const partNames = pieces.map(partRows.nextName)
+    const arePartsWritten = await tryWrite(async () => {
+      for (const [index, name] of partNames.entries()) await rows.set(name, pieces[index])
+    })
+    if (arePartsWritten) return { commitment, partNames, span: spanOver(JSON.stringify(partNames)) }
+    markUnused(partNames)
+    await removeUnusedParts()
+    return null
   }
 
-  async function nextEntry(slot, next) {
-    if (isGone(slot, next)) return null
-    if (slot.id === undefined || !differs(slot, next)) return slot.saved
-    return (await parts.entryFor(next.entities[slot.id])) ?? slot.saved
+  async function nextLineOf(entry, commitments) {
+    if (isToBeDropped(entry, commitments)) return null
+    if (entry.id === undefined || !isOutOfDate(entry, commitments)) return entry.line
+    return (await prepareLine(commitments.entities[entry.id])) ?? entry.line
   }
 
-  async function writeIfChanged(page, entries) {
-    if (page.doubtfulParts || page.slots.some((slot, index) => slot.saved !== entries[index])) {
-      await write(page, entries)
+  // A write that reports failure may still have reached the disk. So until one succeeds, the page keeps in
+  // `partsInDoubt` every part that its old or its new lines name.
+  async function writePage(page, lines) {
+    const storedLines = storedLinesOf(page)
+    if (!page.partsInDoubt && lines.every((line, index) => line === storedLines[index])) return
+    const neededParts = partNamesOf(lines)
+    page.partsInDoubt = [...new Set([...(page.partsInDoubt ?? partNamesOf(storedLines)), ...neededParts])]
+    const present = lines.filter(Boolean)
+    await (present.length > 0 ? rows.set(page.name, encodePage(present, codec)) : rows.remove([page.name]))
+    page.entries.forEach((entry, index) => (entry.line = lines[index]))
+    markUnused(page.partsInDoubt.filter(name => !neededParts.includes(name)))
+    page.partsInDoubt = null
+    pageCounts.set(page.name, countCommitments(lines))
+  }
+
+  /** The steps that save these commitments. The engine runs them in this order, with other writes in between. */
+  function stepsToSave(commitments) {
+    if (commitments.ids !== lastIds) commitments.ids.filter(id => !idsWithEntry.has(id)).forEach(addEntry)
+    lastIds = commitments.ids
+    const isChanged = page => page.partsInDoubt || hasOutOfDateEntry(page, commitments)
+    const changedPages = commitments === fullySaved ? [] : pages.filter(isChanged)
+
+    return {
+      lowerCounts() {
+        for (const page of changedPages)
+          pageCounts.set(page.name, countCommitments(linesAfterDeletions(page, commitments)))
+      },
+
+      /** Leaves out every other change, so that no row grows. */
+      async saveDeletions() {
+        for (const page of changedPages)
+          await tryWrite(() => writePage(page, linesAfterDeletions(page, commitments)))
+        await removeUnusedParts()
+      },
+
+      /** Resolves to whether every commitment is saved. A damaged line that has to stay does not count against it. */
+      async saveChanges() {
+        for (const page of changedPages) {
+          const lines = []
+          for (const entry of page.entries) lines.push(await nextLineOf(entry, commitments))
+          await tryWrite(() => writePage(page, lines))
+        }
+        const arePartsRemoved = await removeUnusedParts()
+        const outOfDate = changedPages
+          .flatMap(page => page.entries)
+          .filter(entry => isOutOfDate(entry, commitments))
+        const arePagesWritten = !changedPages.some(page => page.partsInDoubt)
+        fullySaved = arePagesWritten && outOfDate.length === 0 ? commitments : null
+        return arePartsRemoved && arePagesWritten && outOfDate.every(entry => entry.id === undefined)
+      },
     }
   }
 
-  return {
-    /** The pages that differ from these commitments. The other calls take this list. */
-    changedBy(next) {
-      if (next === settled) return []
-      if (next.ids !== placedIds) next.ids.filter(id => !isPlaced(id)).forEach(addSlot)
-      placedIds = next.ids
-      return pages.filter(page => page.doubtfulParts || hasDifference(page.slots, next))
-    },
-
-    announceDeletions(changed, next) {
-      for (const page of changed) ledger.hold(page.name, countHeld(withoutDeleted(page, next)))
-    },
-
-    /** Leaves every other change out, so each write shrinks its row. */
-    async saveDeletions(changed, next) {
-      for (const page of changed) await succeeds(() => writeIfChanged(page, withoutDeleted(page, next)))
-      await parts.sweep()
-    },
-
-    /** Resolves to whether every commitment is saved. */
-    async save(changed, next) {
-      for (const page of changed) {
-        const entries = []
-        for (const slot of page.slots) entries.push(await nextEntry(slot, next))
-        await succeeds(() => writeIfChanged(page, entries))
-      }
-      const isSwept = await parts.sweep()
-      const unsettled = changed.flatMap(page => page.slots).filter(slot => differs(slot, next))
-      const isInDoubt = changed.some(page => page.doubtfulParts)
-      settled = unsettled.length === 0 && !isInDoubt ? next : null
-      return isSwept && !isInDoubt && unsettled.every(slot => slot.id === undefined)
-    },
-  }
+  return { stepsToSave }
 }

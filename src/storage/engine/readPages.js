@@ -1,58 +1,69 @@
-import { isAny } from '../../redux/StorageSlice'
-import { spansOf } from './pageFormat'
-import { countHeld, createSlotReader, isUnreadableIn } from './pageEntries'
+import { countCommitments, spansOfLines } from './pageFormat'
+import { createLineReader } from './readLines'
+import { isUnreadable } from './rows'
 
 // Below about 500 commitments, reading and checking everything at once takes no time that anyone would notice.
-export const LATE_FROM_PAGES = 32
+export const MIN_PAGES_FOR_LATE_EVENTS = 32
 
-/** The commitments in `texts`, the pages `{ name, slots }` that hold them, and the part rows that no line names. */
-export function readPages(texts, parts) {
-  const { series, damage, ledger, onLost } = parts
-  const { expected, loss, unread } = ledger
-  const { commitments, read, readLate } = createSlotReader(texts, parts)
-  const isUnreadable = isUnreadableIn(texts)
-  const isLarge = Boolean(onLost) && series.page.names.length >= LATE_FROM_PAGES
+// Compares a page's lines with its stored count, adds what is missing to the loss, and tells whether there was any.
+function countLoss(name, lines, pageCounts) {
+  const count = countCommitments(lines)
+  const soundLines = count + lines.filter(line => line.isDuplicate).length
+  const hasDamagedLine = soundLines < lines.length
+  const missing = Math.max((pageCounts.expected[name] ?? 0) - soundLines, 0)
+  pageCounts.loss.count += missing
+  pageCounts.loss.isUncounted ||= hasDamagedLine && missing === 0
+  pageCounts.set(name, count)
+  return missing > 0 || hasDamagedLine
+}
+
+// A page that cannot be read may come back at the next launch, so it keeps its count and is not a loss.
+function countUnread(name, pageCounts) {
+  const count = pageCounts.expected[name] ?? 0
+  pageCounts.unread.count += count
+  pageCounts.unread.isUncounted ||= count === 0
+  pageCounts.set(name, count)
+}
+
+/**
+ * Reads every page in `texts`, and adds what is lost or unreadable to the page counts. Returns the `commitments` for
+ * the store, the `pages` that hold them, and `unusedParts`: a Map from each part row that no line names to a function
+ * that tells whether it may be removed yet.
+ */
+export function readPages(texts, context) {
+  const { pageRows, partRows, damagedText, pageCounts, onLost } = context
+  const { commitments, read, readWithLateEvents } = createLineReader(texts, context)
+  const canLeaveEvents = Boolean(onLost) && pageRows.names.length >= MIN_PAGES_FOR_LATE_EVENTS
 
   function readPage(name) {
-    const spans = spansOf(texts.get(name))
-    // A page that the ledger has doubts about is checked at once, so that no loss is counted twice.
-    const mayReadLate = isLarge && spans.length === expected[name]
-    return { name, slots: spans.map(mayReadLate ? readLate : read) }
+    const spans = spansOfLines(texts.get(name))
+    // A page that differs from its count is checked in full now. Damage found later would be counted a second time.
+    const leavesEvents = canLeaveEvents && spans.length === pageCounts.expected[name]
+    return { name, entries: spans.map(leavesEvents ? readWithLateEvents : read) }
   }
 
-  const unreadable = series.page.names.filter(isUnreadable)
-  const pages = series.page.names.filter(name => !isUnreadable(name)).map(readPage)
-  if (unreadable.length > 0 && pages.length === 0) throw new Error('No commitments can be read')
+  const unreadableNames = pageRows.names.filter(name => isUnreadable(texts, name))
+  const pages = pageRows.names.filter(name => !isUnreadable(texts, name)).map(readPage)
+  if (unreadableNames.length > 0 && pages.length === 0) throw new Error('No commitments can be read')
+  unreadableNames.forEach(name => countUnread(name, pageCounts))
 
-  let hasLoss = false
-  function account(name, slots) {
-    const held = countHeld(slots.map(slot => slot.saved))
-    const sound = held + slots.filter(slot => slot.saved.isSpare).length
-    const missing = Math.max((expected[name] ?? 0) - sound, 0)
-    loss.count += missing
-    loss.isUncounted ||= missing === 0 && sound < slots.length
-    hasLoss ||= missing > 0 || sound < slots.length
-    ledger.hold(name, held)
+  const vanishedPages = Object.keys(pageCounts.expected)
+    .filter(name => pageRows.includes(name) && !texts.has(name))
+    .map(name => ({ name, entries: [] }))
+  const linesOf = page => page.entries.map(entry => entry.line)
+  const hasLoss = [...pages, ...vanishedPages]
+    .map(page => countLoss(page.name, linesOf(page), pageCounts))
+    .includes(true)
+
+  // A kill leaves parts that no line names, and they can go. After a loss they may be all that is left of a
+  // commitment, so they are set aside first. While a page is unreadable it may name any of them, so all stay.
+  function findUnusedParts() {
+    if (unreadableNames.length > 0 || partRows.names.length === 0) return []
+    const named = new Set(pages.flatMap(linesOf).flatMap(line => line.partNames))
+    return partRows.names
+      .filter(name => !named.has(name) && !isUnreadable(texts, name))
+      .map(name => [name, hasLoss ? damagedText.setAside(texts.get(name)) : () => true])
   }
 
-  pages.forEach(({ name, slots }) => account(name, slots))
-  for (const name of Object.keys(expected))
-    if (name.startsWith('page:') && !texts.has(name)) account(name, [])
-  for (const name of unreadable) {
-    unread.count += expected[name] ?? 0
-    unread.isUncounted ||= !expected[name]
-    ledger.hold(name, expected[name] ?? 0)
-  }
-
-  // A kill leaves parts that no line names. So does a loss, and an unreadable page may name any.
-  const named = new Set(pages.flatMap(page => page.slots.flatMap(slot => slot.saved.partNames)))
-  const unnamed = series.part.names.filter(name => !named.has(name) && !isUnreadable(name))
-  const leftovers = unnamed.map(name => [name, hasLoss ? damage.setAside(texts.get(name)) : () => true])
-
-  return {
-    commitments,
-    pages,
-    leftovers: new Map(unreadable.length > 0 ? [] : leftovers),
-    isComplete: !isAny(unread),
-  }
+  return { commitments, pages, unusedParts: new Map(findUnusedParts()) }
 }

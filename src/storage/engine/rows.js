@@ -1,3 +1,5 @@
+// A row is one key of AsyncStorage with its text.
+
 // A UTF-16 unit takes at most 3 bytes of UTF-8, so a row of this length stays under 1 MB.
 export const MAX_ROW_LENGTH = 330_000
 
@@ -14,21 +16,22 @@ export function splitIntoRows(text) {
   return [text.slice(0, cut), ...splitIntoRows(text.slice(cut))]
 }
 
-/** The rows named "<series>:1", "<series>:2"… among `names`, in order, and a source of unused names. */
-export function findSeries(series, names) {
-  const pattern = new RegExp(`^${series}:\\d+$`)
-  const numberOf = name => Number(name.slice(series.length + 1))
-  const found = names.filter(name => pattern.test(name)).sort((a, b) => numberOf(a) - numberOf(b))
-  let last = found.length > 0 ? numberOf(found.at(-1)) : 0
-  return { names: found, nextName: () => `${series}:${++last}` }
+/** Finds the rows "<kind>:1", "<kind>:2"… among `allNames`, in order. `nextName` gives a name that is still unused. */
+export function numberedRows(kind, allNames) {
+  const pattern = new RegExp(`^${kind}:\\d+$`)
+  const includes = name => pattern.test(name)
+  const numberOf = name => Number(name.slice(kind.length + 1))
+  const names = allNames.filter(includes).sort((a, b) => numberOf(a) - numberOf(b))
+  let lastNumber = names.length > 0 ? numberOf(names.at(-1)) : 0
+  return { names, includes, nextName: () => `${kind}:${++lastNumber}` }
 }
 
-/** One account's rows, each named by its key without the prefix. */
+/** One account's rows, each named by its key without the account's prefix. */
 export function openRows(keyValue, keyPrefix) {
   const keyOf = name => keyPrefix + name
   const nameOf = key => key.slice(keyPrefix.length)
 
-  // One bad row fails a whole multiGet.
+  // A multiGet fails as a whole if one of its rows cannot be read, so this finds out which.
   async function readOneByOne(keys) {
     const pairs = []
     for (const key of keys) pairs.push([key, await keyValue.getItem(key).catch(() => undefined)])
@@ -50,8 +53,11 @@ export function openRows(keyValue, keyPrefix) {
   }
 }
 
-/** For a write whose failure must not hold up the next. */
-export const succeeds = write =>
+/** Whether the row with this name exists, but `read` could not give its text. */
+export const isUnreadable = (texts, name) => texts.has(name) && texts.get(name) == null
+
+/** Runs a write whose failure must not hold up later writes, and resolves to whether it worked. */
+export const tryWrite = write =>
   write().then(
     () => true,
     () => false,

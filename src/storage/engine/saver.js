@@ -1,37 +1,39 @@
 const FIRST_RETRY_MS = 1000
-const LAST_RETRY_MS = 30_000
+const LONGEST_RETRY_MS = 30_000
 
 /**
- * Calls `write` with the latest state, never twice at once, and again until it resolves to true.
- * `report` hears whether each attempt saved.
+ * Calls `write` with the latest state, never twice at once, and retries until it resolves to true.
+ * `onAttemptEnded` hears whether each attempt saved everything.
  */
-export function createSaver(write, report) {
-  let latest, queued, retryTimer
-  let running = Promise.resolve()
+export function createSaver(write, onAttemptEnded) {
+  let latestState, retryTimer
+  let lastAttempt = Promise.resolve()
+  let isAttemptQueued = false
   let retryMs = FIRST_RETRY_MS
   let isStopped = false
 
   async function attempt() {
-    queued = null
+    isAttemptQueued = false
     clearTimeout(retryTimer)
-    const isSaved = !latest || (await write(latest))
+    const isSaved = !latestState || (await write(latestState))
     if (!isSaved && !isStopped) retryTimer = setTimeout(flush, retryMs)
-    retryMs = isSaved ? FIRST_RETRY_MS : Math.min(retryMs * 2, LAST_RETRY_MS)
+    retryMs = isSaved ? FIRST_RETRY_MS : Math.min(retryMs * 2, LONGEST_RETRY_MS)
     return isSaved
   }
 
-  // Everything asked for during one attempt shares the next.
+  // However many changes come in during one attempt, a single further attempt saves them all.
   function flush() {
-    if (queued || isStopped) return running
-    queued = running = running.then(attempt)
-    running.then(report)
-    return running
+    if (isAttemptQueued || isStopped) return lastAttempt
+    isAttemptQueued = true
+    lastAttempt = lastAttempt.then(attempt)
+    lastAttempt.then(onAttemptEnded)
+    return lastAttempt
   }
 
   return {
     flush,
     save(state) {
-      latest = state
+      latestState = state
       return flush()
     },
     /** Lets the attempts already asked for finish, and starts no other. */

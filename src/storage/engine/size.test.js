@@ -12,8 +12,7 @@ import {
   withNotes,
   withFakeTimers,
 } from '../../testing/storedApp'
-import { timePassed } from '../../redux/ClockSlice'
-import { commitmentDeleted } from '../../redux/CommitmentsSlice'
+import { commitmentDeleted, commitmentsImported } from '../../redux/CommitmentsSlice'
 import { MAX_LINE_LENGTH, PAGE_SIZE } from './pageFormat'
 import { MAX_ROW_LENGTH, splitIntoRows } from './rows'
 
@@ -26,7 +25,7 @@ const largestRow = ({ rows }) => Math.max(...[...rows.values()].map(bytesOf))
 test('10,000 commitments with 6 events and the longest notes come back, and an answer writes one row', async () => {
   const all = someCommitments(10_000).map(one => withNotes(one, 5, WIDEST_NOTE))
   const first = await launch()
-  first.dispatch(timePassed({ timezone: 'UTC', asked: all }))
+  first.dispatch(commitmentsImported(all))
   await first.flush()
   expect(largestRow(first.keyValue)).toBeLessThan(1e6)
 

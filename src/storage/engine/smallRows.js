@@ -1,114 +1,137 @@
 import { REFILL } from '../../domain/schedule/plan'
-import { MAX_ROW_LENGTH, succeeds } from './rows'
 import { isCaptureDraft } from '../formats/captureDraft'
 import { isObject } from '../formats/checks'
-import { isEntitlement, isNotifications, isWordDrafts } from '../formats/otherRows'
+import { isDeleted, isEntitlement, isNotifications, isWordDrafts } from '../formats/otherRows'
 import { soundSettings } from '../formats/settings'
+import { MAX_ROW_LENGTH, tryWrite } from './rows'
 
-// Twenty times what a commitment or a note can hold, and more pins than there can be notifications.
+// This is twenty times what a commitment or a note can hold.
 export const MAX_DRAFT_LENGTH = 10_000
-const MAX_PINS = 2000
-const SHORTEST_CUT = 64
+const SHORTEST_DRAFT_LENGTH = 64
 
-const idsOf = list => list.map(({ commitmentId }) => commitmentId).filter(id => id !== REFILL)
+// These two limits keep their rows under 1 MB.
+const MAX_TIME_OVERRIDES = 2000
+const MAX_DELETED_IDS = 10_000
+
+const commitmentIdsOf = list => list.map(({ commitmentId }) => commitmentId).filter(id => id !== REFILL)
+
+// Anything can be pasted into a field, so the longest texts of a draft are cut until it fits its row.
+function encodeDraft(draft, { codec }, limit = MAX_DRAFT_LENGTH) {
+  const text = codec.encode(draft, (key, value) =>
+    typeof value === 'string' ? value.slice(0, limit) : value,
+  )
+  const isShortEnough = text.length <= MAX_ROW_LENGTH || limit / 2 < SHORTEST_DRAFT_LENGTH
+  return isShortEnough ? text : encodeDraft(draft, { codec }, Math.floor(limit / 2))
+}
 
 /*
-Slices that are one record each, in a row of the same name.
-`loss` names what the user is told was reset; the others are rebuilt at each launch.
-A row that `followsPages` waits for the commitments: a draft stays until what it became is saved, and a
-check-in is logged before the record of its notification goes.
+The slices that are stored whole, each in a row of its own name, in the order in which they are written.
+  isSound          checks what was stored
+  salvage          takes the usable fields from it
+  encode           gives the row's text
+  lossName         what the user is told was reset if the row is lost. Without one, the row silently starts afresh.
+  waitsForPages    the row is written only once every commitment is. So a draft stays until what it became is saved,
+                   and a check-in is logged before its notification is forgotten.
+  commitmentIdsIn  the commitments that the slice refers to
 */
 const SLICES = {
-  captureDraft: { isSound: isCaptureDraft, loss: 'draft', followsPages: true },
+  captureDraft: { isSound: isCaptureDraft, encode: encodeDraft, lossName: 'draft', waitsForPages: true },
   wordDrafts: {
     isSound: isWordDrafts,
-    loss: 'draft',
-    followsPages: true,
-    idsIn: ({ replies, notes }) => Object.keys({ ...replies, ...notes }),
+    encode: encodeDraft,
+    lossName: 'draft',
+    waitsForPages: true,
+    commitmentIdsIn: ({ replies, notes }) => Object.keys({ ...replies, ...notes }),
   },
-  entitlement: { isSound: isEntitlement },
+  deleted: {
+    isSound: isDeleted,
+    encode: ({ ids }, { codec }) => codec.encode({ ids: ids.slice(-MAX_DELETED_IDS) }),
+  },
+  entitlement: { isSound: isEntitlement, encode: (slice, { codec }) => codec.encode(slice) },
   notifications: {
     isSound: isNotifications,
-    followsPages: true,
-    pick: ({ scheduled, usedButtons, installId, timeOverrides = [] }) => ({
-      scheduled,
-      usedButtons,
-      installId,
-      timeOverrides: timeOverrides.slice(0, MAX_PINS),
-    }),
-    idsIn: ({ scheduled = [], usedButtons = [], timeOverrides }) =>
-      idsOf([...scheduled, ...usedButtons, ...timeOverrides]),
+    encode: ({ scheduled, usedButtons, installId, timeOverrides }, { codec }) =>
+      codec.encode({
+        scheduled,
+        usedButtons,
+        installId,
+        timeOverrides: timeOverrides.slice(0, MAX_TIME_OVERRIDES),
+      }),
+    waitsForPages: true,
+    commitmentIdsIn: ({ scheduled = [], usedButtons = [], timeOverrides }) =>
+      commitmentIdsOf([...scheduled, ...usedButtons, ...timeOverrides]),
   },
-  // The settings come last, since those of format 2 hold the time overrides until `notifications` has them.
+  // Format 2 kept the time overrides in the settings, so these are rewritten only after `notifications`.
   settings: {
     isSound: isObject,
     salvage: soundSettings,
-    loss: 'settings',
-    pick: (settings, upgradeZone) => ({ ...settings, upgradeZone }),
+    encode: (settings, { codec, upgradeZone }) => codec.encode({ ...settings, upgradeZone }),
+    lossName: 'settings',
   },
 }
 
 export const SMALL_ROWS = Object.keys(SLICES)
 
-const whole = value => value
-const sizeOf = value => Object.keys(value).length
+const countFields = value => Object.keys(value).length
 
-// Anything can be pasted into a field. The longest texts are cut until the record fits its row.
-function encodeToFit(value, records, limit = MAX_DRAFT_LENGTH) {
-  const text = records.encode(value, (key, item) => (typeof item === 'string' ? item.slice(0, limit) : item))
-  const isDone = text.length <= MAX_ROW_LENGTH || limit / 2 < SHORTEST_CUT
-  return isDone ? text : encodeToFit(value, records, Math.floor(limit / 2))
-}
-
-/** Reads these slices from `texts` into `state`. `save` then writes those that differ from their rows. */
-export function openSmallRows(texts, { rows, records, damage, ledger, phoneZone }) {
+/** Reads these slices from `texts` into `state`, and from then on can save those that differ from their rows. */
+export function openSmallRows(texts, { rows, codec, damagedText, pageCounts, phoneZone }) {
   const state = {}
-  const saved = {}
+  // By name: the row's `text`, the `slice` that it was made from, and whether the row `canBeReplaced` yet.
+  const stored = {}
 
   for (const name of SMALL_ROWS) {
     const text = texts.get(name)
-    const { isSound, salvage = whole, loss } = SLICES[name]
-    const value = text && records.decode(name, text, isSound)
-    if (value) state[name] = salvage(value)
-    const isWhole = value && sizeOf(state[name]) === sizeOf(value)
-    saved[name] = { text, isCopied: text && !isWhole ? damage.setAside(text) : () => true }
-    const isLost = text === null ? ledger.expected[name] > 0 : !isWhole
-    if (isLost && loss) ledger.loss.reset = [...new Set([...ledger.loss.reset, loss])]
-    if (name === 'settings') ledger.hold(name, text === null ? 0 : 1)
+    const { isSound, salvage, lossName } = SLICES[name]
+    const value = text && codec.decode(name, text, isSound)
+    if (value) state[name] = salvage ? salvage(value) : value
+    const isWhole = value && countFields(state[name]) === countFields(value)
+    stored[name] = { text, canBeReplaced: text && !isWhole ? damagedText.setAside(text) : () => true }
+    const isLost = text === null ? pageCounts.expected[name] > 0 : !isWhole
+    if (isLost && lossName) pageCounts.loss.reset = [...new Set([...pageCounts.loss.reset, lossName])]
   }
+  pageCounts.set('settings', texts.get('settings') === null ? 0 : 1)
 
+  // Commitments of an older format are migrated at every launch, and must get the same zone each time, wherever the
+  // phone is by then. So the settings row keeps that zone, which is no setting and stays out of the store.
   const { upgradeZone = phoneZone, timeOverrides = [], ...settings } = state.settings ?? {}
   state.settings = settings
-  state.notifications = { timeOverrides, ...state.notifications }
+  state.notifications = {
+    ...state.notifications,
+    timeOverrides: state.notifications?.timeOverrides ?? timeOverrides,
+  }
 
-  async function saveRow(name, value, arePagesSaved) {
-    const row = saved[name]
-    if (value === row.value) return true
-    const { pick = whole, followsPages } = SLICES[name]
-    if (!row.isCopied() || (followsPages && !arePagesSaved)) return false
-    const text = encodeToFit(pick(value, upgradeZone), records)
+  /** Resolves to whether the slice is saved. */
+  async function save(name, slice, arePagesSaved) {
+    const row = stored[name]
+    if (slice === row.slice) return true
+    const { encode, waitsForPages } = SLICES[name]
+    if (!row.canBeReplaced() || (waitsForPages && !arePagesSaved)) return false
+    const text = encode(slice, { codec, upgradeZone })
     if (text !== row.text) {
-      row.text = row.value = undefined
-      if (!(await succeeds(() => rows.set(name, text)))) return false
+      // A write that reports failure may still have reached the disk, so what the row holds is no longer known.
+      row.text = row.slice = undefined
+      if (!(await tryWrite(() => rows.set(name, text)))) return false
     }
-    Object.assign(row, { text, value })
-    if (name === 'settings') ledger.hold(name, 1)
+    Object.assign(row, { text, slice })
+    if (name === 'settings') pageCounts.set(name, 1)
     return true
   }
 
   /** Resolves to whether all are saved. One that fails holds up no other. */
-  async function save(slices, arePagesSaved) {
+  async function saveAll(slices, arePagesSaved) {
     const results = []
-    for (const name of SMALL_ROWS) results.push(await saveRow(name, slices[name], arePagesSaved))
+    for (const name of SMALL_ROWS) results.push(await save(name, slices[name], arePagesSaved))
     return results.every(Boolean)
   }
 
-  const ids = Object.keys(state).flatMap(name => SLICES[name].idsIn?.(state[name]) ?? [])
+  const commitmentIds = Object.keys(state).flatMap(name => SLICES[name].commitmentIdsIn?.(state[name]) ?? [])
   return {
     state,
     upgradeZone,
     save,
-    ids: [...new Set(ids)],
+    saveAll,
+    commitmentIds: [...new Set(commitmentIds)],
     areSettingsReadable: texts.get('settings') !== undefined,
   }
 }

@@ -1,46 +1,61 @@
-import { MAX_FILE_MB } from '../../domain/importing'
-import { APP_NAME, FILE_FORMAT } from './exportFile'
-import { MIGRATIONS } from '../formats/migrations'
-import { parseJson } from '../formats/records'
+import { parseJson } from '../formats/codec'
 import { asImported } from '../formats/commitment'
+import { CURRENT_FORMAT, migrate, MIGRATIONS } from '../formats/migrations'
+import { APP_NAME, MAX_FILE_BYTES } from './exportFile'
 
-const START = `{"app":"${APP_NAME}"`
-const MARK = new RegExp(`"app"\\s*:\\s*"${APP_NAME}"`)
+const START_OF_FILE = `{"app":"${APP_NAME}"`
+const APP_MARK = new RegExp(`"app"\\s*:\\s*"${APP_NAME}"`)
 
-function whyNoJson(text) {
-  if (text.trim() === '') return 'empty'
-  // In UTF-16 every other byte of the mark is zero.
-  if (text.includes([...APP_NAME].join('\0'))) return 'encoding'
-  return MARK.test(text) || START.startsWith(text) ? 'cut' : 'foreign'
+// Parsing takes memory for each value, so a file of nothing but "{}," could exhaust it within the size limit.
+// An export that is as large as the limit has about 3.5 million of these marks.
+const MAX_VALUE_MARKS = 5e6
+
+function hasTooManyValues(text) {
+  if (text.length <= MAX_VALUE_MARKS) return false
+  let count = 0
+  for (const mark of '{[,') {
+    for (let at = text.indexOf(mark); at >= 0; at = text.indexOf(mark, at + 1)) count++
+  }
+  return count > MAX_VALUE_MARKS
 }
 
-function commitmentFrom(record, format, upgradeZone) {
+function whyNotJson(text) {
+  if (text.trim() === '') return 'empty'
+  // UTF-16 that is read as UTF-8 has a zero between any two letters.
+  if (text.includes([...APP_NAME].join('\0'))) return 'encoding'
+  return APP_MARK.test(text) || START_OF_FILE.startsWith(text) ? 'cut' : 'foreign'
+}
+
+function commitmentFrom(value, format, upgradeZone) {
   try {
-    const steps = MIGRATIONS.slice(format - 1)
-    return asImported(
-      steps.reduce((value, step) => step.commitment?.(value, { upgradeZone }) ?? value, record),
-    )
+    return asImported(migrate(MIGRATIONS.slice(format - 1), 'commitment', value, { upgradeZone }))
   } catch {
     return null
   }
 }
 
-/** `{ commitments, skippedCount, damagedCount }`, or `{ refusal }` with its cause. See docs/export.md. */
+/**
+ * Reads an export's text into `{ commitments, skippedCount, damagedCount }`, or gives `{ refusal }` with the cause.
+ * A file of an older format names no zones, so its commitments get `phoneZone`.
+ */
 export function parseExport(fileText, phoneZone = 'UTC') {
   const text = fileText.replace(/^\ufeff/, '')
+  if (hasTooManyValues(text)) return { refusal: 'tooLarge' }
   const file = parseJson(text)
-  if (file === undefined) return { refusal: whyNoJson(text) }
+  if (file === undefined) return { refusal: whyNotJson(text) }
   if (file?.app !== APP_NAME) return { refusal: 'foreign' }
-  if (file.format > FILE_FORMAT) return { refusal: 'newer' }
+  if (file.format > CURRENT_FORMAT) return { refusal: 'newer' }
   if (!(Number.isInteger(file.format) && file.format >= 1 && Array.isArray(file.commitments))) {
     return { refusal: 'cut' }
   }
   if (text.includes('\ufffd')) return { refusal: 'encoding' }
 
   const byId = new Map()
-  for (const record of file.commitments) {
-    const commitment = commitmentFrom(record, file.format, phoneZone)
+  for (const [index, value] of file.commitments.entries()) {
+    const commitment = commitmentFrom(value, file.format, phoneZone)
     if (commitment && !byId.has(commitment.id)) byId.set(commitment.id, commitment)
+    // A large file must not be in memory twice, as parsed and as copied.
+    file.commitments[index] = null
   }
   return {
     commitments: [...byId.values()],
@@ -49,14 +64,13 @@ export function parseExport(fileText, phoneZone = 'UTC') {
   }
 }
 
-/** Lets the user choose a file: its `name` and what `parseExport` gives, or null if they back out. */
+/** Lets the user choose a file. Resolves to its `name` with what `parseExport` gives, or to null if they back out. */
 export async function chooseExport(files, phoneZone) {
   try {
     const file = await files.pick()
     if (!file) return null
-    const read =
-      file.size > MAX_FILE_MB * 1e6 ? { refusal: 'tooLarge' } : parseExport(await file.text(), phoneZone)
-    return { name: file.name, ...read }
+    if (file.size > MAX_FILE_BYTES) return { name: file.name, refusal: 'tooLarge' }
+    return { name: file.name, ...parseExport(await file.text(), phoneZone) }
   } catch {
     return { refusal: 'unreadable' }
   }

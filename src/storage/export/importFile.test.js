@@ -2,13 +2,15 @@ import * as fc from 'fast-check'
 import { Buffer } from 'node:buffer'
 import { catchUp } from '../../domain/schedule/checkins'
 import { dueOnDay } from '../../domain/commitment/due'
-import { carryOut, MAX_FILE_MB, planImport } from '../../domain/importing'
-import { advance, ON_TIME } from '../../domain/commitment/lifecycle'
+import { commitmentsToStore, MAX_FILE_MB, planImport } from '../../domain/importing/planImport'
+import { advance } from '../../domain/commitment/lifecycle'
+import { ON_TIME } from '../../domain/commitment/state'
 import { addNote, annotate } from '../../domain/commitment/notes'
 import { DAY, toIso } from '../../domain/time'
 import { aCommitment, contextAt, shownAt, NOW } from '../../testing/builders'
 import { createFiles } from '../../testing/fakeFiles'
-import { exportText, FILE_FORMAT } from './exportFile'
+import { CURRENT_FORMAT } from '../formats/migrations'
+import { exportText } from './exportFile'
 import { chooseExport, parseExport } from './importFile'
 
 const textOf = (all, damaged = []) =>
@@ -23,7 +25,10 @@ const textOf = (all, damaged = []) =>
     NOW,
   )
 const takenIn = text =>
-  carryOut(planImport(parseExport(text).commitments, []), { isTaken: () => false, userId: 'user-1' })
+  commitmentsToStore(planImport(parseExport(text).commitments, []), new Set(), {
+    isIdTaken: () => false,
+    userId: 'user-1',
+  })
 
 const later = contextAt(NOW + 2 * DAY)
 const all = [
@@ -86,8 +91,8 @@ test.each([
   ['foreign', 'null'],
   ['foreign', '%PDF-1.7\0\ufffd'],
   ['empty', ' \n'],
-  ['newer', JSON.stringify({ app: 'commitment-tracker', format: FILE_FORMAT + 1 })],
-  ['cut', text.replace(`"format":${FILE_FORMAT}`, '"format":null')],
+  ['newer', JSON.stringify({ app: 'commitment-tracker', format: CURRENT_FORMAT + 1 })],
+  ['cut', text.replace(`"format":${CURRENT_FORMAT}`, '"format":null')],
   ['encoding', Buffer.from(`\ufeff${plain}`, 'utf16le').toString()],
   ['encoding', Buffer.from(plain, 'latin1').toString()],
 ])('refusal %# names its cause: %s', (refusal, saved) => {

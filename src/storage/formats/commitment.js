@@ -1,13 +1,13 @@
 import { EVENT_KINDS, VIAS } from '../../domain/commitment/events'
-import { isOpen, ON_TIME, STATES } from '../../domain/commitment/lifecycle'
+import { isOpen, ON_TIME, STATES } from '../../domain/commitment/state'
 import { MAX_LEAD_MIN } from '../../domain/commitment/lead'
 import { isAmount, isObject, isText, isTimeOfDay, oneOf } from './checks'
 import { date, fieldsOf, id, instant, list, nullable, optional, plain, text, zone } from './fieldTypes'
-import { isPossiblePattern } from './possiblePattern'
+import { hasPossibleLead, hasRoundsInOrder, isPossiblePattern } from './patternChecks'
 
 /*
 The one list of a commitment's fields. Storage checks what it reads against it, and Import takes exactly these from
-a file. A field that the rules write and this list lacks fails commitment.test.js.
+a file. A field that the rules write and this list lacks fails export/twoPhones.test.js.
 */
 
 const count = plain(isAmount, Number.isSafeInteger)
@@ -43,14 +43,14 @@ const CHANGING_FIELDS = {
   state: plain(oneOf(STATES)),
   dueAt: instant,
   dueDay: nullable(date),
-  dueZone: optional(zone),
+  dueZone: zone,
   leadMin: plain(isAmount, value => Number.isInteger(value) && value <= MAX_LEAD_MIN),
   nextCheckinAt: nullable(instant),
   snoozeCount: count,
   resolvedAt: nullable(instant),
   doneAt: nullable(doneAt),
-  patterns: optional(list(pattern)),
-  round: optional(date),
+  patterns: list(pattern),
+  round: nullable(date),
 }
 
 const CHANGES = new Map(
@@ -88,11 +88,11 @@ const event = fieldsOf(
   {
     id,
     at: instant,
-    zone: optional(zone),
-    kind: plain(oneOf([...EVENT_KINDS, 'skipped'])),
+    zone,
+    kind: plain(oneOf(EVENT_KINDS)),
     via: nullable(plain(oneOf(VIAS))),
     note: nullable(text),
-    round: optional(date),
+    round: nullable(date),
     lastRound: optional(date),
     changes: nullable(changes),
   },
@@ -116,20 +116,31 @@ const FIELDS = {
 }
 
 const fieldsButEvents = fieldsOf(FIELDS, {
-  isSound: value => (isOpen(value) ? value.nextCheckinAt : value.resolvedAt) != null,
+  isSound: value =>
+    (isOpen(value) ? value.nextCheckinAt : value.resolvedAt) != null &&
+    (value.round == null || value.patterns[0]?.start <= value.round),
 })
 
 const isCreation = first => first?.kind === 'created' && 'dueAt' in first.changes
+
+const areEventsDistinct = events =>
+  events.findLastIndex(({ kind }) => kind === 'created') === 0 &&
+  new Set(events.map(one => one.id)).size === events.length
 
 const commitment = fieldsOf(
   { ...FIELDS, events: list(event) },
   {
     isSound: value => fieldsButEvents.isSound(value) && isCreation(value.events[0]),
-    isImportable: ({ events }) =>
-      events.findLastIndex(({ kind }) => kind === 'created') === 0 &&
-      new Set(events.map(one => one.id)).size === events.length,
+    isImportable: value =>
+      hasRoundsInOrder(value) && hasPossibleLead(value) && areEventsDistinct(value.events),
   },
 )
+
+/** A commitment as it is stored and exported. Without the user's id, data can pass to another id unchanged. */
+export const withoutOwner = ({ userId, events, ...fields }) => ({
+  ...fields,
+  events: events.map(({ commitmentId, ...event }) => event),
+})
 
 /** Checks every field but `events`. */
 export const hasSoundFields = fieldsButEvents.isSound
@@ -137,6 +148,6 @@ export const hasSoundFields = fieldsButEvents.isSound
 export const isCommitment = commitment.isSound
 
 /** The commitment with only the fields that the app knows, or null if it must not be taken from a file. */
-export function asImported(record) {
-  return commitment.isSound(record) && commitment.isImportable(record) ? commitment.copy(record) : null
+export function asImported(value) {
+  return commitment.isSound(value) && commitment.isImportable(value) ? commitment.copy(value) : null
 }

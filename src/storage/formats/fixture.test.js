@@ -7,8 +7,8 @@ import { exportText } from '../export/exportFile'
 import format1 from './fixtures/format1.json'
 import format2 from './fixtures/format2.json'
 import { parseExport } from '../export/importFile'
-import { MIGRATIONS } from './migrations'
-import { withoutOwner } from '../engine/pageFormat'
+import { withoutOwner } from './commitment'
+import { CURRENT_FORMAT } from './migrations'
 
 withFakeTimers()
 
@@ -23,7 +23,7 @@ function inTodaysPlaces({ settings: { pinned, ...settings }, notifications, ...s
 }
 
 test('every format has a fixture', () => {
-  expect(FIXTURES).toHaveLength(MIGRATIONS.length + 1)
+  expect(FIXTURES).toHaveLength(CURRENT_FORMAT)
 })
 
 test.each(FIXTURES)('format $version opens whole, also after it is saved again', async ({ rows, state }) => {

@@ -1,9 +1,13 @@
 import { afterQuietHours } from '../../domain/schedule/quietHours'
 import { toIso, toMs } from '../../domain/time'
 import { isAnyInstant, isInstant, isText, listOf, orNull, shape } from './checks'
+import { isCommitment } from './commitment'
+import { fromFormat2 } from './fromFormat2'
 import { soundSettings } from './settings'
 
-// Release 1.0.0 took due dates past the year 9999. Their instants start with "+", and sort before all others.
+// Format 1 is release 1.0.0's.
+
+// That release took due dates past the year 9999. Their instants start with "+", and sort before all others.
 const LAST_INSTANT = '9999-12-31T00:00:00.000Z'
 const isFar = value => isAnyInstant(value) && value.startsWith('+')
 const near = instant => (isFar(instant) ? LAST_INSTANT : instant)
@@ -18,11 +22,11 @@ function withNearChanges(event) {
   return { ...event, at: near(event.at), changes: event.changes && changes }
 }
 
-function commitment(record) {
-  const migrated = { ...record, dueDay: null, doneAt: null }
-  const wasEverFar = record.events.some(({ changes }) => isFar(changes?.dueAt?.to))
+function commitment(older) {
+  const migrated = { ...older, dueDay: null, doneAt: null }
+  const wasEverFar = older.events.some(({ changes }) => isFar(changes?.dueAt?.to))
   if (!wasEverFar) return migrated
-  const { dueAt, nextCheckinAt, events } = record
+  const { dueAt, nextCheckinAt, events } = older
   return {
     ...migrated,
     dueAt: near(dueAt),
@@ -38,8 +42,9 @@ const isCarriedOver = orNull(
   }),
 )
 
-// Format 1 kept what quiet hours held when they last changed. What the new ones would have let go kept its time.
-const pinsFrom = (carriedOver, settings) =>
+// When quiet hours changed, format 1 listed the alerts that the old ones were holding back. An alert that the new
+// ones would already have let through kept its held time, which is what a time override does now.
+const timeOverridesFrom = (carriedOver, settings) =>
   (carriedOver?.asks ?? [])
     .filter(({ at }) => afterQuietHours(toMs(at), settings) <= toMs(carriedOver.since))
     .map(({ commitmentId, at, fireAt }) => ({
@@ -52,12 +57,15 @@ const pinsFrom = (carriedOver, settings) =>
 const settings = ({ carriedOver, ...chosen }) => ({
   ...chosen,
   pinned: isCarriedOver(carriedOver)
-    ? pinsFrom(carriedOver, { timezone: 'UTC', ...soundSettings(chosen) })
+    ? timeOverridesFrom(carriedOver, { timezone: 'UTC', ...soundSettings(chosen) })
     : null,
 })
 
 const notifications = ({ scheduled }) => ({
-  scheduled: scheduled.map(({ isRepeat, ...record }) => ({ ...record, kind: isRepeat ? 'again' : 'first' })),
+  scheduled: scheduled.map(({ isRepeat, ...notification }) => ({
+    ...notification,
+    kind: isRepeat ? 'again' : 'first',
+  })),
   usedButtons: [],
   installId: null,
 })
@@ -67,6 +75,8 @@ export const fromFormat1 = {
   settings,
   notifications,
   wasSound: {
+    commitment: older =>
+      Array.isArray(older.events) && isCommitment(fromFormat2.commitment(older, { upgradeZone: 'UTC' })),
     notifications: shape({
       scheduled: listOf(shape({ commitmentId: isText, localId: isText, fireAt: isAnyInstant })),
     }),

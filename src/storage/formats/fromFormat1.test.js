@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { planNotifications } from '../../domain/schedule/plan'
 import { commitmentDeleted } from '../../redux/CommitmentsSlice'
 import { notificationsScheduled } from '../../redux/NotificationsSlice'
-import { NOW, settingsWith } from '../../testing/builders'
+import { contextAt, NOW } from '../../testing/builders'
 import { createKeyValue } from '../../testing/fakeKeyValue'
 import {
   launch,
@@ -24,7 +24,7 @@ const { ids, entities } = format1.state.commitments
 const DRILL = 'page:10'
 const drill = entities[ids.at(-1)]
 
-test('a commitment keeps its times, and its notification its record', async () => {
+test('a commitment keeps its times, and its scheduled notification', async () => {
   const app = await launch(createKeyValue(released.rows))
   expect(app.all()).toMatchObject(ids.map(id => ({ ...entities[id], dueDay: null, doneAt: null })))
   expect(app.getState().notifications.scheduled).toEqual([
@@ -52,7 +52,9 @@ test('a notification that was carried over keeps its time, until its commitment 
   expect(app.getState().notifications.timeOverrides).toEqual([{ commitmentId: drill.id, key: at, fireAt }])
   app.dispatch(commitmentDeleted(drill.id))
   await app.flush()
-  expect(storedText(app.keyValue)).not.toContain(drill.id)
+  expect([...app.keyValue.rows].filter(([, text]) => text.includes(drill.id))).toEqual([
+    [`${PREFIX}deleted`, `{"v":3,"ids":["${drill.id}"]}`],
+  ])
 })
 
 test('the id of a commitment that 1.0.0 deleted goes at the first launch', async () => {
@@ -70,7 +72,7 @@ test('a due date past the year 9999 is read as the last day of that year', async
   )
   const dueAt = '9999-12-31T00:00:00.000Z'
   app.put({ ...app.all().at(-1) })
-  const { notifications: records } = planNotifications(app.all().slice(-1), settingsWith(), NOW)
+  const { notifications: records } = planNotifications(app.all().slice(-1), contextAt(NOW))
   app.dispatch(notificationsScheduled({ records, isRefused: false }))
   await app.flush()
   const next = await relaunch(app.keyValue)
@@ -94,7 +96,7 @@ test.each([
   expect(lossOf(await relaunch(app.keyValue))).toEqual(loss)
 })
 
-test('no damaged value in any record blocks the account or costs another commitment', async () => {
+test('no damaged value in any row blocks the account or costs another commitment', async () => {
   const row = fc.constantFrom(DRILL, 'settings', 'settings', 'notifications', 'entitlement')
   const junk = fc.oneof(fc.jsonValue({ maxDepth: 1 }), fc.constantFrom(undefined, null, '', '25:00', '+1'))
   const property = fc.asyncProperty(row, fc.nat(), junk, async (name, index, value) => {

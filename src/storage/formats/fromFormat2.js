@@ -1,14 +1,18 @@
 // Format 2 is release 1.1.0's. It knew no repeats, and kept no zone but the one in the settings.
 
-const commitment = ({ events, ...fields }, { upgradeZone }) => ({
+const commitmentFields = (fields, { upgradeZone }) => ({
   ...fields,
   dueZone: upgradeZone,
   patterns: [],
   round: null,
-  events: events.map(event => ({ ...event, zone: upgradeZone, round: null })),
 })
 
-// The engine takes `upgradeZone` and `timeOverrides` out of the settings when it has read them.
+const commitment = ({ events, ...fields }, context) => ({
+  ...commitmentFields(fields, context),
+  events: events.map(event => ({ ...event, zone: context.upgradeZone, round: null })),
+})
+
+// smallRows.js takes `upgradeZone` and `timeOverrides` out of the settings when it has read them.
 const settings = ({ pinned = [], ...chosen }) => ({
   ...chosen,
   ...(chosen.timezone && { upgradeZone: chosen.timezone }),
@@ -22,4 +26,4 @@ const notifications = row => ({
   scheduled: row.scheduled.map(one => ({ ...one, kind: NEW_KINDS[one.kind] ?? one.kind, round: null })),
 })
 
-export const fromFormat2 = { commitment, settings, notifications }
+export const fromFormat2 = { commitment, commitmentFields, settings, notifications }

@@ -15,6 +15,8 @@ import {
 
 export const isWordDrafts = shape({ replies: recordOf(isText), notes: recordOf(recordOf(isText)) })
 
+export const isDeleted = shape({ ids: listOf(isText) })
+
 export const isEntitlement = shape({
   isPro: isFlag,
   expiresAt: orNull(isInstant),

@@ -1,4 +1,5 @@
 import { zoneNamed } from 'commitment-reader/zone'
+import { MAX_DEFAULT_LEAD_MIN } from '../../domain/commitment/lead'
 import { isAmount, isFlag, isText, isTimeOfDay, oneOf, orNull, shape } from './checks'
 import { areTimeOverrides } from './otherRows'
 
@@ -16,7 +17,7 @@ const SETTINGS = new Map(
     lockPreview: oneOf(['full', 'hidden']),
     quietStart: isQuietTime,
     quietEnd: isQuietTime,
-    defaultLeadMin: value => isAmount(value) && value <= 1440,
+    defaultLeadMin: value => isAmount(value) && value <= MAX_DEFAULT_LEAD_MIN,
     timezone: isZone,
     isZoneOfferDismissed: isFlag,
     lastQuietHours: shape({ quietStart: isTimeOfDay, quietEnd: isTimeOfDay }),
