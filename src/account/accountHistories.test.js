@@ -4,7 +4,7 @@ import { launchPhone } from '../testing/accountPhone'
 import { aCommitment, NOW } from '../testing/builders'
 
 /*
-Random lives of one phone, beside a model that knows only the rules in docs/accounts.md. After each step the
+Random histories of one phone, compared with a model that knows only the rules in docs/accounts.md. After each step the
 open account shows exactly its own commitments, and the phone stores exactly those that no owner has erased.
 */
 
@@ -16,6 +16,7 @@ const steps = fc.array(
     name: fc.constantFrom('ada', 'ada', 'ada', 'bo'),
     password: fc.constantFrom('first password', 'first password', 'second password', null),
     agrees: fc.boolean(),
+    withHiddenData: fc.constantFrom('leaves', 'leaves', 'opens', 'erases'),
     leave: fc.constantFrom(
       'signOut',
       'signOut',
@@ -30,32 +31,39 @@ const steps = fc.array(
 )
 
 function createModel() {
-  const holders = new Map()
+  const accounts = new Map()
   let last = null
 
-  function inherits(heir, former, { isNew, agrees }) {
-    if (heir.name !== former.name) return false
-    if (heir.password && former.password) return former === last || heir.password === former.password
-    if (!heir.password && !former.password) return true
-    return former === last && isNew && (!heir.password || agrees)
+  function takesOver(newAccount, former, { isNew, agrees }) {
+    if (newAccount.name !== former.name) return false
+    if (newAccount.password && former.password)
+      return former === last || newAccount.password === former.password
+    if (!newAccount.password && !former.password) return true
+    return former === last && isNew && (!newAccount.password || agrees)
   }
 
   return {
-    stored: () => [...holders.values()].flatMap(holder => holder.titles),
+    stored: () => [...accounts.values()].flatMap(account => account.titles),
     enter(id, { name, password, agrees }) {
-      const heir = { name, password, titles: holders.get(id)?.titles ?? [] }
-      const isNew = !holders.delete(id)
-      for (const [formerId, former] of holders) {
-        if (!inherits(heir, former, { isNew, agrees })) continue
-        heir.titles.push(...former.titles)
-        holders.delete(formerId)
+      const newAccount = { name, password, titles: accounts.get(id)?.titles ?? [] }
+      const isNew = !accounts.delete(id)
+      for (const [formerId, former] of accounts) {
+        if (!takesOver(newAccount, former, { isNew, agrees })) continue
+        newAccount.titles.push(...former.titles)
+        accounts.delete(formerId)
       }
-      holders.set(id, heir)
-      return (last = heir)
+      accounts.set(id, newAccount)
+      return (last = newAccount)
     },
+    /** The earlier accounts whose data is hidden from the one that is signed in. */
+    hidden: () =>
+      [...accounts].filter(
+        ([, other]) => other !== last && other.name === last.name && other.password && last.password,
+      ),
+    remove: id => accounts.delete(id),
     leave(id, how) {
       if (how === 'get401' || how === 'restoreBackup') return
-      if (how !== 'signOut') holders.delete(id)
+      if (how !== 'signOut') accounts.delete(id)
       last = null
     },
   }
@@ -71,13 +79,27 @@ async function enter(phone, { name, password, agrees }) {
   await phone.state().answer?.(agrees)
 }
 
+async function handleHiddenData(phone, model, titles, how) {
+  const hidden = model.hidden()
+  expect(Boolean(phone.details().hiddenData)).toBe(hidden.length > 0)
+  if (how === 'leaves') return
+  if (how === 'erases') await phone.actions().eraseHiddenData()
+  for (const [id, former] of hidden) {
+    if (how === 'opens') {
+      await phone.actions().openHiddenData(former.password)
+      titles.push(...former.titles)
+    }
+    model.remove(id)
+  }
+}
+
 async function leave(phone, how) {
   if (how !== 'eraseAtWelcome') return phone[how]()
   await phone.get401()
   await phone.state().expired.eraseData()
 }
 
-async function live(history) {
+async function checkHistory(history) {
   const phone = await launchPhone()
   const model = createModel()
   const everyTitle = []
@@ -85,10 +107,11 @@ async function live(history) {
     await enter(phone, step)
     const { id } = phone.account().user
     const { titles } = model.enter(id, step)
+    await handleHiddenData(phone, model, titles, step.withHiddenData)
     expect(phone.titles()).toEqual([...titles].sort())
 
     const title = `Promise ${everyTitle.length} made`
-    // Not by `phone.add`, which stops at the free limit.
+    // `phone.add` would stop at the free limit.
     phone.account().store.dispatch(commitmentCaptured(aCommitment({ rawText: title })))
     await phone.account().storage.flush()
     titles.push(title)
@@ -102,4 +125,4 @@ async function live(history) {
 }
 
 test("no data is erased by another's deletion, opened by a stranger, or lost to its owner", () =>
-  fc.assert(fc.asyncProperty(steps, live), { seed: 20270106, numRuns: 200 }))
+  fc.assert(fc.asyncProperty(steps, checkHistory), { seed: 20270106, numRuns: 200 }))

@@ -63,7 +63,7 @@ test.each([
   ['signUp', 'signOut'],
   ['signUp', 'get401'],
   ['useGoogle', 'get401'],
-])('a take-over after %s and %s survives a kill at any write', async (signIn, leave) => {
+])('a takeover after %s and %s survives a kill at any write', async (signIn, leave) => {
   for (let writes = 0, gotThrough = false; !gotThrough; writes++) {
     const phone = await withDrill(signIn, leave)
     const agree = async () => phone.state().answer?.(true)

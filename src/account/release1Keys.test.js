@@ -95,7 +95,7 @@ test('shared does not pass to whoever registers the e-mail after its password ac
   expect(phone.titles()).toEqual(DRILL)
 })
 
-test.each(NOT_SIGNED_IN)('%s survives a kill at any write of its take-over', async name => {
+test.each(NOT_SIGNED_IN)('%s survives a kill at any write of its takeover', async name => {
   for (let writes = 0, gotThrough = false; !gotThrough; writes++) {
     const phone = await launch(name)
     phone.server.loseDatabase()

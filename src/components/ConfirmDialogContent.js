@@ -1,5 +1,6 @@
+import { useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { useTheme } from 'react-native-paper'
+import { Divider, useTheme } from 'react-native-paper'
 import { radius, space } from '../theme/tokens'
 import Button from './Button'
 import Heading from './Heading'
@@ -25,6 +26,8 @@ export function useDialogBoxStyle() {
 /** What both versions of ConfirmDialog draw inside that box. Long or large text scrolls, and the buttons stay. */
 export default function ConfirmDialogContent({ title, body, confirm, decline, onConfirm, onDecline, other }) {
   const { colors } = useTheme()
+  const [textHeight, setTextHeight] = useState(0)
+  const [visibleHeight, setVisibleHeight] = useState(Infinity)
   const button = (label, onPress, textColor) => (
     <Button onPress={onPress} textColor={textColor} maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}>
       {label}
@@ -32,10 +35,17 @@ export default function ConfirmDialogContent({ title, body, confirm, decline, on
   )
   return (
     <>
-      <ScrollView style={styles.scroll} contentContainerStyle={styles.words} persistentScrollbar>
+      <ScrollView
+        style={styles.scroll}
+        contentContainerStyle={styles.words}
+        onContentSizeChange={(width, height) => setTextHeight(height)}
+        onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
+      >
         <Heading variant='titleLarge'>{title}</Heading>
         <Hint>{body}</Hint>
       </ScrollView>
+      {/* The line shows that the text goes on beneath it. */}
+      {textHeight > visibleHeight + 1 && <Divider bold />}
       <View style={[styles.buttons, other && styles.stacked]}>
         {other && button(other.label, other.onPress)}
         {button(decline, onDecline)}

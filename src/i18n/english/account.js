@@ -65,11 +65,10 @@ export default {
     keep: 'Leave it hidden',
     erase: 'Erase hidden data',
     eraseTitle: 'Erase the hidden data?',
-    eraseBody:
-      "This erases all that earlier accounts with this e-mail have hidden on this phone, for good. This account's commitments stay.",
+    eraseBody: "This erases the hidden commitments for good. This account's commitments stay.",
     eraseBodyShared:
       'After this, no earlier password opens the hidden data. What another account shares stays on this phone, and the rest is erased for good.',
-    opened: 'Its commitments are now in this account',
+    opened: 'The hidden commitments are now in this account',
     moreHidden: 'Data under yet another password is still hidden.',
     erased: 'The hidden data is erased',
   },
@@ -96,7 +95,7 @@ export default {
       'You last signed in with an earlier version of the app, so your password does not protect the commitments on this phone yet.',
     withoutPassword: 'Sign out without it',
     withoutPasswordHelp:
-      'If the server loses your account before you sign in again, anyone who has this phone can then open your commitments with your e-mail alone.',
+      'You can sign out without it. If the server then loses your account, anyone who has this phone can open your commitments with your e-mail alone.',
     stay: 'Stay signed in',
     notSignedOut: "Couldn't sign out",
     deleteAccount: 'Delete account',
