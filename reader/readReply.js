@@ -9,7 +9,8 @@ import { isForeign } from './text/language.js'
 import { normalize, tidy } from './text/normalize.js'
 import { shield } from './text/shields.js'
 
-const normalized = text => normalize(shield(tidy(text))).text
+// Any other percentage is progress.
+const normalized = text => normalize(shield(tidy(text).replace(/\b100 ?%/g, 'totally'))).text
 
 /**
  * Reads a reply to a check-in by the built-in rules.
@@ -19,15 +20,15 @@ const normalized = text => normalize(shield(tidy(text))).text
  */
 export function readReply(request) {
   // The short words in "y", "took em" and "done la" are also Spanish, Portuguese and French.
-  if (isForeign(shield(tidy(request.text)).replace(/^y\b| (?:em|la)\b/i, ''))) return readingOf('unknown')
+  if (isForeign(shield(tidy(request.text)).replace(/^y\b| (?:em|la|na)\b/i, ''))) return readingOf('unknown')
 
   const terms = termsOf(request.commitment.title)
   const text = inReminderTerms(inTaskTerms(normalized(request.text), terms))
   const setting = settingOf(request, text)
-  const newTime = findNewTime(text, setting)
+  const newTime = findNewTime(text, terms, setting)
   const action = actionOf(text, { terms, newTime })
   if (action === 'done') return readingOf(action, findTimeOfDeed(text, terms, setting), setting)
-  return readingOf(action, action === 'reschedule' || newTime?.isReminder ? newTime : null, setting)
+  return readingOf(action, action === 'reschedule' || newTime?.isReminder ? newTime?.said : null, setting)
 }
 
 /**

@@ -39,9 +39,9 @@ function pastTimesIn(text, { now, order }) {
     .map(mention => ({ ...mention, said: withDay(mention.said) }))
 }
 
-/** When a normalized reply says that the task was done, as `{ said }`, or nothing. */
+/** When a normalized reply says that the task was done, as `instantOfDeed` takes it, or nothing. */
 export function findTimeOfDeed(text, terms, setting) {
-  return pastTimesIn(text, setting).find(({ said, ...around }) => {
+  const time = pastTimesIn(text, setting).find(({ said, ...around }) => {
     const [lead, rest] = clauseAround(around)
     if (!said || NOT_THE_TIME_OF_THE_DEED.test(lead)) return false
     // On "Book the vet", "booked, Monday at 4" names the visit.
@@ -50,10 +50,11 @@ export function findTimeOfDeed(text, terms, setting) {
     const isOnlyATime = !/[a-z]/.test(`${lead} ${rest}`.replace(EACH_WORD_OF_NO_NEWS, ''))
     return isOnlyATime || outcomeOf(`${lead} ${rest}`.trim(), terms) === 'task'
   })
+  return time?.said
 }
 
 /** The same for a phrase that is known to be that time, such as "yesterday at 4pm". */
-export const timeOfDeedIn = (phrase, setting) => pastTimesIn(phrase, setting)[0]
+export const timeOfDeedIn = (phrase, setting) => pastTimesIn(phrase, setting)[0]?.said
 
 /** The days on which a deed may have been done, the latest first. */
 function pastDays(said, today) {

@@ -1,37 +1,44 @@
 import { anyOf, phrases, regex, wordSet } from '../text/patterns.js'
 import { PAST_VERB } from '../text/vocabulary.js'
 
-// These end any task. The second kind ends most, whatever its verb: "Finish the report", "sent".
+// The first verbs end any task. The second end most, whatever their own verb: "sent" on "Finish the report".
 const FINISHES = wordSet('done did finished complete completed sorted handled resolved accomplished managed')
 const HANDS_IT_OVER = wordSet(`sent paid submitted delivered shipped posted mailed filed fixed uploaded merged
   published deployed transferred`)
 
+// These verbs have so many senses that what follows their object counts too: "took it apart".
+const LOOSE_VERBS = wordSet('got took gave brought dropped picked put made set')
+
+// Ways to say that any task is done.
 const IDIOM = phrases`dealt with, (?:taken|took) care of, all set,
-  (?:tick(?:ed)?|check(?:ed)?|crossed)(?: it| that)? off, wrapped(?: it| that)? up, hit send, got a?round to it,
-  (?:nailed|smashed) it, out of the way, mark (?:it |this )?(?:as )?(?:done|complete),
-  went (?:out|through|(?:down )?(?:\w+ )?(?:well|great|fine)),
-  in (?:the (?:post|mail)|(?:her|his|their) inbox), (?:is|are|'s) (?:now )?live,
-  just (?:hung up|got off the phone), ^(?:i )?(?:already )?had (?:it|them)(?: already)?$, fully (?:paid|done),
+  (?:tick(?:ed)?|check(?:ed)?|crossed)(?: it| that)? off, wrapped(?: it| that)? up,
+  (?:hit|pressed|clicked) (?:send|submit), got a?round to it, (?:nailed|smashed) it, out of the way,
+  up and running, ^it went (?:this|last|yesterday|on \w+day|earlier),
+  mark (?:it |this )?(?:as )?(?:done|complete), went (?:out|through|(?:down )?(?:\w+ )?(?:well|great|fine)),
+  in (?:the (?:post|mail)|(?:her|his|their) inbox), (?:is|are|'s) (?:now )?live, order (?:is )?placed,
+  placed the order, (?:it's|it is) with (?:her|him|them) now, just (?:hung up|got off the phone),
+  ^(?:i )?(?:already )?had (?:it|them)(?: already)?$, fully (?:paid|done),
   (?:she|he|they)(?: has| have|'s|'ve)? (?:got|has|have|received) (?:it|them)`
 
-const BACK_FROM_IT =
-  /^(?:(?:i|we)(?:'ve| have)? )?(?:just |already )?(?:(?:got|came) back|been)(?: already| now)?$/
-const WHERE_IT_IS = /^(?:it'?s|it is|they'?re|they are|all(?: \d+)?) (out|in|back|up|off)(?: now| already)?$/
+const WHERE_IT_IS = regex`^(?:all(?: \d+)?(?: are)?|its|(?:the )?(\w+)(?:'s|'re| is| are)) (out|in|back|up|off)
+  (?: now| already)?$`
 
 // What may stand between the start of a clause and a verb that reports the user's own deed.
-const LIGHT =
-  wordSet(`i i've ive we we've we're it it's its that that's thats he's she's tis they're all both every everything
-  is are was were has have had been got just already finally now yes and then also successfully
-  actually oh ok literally only well the my our a this these them thing task job totally
-  definitely sure sorry at yesterday today morning afternoon earlier last night`)
+const BEFORE_OWN_VERB = wordSet(`i i've ive we we've we're it it's its that that's thats he's she's tis
+  they're all both every everything is are was were has have had been got just already finally now yes and
+  then also successfully actually oh ok literally only well the my our a this these them thing task job
+  totally definitely sure sorry at yesterday today morning afternoon earlier last night`)
 
-const AN_OBJECT_OR_NONE =
-  anyOf(String.raw`it, them, this, that, her, him, all, both, everything, done, some(?= up| on| at| from|$), and, in, on,
-  at, off, up, out, over, back, to, with, by, via, for, from, through, across, round, last, earlier, already,
-  just, now, ages, finally, \d+(?::| min| minutes| hours| days), \d+(?:[ap]m|[hm]|$), \d+ \d\d$, \w+day, \w+ly, (?:\w+ ){1,4}ago, so,
-  until, too, a (?:while|week|few|minute), as, before, after, around, about (?:\d|an|half), during, online, yes,
-  tonight, 1th thing, right, straight, ok, fine, i, while, when, here, there, deal, good, nice, way`)
-const ABOUT_THE_TASK = regex`^(?:$|${AN_OBJECT_OR_NONE}\b)`
+// What may follow that verb without naming something other than the task.
+const AFTER_OWN_VERB = anyOf(String.raw`it, them, this, that, her, him, all, both, everything, done,
+  some(?= up| on| at| from|$), and, in, on, at, off, up, out, over, back, to, with, by, via,
+  for (?:it|them|her|him|you|\w+day|tomorrow|tonight|next|this|now|good|real|sure|once),
+  for (?:about|\d\S*|half|ages|an?|the),
+  from, through, across, round, last, earlier, already, just, now, ages, finally,
+  \d+(?::| min| minutes| hours| days), \d+(?:[ap]m|[hm]|$), \d+ \d\d$, \w+day, \w+ly, (?:\w+ ){1,4}ago, so,
+  until, too, a (?:while|week|few|minute), as, before, after, around, about (?:\d|an|half), during, online,
+  yes, tonight, 1th thing, right, straight, ok, fine, i, while, when, deal, good, nice, way`)
+const ABOUT_THE_TASK = regex`^(?:$|${AFTER_OWN_VERB}\b)`
 const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|(?:the )?\d|next|\w+day)|away|everything else|(?:(?:her
   |him|them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last
   |rest|post|hour|day|week|while|few|(?:up|on|at|from)\b))`
@@ -41,11 +48,13 @@ const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| \w+ a
 // A particle gives these verbs another sense, unless the title has it too: "signed up", "ran into", "fed up".
 const TAKES_PARTICLES =
   anyOf(`signed, checked, called, booked, ran, took, got, made, put, set, gave, packed, filed,
-  walked, fed, washed, brought, looked, turned, worked, cut`)
-const ANOTHER_SENSE = phrases`${TAKES_PARTICLES} (?:up|out|off|into|over|away|back|behind|home|in(?! the| time| \d| person)),
-  (?:they|s?he|i)(?:'re|'s|'m| are| is| am| were| was)(?: all)? booked, booked (?:until|through), called it a,
-  paid (?:no )?attention, took it easy, went (?:off|to (?:sleep|bed)), moved on$, dropped out, cleaned out,
-  (?:done|finished) (?:in|for)$, (?:i'm|i am) (?:so )?(?:done|finished) with, returned (?:from|home)`
+  walked, hung, fed, washed, brought, looked, turned, worked, cut`)
+const ANOTHER_SENSE = phrases`${TAKES_PARTICLES} (?:up|out|off|into|over|away|back|behind|home),
+  ${TAKES_PARTICLES} in(?! the| time| \d| person),
+  (?:they|s?he|i)(?:'re|'s|'m| are| is| am| were| was)(?: all)? booked, booked (?:until|through),
+  called it a, paid (?:no )?attention, took it easy, went (?:off|to (?:sleep|bed)), moved on$, dropped out,
+  cleaned out, (?:done|finished) (?:in|for)$, (?:i'm|i am) (?:so )?(?:done|finished) with,
+  returned (?:from|home)`
 
 function isOwnDeed(words, index, terms) {
   const [lead, verb, rest] = [words.slice(0, index), words[index], words.slice(index + 1)]
@@ -54,17 +63,29 @@ function isOwnDeed(words, index, terms) {
   if (subject.length === 0 && SOMEONE_ELSE.test(lead.join(' '))) return false
   const isOwnVerb = FINISHES.has(verb) || terms.past.has(verb)
   // Another verb counts only where the reply does not say of what: "paid", but not "paid for the flights".
-  if (!isOwnVerb && /\b(?:the|a|on(?! \w+day))\b/.test(rest.join(' ')) && !words.some(terms.names))
+  if (!isOwnVerb && /\b(?:the|a|back|on(?! \w+day))\b/.test(rest.join(' ')) && !words.some(terms.names))
     return false
   // On "Send the essay", "the essay is finished" is one step short.
   if (FINISHES.has(verb) && terms.past.has('sent') && subject.some(terms.names)) return false
   const isMine = subject.every(
     word =>
-      LIGHT.has(word) || /^\d\d?:/.test(word) || terms.names(word) || terms.past.has(word) || word === verb,
+      BEFORE_OWN_VERB.has(word) ||
+      /^\d\d?:/.test(word) ||
+      terms.names(word) ||
+      terms.past.has(word) ||
+      word === verb,
   )
-  if (!isMine || /^i (?:was|got)\b/.test(subject.join(' '))) return false
+  if (!isMine || /^(?:i (?:was|got)\b|(?:just )?(?:got|been)$)/.test(subject.join(' '))) return false
   if (rest.slice(0, 4).some(word => terms.names(word) || terms.ongoing.includes(word))) return true
-  return ABOUT_THE_TASK.test(rest.join(' ')) && !ANOTHER_OBJECT.test(rest.join(' '))
+  const afterObject = rest.slice(LOOSE_VERBS.has(verb) && /^(?:it|them)$/.test(rest[0]) ? 1 : 0)
+  return ABOUT_THE_TASK.test(afterObject.join(' ')) && !ANOTHER_OBJECT.test(rest.join(' '))
+}
+
+/** On "Take the bins out", "they are out" and "bins are out" report the result. */
+function isInItsPlace(clause, terms) {
+  const [, subject = 'it', place] = WHERE_IT_IS.exec(clause) ?? []
+  const isItsPlace = terms.isInTitle(place) || (place === 'in' && terms.past.has('submitted'))
+  return isItsPlace && (subject === 'it' || subject === 'they' || terms.names(subject))
 }
 
 /**
@@ -72,12 +93,7 @@ function isOwnDeed(words, index, terms) {
  * else ("fixed myself a drink"), "other" for any other deed ("paid the rent", "she called"), or nothing.
  */
 export function outcomeOf(clause, terms) {
-  if (IDIOM.test(clause) || (terms.isAnOuting && BACK_FROM_IT.test(clause))) return 'task'
-  if (terms.past.has('collected') && /^(?:i |we )?have (?:him|her|it|them)$/.test(clause)) return 'task'
-  // On "Take the bins out", "they are out" is the result.
-  const [, particle] = WHERE_IT_IS.exec(clause) ?? []
-  if (particle && (terms.isInTitle(particle) || (particle === 'in' && terms.past.has('submitted'))))
-    return 'task'
+  if (IDIOM.test(clause) || terms.result?.test(clause) || isInItsPlace(clause, terms)) return 'task'
   const [otherSense] = ANOTHER_SENSE.exec(clause) ?? []
   if (otherSense && !terms.isInTitle(otherSense.split(' ').at(-1))) return undefined
   const words = clause.match(/[a-z\d':]+/g) ?? []

@@ -6,6 +6,7 @@ import { dateOrder } from '../phrases/regions.js'
 import { phrases } from '../text/patterns.js'
 import { MOVE_VERB } from '../text/vocabulary.js'
 import { instantOfDeed } from './doneTime.js'
+import { countsFromTheDeadline } from './newTime.js'
 
 const KEEPS_THE_DAY = phrases`${MOVE_VERB}, make (?:it|that), instead, later, earlier, back, forward`
 const POSTPONES = /\b(?:push|bump|postpon|delay|defer|extend)(?!.*\b(?:forward|up|earlier)\b)/
@@ -19,7 +20,15 @@ const SETS_THE_DEADLINE = phrases`(?<!not (?:\w+ )?)${MOVE_VERB}, make it, (?:wa
 export function settingOf({ commitment: { dueAt, dueDay }, now: instant, timezone, locale }, text) {
   const zone = timezone ?? 'UTC'
   const now = toWall(instant, zone)
-  const setting = { instant, zone, hasZone: Boolean(timezone), now, order: dateOrder(locale, zone), text }
+  const setting = {
+    instant,
+    zone,
+    hasZone: Boolean(timezone),
+    locale,
+    now,
+    order: dateOrder(locale, zone),
+    text,
+  }
   const currentDue = new Date(dueAt ?? Number.NaN)
   if (Number.isNaN(currentDue.getTime())) return setting
 
@@ -52,11 +61,9 @@ function newDue(said, setting) {
   return isDueToday && !('hour' in said) && due.instant >= currentDue ? fromThen() : due
 }
 
-const countsFromTheDeadline = said => said.origin === 'date' && !namesADay(said)
-
 /** When to ask again. A day with no time means its morning, so that the day is still there to use. */
-function timeToAsk(said, { instant, zone, now, text, currentDue, dayOfDue }) {
-  const setting = { instant, zone, now, text }
+function timeToAsk(said, { instant, zone, locale, now, text, currentDue, dayOfDue }) {
+  const setting = { instant, zone, locale, now, text }
   if (!countsFromTheDeadline(said)) return resolve(said, setting)?.instant
   if (!currentDue) return undefined
   // "An hour before" and "the day before".
@@ -71,12 +78,12 @@ function isDelayBeforeDeadline(said, setting) {
 }
 
 /**
- * The whole reading for an action and the `time` that goes with it, if any. The rules and a model's answer
+ * The whole reading for an action and what was `said` of its time, if anything. The rules and a model's answer
  * both end here, so that the calendar is the same for both. Without a zone only an exact span gives a time.
  */
-export function readingOf(action, time, setting) {
+export function readingOf(action, said, setting) {
   const reading = { action, ...dueFields(null), askAt: null, doneAt: null }
-  const said = time?.said
+
   if (!said) return reading
   if (action === 'done') return { ...reading, doneAt: instantOfDeed(said, setting)?.toISOString() ?? null }
   if (!setting.hasZone && !isExactDelay(said)) return reading

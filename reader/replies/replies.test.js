@@ -51,7 +51,7 @@ table('"done" needs words about this task, and no clause against them', about('R
     'all set',
     'was stuck but it is done now',
     'done, stop asking',
-    'rang him, he can not come',
+
     'done, chase him next week if he is slow',
     'nearly forgot, rang him at 9',
   ]),
@@ -72,6 +72,7 @@ table('"done" needs words about this task, and no clause against them', about('R
     'took a break',
 
     'drop it for now',
+    'rang him, he can not come',
     'rang the bank',
     'rang to ask the time',
     'rang him, need to ring the bank',
@@ -225,4 +226,82 @@ table("another's deed or plan, and a step on the way, end nothing", about('Get t
   ...all('not_yet', ['got it as far as the shed', 'working through it', 'up to page 2', 'this one i missed']),
   ...all('cancel', ['he said not to bother', 'the ride will not take place']),
   ...all('done', ['it purrs so yes']),
+})
+
+table('a clear yes is done, whatever comes with it', about('Ring the roofer'), {
+  ...all('done', [
+    'y',
+    'mhm',
+    '👌🏽',
+    '100%',
+    'rang ✔️ have a lovely evening',
+    'did that on Sunday',
+    'twenty minutes ago',
+    'yes mate, nice bloke',
+    'yep this morning',
+    'yes on Monday',
+    'yes, for an hour',
+    'yes but a bit late',
+    'yes, and he is coming again on Friday',
+    'done, was on hold for ages',
+    'rang him, will chase the quote next week',
+    'done. remind me on Friday to pay him',
+  ]),
+  ...all('not_yet', [
+    'yeah no',
+    'yeah I forgot',
+    'will do 👍',
+    'nope too windy',
+    'yes nearly',
+    'in a minute',
+  ]),
+  ...all('unknown', ['yes?', 'yes please', 'yeah about that', 'yes I think', 'ok thanks', 'done for today']),
+  ...all('reschedule', [
+    'yes tomorrow',
+    'yeah Friday',
+    "yes I'll do it at 4",
+    'rang, no answer, will try at 5',
+  ]),
+})
+
+table('an unanswered message is sent all the same', about('Email the vicar'), {
+  ...all('done', ['emailed him, no reply yet', "sent it but haven't heard back"]),
+  ...all('not_yet', ['sent it, bounced', 'finished it, just need to attach the rota']),
+})
+
+/** The action for a title and a reply, given as "title: reply". */
+function actionFor(titleAndReply) {
+  const [title, text] = titleAndReply.split(': ')
+  return reply(text, { title }).action
+}
+
+table('the result of a task reports it', actionFor, {
+  ...all('done', ['Put the bins out: bins are out', 'Go for a swim: just got back', 'Collect Ada: have her']),
+  'Pay the fine: just got back': 'unknown',
+})
+
+table("the task's verb in another sense is no outcome", actionFor, {
+  ...all('unknown', [
+    'Sign the form: signed up for the newsletter',
+    'Pay the fine: got paid today',
+    'Return the drill: took it apart',
+    'Apply for the visa: applied for leave',
+    'Book the hall: they are booked',
+  ]),
+  'Book the hall: booked solid': 'not_yet',
+  'Sign up for the race: signed up': 'done',
+})
+
+table('called off with a new time', text => reply(text, { title: 'Meet the surveyor' }), {
+  'he cancelled, new slot is Friday at 2': movedTo('2027-03-12 14:00'),
+  'called off, Monday instead': movedTo('2027-03-15 11:30'),
+  'scrapped for today, back on for the 18th': movedTo('2027-03-18 11:30'),
+  'he cancelled, the refund comes on Friday': { action: 'unknown', due: null },
+  'cancel, I see him on Friday anyway': { action: 'cancel', due: null },
+})
+
+table('leaving out one round is a cancel', about('Go swimming'), {
+  ...all('cancel', ['skip', 'skipping today', 'skip this week, back next week', 'giving it a miss']),
+  "don't skip it": 'unknown',
+  "skip today, I'll go tomorrow": 'reschedule',
 })

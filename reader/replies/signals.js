@@ -1,12 +1,6 @@
-import { phrases, regex } from '../text/patterns.js'
 import * as cues from './cues.js'
 import { outcomeOf } from './outcome.js'
 import { CLAUSE_BREAK } from './wording.js'
-
-const WORK_LEFT = phrases`(?:just|still|only) (?:needs?|(?:have|got) to|gotta|the), still to do, to follow, yet to, ^not(?: yet| really| quite)?$,
-  (?:will|to|must) (?:do|finish)(?: it| that| this| them|$| to| on| by| in| at| later| soon),
-  (?:will|to|must) (?:send|submit|post|hand|upload|file) (?:it|them), ^will do`
-const ANOTHER_OCCASION = phrases`again, next (?:1|time|round), another, too, as well, also`
 
 /**
  * What one clause of a reply signals about the task whose `terms` are given:
@@ -14,7 +8,8 @@ const ANOTHER_OCCASION = phrases`again, next (?:1|time|round), another, too, as 
  *   done, move, cancel
  *   unfinished  the task itself fell short or is still to do, which contradicts a "done"
  *   obstacle    something is ahead or in the way, which means "not yet" alone but is only news after a "done"
- *   keep        a refused cancel
+ *   step        a preparation was made, which means "not yet" where nothing else is said
+ *   keep         a refused cancel
  *   doubt       a hedged cancel, or a hedged deed
  *   other       something else was finished
  *   negative    a negative, which may or may not be about the task
@@ -44,21 +39,25 @@ function signalOf(clause, terms) {
   const words = clause.split(' ')
   const isUnderWay = words.some(word => terms.ongoing.includes(word)) && outcome !== 'task'
   if (isUnderWay && isNegated && !has(cues.FOR_NOW)) return 'doubt'
-  const isTaskAhead = isUnderWay || has(WORK_LEFT) || (words.includes(terms.plain) && has(cues.TO_COME))
+  const isTaskAhead = isUnderWay || has(cues.WORK_LEFT) || (words.includes(terms.plain) && has(cues.TO_COME))
   if (has(cues.FAILED_TRY, cues.PART_WAY) || outcome === 'decoy') return 'unfinished'
-  if (isTaskAhead && !has(ANOTHER_OCCASION)) return 'unfinished'
-  if (outcome && isNegated) return 'unfinished'
-  if (has(cues.EXCUSE, cues.STILL_AHEAD) || isUnderWay) return outcome === 'task' ? 'unfinished' : 'obstacle'
-  if (outcome && has(cues.HEDGE)) return outcome === 'task' ? 'unfinished' : 'negative'
+  if (isTaskAhead && !has(cues.ANOTHER_OCCASION)) return 'unfinished'
+  if (isNegated && (outcome || /^not (?:the |my )?thing\b/.test(neutral))) return 'unfinished'
+  if (has(cues.STILL_AHEAD) || isUnderWay) return outcome === 'task' ? 'unfinished' : 'obstacle'
+  if (has(cues.EXCUSE)) return outcome === 'task' ? 'doubt' : 'obstacle'
+  if (outcome && has(cues.HEDGE)) return outcome === 'task' || has(/\bonly\b/) ? 'unfinished' : 'negative'
   if (outcome && has(cues.UNREAL)) return outcome === 'task' ? 'unfinished' : 'obstacle'
   // "Done for today" ends a daily task, and only a day's work on a long one.
   if (outcome === 'task') return has(/\bfor (?:today|the day)\b/) ? 'doubt' : 'done'
+  if (!outcome && has(cues.PREPARATION)) return 'step'
   if (isNegated) return has(cues.UNDONE) ? 'obstacle' : 'negative'
   return outcome
 }
 
-const CONTRAST = regex`\b(?:but|though|although|however)\b`
-const EACH_CONTRAST = new RegExp(CONTRAST, 'g')
+/** Whether a clause of `clausesOf` says that the task is still open. */
+export const isOpen = ({ signal }) => signal === 'unfinished' || signal === 'obstacle'
+
+const EACH_CONTRAST = /\b(?:but|though|although|however)\b/g
 
 /** A reply's clauses in order, as `{ text, signal, isContrast }`. A contrast is one that follows "but". */
 export const clausesOf = (wording, terms) =>

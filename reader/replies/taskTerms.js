@@ -6,7 +6,10 @@ import { DROP_IT } from './cues.js'
 
 // Verbs that do the same job, and the past forms that report it.
 const FAMILIES = [
-  ['send email e-mail mail post forward share deliver', 'sent emailed mailed posted forwarded shared'],
+  [
+    'send email e-mail mail post forward share deliver',
+    'sent emailed mailed posted forwarded shared messaged circulated',
+  ],
   ['call ring phone speak talk', 'called rang rung phoned spoke spoken talked chatted'],
   [
     'tell text message inform ask reply answer notify ping let',
@@ -24,8 +27,18 @@ const FAMILIES = [
   ['reschedule postpone push rebook delay defer', 'moved pushed rescheduled postponed rebooked swapped'],
 ].map(family => family.map(wordSet))
 
+// What reports some kinds of task as done without their verb.
+const RESULTS = [
+  ['go walk run swim visit attend see meet', /^(?:i |we |i've |just |already )*(?:(?:got|came) back|been)$/],
+  ['get pick collect fetch buy', /^(?:i |we )?have (?:him|her|it|them)$/],
+  ['return drop give take bring', /^(?:i )?left (?:it|them) (?:with|(?:in|on|at) (?:her|his|their))\b/],
+].map(([verbs, words]) => [wordSet(verbs), words])
+
 const IRREGULAR = glossary(`write: wrote written; make: made; feed: fed; run: ran; sell: sold; find: found;
-  build: built; withdraw: withdrew withdrawn; hang: hung; sweep: swept; read: read; put: put; set: set; cut: cut`)
+  build: built; withdraw: withdrew withdrawn; hang: hung; sweep: swept; read: read; proofread: proofread;
+  put: put; set: set; cut: cut; shut: shut; drink: drank; eat: ate; swim: swam; teach: taught; throw: threw;
+  draw: drew; drive: drove; choose: chose`)
+const NEEDS_AN_ANSWER = wordSet('call ring phone speak talk chase ask check get find')
 const SETS_A_TIME = wordSet('book reserve schedule arrange reschedule rebook postpone move order make')
 const SMALL_WORDS = wordSet('the and for with about from that this our his her their not off out back')
 
@@ -39,19 +52,20 @@ function formsOf(verb, ending) {
 /**
  * The words by which a reply can speak of this task:
  *
- *   plain        its verb, and `ongoing`, its -ing forms
- *   past         the past forms of that verb and of those that do the same job
- *   names        whether a word is one of the title's own
- *   isInTitle    the same, small words included
- *   isACall      whether it is only done once somebody has answered
- *   isAnOuting   whether being back means that it is done
- *   setsATime     whether doing it fixes some other time, as booking does
- *   endsAThing   whether doing it sounds like a cancel, as "call off the trip" does
- *   isOpenEnded  whether it leaves its object open, as "buy a present" does
+ *   plain          its verb, and `ongoing`, its -ing forms
+ *   past           the past forms of that verb and of those that do the same job
+ *   result         a pattern for its result, where its kind of task has one: "got back" on "Go for a run"
+ *   names          whether a word is one of the title's own, small words aside
+ *   isInTitle      the same, small words included
+ *   needsAnAnswer  whether it is done only once somebody has answered, as a call is
+ *   setsATime      whether doing it fixes some other time, as booking does
+ *   endsAThing     whether doing it sounds like a cancel, as "call off the trip" does
+ *   isOpenEnded    whether it leaves its object open, as "buy a present" does
  */
 export function termsOf(title) {
   const task = withoutIntention(title).toLowerCase()
   const words = task.match(/[\p{L}\d'-]+/gu) ?? []
+  // On "Pay the rent", "sent the money" speaks of the task.
   const implied = /^(?:pay|transfer|repay)\b/.test(task) ? ['money', 'payment'] : []
   const nouns = new Set([...words, ...implied].filter(word => !SMALL_WORDS.has(word)).map(stem))
   // "Descale kettle" opens with a verb that no list has, so any first word gets its regular forms.
@@ -68,8 +82,8 @@ export function termsOf(title) {
     past: new Set([...deeds.flatMap(deed => formsOf(deed, 'ed')), ...family, ...irregular]),
     names: word => word.length > 2 && nouns.has(stem(word)),
     isInTitle: word => words.includes(word),
-    isACall: /^(?:call|ring|phone|speak|talk|chase|ask|check|get|find)$/.test(verb),
-    isAnOuting: /^(?:go|walk|run|swim|visit|attend|see|meet)$/.test(verb),
+    needsAnAnswer: NEEDS_AN_ANSWER.has(verb),
+    result: RESULTS.find(([verbs]) => verbs.has(verb))?.[1],
     setsATime: SETS_A_TIME.has(verb),
     endsAThing: DROP_IT.test(task),
     isOpenEnded: /^(?:buy|get|order|find)\b|\b(?:an?|something) /.test(task),
