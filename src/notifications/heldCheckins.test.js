@@ -23,8 +23,8 @@ const expectNext = (app, ...times) =>
 
 test.each([
   ['check-in', '2027-01-06T23:10', 0, '2027-01-07T23:00Z'],
-  ['ask at the due time', '2027-01-06T23:10', 180, '2027-01-07T23:00Z'],
-  ['repeat', '2027-01-09T23:10', 0, '2027-01-16T23:00Z'],
+  ['nudge at the due time', '2027-01-06T23:10', 180, '2027-01-07T23:00Z'],
+  ['nudge', '2027-01-09T23:10', 0, '2027-01-16T23:00Z'],
 ])('switching quiet hours off releases a held %s, once', async (name, time, leadMin, following) => {
   const app = await ignoredUntil(`${time}Z`, NIGHT, leadMin)
   await app.choose(OFF)
@@ -45,11 +45,11 @@ test('a new end while notifications are off drops no held one', async () => {
   expectNext(app, '2027-01-07T08:00Z')
 })
 
-// New York's clocks change on 14 March and London's do not, so the repeat that day is an hour apart in the two.
+// New York's clocks change on 14 March and London's do not, so the nudge that day is an hour apart in the two.
 test.each([
   ['doubles', 'America/New_York', 'Europe/London', ['2027-03-15T15:00Z']],
   ['drops', 'Europe/London', 'America/New_York', ['2027-03-14T14:30:10Z', '2027-03-15T14:00Z']],
-])('a new zone in the hour of a repeat never %s it', async (name, from, to, times) => {
+])('a new zone in the hour of a nudge never %s it', async (name, from, to, times) => {
   const app = await launchApp('ios')
   app.clock.timezone = from
   const id = await app.add('Call mum', '2027-03-13T15:00Z')

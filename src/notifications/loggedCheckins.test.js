@@ -52,7 +52,7 @@ test('all eight are logged where they showed, and none says otherwise', async ()
   expect(app.state().settings.onboarded).toBe(true)
 })
 
-test('permission revoked while the app is in the background logs no repeat, even if a timer wakes first', async () => {
+test('permission revoked while the app is in the background logs no nudge, even if a timer wakes first', async () => {
   const app = await launchApp('ios')
   const id = await app.add('Call mum', DUE)
   app.phone.permission = 'denied'
@@ -61,7 +61,7 @@ test('permission revoked while the app is in the background logs no repeat, even
   expect(app.checkins(id)).toMatchObject([IN_APP_ONLY])
 })
 
-test('a late repeat is logged when it comes, and not before', async () => {
+test('a late nudge is logged when it comes, and not before', async () => {
   const app = await launchApp('android')
   app.phone.lateBy = 40 * MINUTE
   const id = await app.add('Call mum', DUE)
@@ -102,7 +102,7 @@ describe('the notification of another check-in is not taken for a held one', () 
 
 test.each([
   ['check-in', '2027-01-07T10:30Z', [DUE]],
-  ['repeat', '2027-01-08T10:30Z', [DUE, '2027-01-08T10:00Z']],
+  ['nudge', '2027-01-08T10:30Z', [DUE, '2027-01-08T10:00Z']],
 ])('a %s that a force-stop has only just cost comes at launch', async (name, time, logged) => {
   const app = await launchApp('android')
   const id = await app.add('Call mum', DUE)
@@ -144,4 +144,47 @@ test('a check-in that was in the app only while the clock was ahead does not say
     1,
     [undefined],
   ])
+})
+
+describe('a nudge that comes with the app open is logged before an answer within that minute', () => {
+  const kindsOf = ({ events }) => events.map(event => event.kind)
+  const LOGGED = ['created', 'checkin_sent', 'checkin_sent']
+
+  async function nudgedSecondsAgo(platform, lateBy, seconds) {
+    const app = await launchApp(platform)
+    app.phone.lateBy = lateBy
+    const id = await app.add('Call mum', '2027-01-06T10:20Z', 15)
+    await app.wait(20 * MINUTE + seconds * 1000)
+    return { app, id }
+  }
+
+  test.each([
+    ['at once', 'ios', 0, 0, 'done'],
+    ['after it came late', 'android', 20_000, 30, 'not_yet'],
+  ])('%s', async (name, platform, lateBy, seconds, type) => {
+    const { app, id } = await nudgedSecondsAgo(platform, lateBy, seconds)
+    await app.change(id, { type })
+    expect(kindsOf(app.commitment(id))).toEqual([...LOGGED, type])
+  })
+
+  test('and stays after Undo', async () => {
+    const { app, id } = await nudgedSecondsAgo('ios', 0, 5)
+    await app.change(id, { type: 'done' })
+    await app.dispatch(undo())
+    expect(kindsOf(app.commitment(id))).toEqual(LOGGED)
+  })
+})
+
+test('a Not yet under a clock that was a year ahead silences neither the deadline nor the follow-up', async () => {
+  const app = await launchApp('ios')
+  const id = await app.add('Call mum', '2027-01-06T17:00Z')
+  await app.closeUntil('2028-01-06T10:00Z')
+  await app.open()
+  await app.change(id, { type: 'not_yet' })
+  await app.closeUntil('2027-01-06T11:00Z')
+  await app.open()
+  expect(app.pendingTimes().slice(0, 2)).toEqual(['2027-01-06T17:00Z', '2027-01-07T11:00Z'].map(iso))
+  await app.closeUntil('2027-01-07T11:01Z')
+  await app.open()
+  expect([app.commitment(id).state, app.phone.tray().length]).toEqual(['needs_checkin', 1])
 })

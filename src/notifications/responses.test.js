@@ -1,6 +1,7 @@
 import { MINUTE } from '../domain/time'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { undo } from '../redux/commitmentThunks'
+import { checkEntitlement } from '../redux/EntitlementSlice'
 import { iso, NOW } from '../testing/builders'
 import { launchApp } from '../testing/notifyingApp'
 
@@ -107,7 +108,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
       'needs_checkin',
       'answerNotTaken',
     ])
-    expect(app.phone.pending()).toHaveLength(8)
+    expect(app.phone.pending()).toHaveLength(60)
   })
 
   test('buttons that the phone refused to register are there a minute after it works again', async () => {
@@ -121,13 +122,17 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(app.phone.pending()[0].buttons).toEqual(['Done', 'Not yet'])
   })
 
-  test('there are no buttons without previews, and no Not yet once a free user has none left', async () => {
+  test('there are no buttons without previews, and no Not yet once a free user has none left, until they buy Pro', async () => {
     const { app, id } = await asked({ isPro: false })
     const offered = () => new Set(app.phone.pending().map(one => one.buttons.join()))
     for (const count of [1, 2, 3]) {
       await app.change(id, { type: 'not_yet' })
       expect(offered()).toEqual(new Set([count < 3 ? 'Done,Not yet' : 'Done']))
     }
+    app.isPro = true
+    await app.dispatch(checkEntitlement())
+    await app.wait(1)
+    expect(offered()).toEqual(new Set(['Done,Not yet']))
     await app.choose({ lockPreview: 'hidden' })
     expect(offered()).toEqual(new Set(['']))
   })

@@ -29,7 +29,7 @@ test('each list keeps its identity while only the other changes', () => {
 })
 
 test.each([
-  ['a tick that asks nothing', timePassed({ timezone: 'UTC', asked: [] })],
+  ['a tick that changes no commitment', timePassed({ now: 0, changed: [], awaited: [] })],
   ['deleting an unknown id', commitmentDeleted('constructor')],
 ])('%s changes nothing', (_, action) => {
   expect(rootReducer(state, action).commitments).toBe(state.commitments)

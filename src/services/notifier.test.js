@@ -36,7 +36,7 @@ test('a notification is scheduled by date on a channel that exists, and listed w
   expect(name).toBe('Check-ins')
   expect(schedule.mock.calls[0][0].trigger).toEqual({ type: 'date', date: NOW + DAY, channelId })
   expect(await notifier.pending()).toEqual([
-    { localId, commitmentId: 'a', fireAt, body: 'New words', buttons: [], badge: null },
+    { localId, commitmentId: 'a', fireAt, body: 'New words', buttons: [], badge: null, round: null },
   ])
 })
 

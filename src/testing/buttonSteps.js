@@ -1,6 +1,7 @@
 import { undo } from '../redux/commitmentThunks'
+import { openedAt } from './builders'
 
-const ANSWERS = ['done', 'cancelled', 'not_yet', 'rescheduled', 'reopened']
+const ANSWERS = ['done', 'skipped', 'cancelled', 'not_yet', 'rescheduled', 'reopened']
 
 const pressedBefore = new WeakMap()
 
@@ -9,13 +10,16 @@ const buttonAnswers = app =>
     events.filter(one => one.via === 'notification'),
   )
 
-function asksStill(app, { commitmentId, fireAt }) {
-  const { resolvedAt, events = [] } = app.commitment(commitmentId) ?? {}
+function asksStill(commitment, { fireAt, round = null }, button) {
+  const { resolvedAt, events = [], round: presentRound } = commitment ?? {}
   const answer = events.findLast(
-    ({ kind, changes }) =>
-      ANSWERS.includes(kind) || (kind !== 'checkin_sent' && (changes?.nextCheckinAt || changes?.dueAt)),
+    ({ at, kind, changes, ...event }) =>
+      event.round === round &&
+      Date.parse(at) <= Date.now() &&
+      (ANSWERS.includes(kind) || (kind !== 'checkin_sent' && (changes?.nextCheckinAt || changes?.dueAt))),
   )
-  return resolvedAt === null && Date.parse(fireAt) <= Date.now() && answer.at < fireAt
+  const isRoundOpen = round === presentRound || (round < presentRound && button === 'Done')
+  return resolvedAt === null && isRoundOpen && Date.parse(fireAt) <= Date.now() && (answer?.at ?? '') < fireAt
 }
 
 async function deliver(app, how, send) {
@@ -38,10 +42,15 @@ export async function pressButton(app, { which, how, undoes, howAgain }) {
   if (offering.length === 0) return false
   const { identifier, buttons, data } = offering[which % offering.length]
   const pressed = pressedBefore.get(app) ?? pressedBefore.set(app, new Set()).get(app)
-  const counts = asksStill(app, data) && !pressed.has(identifier)
+  const button = buttons[which % buttons.length]
+  // The round that is the present one when the button is pressed decides what it can do.
+  const current =
+    app.commitment(data.commitmentId) &&
+    openedAt(app.commitment(data.commitmentId), Date.now(), app.state().settings)
+  const counts = asksStill(current, data, button) && !pressed.has(identifier)
   const countBefore = buttonAnswers(app).length
 
-  const response = await deliver(app, how, () => app.phone.press(identifier, buttons[which % buttons.length]))
+  const response = await deliver(app, how, () => app.phone.press(identifier, button))
   expect(buttonAnswers(app)).toHaveLength(countBefore + Number(counts))
   if (!counts) return false
   pressed.add(identifier)

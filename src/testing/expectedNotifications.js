@@ -1,9 +1,8 @@
-import { release, sameWallTime, wallTime } from './plainTime'
+import { dateAt, release, sameWallTime, wallTime } from './plainTime'
 
 /*
-The scheduling rules worked out the slow, plain way, as a check on domain/notificationPlan.js.
-It shares no code with the app, and reads nothing that the app derives: only the commitments, and the quiet hours
-and zones that have been in force.
+The scheduling rules for one-offs, worked out the slow and plain way as a check on domain/schedule/. It shares no code
+with the app, and reads only the commitments, and the quiet hours and zones that have been in force.
 */
 
 const DAY = 24 * 3_600_000
@@ -11,32 +10,37 @@ const ANSWERS = ['created', 'not_yet', 'rescheduled', 'reopened']
 
 const endOf = (dueDay, zone) => wallTime(Date.parse(dueDay) + DAY, zone)
 
-// Name to instant, for each ask up to some weeks after `now`.
-function asksOf({ nextCheckinAt, dueAt, dueDay, leadMin, events }, settings, now) {
-  const [first, due] = [Date.parse(nextCheckinAt), Date.parse(dueAt)]
-  const setting = events.findLast(
-    ({ kind, changes }) =>
-      ANSWERS.includes(kind) || changes?.nextCheckinAt || changes?.dueAt || changes?.dueDay,
+// A Map from each alert's name to its instant, with `nudgeCount` nudges after `now`.
+function alertsOf({ nextCheckinAt, dueAt, dueDay, leadMin, events }, settings, now, nudgeCount = 5) {
+  const [checkin, due] = [Date.parse(nextCheckinAt), Date.parse(dueAt)]
+  const answer = events.findLast(
+    ({ at, kind, changes }) =>
+      Date.parse(at) <= now &&
+      (ANSWERS.includes(kind) ||
+        (kind === 'edited' && (changes.nextCheckinAt || changes.dueAt || changes.dueDay))),
   )
-  const setAt = Date.parse(setting.at)
-  const asks = new Map([first, ...[due - leadMin * 60_000, due].filter(at => at > setAt)].map(at => [at, at]))
+  const answeredAt = answer ? Date.parse(answer.at) : now
+  const alerts = new Map(
+    [checkin, ...[due - leadMin * 60_000, due].filter(at => at > answeredAt)].map(at => [at, at]),
+  )
   if (dueDay) {
     const at = wallTime(Date.parse(`${dueDay}T17:00Z`), settings.timezone)
-    if (at > due && at > setAt && release(at, settings) < endOf(dueDay, settings.timezone))
-      asks.set(dueDay, at)
+    if (at > due && at > answeredAt && release(at, settings) < endOf(dueDay, settings.timezone))
+      alerts.set(dueDay, at)
   }
-  const last = Math.max(first, due)
-  for (let days = 1; last + days * DAY < Math.max(last, now) + 80 * DAY; days += days < 3 ? 1 : 7) {
+  const last = Math.max(checkin, due)
+  for (let days = 1, ahead = 0; ahead < nudgeCount; days += days < 3 ? 1 : 7) {
+    if (last + days * DAY > now + DAY) ahead++
     if (last + days * DAY > now - 5 * DAY)
-      asks.set(last + days * DAY, sameWallTime(last, days, settings.timezone))
+      alerts.set(last + days * DAY, sameWallTime(last, days, settings.timezone))
   }
-  return asks
+  return alerts
 }
 
-// An ask is owed until its time comes under the settings then in force. If new ones put that in the past, it comes at once.
+// An alert waits for its time under the settings then in force. If new ones put that in the past, it comes at once.
 function firingTime(name, commitment, { settings, changes }, now) {
   const plainTime = (one, then) => {
-    const at = one?.nextCheckinAt && asksOf(one, then, now).get(name)
+    const at = one?.nextCheckinAt && alertsOf(one, then, now).get(name)
     return at ? release(at, then) : null
   }
   let settled = null
@@ -55,41 +59,45 @@ function firingTime(name, commitment, { settings, changes }, now) {
   return settled ?? plainTime(commitment, settings)
 }
 
+// The times still to come, as `{ at, isNudge }`, where a nudge is one of those on the days after the deadline.
 function timesOf(commitment, history, now) {
-  const times = [...asksOf(commitment, history.settings, now)]
+  const last = Math.max(Date.parse(commitment.nextCheckinAt), Date.parse(commitment.dueAt))
+  const times = [...alertsOf(commitment, history.settings, now, 62)]
     .filter(([, at]) => at > now - 4 * DAY)
     .map(([name, at]) => {
       const isNearChange = history.changes.some(change => Math.abs(change.at - at) < 4 * DAY)
-      return isNearChange ? firingTime(name, commitment, history, now) : release(at, history.settings)
+      const firesAt = isNearChange
+        ? firingTime(name, commitment, history, now)
+        : release(at, history.settings)
+      return { at: firesAt, isNudge: name > last }
     })
-  return [...new Set(times)].filter(at => at > now).sort((a, b) => a - b)
+    .filter(({ at }) => at > now)
+    .sort((a, b) => a.at - b.at || a.isNudge - b.isNudge)
+  return times.filter(({ at }, index) => at !== times[index - 1]?.at)
 }
 
 /**
  * `[commitmentId, ISO time]` for each notification that these open commitments should have pending.
  * `changes` lists the changes of quiet hours or zone, as `{ at, before, after, commitments }`.
  */
-export function expectedNotifications(commitments, settings, now, changes = []) {
+export function expectedNotifications(commitments, settings, now, changes = [], platform = 'ios') {
   const all = commitments
     .flatMap(one =>
-      timesOf(one, { settings, changes }, now).map((at, nth) => ({
+      timesOf(one, { settings, changes }, now).map(({ at, isNudge }, index) => ({
         id: one.id,
         at,
-        nth,
+        isReserved: index === 0 && !isNudge,
         age: now - Date.parse(one.nextCheckinAt),
       })),
     )
     .sort((a, b) => a.at - b.at || a.age - b.age || (a.id < b.id ? -1 : 1))
-  const placed = new Set()
-  const fill = (limit, isWanted) =>
-    all.filter(isWanted).forEach(one => placed.size < limit && placed.add(one))
-  fill(60, ({ nth, at }) => nth === 0 && at - now <= 30 * DAY)
-  fill(45, ({ nth }) => nth === 0)
-  fill(60, ({ nth }) => nth < 8)
-  const firstLeftOut = all.find(one => !placed.has(one))
-  return [...placed, ...(firstLeftOut ? [{ ...firstLeftOut, id: 'refill' }] : [])]
-    .map(({ id, at }) => [id, new Date(at).toISOString()])
-    .sort()
+  if (all.length === 0) return []
+  const scheduled = new Set(all.filter(one => one.isReserved).slice(0, 45))
+  for (const one of all) if (scheduled.size < 60) scheduled.add(one)
+  const in59Days = Date.parse(dateAt(now, settings.timezone)) + 59 * DAY + 9 * 3_600_000
+  const latest = platform === 'android' ? release(wallTime(in59Days, settings.timezone), settings) : Infinity
+  const refill = { id: 'refill', at: Math.min(latest, all.find(one => !scheduled.has(one)).at) }
+  return [...scheduled, refill].map(({ id, at }) => [id, new Date(at).toISOString()]).sort()
 }
 
 /** Follows a store's quiet hours and zone. Give `see` each state. A clock set back to before a change forgets them all. */

@@ -26,7 +26,7 @@ export async function launchApp(platform, options = {}) {
   const expo = createExpoNotifications({ platform, isExpoGo })
   expo.phone.permission = permission
   const lasting = { clock: createClock(), install: createInstall(), keyValue: createKeyValue() }
-  const billingFor = () => ({ checkEntitlement: async () => ({ isPro, expiresAt: null }) })
+  const billingFor = () => ({ checkEntitlement: async () => ({ isPro: app.isPro, expiresAt: null }) })
   let process
 
   async function settle(result) {
@@ -36,6 +36,7 @@ export async function launchApp(platform, options = {}) {
 
   const app = {
     ...lasting,
+    isPro,
     phone: expo.phone,
     /** What `followResponses` has asked to be shown. */
     shown: [],
@@ -46,8 +47,8 @@ export async function launchApp(platform, options = {}) {
     change: (id, action) => app.dispatch(changeCommitment(id, action)),
     foreground: () => process.appState.emit(true).then(settle),
 
-    async add(rawText, dueAt, leadMin = 0, dueDay = null) {
-      await app.dispatch(capture({ rawText, dueAt: iso(dueAt), dueDay, leadMin, source: 'manual' }))
+    async add(rawText, dueAt, leadMin = 0, dueDay = null, repeat = null) {
+      await app.dispatch(capture({ rawText, dueAt: iso(dueAt), dueDay, leadMin, repeat, source: 'manual' }))
       return app.state().commitments.ids.at(-1)
     },
 

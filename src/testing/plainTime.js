@@ -47,3 +47,6 @@ export function release(ms, settings) {
   while (isQuietAt(at, settings)) at += QUARTER - (at % QUARTER)
   return at
 }
+
+/** The date that the zone's calendars show at an instant. */
+export const dateAt = (ms, zone) => new Date(ms + offsetAt(ms, zone)).toISOString().slice(0, 10)

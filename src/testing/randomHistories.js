@@ -4,12 +4,14 @@ import { inZone, MINUTE, toIso } from '../domain/time'
 import { commitmentDeleted } from '../redux/CommitmentsSlice'
 import { changeCommitment, capture, undo } from '../redux/commitmentThunks'
 import { chooseSettings } from '../redux/settingsThunks'
+import { DAILY, FRIDAYS } from './builders'
 import { pressButton } from './buttonSteps'
 
 const ZONES = ['Europe/London', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe']
 const minutes = fc.oneof(...[90, 3 * 1440, 45 * 1440].map(max => fc.integer({ min: 1, max })))
 const leadMin = fc.constantFrom(0, 15, 1440)
 const isDay = fc.constantFrom(false, false, true)
+const repeat = fc.constantFrom(...Array(7).fill(null), DAILY, { ...FRIDAYS, count: 2 })
 const launch = fc.constantFrom('running', 'cold', 'killed')
 const which = fc.nat(99)
 
@@ -28,7 +30,7 @@ function change(app, index, toAction) {
   if (ids.length > 0) send(app, toAction(app.commitment(ids[index % ids.length])))
 }
 
-function add(app, { count, ahead, apart, leadMin, isDay }) {
+function add(app, { count, ahead, apart, leadMin, isDay, repeat }) {
   for (let n = 0; n < count; n++) {
     const due = dueIn(ahead + n * apart, isDay, app.clock)
     send(
@@ -37,22 +39,43 @@ function add(app, { count, ahead, apart, leadMin, isDay }) {
         rawText: `Keep secret ${app.state().commitments.ids.length}`,
         ...due,
         leadMin,
+        repeat,
         source: 'manual',
       }),
     )
   }
 }
 
-const additions = count => ({ count, ahead: minutes, apart: fc.constantFrom(0, 7, 1000), leadMin, isDay })
+const additions = count => ({
+  count,
+  ahead: minutes,
+  apart: fc.constantFrom(0, 7, 1000),
+  leadMin,
+  isDay,
+  repeat,
+})
 
 // name: [weight, its random values, what it does]
 const STEPS = {
   add: [8, additions(fc.constantFrom(1, 1, 1, 2, 9)), add],
   answer: [
     8,
-    { which, type: fc.constantFrom('done', 'cancel', 'not_yet', 'reschedule', 'reopen'), minutes, isDay },
-    (app, { which, type, minutes, isDay }) =>
-      change(app, which, ({ id }) => changeCommitment(id, { type, ...dueIn(minutes, isDay, app.clock) })),
+    {
+      which,
+      type: fc.constantFrom('done', 'cancel', 'skip', 'not_yet', 'reschedule', 'reopen'),
+      minutes,
+      isDay,
+      isTimed: fc.boolean(),
+    },
+    (app, { which, type, minutes, isDay, isTimed }) =>
+      change(app, which, ({ id, round }) =>
+        changeCommitment(id, {
+          type,
+          round,
+          askAt: isTimed ? inMinutes(minutes) : null,
+          ...dueIn(minutes, isDay, app.clock),
+        }),
+      ),
   ],
   edit: [
     2,

@@ -55,6 +55,7 @@ function startOfNudges(commitment, zone) {
   if (!commitment.dueDay || checkinAt <= dueAt) return inZone(Math.max(checkinAt, dueAt), zone)
   const answer = lastAnswerOf(commitment)
   if (answer?.kind !== 'not_yet') return inZone(dueAt, zone)
+  if (answer.zone === zone) return inZone(checkinAt, zone)
   const chosen = inZone(toMs(answer.changes.nextCheckinAt.to), answer.zone)
   return atTimeOfDay(inZone(checkinAt, zone), timeOfDayOf(chosen))
 }
