@@ -10,6 +10,7 @@ import CaptureScreen from '../screens/CaptureScreen/CaptureScreen'
 import CheckInScreen from '../screens/CheckInScreen/CheckInScreen'
 import ConfirmScreen from '../screens/ConfirmScreen/ConfirmScreen'
 import DetailScreen from '../screens/DetailScreen/DetailScreen'
+import RoundScreen from '../screens/DetailScreen/rounds/RoundScreen'
 import EditScreen from '../screens/EditScreen'
 import HiddenDataScreen from '../screens/HiddenDataScreen'
 import ImportScreen from '../screens/ImportScreen/ImportScreen'
@@ -73,6 +74,7 @@ export default function AccountNavigator({ startsAtHome }) {
             </Stack.Group>
             <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
               <Stack.Screen name='Capture' component={CaptureScreen} />
+              <Stack.Screen name='Round' component={RoundScreen} getId={byCommitment} />
               <Stack.Screen name='Reschedule' component={RescheduleScreen} getId={byCommitment} />
               <Stack.Screen
                 name='Note'

@@ -1,7 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 
-const OVER_DETAIL = ['Edit', 'Note', 'Reschedule']
+const OVER_DETAIL = ['Edit', 'Note', 'Reschedule', 'Round']
 
 // These screens change a commitment and then close, so after a page reload its Detail must be under them.
 function withDetailBeneath(path, config) {
@@ -30,6 +30,7 @@ export const linking = () => ({
       CheckIn: 'commitment/:id/check-in',
       Edit: 'commitment/:id/edit',
       Reschedule: 'commitment/:id/reschedule',
+      Round: 'commitment/:id/round/:round',
       Note: 'commitment/:id/note/:eventId?',
     },
   },

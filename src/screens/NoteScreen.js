@@ -6,31 +6,24 @@ import Field, { isTooLong } from '../components/Field'
 import Sheet from '../components/Sheet'
 import { takesNote } from '../domain/commitment/notes'
 import { MAX_LENGTH } from '../domain/commitment/text'
-import { timelineRows } from '../domain/history/timeline'
+import { entryRowOf } from '../domain/history/timeline'
 import { writeNote } from '../redux/commitmentThunks'
-import { selectFormat, selectScheduleContext } from '../redux/selectors'
+import { selectFormat } from '../redux/selectors'
 import { NEW_NOTE, noteDraftDropped, noteTyped, selectNoteDrafts } from '../redux/WordDraftsSlice'
 import { describeEvent } from './DetailScreen/timeline/describeEvent'
 import { withCommitment } from './shared/withCommitment'
 
-/** The note of an entry, or with no `eventId` a new one. Whatever is typed stays as a draft until it is saved. */
+/** Edits an entry's note, or with no `eventId` writes a new one. What is typed stays as a draft until it is saved. */
 function NoteScreen({ commitment, navigation, route }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { id, eventId } = route.params
   const key = eventId ?? NEW_NOTE
   const drafts = useSelector(state => selectNoteDrafts(state, id))
-  const scheduleContext = useSelector(selectScheduleContext)
   const format = useSelector(selectFormat)
-  // Kept as it was on arrival, since saving changes or removes it while the sheet fades.
-  const [row] = useState(
-    () =>
-      eventId &&
-      timelineRows(commitment, scheduleContext).find(
-        ({ event }) => event?.id === eventId && takesNote(event),
-      ),
-  )
-  const event = row?.event
+  // The entry is kept as it was on arrival, since saving changes or removes it while the sheet fades.
+  const [row] = useState(() => eventId && entryRowOf(commitment, eventId, format.zone))
+  const event = row && takesNote(row.event) ? row.event : null
   const saved = event?.note ?? ''
   const [text, setText] = useState(Object.hasOwn(drafts, key) ? drafts[key] : saved)
   const isGone = Boolean(eventId) && !event

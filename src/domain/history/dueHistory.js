@@ -1,25 +1,32 @@
 import { isSameDue } from '../commitment/due'
-import { eventsAsOf, isCheckin } from '../commitment/events'
+import { isCheckin } from '../commitment/events'
 
-const dueOnSide = side => (event, other) => ({
-  dueAt: event.changes?.dueAt ? event.changes.dueAt[side] : other.dueAt,
-  dueDay: event.changes?.dueDay ? event.changes.dueDay[side] : other.dueDay,
-})
+/*
+How a deadline changed over time. An event stores only the fields that it changed, so an earlier deadline is found
+by starting from a known one and undoing the events one by one. `events` are those of a one-off commitment or of one
+round, oldest first.
+*/
 
-/** The due on one side of an event, given the one on its other side. */
-export const dueBefore = dueOnSide('from')
-export const dueAfter = dueOnSide('to')
-
-/** `{ from, to }` if an event that left this due moved it, or null. A change that cannot be seen is no move. */
-export function moveOf(event, to) {
-  if (event.kind === 'created' || !(event.changes?.dueAt || event.changes?.dueDay)) return null
-  const from = dueBefore(event, to)
-  return isSameDue(from, to) ? null : { from, to }
+/** The deadline before an event, given the deadline after it. */
+export function dueBefore(event, dueAfter) {
+  const { dueAt, dueDay } = (event.kind !== 'created' && event.changes) || {}
+  return { dueAt: dueAt ? dueAt.from : dueAfter.dueAt, dueDay: dueDay ? dueDay.from : dueAfter.dueDay }
 }
 
-/** The last due that the user chose, given the one that held at `events[index]`. Reopen's is none of theirs. */
+/** `{ from, to }` if the event moved the deadline, or else null. A change of seconds alone is no move. */
+export function moveOf(event, dueAfter) {
+  if (!(event.changes?.dueAt || event.changes?.dueDay)) return null
+  const from = dueBefore(event, dueAfter)
+  return isSameDue(from, dueAfter) ? null : { from, to: dueAfter }
+}
+
+/** The deadline as it was first set, given the one that held after `events[index]`. */
+export const firstDueOf = (events, index, due) =>
+  events.slice(0, index + 1).reduceRight((dueAfter, event) => dueBefore(event, dueAfter), due)
+
+/** The last deadline that the user chose, given the one that held after `events[index]`. Reopen chooses for them. */
 export function chosenDue(events, index, due) {
-  for (let earlier = index; earlier > 0; earlier--) {
+  for (let earlier = index; earlier >= 0; earlier--) {
     if (events[earlier].kind !== 'reopened' && moveOf(events[earlier], due)) break
     due = dueBefore(events[earlier], due)
   }
@@ -28,16 +35,14 @@ export function chosenDue(events, index, due) {
 
 export const isDueFromReopening = (events, index, due) => !isSameDue(chosenDue(events, index, due), due)
 
-/** What the events add up to. */
-export function summarise(commitment, now) {
-  const [created, ...later] = eventsAsOf(commitment, now)
-  let due = dueAfter(created, { dueDay: null })
+/** What the events add up to, given the deadline after the last of them. */
+export function summarise(events, due) {
   const summary = { firstDue: due, moves: 0, checkins: 0, wasReopened: false }
-  for (const event of later) {
-    due = dueAfter(event, due)
+  for (const event of [...events].reverse()) {
     if (isCheckin(event)) summary.checkins++
-    if (moveOf(event, due)) summary.moves++
+    if (moveOf(event, summary.firstDue)) summary.moves++
     if (event.kind === 'reopened') summary.wasReopened = true
+    summary.firstDue = dueBefore(event, summary.firstDue)
   }
   return summary
 }

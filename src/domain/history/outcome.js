@@ -1,15 +1,21 @@
 import { deadlineOf, dueOf } from '../commitment/due'
-import { isDueFromReopening } from './dueHistory'
-import { ON_TIME } from '../commitment/lifecycle'
+import { eventsOfRound } from '../commitment/events'
+import { ON_TIME } from '../commitment/state'
+import { distanceBetween } from '../distance'
 import { MINUTE, startOfDay, toMs, wholeMinute } from '../time'
+import { firstDueOf, isDueFromReopening } from './dueHistory'
 
 /*
-What can truly be said of an ending. The tap is not the deed, so a verdict is one of:
-  early, onTime   it was done by then, at the latest
+How a Done or a Cancel stands to its deadline. People often tap Done long after they did the thing, so the time of
+the tap can show that it was early or on time, but never that it was late. A verdict is one of:
+
+  early, onTime   it was done by the deadline
   marked          the tap came too late to tell when it was done
-  late            the user gave a time after the deadline
-  dated           the user gave a time, and there is no due of their own to hold it against
-A cancellation is its own tap, so it is early, onTime or late as that was.
+  late            the user said when they did it, and that was after the deadline
+  dated           the user said when they did it, but the deadline was set by Reopen and not by them
+
+A cancellation happens at its tap, so it is always early, onTime or late.
+Everything is worked out in the zone in which the answer was given, so that travelling changes no verdict.
 */
 
 // An answer given within minutes of the check-in at the due time is not late.
@@ -23,27 +29,67 @@ function punctuality(at, due, zone) {
   return minute < onTimeFrom ? 'early' : 'onTime'
 }
 
-/** The verdict on the Done or Cancel at `events[index]`, when `due` held, from the tap alone. */
-export function verdictOnTap(events, index, due, zone) {
-  const { kind, at } = events[index]
-  const timing = punctuality(at, due, zone)
+/** Whether an event is the user's answer to "When did you do it?". It is shown as part of the Done before it. */
+export const isDoneTimeEdit = ({ kind, changes }) => kind === 'edited' && Boolean(changes.doneAt)
+
+// The time that the user gave for the Done at `events[index]`, with the answer itself or in a later correction.
+function doneTimeOf(events, index) {
+  let doneAt = events[index].changes?.doneAt?.to ?? null
+  for (const event of events.slice(index + 1)) {
+    if (event.kind === 'done' || event.kind === 'reopened') break
+    if (isDoneTimeEdit(event)) doneAt = event.changes.doneAt.to
+  }
+  return doneAt
+}
+
+function verdictOf({ kind, doneAt, timing, isDueChosen }) {
   if (kind === 'cancelled') return timing
-  // Reopen moves only a due that has passed, so nothing is early by the new one.
-  return timing === 'late' || isDueFromReopening(events, index, due) ? 'marked' : timing
+  if (doneAt === ON_TIME) return 'onTime'
+  if (timing === 'late') return doneAt ? 'late' : 'marked'
+  if (isDueChosen) return timing
+  return doneAt ? 'dated' : 'marked'
 }
 
 /**
- * A resolved commitment's `{ verdict, at, isDatable }`. `at` is the instant that the verdict is about, and
- * `isDatable` tells whether the user may say when they did it.
+ * Judges the Done or Cancel at `events[index]`, at which time `due` was the deadline.
+ *   verdict        see above
+ *   zone           the zone in which it was judged
+ *   tappedAt       when the user answered
+ *   doneAt         when the user said that they did it: an instant, ON_TIME or null
+ *   at             the instant that was judged: `doneAt` if that is one, or else `tappedAt`
+ *   afterDue       the distance from the deadline to `at`, which is negative if `at` came first
+ *   afterFirstDue  the same from the first deadline, if that was moved and had passed; otherwise null
+ *   canSetDoneTime whether the user may say, or correct, when they did it
  */
-export function outcomeOf(commitment, zone) {
-  const { events, state, resolvedAt, doneAt } = commitment
-  const due = dueOf(commitment)
+export function judgeEnding(events, index, due) {
+  const { kind, zone, at: tappedAt } = events[index]
+  const doneAt = kind === 'done' ? doneTimeOf(events, index) : null
+  const at = doneAt && doneAt !== ON_TIME ? doneAt : tappedAt
+  const timing = punctuality(at, due, zone)
+  const verdict = verdictOf({ kind, doneAt, timing, isDueChosen: !isDueFromReopening(events, index, due) })
+  const firstDue = firstDueOf(events, index, due)
+  const hadFirstDuePassed =
+    deadlineOf(firstDue, zone) < deadlineOf(due, zone) && punctuality(at, firstDue, zone) === 'late'
+  return {
+    kind,
+    verdict,
+    zone,
+    tappedAt,
+    doneAt,
+    at,
+    afterDue: distanceBetween(due, at, zone),
+    afterFirstDue: hadFirstDuePassed ? distanceBetween(firstDue, at, zone) : null,
+    canSetDoneTime: verdict === 'marked' || doneAt !== null,
+  }
+}
+
+/** The judgement on the answer that resolved a one-off commitment. */
+export function outcomeOf(commitment) {
+  const { state, resolvedAt, dueZone } = commitment
+  const events = eventsOfRound(commitment)
   const index = events.findLastIndex(event => event.kind === state)
-  const tapped = index < 0 ? 'marked' : verdictOnTap(events, index, due, zone)
-  if (!doneAt) return { verdict: tapped, at: resolvedAt, isDatable: tapped === 'marked' }
-  if (doneAt === ON_TIME) return { verdict: 'onTime', at: resolvedAt, isDatable: true }
-  const timing = punctuality(doneAt, due, zone)
-  const isUnjudged = timing !== 'late' && isDueFromReopening(events, index, due)
-  return { verdict: isUnjudged ? 'dated' : timing, at: doneAt, isDatable: true }
+  if (index >= 0) return judgeEnding(events, index, dueOf(commitment))
+  // A damaged history can lack its last entry, which the commitment's own fields then stand in for.
+  const ending = { kind: state, at: resolvedAt, zone: dueZone, changes: {} }
+  return judgeEnding([...events, ending], events.length, dueOf(commitment))
 }

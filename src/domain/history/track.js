@@ -1,46 +1,56 @@
 import { deadlineOf, dueOf, isSameDue } from '../commitment/due'
-import { isOpen } from '../commitment/lifecycle'
-import { outcomeOf } from './outcome'
+import { isOpen } from '../commitment/state'
 import { toMs, wholeMinute } from '../time'
+import { outcomeOf } from './outcome'
 
 const instantMark = (kind, ms) => ({ kind, at: wholeMinute(ms), moment: ms })
 
-// A day with no time stands at its last moment.
+// A day with no time is placed at its last moment, so that an answer during the day lies before it.
 const dueMark = (kind, due, zone) => ({ kind, at: deadlineOf(due, zone) - (due.dueDay ? 1 : 0), moment: due })
 
-// The last mark, and the tone of the stretch to it from a due that lies before it.
-function endOf(commitment, now, zone) {
-  const { state, createdAt, resolvedAt } = commitment
-  if (isOpen(commitment)) return [instantMark('now', now), 'overdue']
-  if (state === 'cancelled') return [instantMark(state, toMs(resolvedAt)), 'unknown']
-  const { verdict, at, isDatable } = outcomeOf(commitment, zone)
-  const isOnlyMarked = isDatable && (at !== commitment.doneAt || toMs(at) < wholeMinute(toMs(createdAt)))
-  if (isOnlyMarked) return [instantMark('marked', toMs(resolvedAt)), 'unknown']
-  return [instantMark('done', toMs(at)), verdict === 'late' ? 'overdue' : 'elapsed']
+// The mark of now or of the outcome, and the tone of the line to it from a deadline that lies before it.
+function endOf(commitment, now, phoneZone) {
+  if (isOpen(commitment)) return { mark: instantMark('now', now), tone: 'overdue', zone: phoneZone }
+  const { kind, verdict, at, doneAt, tappedAt, canSetDoneTime, zone } = outcomeOf(commitment)
+  if (kind === 'cancelled') return { mark: instantMark(kind, toMs(tappedAt)), tone: 'unknown', zone }
+  // A time of doing that lies before the creation has no place on a line that starts there.
+  const isTimeKnown =
+    !canSetDoneTime || (at === doneAt && toMs(at) >= wholeMinute(toMs(commitment.createdAt)))
+  if (!isTimeKnown) return { mark: instantMark('marked', toMs(tappedAt)), tone: 'unknown', zone }
+  return { mark: instantMark('done', toMs(at)), tone: verdict === 'late' ? 'overdue' : 'elapsed', zone }
 }
 
 /**
- * A commitment's life on one line.
+ * A one-off commitment's life on one line.
  *   marks      `{ kind, at, moment }` in time order: created, firstDue, due, and now, done, marked or cancelled
- *   stretches  `{ tone, isMoved }` after each mark but the last. `tone` is elapsed, overdue, ahead, or unknown
- *              where nothing says that it was late; `isMoved` spans the two due times
+ *   stretches  `{ tone, isMoved }` between each two marks. `tone` is elapsed, overdue, ahead, or unknown where
+ *              nothing says that it was late. `isMoved` is true between the first and the present deadline
+ *   zone       the zone whose dates the marks should show. A day with no time is judged in the zone of the answer,
+ *              and the phone's dates could contradict that verdict
  */
-export function trackOf(commitment, firstDue, now, zone) {
-  const [endMark, toneAfterDue] = endOf(commitment, now, zone)
-  const deadline = dueMark('due', dueOf(commitment), zone)
-  const later = [
-    ...(isSameDue(firstDue, commitment) ? [] : [dueMark('firstDue', firstDue, zone)]),
+export function trackOf(commitment, firstDue, now, phoneZone) {
+  const end = endOf(commitment, now, phoneZone)
+  const deadline = dueMark('due', dueOf(commitment), end.zone)
+  const laterMarks = [
+    ...(isSameDue(firstDue, commitment) ? [] : [dueMark('firstDue', firstDue, end.zone)]),
     deadline,
-    endMark,
+    end.mark,
   ]
   // Created stays first even if the phone's clock was set back since.
-  const marks = [instantMark('created', toMs(commitment.createdAt)), ...later.sort((a, b) => a.at - b.at)]
+  const marks = [
+    instantMark('created', toMs(commitment.createdAt)),
+    ...laterMarks.sort((a, b) => a.at - b.at),
+  ]
 
-  const [due, end] = [marks.indexOf(deadline), marks.indexOf(endMark)]
-  const first = marks.findIndex(mark => mark.kind === 'firstDue')
+  const dueIndex = marks.indexOf(deadline)
+  const endIndex = marks.indexOf(end.mark)
+  const firstDueIndex = marks.findIndex(mark => mark.kind === 'firstDue')
   const stretches = marks.slice(1).map((mark, index) => ({
-    tone: index >= end ? 'ahead' : index >= due && endMark.at > deadline.at ? toneAfterDue : 'elapsed',
-    isMoved: first > 0 && index >= Math.min(first, due) && index < Math.max(first, due),
+    tone: index >= endIndex ? 'ahead' : index >= dueIndex && end.mark.at > deadline.at ? end.tone : 'elapsed',
+    isMoved:
+      firstDueIndex > 0 &&
+      index >= Math.min(firstDueIndex, dueIndex) &&
+      index < Math.max(firstDueIndex, dueIndex),
   }))
-  return { marks, stretches }
+  return { marks, stretches, zone: commitment.dueDay || firstDue.dueDay ? end.zone : phoneZone }
 }

@@ -1,13 +1,13 @@
 import { iso } from '../../testing/builders'
 import { lived, onDay } from '../../testing/stories'
-import { summarise } from './dueHistory'
-import { ON_TIME } from '../commitment/lifecycle'
+import { ON_TIME } from '../commitment/state'
 import { toMs } from '../time'
+import { summaryOf } from './timeline'
 import { trackOf } from './track'
 
 function drawn(commitment, time) {
   const now = toMs(time)
-  const { marks, stretches } = trackOf(commitment, summarise(commitment, now).firstDue, now, 'Europe/London')
+  const { marks, stretches } = trackOf(commitment, summaryOf(commitment, now).firstDue, now, 'Europe/London')
   const tones = stretches.map(({ tone, isMoved }) => (isMoved ? `${tone}, moved` : tone))
   return marks.flatMap((mark, index) => [mark.kind, tones[index] ?? []].flat())
 }

@@ -6,6 +6,7 @@ import detail from './detail'
 import lists from './lists'
 import notifications from './notifications'
 import repeat from './repeat'
+import rounds from './rounds'
 import settings from './settings'
 import storage from './storage'
 
@@ -18,6 +19,7 @@ export default {
   ...lists,
   ...notifications,
   ...repeat,
+  ...rounds,
   ...settings,
   ...storage,
 }

@@ -8,16 +8,17 @@ const ANSWERS = [
   { type: 'done', label: 'answer.done', icon: 'check' },
   { type: 'not_yet', label: 'answer.not_yet', icon: 'clock-outline' },
   { type: 'reschedule', label: 'answer.reschedule', icon: 'calendar-arrow-right' },
-  { type: 'cancel', label: 'answer.cancel', icon: 'cancel' },
 ]
+const CANCEL = { type: 'cancel', label: 'answer.cancel', icon: 'cancel' }
+const SKIP = { type: 'skip', label: 'answer.skip', icon: 'debug-step-over' }
 
-export default function AnswerBar({ onAnswer }) {
+export default function AnswerBar({ isRepeating, onAnswer }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
 
   return (
     <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
-      {ANSWERS.map(({ type, label, icon }) => {
+      {[...ANSWERS, isRepeating ? SKIP : CANCEL].map(({ type, label, icon }) => {
         const isMain = type === 'done'
         const color = isMain ? colors.onPrimary : colors.primary
         return (

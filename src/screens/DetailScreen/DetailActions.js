@@ -7,8 +7,8 @@ import IconButton from '../../components/IconButton'
 import { space, TOUCH_TARGET } from '../../theme/tokens'
 import { useOverlayState } from '../shared/useOverlayState'
 
-/** Drawn only while open: a closed Paper menu takes the focus, and shuts itself if opened too soon. */
-function DetailMenu({ onShare, onDelete, onClose }) {
+/** The menu is mounted only while open, because a closed Paper menu takes the focus and can shut itself again. */
+function DetailMenu({ onShare, onStop, onDelete, onClose }) {
   const { t } = useTranslation()
   const { width } = useWindowDimensions()
   const { top } = useSafeAreaInsets()
@@ -38,13 +38,14 @@ function DetailMenu({ onShare, onDelete, onClose }) {
     >
       <View role='menu'>
         <Menu.Item leadingIcon='share-variant-outline' title={t('detail.share')} onPress={choose(onShare)} />
+        {onStop && <Menu.Item leadingIcon='repeat-off' title={t('detail.stop')} onPress={choose(onStop)} />}
         <Menu.Item leadingIcon='delete-outline' title={t('detail.delete')} onPress={choose(onDelete)} />
       </View>
     </Menu>
   )
 }
 
-/** The app bar's buttons: Edit, where it is given, and the menu. */
+/** The app bar's buttons: Edit, if there is an `onEdit`, and the menu. */
 export default function DetailActions({ onEdit, ...menu }) {
   const { t } = useTranslation()
   const { colors } = useTheme()

@@ -1,8 +1,8 @@
-import { useCallback } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import ConfirmDialog from '../../components/ConfirmDialog'
-import { isOpen } from '../../domain/commitment/lifecycle'
+import { isOpen, isRepeating } from '../../domain/commitment/state'
 import { commitmentDeleted } from '../../redux/CommitmentsSlice'
 import { selectHasPro } from '../../redux/EntitlementSlice'
 import { selectFormat, selectScheduleContext } from '../../redux/selectors'
@@ -17,7 +17,6 @@ import { asPlainText } from './asPlainText'
 import DetailActions from './DetailActions'
 import Overview from './overview/Overview'
 import Timeline from './timeline/Timeline'
-import { usePromiseAgain } from './usePromiseAgain'
 
 function DetailScreen({ commitment, navigation }) {
   const { t } = useTranslation()
@@ -27,15 +26,21 @@ function DetailScreen({ commitment, navigation }) {
   const hasPro = useSelector(selectHasPro)
   const { id } = commitment
   const drafts = useSelector(state => selectNoteDrafts(state, id))
-  const handOver = useSystem()
+  const callSystem = useSystem()
   const answer = useAnswer(id)
-  const promiseAgain = usePromiseAgain(id)
   const leave = () => navigation.goBack()
   const [isDeleting, setIsDeleting] = useOverlayState()
-  const openNote = useCallback(eventId => navigation.navigate('Note', { id, eventId }), [navigation, id])
+  const timelineActions = useMemo(
+    () => ({
+      openNote: eventId => navigation.navigate('Note', { id, eventId }),
+      openRound: round => navigation.navigate('Round', { id, round }),
+      askLater: () => answer({ type: 'ask_later' }),
+    }),
+    [navigation, id, answer],
+  )
 
   function remove() {
-    // Back to the list, past a Check-in that would have nothing left to ask about.
+    // Check-in may lie under this screen, and would have nothing left to ask about, so go back to the list.
     navigation.popToTop()
     dispatch(commitmentDeleted(id))
   }
@@ -43,7 +48,8 @@ function DetailScreen({ commitment, navigation }) {
   const actions = (
     <DetailActions
       onEdit={isOpen(commitment) && (() => navigation.navigate('Edit', { id }))}
-      onShare={() => handOver('share', asPlainText(commitment, scheduleContext, format))}
+      onShare={() => callSystem('share', asPlainText(commitment, scheduleContext, format))}
+      onStop={isOpen(commitment) && isRepeating(commitment) && (() => answer({ type: 'cancel' }))}
       onDelete={() => setIsDeleting(true)}
     />
   )
@@ -53,14 +59,14 @@ function DetailScreen({ commitment, navigation }) {
       title={t('detail.title')}
       onBack={leave}
       actions={actions}
-      footer={isOpen(commitment) && <AnswerBar onAnswer={answer} />}
+      footer={isOpen(commitment) && <AnswerBar isRepeating={isRepeating(commitment)} onAnswer={answer} />}
     >
       <Timeline
         commitment={commitment}
         drafts={drafts}
         scheduleContext={scheduleContext}
         format={format}
-        onOpenNote={openNote}
+        actions={timelineActions}
         header={
           <Overview
             commitment={commitment}
@@ -68,7 +74,7 @@ function DetailScreen({ commitment, navigation }) {
             scheduleContext={scheduleContext}
             format={format}
             onAnswer={answer}
-            onPromiseAgain={promiseAgain}
+            onOpenRound={timelineActions.openRound}
             onOpenPerson={() => navigation.navigate('Search', { forWhomOf: id })}
           />
         }

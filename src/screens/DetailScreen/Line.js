@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { space } from '../../theme/tokens'
 
-/** A solid line, or one of `dashes` pieces: phones cannot dash a single border. */
+/** A solid line, or a dashed one with that many `dashes`. React Native cannot dash only one side of a border. */
 export default function Line({ color, dashes, style }) {
   if (!dashes) return <View style={[style, { backgroundColor: color }]} />
   return (

@@ -5,12 +5,12 @@ import { useSystem } from '../shared/useSystem'
 
 function Link({ url, text }) {
   const { colors } = useTheme()
-  const handOver = useSystem()
+  const callSystem = useSystem()
 
-  // With an `href` a browser opens it from the keyboard too, but must not also follow it itself.
+  // The `href` lets a keyboard open the link in a browser, which must not then follow it a second time.
   function open(event) {
     event?.preventDefault()
-    handOver('openLink', url)
+    callSystem('openLink', url)
   }
 
   return (
@@ -20,7 +20,7 @@ function Link({ url, text }) {
   )
 }
 
-/** A user's text, for inside a Text, in which addresses and phone numbers open when tapped. */
+/** A user's text in which addresses and phone numbers open when tapped. It must stand inside a Text. */
 export default function LinkedText({ text }) {
   return splitAtLinks(text).map((part, index) => (part.url ? <Link key={index} {...part} /> : part.text))
 }

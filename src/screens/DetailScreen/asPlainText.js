@@ -1,57 +1,69 @@
 import { isSameDue } from '../../domain/commitment/due'
-import { summarise } from '../../domain/history/dueHistory'
-import { isOpen, needsYou } from '../../domain/commitment/lifecycle'
-import { timelineRows } from '../../domain/history/timeline'
+import { isOpen, needsYou } from '../../domain/commitment/state'
+import { summaryOf, timelineRows } from '../../domain/history/timeline'
 import i18n from '../../i18n'
 import { createFormat } from '../../i18n/format'
 import { dotted, standingOf } from '../../i18n/phrases'
-import { describeDue, describeOutcome, ownWordsOf } from './overview/describeCommitment'
-import { describeRow, sentenceOf } from './timeline/describeRow'
+import { describeRecord } from '../../i18n/recordPhrases'
+import { describeDue, describePattern, describePause, ownWordsOf } from './overview/describeCommitment'
+import { describeResolved } from './overview/describeOutcome'
+import { describeHeading, describeRow, sentenceOf } from './timeline/describeRow'
 
 const { t } = i18n
 
-// Every line is marked, so that none of the user's can pass for one of the app's.
+// Every line of the user's own text is marked, so that none can be mistaken for an entry that the app wrote.
 const quoted = text => text.split(/\r\n|[\n\v\f\r\u0085\u2028\u2029]/).map(line => `  > ${line}`.trimEnd())
 
-function statusOf(commitment, summary, format) {
+function statusLines(commitment, summary, format) {
   if (isOpen(commitment)) {
     const state = t(needsYou(commitment) ? 'state.needs_checkin' : 'state.active')
-    return [dotted(state, standingOf(commitment, format).text)]
+    return [dotted(state, standingOf(commitment, format).text), describeRecord(commitment, format.zone)]
   }
-  const { headline, figures } = describeOutcome(commitment, summary, format)
-  return [headline, figures]
+  const { headline, lines } = describeResolved(commitment, summary, format)
+  return [headline, ...lines]
 }
 
-function linesOf(row, format) {
-  if (row.type === 'run') return []
-  if (row.type === 'day') return [format.heading(row.at)]
-  const line = `- ${sentenceOf(describeRow(row, format))}`
-  const { kind, via, note } = row.event ?? {}
-  if (!note) return [line]
+function noteLines({ kind, via, note }) {
+  if (!note) return []
   const label = kind === 'note' ? [] : [`  ${t(via === 'ai_reply' ? 'shared.reply' : 'shared.note')}`]
-  return [line, ...label, ...quoted(note)]
+  return [...label, ...quoted(note)]
 }
 
-/** The status and whole history for the share sheet, with dates that stay true whenever they are read. */
+function rowLines(row, format) {
+  if (row.type === 'run') return []
+  if (row.type === 'heading') return [describeHeading(row, format)]
+  if (row.type === 'note') return noteLines(row.event)
+  return [`- ${sentenceOf(describeRow(row, format))}`, ...noteLines(row.event ?? {})]
+}
+
+/**
+ * The status and history for the share sheet, with dates that stay true whenever they are read. As on the screen,
+ * an earlier round is one line with its notes.
+ */
 export function asPlainText(commitment, scheduleContext, { now, zone, uses24h }) {
-  const format = createFormat({ now, zone, uses24h, isLasting: true })
-  const summary = summarise(commitment, now)
+  const format = createFormat({ now, zone, uses24h, isReadLater: true })
+  const summary = summaryOf(commitment, now)
   const { title, forWhom } = commitment
   const words = ownWordsOf(commitment)
+  const due = describeDue(commitment, summary, format)
   const top = [
     title,
-    ...statusOf(commitment, summary, format),
-    describeDue(commitment, summary, format),
-    !isSameDue(summary.firstDue, commitment) && t('shared.firstDue', { when: format.when(summary.firstDue) }),
+    ...statusLines(commitment, summary, format),
+    due,
+    due &&
+      !isSameDue(summary.firstDue, commitment) &&
+      t('shared.firstDue', { when: format.when(summary.firstDue) }),
+    describePattern(commitment, format),
+    describePause(commitment, format),
     forWhom && t('common.forWhom', { name: forWhom }),
     ...(words ? [t('shared.words'), ...quoted(words)] : []),
     t('shared.asOf', { when: format.exact(now), zone: format.local(now).zoneName }),
   ]
-  const history = timelineRows(commitment, { ...scheduleContext, isUnfolded: () => true })
+  const rows = timelineRows(commitment, { ...scheduleContext, isUnfolded: key => key.startsWith('run-') })
   return [
     ...top.filter(Boolean),
     '',
     t('timeline.title'),
-    ...history.flatMap(row => linesOf(row, format)),
+    ...rows.flatMap(row => rowLines(row, format)),
   ].join('\n')
 }

@@ -11,6 +11,7 @@ import { asPlainText } from './asPlainText'
 const DATE = '\\w{3} \\d+ \\w{3} \\d{4}'
 const MOMENT = `${DATE}(?:, \\d\\d:\\d\\d)?`
 const SPAN = /(less than a minute|\d+ (?:minute|hour|day)s?)/
+const FIRST_DUE = /[Tt]he first deadline had passed/
 const ZONES = ['Europe/London', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe']
 
 function expectToAgree(line, from, to, zone) {
@@ -26,7 +27,7 @@ function expectToAgree(line, from, to, zone) {
   if (unit === 'day') expect([line, from, to, shown]).toEqual([line, from, to, days])
   if (!from.includes(':') || !to.includes(':')) return expect(unit).toBe('day')
 
-  // A time that a clock change repeats can be either of two instants.
+  // A time that occurs twice at a clock change can be either of two instants.
   const instants = text => DateTime.fromFormat(text, 'ccc d LLL yyyy, HH:mm', { zone }).getPossibleOffsets()
   const fits = ms =>
     unit === 'day'
@@ -49,19 +50,23 @@ function claimsIn(text) {
   for (const { line, day } of rows.reverse()) {
     const at = day ? `${day}, ${find(line, '(\\d\\d:\\d\\d)')[0]}` : find(line, `(${MOMENT})`)[0]
     const [from, to] = find(line, `(${MOMENT})(?:, any time)? → (${MOMENT})`)
-    if (line.startsWith('- Created'))
-      Object.assign(known, { created: at, due: find(line, `Due (${MOMENT})`)[0] })
-    if (/^- (Done|Marked|Cancelled)/.test(line)) Object.assign(known, { resolved: at, deed: at })
-    if (line.includes('When you did it')) known.deed = find(line, `(${MOMENT})$`)[0]
-    else if (to) known.due = to
-    if (SPAN.test(line)) claims.push(to ? [line, from, to] : [line, known.due, at])
+    const [firstDue] = find(line, `^- Created.*Due (${MOMENT})`)
+    if (firstDue) Object.assign(known, { created: at, due: firstDue, firstDue })
+    if (/^- (Done|Marked|Cancelled)/.test(line)) Object.assign(known, { resolved: at, doneAt: at })
+    if (line.includes('ou did it')) known.doneAt = find(line, `ou did it (${MOMENT})`)[0]
+    if (to) known.due = to
+    const [words, aboutFirstDue] = line.split(FIRST_DUE)
+    const until = /^- Done/.test(line) ? known.doneAt : at
+    if (SPAN.test(words)) claims.push(to ? [words, from, to] : [words, known.due, until])
+    if (aboutFirstDue) claims.push([aboutFirstDue.replace('earlier', ''), known.firstDue, known.doneAt])
   }
 
   const [now] = find(top.at(-1), `(${MOMENT})`)
   for (const line of top.filter(one => SPAN.test(one))) {
     if (/Due in/.test(line)) claims.push([line, now, known.due])
     else if (/Overdue by/.test(line)) claims.push([line, known.due, now])
-    else if (/it was due/.test(line)) claims.push([line, known.due, known.deed])
+    else if (FIRST_DUE.test(line)) claims.push([line.replace('earlier', ''), known.firstDue, known.doneAt])
+    else if (/it was due/.test(line)) claims.push([line, known.due, known.doneAt])
     else claims.push([line, known.created, known.resolved])
   }
   return claims

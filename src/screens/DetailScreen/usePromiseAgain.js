@@ -3,7 +3,7 @@ import { useCallback, useRef } from 'react'
 import { useDispatch } from 'react-redux'
 import { offerAgain } from '../../redux/commitmentThunks'
 
-/** Opens Confirm on a repeat of the commitment. At the free limit the Paywall comes first, and Pro carries on. */
+/** Opens Confirm on a copy of the commitment. At the free limit the Paywall opens first, and a purchase continues. */
 export function usePromiseAgain(id) {
   const dispatch = useDispatch()
   const navigation = useNavigation()

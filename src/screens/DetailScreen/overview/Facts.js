@@ -6,12 +6,20 @@ import { lengthOf, oneLine, shorten } from 'commitment-reader/wording'
 import Hint from '../../../components/Hint'
 import Icon from '../../../components/Icon'
 import { font, iconSize, radius, space, TOUCH_TARGET } from '../../../theme/tokens'
-import { describeDue, describeLead, describeNotYets, ownWordsOf } from './describeCommitment'
+import {
+  describeDue,
+  describeLead,
+  describeNotYets,
+  describePattern,
+  describePause,
+  ownWordsOf,
+} from './describeCommitment'
 import LinkedText from '../LinkedText'
 
 const FOLDED_LENGTH = 100
 const FOLDED_LINES = 3
-const NAME = '\ufffc'
+// Stands in for the name in a translated sentence, which is then split so that the name can be styled.
+const NAME_PLACEHOLDER = '\ufffc'
 
 function Fact({ icon, text, children = text && <Text variant='bodyLarge'>{text}</Text> }) {
   const { colors } = useTheme()
@@ -27,7 +35,7 @@ function Fact({ icon, text, children = text && <Text variant='bodyLarge'>{text}<
 function Person({ name, onPress }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const [before, after] = t('common.forWhom', { name: NAME }).split(NAME)
+  const [before, after] = t('common.forWhom', { name: NAME_PLACEHOLDER }).split(NAME_PLACEHOLDER)
   return (
     <TouchableRipple
       role='button'
@@ -75,12 +83,14 @@ function OwnWords({ text, title }) {
   )
 }
 
-/** One line for each thing that there is to say of a commitment. */
+/** The deadline, pattern, person and so on, each on a line with an icon. */
 export default function Facts({ commitment, summary, hasPro, scheduleContext, format, onOpenPerson }) {
   const words = ownWordsOf(commitment)
   return (
     <View style={styles.facts}>
       <Fact icon='calendar' text={describeDue(commitment, summary, format)} />
+      <Fact icon='repeat' text={describePattern(commitment, format)} />
+      <Fact icon='pause' text={describePause(commitment, format)} />
       {commitment.forWhom && <Person name={commitment.forWhom} onPress={onOpenPerson} />}
       <Fact icon='bell-outline' text={describeLead(commitment, scheduleContext)} />
       <Fact icon='clock-outline' text={describeNotYets(commitment, hasPro)} />
@@ -94,7 +104,7 @@ const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: space.m },
   icon: { marginTop: space.xxs },
   words: { flex: 1 },
-  // Tall enough for a thumb, while taking the room of one line.
+  // The negative margin makes the touch target tall enough without pushing the lines apart.
   target: {
     minHeight: TOUCH_TARGET,
     paddingVertical: space.m,

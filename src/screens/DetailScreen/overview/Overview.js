@@ -4,16 +4,33 @@ import { StyleSheet, View } from 'react-native'
 import Button from '../../../components/Button'
 import Heading from '../../../components/Heading'
 import StatusChips from '../../../components/StatusChips'
-import { summarise } from '../../../domain/history/dueHistory'
-import { isOpen } from '../../../domain/commitment/lifecycle'
+import { isOpen, isRepeating } from '../../../domain/commitment/state'
+import { summaryOf } from '../../../domain/history/timeline'
 import { space } from '../../../theme/tokens'
 import ReplyBox from '../../shared/ReplyBox'
-import Facts from './Facts'
 import LinkedText from '../LinkedText'
+import RoundStrip from '../rounds/RoundStrip'
+import { usePromiseAgain } from '../usePromiseAgain'
+import Facts from './Facts'
 import OutcomeCard from './OutcomeCard'
 import Track from './Track'
 
 const LONG_TITLE = 60
+
+function ResolvedButtons({ id, onReopen }) {
+  const { t } = useTranslation()
+  const promiseAgain = usePromiseAgain(id)
+  return (
+    <View style={styles.buttons}>
+      <Button mode='outlined' onPress={promiseAgain} style={styles.button}>
+        {t('detail.promiseAgain')}
+      </Button>
+      <Button mode='outlined' onPress={onReopen} style={styles.button}>
+        {t('answer.reopen')}
+      </Button>
+    </View>
+  )
+}
 
 /** Everything above the timeline. */
 export default function Overview({
@@ -22,12 +39,11 @@ export default function Overview({
   scheduleContext,
   format,
   onAnswer,
-  onPromiseAgain,
   onOpenPerson,
+  onOpenRound,
 }) {
-  const { t } = useTranslation()
-  const summary = useMemo(() => summarise(commitment, scheduleContext.now), [commitment, scheduleContext.now])
-  const story = { commitment, summary, format }
+  const summary = useMemo(() => summaryOf(commitment, scheduleContext.now), [commitment, scheduleContext.now])
+  const shared = { commitment, summary, format }
 
   return (
     <View style={styles.overview}>
@@ -39,20 +55,17 @@ export default function Overview({
           <StatusChips commitment={commitment} format={format} />
         ) : (
           <>
-            <OutcomeCard {...story} onDate={doneAt => onAnswer({ type: 'set_done_time', doneAt })} />
-            <View style={styles.buttons}>
-              <Button mode='outlined' onPress={onPromiseAgain} style={styles.button}>
-                {t('detail.promiseAgain')}
-              </Button>
-              <Button mode='outlined' onPress={() => onAnswer({ type: 'reopen' })} style={styles.button}>
-                {t('answer.reopen')}
-              </Button>
-            </View>
+            <OutcomeCard {...shared} onSetDoneTime={doneAt => onAnswer({ type: 'set_done_time', doneAt })} />
+            <ResolvedButtons id={commitment.id} onReopen={() => onAnswer({ type: 'reopen' })} />
           </>
         )}
-        <Facts {...story} hasPro={hasPro} scheduleContext={scheduleContext} onOpenPerson={onOpenPerson} />
+        <Facts {...shared} hasPro={hasPro} scheduleContext={scheduleContext} onOpenPerson={onOpenPerson} />
       </View>
-      <Track {...story} />
+      {isRepeating(commitment) ? (
+        <RoundStrip commitment={commitment} format={format} onOpenRound={onOpenRound} />
+      ) : (
+        <Track {...shared} />
+      )}
       <ReplyBox commitment={commitment} ground='page' />
     </View>
   )

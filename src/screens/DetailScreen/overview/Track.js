@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import Hint from '../../../components/Hint'
 import { trackOf } from '../../../domain/history/track'
+import { createFormat } from '../../../i18n/format'
 import { space } from '../../../theme/tokens'
 import { describeTrack } from './describeCommitment'
 import Line from '../Line'
@@ -22,14 +23,14 @@ const STRETCH_COLORS = {
 }
 const OUTCOME_COLORS = { done: 'accent', marked: 'accent', cancelled: 'onSurfaceVariant' }
 
-/** From created, through first due and due, to now or the outcome. */
+/** A line from a one-off commitment's creation, through its deadlines, to now or its outcome. */
 export default function Track({ commitment, summary, format }) {
   const { colors } = useTheme()
   const width = useWindowDimensions().width - 2 * space.l
   const [sizes, setSizes] = useState({})
 
-  const { marks, stretches } = trackOf(commitment, summary.firstDue, format.now, format.zone)
-  const words = describeTrack(marks, format)
+  const { marks, stretches, zone } = trackOf(commitment, summary.firstDue, format.now, format.zone)
+  const words = describeTrack(marks, createFormat({ ...format, zone }))
   const labels = marks.map(({ kind }) => sizes[kind] ?? USUAL_LABEL)
   const places = layOutTrack(
     marks,
@@ -38,14 +39,14 @@ export default function Track({ commitment, summary, format }) {
   )
   const laneHeight = Math.max(...labels.map(label => label.height)) + space.xs
   const laneCount = Math.max(...places.map(place => place.lane)) + 1
-  // Dots stay whole at both ends.
+  // Positions are scaled down by a dot's width, so that the first and last dots are not cut off.
   const dotLeft = index => (places[index].x / width) * (width - DOT)
 
   function dotLook({ kind }, index) {
-    const arrival = stretches[index - 1]?.tone
+    const toneBefore = stretches[index - 1]?.tone
     const color =
-      colors[OUTCOME_COLORS[kind] ?? (kind === 'now' && arrival === 'overdue' ? 'error' : 'primary')]
-    const isHollow = kind === 'firstDue' || arrival === 'ahead'
+      colors[OUTCOME_COLORS[kind] ?? (kind === 'now' && toneBefore === 'overdue' ? 'error' : 'primary')]
+    const isHollow = kind === 'firstDue' || toneBefore === 'ahead'
     return { left: dotLeft(index), borderColor: color, backgroundColor: isHollow ? colors.page : color }
   }
 
@@ -83,7 +84,7 @@ export default function Track({ commitment, summary, format }) {
           style={[
             styles.label,
             { alignItems: index === 0 ? 'flex-start' : index === marks.length - 1 ? 'flex-end' : 'center' },
-            // Moved and not positioned, so that its measured width never depends on where it stands.
+            // A transform places the label, because `left` would narrow it near the edge and change its measure.
             {
               top: LABEL_TOP + places[index].lane * laneHeight,
               transform: [{ translateX: places[index].labelLeft }],

@@ -1,27 +1,49 @@
 import { oneLine } from 'commitment-reader/wording'
 import { leadTime } from '../../../domain/commitment/lead'
-import { isOpen } from '../../../domain/commitment/lifecycle'
 import { FREE_NOT_YET } from '../../../domain/commitment/limits'
+import { repeatOf } from '../../../domain/commitment/repeat'
+import { isOpen, isRepeating } from '../../../domain/commitment/state'
+import { pausedThrough } from '../../../domain/history/record'
 import { nextAlert } from '../../../domain/schedule/nextAlert'
-import { outcomeOf } from '../../../domain/history/outcome'
 import i18n from '../../../i18n'
 import { capitalised, dotted, leadOf } from '../../../i18n/phrases'
+import { repeatInWords } from '../../../i18n/repeatPhrases'
 
-// The words above the timeline, for the screen and the shared text alike. What has nothing to say is false.
+// The words above the timeline, for the screen and the shared text alike. A function with nothing to say gives false.
 
 const { t } = i18n
 
-const movesOf = count => count > 0 && (count === 2 ? t('detail.movedTwice') : t('detail.moved', { count }))
+export const describeMoves = count =>
+  count > 0 && (count === 2 ? t('detail.movedTwice') : t('detail.moved', { count }))
 
-export const describeDue = (due, { moves }, format) =>
-  dotted(t(due.dueDay ? 'detail.dueAnyTime' : 'due.at', { when: format.when(due) }), movesOf(moves))
+/** The deadline, also on the clock of the zone where it was set. A series that is over has none. */
+export function describeDue(commitment, { moves }, format) {
+  if (isRepeating(commitment) && !isOpen(commitment)) return false
+  return dotted(
+    t(commitment.dueDay ? 'detail.dueAnyTime' : 'due.at', { when: format.when(commitment) }),
+    format.elsewhere(commitment, commitment.dueZone),
+    describeMoves(moves),
+  )
+}
 
-/** The lead is a promise, so it is made only while the check-in is still to come at that time. */
+export function describePattern(commitment, format) {
+  if (!isRepeating(commitment)) return false
+  const pattern = commitment.patterns.at(-1)
+  // An edit can end a pattern early, and only `repeatOf` turns that into an end that can be worded.
+  return capitalised(repeatInWords({ ...pattern, until: repeatOf(commitment).until }, format))
+}
+
+export function describePause(commitment, format) {
+  const dueDay = pausedThrough(commitment, format.now, format.zone)
+  return Boolean(dueDay) && t('rounds.pausedThrough', { date: format.exactDay({ dueDay }) })
+}
+
+/** The user reads the lead as a promise, so it is named only while the next check-in will come at that time. */
 export function describeLead(commitment, scheduleContext) {
   if (!isOpen(commitment) || commitment.leadMin === 0) return false
   const { kind, at } = nextAlert(commitment, scheduleContext)
-  const isKept = kind === 'first' && at === leadTime(commitment)
-  return isKept && t('detail.checkIn', { lead: leadOf(commitment.leadMin, commitment) })
+  const comesAtLead = kind === 'checkin' && at === leadTime(commitment)
+  return comesAtLead && t('detail.checkIn', { lead: leadOf(commitment.leadMin, commitment) })
 }
 
 export function describeNotYets(commitment, hasPro) {
@@ -30,45 +52,15 @@ export function describeNotYets(commitment, hasPro) {
   return used > FREE_NOT_YET ? t('detail.noNotYet') : t('detail.notYetOf', { used, limit: FREE_NOT_YET })
 }
 
-const gistOf = text =>
+const normalised = text =>
   oneLine(text)
     .toLowerCase()
     .replace(/[.!]+$/, '')
 
-export const ownWordsOf = ({ rawText, title }) => gistOf(rawText) !== gistOf(title) && rawText
+/** What the user typed, unless the title says the same. */
+export const ownWordsOf = ({ rawText, title }) => normalised(rawText) !== normalised(title) && rawText
 
-function headlineOf(commitment, { verdict, at }, format) {
-  const isDone = commitment.state === 'done'
-  const values = {
-    state: t(isDone ? 'state.done' : 'state.cancelled'),
-    span: format.between(commitment, at).span,
-    when: format.moment(at),
-  }
-  if (verdict === 'early') return t('outcome.early', values)
-  if (verdict === 'late') return t('outcome.late', values)
-  if (!isDone) return t('outcome.cancelled', values)
-  if (verdict === 'onTime') return t('outcome.onTime')
-  return t(verdict === 'marked' ? 'outcome.marked' : 'outcome.dated', values)
-}
-
-/** A resolved commitment's `{ headline, figures }`, and whether it `isDatable`. */
-export function describeOutcome(commitment, { checkins, wasReopened }, format) {
-  const { createdAt, resolvedAt, doneAt } = commitment
-  const outcome = outcomeOf(commitment, format.zone)
-  const { span, sign } = format.between(createdAt, resolvedAt)
-  return {
-    headline: headlineOf(commitment, outcome, format),
-    figures: doneAt
-      ? t('outcome.marked', { when: format.moment(resolvedAt) })
-      : dotted(
-          sign >= 0 && t(wasReopened ? 'outcome.resolvedAfter' : 'outcome.openFor', { span }),
-          checkins > 0 && t('outcome.checkins', { count: checkins }),
-        ),
-    isDatable: outcome.isDatable,
-  }
-}
-
-const MARKS = {
+const MARK_NAMES = {
   created: 'track.created',
   firstDue: 'track.firstDue',
   due: 'track.due',
@@ -78,17 +70,17 @@ const MARKS = {
   cancelled: 'track.cancelled',
 }
 
-/** Each mark's `{ name, value, spoken }`. Dates tell marks apart, but for those that share today or one single day. */
+/** Each mark's `{ name, value, spoken }`. The value is a date, or a time where dates would not tell marks apart. */
 export function describeTrack(marks, format) {
   const days = marks.map(({ moment }) => format.daysAway(moment))
-  const today = days.filter(day => day === 0)
+  const marksToday = days.filter(day => day === 0).length
   return marks.map(({ kind, moment }, index) => {
-    const isShared = days.every(day => day === days[0]) || (days[index] === 0 && today.length > 1)
+    const needsTime = days.every(day => day === days[0]) || (days[index] === 0 && marksToday > 1)
     const wholeDay = days[index] === 0 ? capitalised(format.day(moment)) : format.date(moment)
     return {
-      name: t(MARKS[kind]),
-      value: moment.dueDay ? wholeDay : isShared ? format.time(moment) : format.date(moment),
-      spoken: `${t(MARKS[kind])} ${format.when(moment)}`,
+      name: t(MARK_NAMES[kind]),
+      value: moment.dueDay ? wholeDay : needsTime ? format.time(moment) : format.date(moment),
+      spoken: `${t(MARK_NAMES[kind])} ${format.when(moment)}`,
     }
   })
 }

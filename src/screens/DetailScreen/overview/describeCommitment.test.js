@@ -1,83 +1,15 @@
-import { summarise } from '../../../domain/history/dueHistory'
-import { ON_TIME } from '../../../domain/commitment/lifecycle'
-import { aCommitment, contextAt, iso, NOW } from '../../../testing/builders'
-import { formatAt, lived, NIGHT, onDay, read } from '../../../testing/stories'
-import { describeDue, describeLead, describeNotYets, describeOutcome, ownWordsOf } from './describeCommitment'
+import { aCommitment, contextAt, NOW } from '../../../testing/builders'
+import { formatAt, lived, NIGHT, onDay } from '../../../testing/stories'
+import { describeDue, describeLead, describeNotYets, ownWordsOf } from './describeCommitment'
 
-const LATER = '2027-01-20T12:00Z'
-const done = time => [time, { type: 'done' }]
-const dated = doneAt => [LATER, { type: 'set_done_time', doneAt }]
-
-function described(describe, commitment, time = LATER) {
-  const context = contextAt(time)
-  return describe(commitment, summarise(commitment, context.now), formatAt(context))
-}
-
-describe('due on Thursday 7 January', () => {
-  const late = done('2027-01-11T08:10Z')
-  const reopened = ['2027-01-12T09:00Z', { type: 'reopen' }]
-
-  test.each([
-    ['Done 2 hours before it was due', false, [done('2027-01-07T08:00Z')]],
-    ['Done on time', false, [done('2027-01-07T10:15:59Z')]],
-    ['Marked done Thu 7 Jan, 10:16', true, [done('2027-01-07T10:16Z')]],
-    ['Done on time', true, [late, dated(ON_TIME)]],
-    ['Done 3 hours before it was due', true, [late, dated('2027-01-07T07:00Z')]],
-    ['Done 2 days after it was due', true, [late, dated(ON_TIME), dated('2027-01-09T07:00Z')]],
-    ['Marked done Tue 12 Jan, 09:05', true, [late, reopened, done('2027-01-12T09:05Z')]],
-    ['Done Sat 9 Jan, 07:00', true, [late, reopened, done('2027-01-12T09:05Z'), dated('2027-01-09T07:00Z')]],
-    ['Cancelled 4 days after it was due', false, [['2027-01-11T08:10Z', { type: 'cancel' }]]],
-    [
-      'Done 1 day before it was due',
-      false,
-      [
-        late,
-        reopened,
-        ['2027-01-12T09:01Z', { type: 'reschedule', dueAt: iso('2027-01-14T10:00Z') }],
-        done('2027-01-13T09:00Z'),
-      ],
-    ],
-  ])('at 10:00, the outcome is "%s"', (headline, isDatable, steps) => {
-    expect(described(describeOutcome, lived(steps))).toMatchObject({ headline, isDatable })
-  })
-
-  test.each([
-    ['2027-01-06T23:00Z', 'Done 1 day before it was due'],
-    ['2027-01-07T00:00Z', 'Done on time'],
-    ['2027-01-08T00:15Z', 'Done on time'],
-    ['2027-01-08T00:16Z', 'Marked done Fri 8 Jan, 00:16'],
-  ])('at any time, an answer at %s is "%s"', (time, headline) => {
-    expect(described(describeOutcome, lived([done(time)], onDay('2027-01-07'))).headline).toBe(headline)
-  })
-
-  test('no row calls a tap late, or early after a reopening', () => {
-    const commitment = lived([
-      late,
-      reopened,
-      done('2027-01-12T09:05Z'),
-      dated(ON_TIME),
-      dated('2027-01-09T07:00Z'),
-    ])
-    expect(read(commitment, LATER).filter(row => /^(Marked|Done|Edited)/.test(row))).toEqual([
-      'Edited, 12:00, When you did it: On time → Sat 9 Jan, 07:00',
-      'Edited, 12:00, When you did it: On time',
-      'Marked done, 09:05, After reopening',
-      'Marked done, 08:10, 4 days after the due date',
-    ])
-  })
-
-  test('it was not open all along if it was reopened', () => {
-    expect(described(describeOutcome, lived([late])).figures).toBe('Open for 5 days · 1 check-in')
-    expect(described(describeOutcome, lived([late, reopened, done('2027-01-12T09:05Z')])).figures).toBe(
-      'Resolved after 6 days · 1 check-in',
-    )
-  })
-})
-
-test('a day with no time says so', () => {
-  expect(described(describeDue, aCommitment(onDay('2027-01-13')), '2027-01-13T10:20Z')).toBe(
-    'Due today, any time',
-  )
+test.each([
+  ['Europe/London', {}, 'Due tomorrow, 10:00'],
+  ['Europe/Lisbon', {}, 'Due tomorrow, 10:00'],
+  ['America/New_York', {}, 'Due tomorrow, 05:00 · 10:00 London time'],
+  ['Pacific/Kiritimati', {}, 'Due tomorrow, 00:00 · Thu 10:00 London time'],
+  ['America/New_York', onDay('2027-01-07'), 'Due tomorrow, any time'],
+])('a deadline that was set in London reads in %s: %#', (timezone, fields, words) => {
+  expect(describeDue(aCommitment(fields), { moves: 0 }, formatAt(contextAt(NOW, { timezone })))).toBe(words)
 })
 
 test('the lead is named only while a check-in will come at it', () => {
@@ -91,7 +23,7 @@ test('the lead is named only while a check-in will come at it', () => {
     lead({ leadMin: 180, dueAt: '2027-01-07T09:00Z' }, [], NIGHT),
     lead({ leadMin: 60 }, [[NOW, { type: 'not_yet' }]]),
     lead({ leadMin: 60 }, [['2027-01-07T09:30Z']]),
-    lead({ leadMin: 60 }, [done(NOW)]),
+    lead({ leadMin: 60 }, [[NOW, { type: 'done' }]]),
   ]).toEqual(Array(6).fill(false))
 })
 

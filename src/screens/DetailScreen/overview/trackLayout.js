@@ -1,7 +1,8 @@
 const LABEL_GAP = 10
 const MARK_GAP = 18
 
-// Pushes positions rightwards until each clears its neighbour, and each label the one before it in its lane.
+// Pushes each mark to the right until it is clear of the mark before, and its label of the label before in its lane.
+// A lane is one line of labels. A label's `before` and `after` are its widths to the left and right of its mark.
 function spread(positions, labels, lanes) {
   const placed = []
   positions.forEach((position, index) => {
@@ -32,7 +33,7 @@ export function layOutTrack(marks, labelWidths, width) {
   const byTime = marks.map((mark, index) =>
     index === last ? width : (width * (mark.at - marks[0].at)) / span,
   )
-  // The same push from the other end brings back what was pushed over the edge.
+  // Pushing can move marks past the right edge, so they are then pushed once more, from right to left.
   const mirror = positions => positions.map(x => width - x).reverse()
   const mirroredLabels = labels.map(({ before, after }) => ({ before: after, after: before })).reverse()
   return mirror(spread(mirror(spread(byTime, labels, lanes)), mirroredLabels, lanes)).map((x, index) => ({

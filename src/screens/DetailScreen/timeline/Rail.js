@@ -1,46 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import Heading from '../../../components/Heading'
-import Icon from '../../../components/Icon'
-import { iconSize, space } from '../../../theme/tokens'
+import { space } from '../../../theme/tokens'
+import Badge, { BADGE_SIZE } from '../Badge'
 import Line from '../Line'
 
-const BADGE = 32
-const QUIET_BADGE = 22
-
-const BLUE = { fill: 'primaryContainer', ink: 'primary' }
-const GREY = { fill: 'surfaceVariant', ink: 'onSurfaceVariant' }
-const HOLLOW = { fill: 'page', ink: 'primary', isHollow: true }
-
-const LOOKS = {
-  created: { icon: 'flag-outline', ...BLUE },
-  checkin_sent: { icon: 'bell-ring-outline', ...BLUE },
-  inRun: { icon: 'bell-ring-outline', ...GREY, isQuiet: true },
-  note: { icon: 'note-text-outline', ...GREY },
-  done: { icon: 'check', fill: 'accent', ink: 'onAccent' },
-  not_yet: { icon: 'clock-outline', fill: 'cautionContainer', ink: 'caution' },
-  rescheduled: { icon: 'calendar-arrow-right', ...BLUE },
-  cancelled: { icon: 'cancel', fill: 'onSurfaceVariant', ink: 'page' },
-  edited: { icon: 'pencil-outline', ...GREY },
-  reopened: { icon: 'restore', ...BLUE },
-  next: { icon: 'bell-outline', ...HOLLOW },
-  nextHeld: { icon: 'weather-night', ...HOLLOW },
-  nextInApp: { icon: 'bell-off-outline', ...HOLLOW },
-}
-
-function Badge({ look: { icon, fill, ink, isQuiet, isHollow } }) {
-  const { colors } = useTheme()
-  const size = isQuiet ? QUIET_BADGE : BADGE
-  const shape = { width: size, height: size, top: (BADGE - size) / 2, backgroundColor: colors[fill] }
-  return (
-    <View style={[styles.badge, shape, isHollow && [styles.hollow, { borderColor: colors[ink] }]]}>
-      <Icon name={icon} size={isQuiet ? iconSize.small - 2 : iconSize.medium} color={colors[ink]} />
-    </View>
-  )
-}
-
-/** A row's piece of the rail, with its badge if it has a `look`. `line` is 'solid', 'dashed' or null. */
-export default function Rail({ look, line }) {
+/** A row's piece of the timeline's vertical line, with a badge if it has a `look`. `line` is solid, dashed or null. */
+export default function Rail({ look, isSmall, line }) {
   const { colors } = useTheme()
   const isDashed = line === 'dashed'
   return (
@@ -52,18 +18,18 @@ export default function Rail({ look, line }) {
           style={[styles.line, isDashed && styles.belowBadge]}
         />
       )}
-      {look && <Badge look={LOOKS[look]} />}
+      {look && <Badge look={look} isSmall={isSmall} />}
     </View>
   )
 }
 
-/** A day's heading beside the rail. */
-export function DayRow({ text, isFirst }) {
+/** A heading within the timeline, such as a day's. */
+export function HeadingRow({ text, isFirst }) {
   const { colors } = useTheme()
   return (
-    <View style={styles.dayRow}>
+    <View style={styles.headingRow}>
       <Rail line={isFirst ? null : 'solid'} />
-      <Heading level={3} variant='labelMedium' style={[styles.day, { color: colors.onSurfaceVariant }]}>
+      <Heading level={3} variant='labelMedium' style={[styles.heading, { color: colors.onSurfaceVariant }]}>
         {text}
       </Heading>
     </View>
@@ -71,11 +37,9 @@ export function DayRow({ text, isFirst }) {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: BADGE, alignItems: 'center', marginLeft: space.l, marginRight: space.m },
-  dayRow: { flexDirection: 'row' },
-  day: { flex: 1, paddingBottom: space.xxs },
+  rail: { width: BADGE_SIZE, alignItems: 'center', marginLeft: space.l, marginRight: space.m },
+  headingRow: { flexDirection: 'row' },
+  heading: { flex: 1, paddingBottom: space.xxs },
   line: { position: 'absolute', top: 0, bottom: 0, width: 2 },
-  belowBadge: { top: BADGE + space.xs, bottom: space.xs },
-  badge: { borderRadius: BADGE / 2, alignItems: 'center', justifyContent: 'center' },
-  hollow: { borderWidth: 1.5, borderStyle: 'dashed' },
+  belowBadge: { top: BADGE_SIZE + space.xs, bottom: space.xs },
 })

@@ -3,7 +3,7 @@ import { Text, useTheme } from 'react-native-paper'
 import Hint from '../../../components/Hint'
 import { space } from '../../../theme/tokens'
 
-/** Before → after. Each side is text of its own, so right-to-left words cannot turn the arrow around. */
+/** Before → after. Each side is a Text of its own, so that right-to-left words cannot turn the arrow around. */
 function Change({ label, from, to, size }) {
   return (
     <View>
@@ -22,30 +22,31 @@ function Change({ label, from, to, size }) {
   )
 }
 
-/** What `describeRow` gives, but for the note. `link` says what tapping the row does. */
-export default function RowWords({ look, title, time, changes, detail, link }) {
+/** Draws what `describeRow` gives, except the note. */
+export default function RowWords({ isSmall, title, time, changes, detail, remark, link }) {
   const { colors } = useTheme()
-  const Title = look === 'inRun' ? Hint : Text
+  const lastLine = remark || detail
   return (
     <View style={styles.words}>
       <View style={styles.headline}>
-        <Title variant={look === 'inRun' ? 'bodyMedium' : 'titleMedium'} style={styles.wrapping}>
+        <Text variant={isSmall ? 'bodyMedium' : 'titleMedium'} style={styles.wrapping}>
           {title}
-        </Title>
+        </Text>
         <Hint>{time}</Hint>
       </View>
       {changes.map((change, index) => (
         <Change key={index} {...change} />
       ))}
+      <Hint>{remark && detail}</Hint>
       {link ? (
         <Hint>
-          {detail && `${detail} · `}
+          {lastLine && `${lastLine} · `}
           <Text variant='labelLarge' style={{ color: colors.primary }}>
             {link}
           </Text>
         </Hint>
       ) : (
-        <Hint>{detail}</Hint>
+        <Hint>{lastLine}</Hint>
       )}
     </View>
   )

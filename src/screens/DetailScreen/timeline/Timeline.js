@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
@@ -6,51 +6,55 @@ import Button from '../../../components/Button'
 import { renderKeyboardScroll } from '../../../components/FormScroll'
 import Heading from '../../../components/Heading'
 import { RevealingScroll } from '../../../components/Reveal'
-import { isOpen } from '../../../domain/commitment/lifecycle'
+import { isOpen } from '../../../domain/commitment/state'
 import { timelineRows } from '../../../domain/history/timeline'
 import { NEW_NOTE } from '../../../redux/WordDraftsSlice'
 import { space } from '../../../theme/tokens'
 import EaseIn from './EaseIn'
-import { DayRow } from './Rail'
 import TimelineRow from './TimelineRow'
 
-const ROWS_AT_A_TIME = 100
+const ROWS_AT_A_TIME = 20
 
-/** The whole scrolling page: `header`, then the rows. `drafts` are the unsaved notes, by event id. */
-export default function Timeline({ commitment, drafts, scheduleContext, format, header, onOpenNote }) {
+/**
+ * The whole scrolling page: `header`, then the rows. `drafts` are the unsaved notes, by event id, and `actions` are
+ * `{ openNote, openRound, askLater }`.
+ */
+export default function Timeline({ commitment, drafts, scheduleContext, format, header, actions }) {
   const { t } = useTranslation()
-  const [unfolded, setUnfolded] = useState([])
+  const [unfoldedKeys, setUnfoldedKeys] = useState([])
   const [limit, setLimit] = useState(ROWS_AT_A_TIME)
   const [idsOnArrival] = useState(() => new Set(commitment.events.map(event => event.id)))
   const rows = useMemo(
-    () => timelineRows(commitment, { ...scheduleContext, isUnfolded: key => unfolded.includes(key), limit }),
-    [commitment, scheduleContext, unfolded, limit],
+    () =>
+      timelineRows(commitment, { ...scheduleContext, isUnfolded: key => unfoldedKeys.includes(key), limit }),
+    [commitment, scheduleContext, unfoldedKeys, limit],
   )
 
-  // The outcome, and the question that it may ask, stand at the top.
+  // Resolving scrolls to the top, where the outcome card may ask when it was done.
   const list = useRef(null)
   const isResolved = !isOpen(commitment)
   useEffect(() => {
     if (isResolved) list.current.scrollToOffset({ offset: 0 })
   }, [isResolved])
 
-  const toggleRun = useCallback(
-    key => setUnfolded(keys => (keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key])),
-    [],
-  )
+  const rowActions = useMemo(() => {
+    const toggle = key =>
+      setUnfoldedKeys(keys => (keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key]))
+    return { ...actions, toggle }
+  }, [actions])
 
   function renderRow({ item: row, index }) {
-    if (row.type === 'day') return <DayRow text={format.heading(row.at)} isFirst={index === 0} />
     const drawn = (
       <TimelineRow
         row={row}
         format={format}
+        isFirst={index === 0}
         hasDraft={row.key in drafts}
-        onOpenNote={onOpenNote}
-        onToggleRun={toggleRun}
+        actions={rowActions}
       />
     )
-    return row.event && !idsOnArrival.has(row.key) ? <EaseIn>{drawn}</EaseIn> : drawn
+    const isNew = row.type === 'event' && !idsOnArrival.has(row.key)
+    return isNew ? <EaseIn>{drawn}</EaseIn> : drawn
   }
 
   const top = (
@@ -59,7 +63,11 @@ export default function Timeline({ commitment, drafts, scheduleContext, format, 
       <Divider bold />
       <View style={styles.title}>
         <Heading>{t('timeline.title')}</Heading>
-        <Button compact icon={NEW_NOTE in drafts ? 'pencil-outline' : 'plus'} onPress={() => onOpenNote()}>
+        <Button
+          compact
+          icon={NEW_NOTE in drafts ? 'pencil-outline' : 'plus'}
+          onPress={() => actions.openNote()}
+        >
           {t(NEW_NOTE in drafts ? 'timeline.finishNote' : 'timeline.addNote')}
         </Button>
       </View>

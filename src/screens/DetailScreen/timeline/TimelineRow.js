@@ -1,92 +1,130 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Text, TouchableRipple, useTheme } from 'react-native-paper'
-import Icon from '../../../components/Icon'
+import { TouchableRipple } from 'react-native-paper'
+import Button from '../../../components/Button'
 import { takesNote } from '../../../domain/commitment/notes'
-import { iconSize, radius, space, TOUCH_TARGET } from '../../../theme/tokens'
-import { describeRow, sentenceOf } from './describeRow'
-import LinkedText from '../LinkedText'
-import Rail from './Rail'
+import { space, TOUCH_TARGET } from '../../../theme/tokens'
+import { describeNote } from './describeEvent'
+import { describeHeading, describeRow, sentenceOf } from './describeRow'
+import Rail, { HeadingRow } from './Rail'
+import RowNote from './RowNote'
 import RowWords from './RowWords'
 
-// It lies outside its row's button, and is no control itself, so that a screen reader reaches the links in it.
-function Note({ text, line, isUnderTitle, onPress }) {
-  const { colors } = useTheme()
-  const look = [styles.note, isUnderTitle && styles.underTitle, { backgroundColor: colors.surfaceVariant }]
+/** A badge and its words, which a screen reader hears as one sentence. With an `onPress` it is a button. */
+function Row({ words, isSmall, line = 'solid', spokenDay, ...button }) {
+  const label = [sentenceOf(words), words.link, spokenDay].filter(Boolean).join(', ')
   const content = (
-    <View style={styles.noteContent}>
-      <Text variant='bodyMedium' style={styles.noteText}>
-        <LinkedText text={text} />
-      </Text>
-      {onPress && (
-        <Icon name='pencil-outline' size={iconSize.small} color={colors.primary} style={styles.pencil} />
-      )}
+    <View style={styles.content}>
+      <Rail look={words.look} isSmall={isSmall} line={line} />
+      <RowWords {...words} isSmall={isSmall} />
     </View>
   )
+  return button.onPress ? (
+    <TouchableRipple role='button' aria-label={label} style={styles.row} {...button}>
+      {content}
+    </TouchableRipple>
+  ) : (
+    <View accessible role='group' aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  )
+}
+
+// A screen reader may reach an entry without the day's heading above it.
+const spokenDayOf = (row, format) => !row.isInRound && format.day(row.at)
+
+const noteOpenerOf = (event, actions) => (takesNote(event) ? () => actions.openNote(event.id) : undefined)
+
+function EventRow({ row, format, hasDraft, actions }) {
+  const { t } = useTranslation()
+  const { note, ...words } = describeRow(row, format)
+  if (hasDraft) words.link = t('timeline.finishNote')
+  const line = row.event.kind === 'created' ? null : 'solid'
+  const openNote = noteOpenerOf(row.event, actions)
+  const isTitleOnly = !words.detail && !words.link && words.changes.length === 0
   return (
-    <View style={styles.row}>
-      <Rail line={line} />
-      {onPress ? (
-        <TouchableRipple accessible={false} tabIndex={-1} borderless onPress={onPress} style={look}>
-          {content}
-        </TouchableRipple>
-      ) : (
-        <View style={look}>{content}</View>
+    <>
+      <Row
+        words={words}
+        isSmall={row.isInRun || row.isInRound}
+        line={line}
+        spokenDay={spokenDayOf(row, format)}
+        accessibilityHint={t(note ? 'timeline.editHint' : 'timeline.addHint')}
+        onPress={openNote}
+      />
+      {note && <RowNote text={note} line={line} isUnderTitle={isTitleOnly} onPress={openNote} />}
+    </>
+  )
+}
+
+const RunRow = ({ row, format, actions }) => (
+  <Row
+    words={describeRow(row, format)}
+    isSmall={row.isInRound}
+    spokenDay={spokenDayOf(row, format)}
+    aria-expanded={row.isUnfolded}
+    onPress={() => actions.toggle(row.key)}
+  />
+)
+
+const NextRow = ({ row, format, actions }) => (
+  <Row words={describeRow(row, format)} line='dashed' onPress={actions.askLater} />
+)
+
+// A round that lacks an answer offers one at once. An answer that it has can be changed once the line is open.
+function RoundRow({ row, format, actions }) {
+  const { t } = useTranslation()
+  const { round, canUnfold, isUnfolded } = row
+  const words = describeRow(row, format)
+  if (canUnfold) words.link = t(isUnfolded ? 'timeline.hide' : 'timeline.show')
+  const isAnswered = round?.status === 'done' || round?.status === 'skipped'
+  const hasButton = round && (!isAnswered || isUnfolded || !canUnfold)
+  return (
+    <View style={styles.withButton}>
+      <View style={styles.beforeButton}>
+        <Row
+          words={words}
+          isSmall={row.isInStretch}
+          aria-expanded={isUnfolded}
+          onPress={canUnfold ? () => actions.toggle(row.key) : undefined}
+        />
+      </View>
+      {hasButton && (
+        <Button
+          compact
+          accessibilityLabel={t(isAnswered ? 'rounds.changeFor' : 'rounds.answerFor', { date: words.title })}
+          onPress={() => actions.openRound(round.id)}
+          style={styles.button}
+        >
+          {t(isAnswered ? 'rounds.change' : 'rounds.answer')}
+        </Button>
       )}
     </View>
   )
 }
 
-/** What comes next, an event, or a folded run of check-ins. A screen reader hears one sentence, then the note. */
-export default memo(function TimelineRow({ row, format, hasDraft, onOpenNote, onToggleRun }) {
-  const { t } = useTranslation()
-  const { note, ...described } = describeRow(row, format)
-  const words = hasDraft ? { ...described, link: t('timeline.finishNote') } : described
-  // It names its day, since a screen reader may come to it without the heading.
-  const sentence = [sentenceOf(words), words.link, row.type !== 'next' && format.day(row.at)]
-    .filter(Boolean)
-    .join(', ')
-  const line = row.event?.kind === 'created' ? null : row.type === 'next' ? 'dashed' : 'solid'
-  const content = (
-    <View style={[styles.row, !row.isInRun && styles.tall]}>
-      <Rail look={words.look} line={line} />
-      <RowWords {...words} />
-    </View>
-  )
+const ROWS = {
+  event: EventRow,
+  run: RunRow,
+  next: NextRow,
+  round: RoundRow,
+  heading: ({ row, format, isFirst }) => <HeadingRow text={describeHeading(row, format)} isFirst={isFirst} />,
+  note: ({ row: { event }, actions }) => (
+    <RowNote text={describeNote(event)} line='solid' onPress={noteOpenerOf(event, actions)} />
+  ),
+}
 
-  const openNote = row.event && takesNote(row.event) ? () => onOpenNote(row.key) : null
-  const control =
-    row.type === 'run'
-      ? { 'aria-expanded': row.isUnfolded, onPress: () => onToggleRun(row.key) }
-      : openNote && {
-          accessibilityHint: t(note ? 'timeline.editHint' : 'timeline.addHint'),
-          onPress: openNote,
-        }
-  const isTitleOnly = !words.detail && !words.link && words.changes.length === 0
-
-  return (
-    <>
-      {control ? (
-        <TouchableRipple role='button' aria-label={sentence} {...control}>
-          {content}
-        </TouchableRipple>
-      ) : (
-        <View accessible role='group' aria-label={sentence}>
-          {content}
-        </View>
-      )}
-      {note && <Note text={note} line={line} isUnderTitle={isTitleOnly} onPress={openNote} />}
-    </>
-  )
+/** Draws one of `timelineRows`. `actions` are `{ openNote, openRound, askLater, toggle }`. */
+export default memo(function TimelineRow(props) {
+  const RowOfType = ROWS[props.row.type]
+  return <RowOfType {...props} />
 })
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingRight: space.l },
-  tall: { minHeight: TOUCH_TARGET },
-  note: { flex: 1, marginTop: -space.xxs, marginBottom: space.m, borderRadius: radius.chip },
-  underTitle: { marginTop: -space.m },
-  noteContent: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s },
-  noteText: { flex: 1, minWidth: 0 },
-  pencil: { marginTop: space.xxs },
+  row: { flexGrow: 1 },
+  content: { flexGrow: 1, flexDirection: 'row', minHeight: TOUCH_TARGET, paddingRight: space.l },
+  withButton: { flexDirection: 'row' },
+  beforeButton: { flex: 1 },
+  button: { alignSelf: 'flex-start', minWidth: TOUCH_TARGET, marginRight: space.s },
 })

@@ -19,10 +19,10 @@ test("the app's eight kinds have words of their own, newest first under their da
   ])
   expect(read(commitment, '2027-01-13T12:00Z')).toEqual([
     '# Yesterday',
-    'Cancelled, 09:30, 30 minutes before it was due',
+    'Cancelled, 09:30, 30 minutes before it was due, The first deadline had passed 5 days earlier',
     'Reopened, 09:00, Sun 10 Jan, 10:00 → Tue 12 Jan, 10:00, 2 days later, moved by reopening, as it had passed',
     '# Sun 10 Jan',
-    'Done, 07:00, 3 hours early',
+    'Done, 07:00, 3 hours early, The first deadline had passed 3 days earlier',
     '# Fri 8 Jan',
     'Edited, 08:00, Title: Send the proposal → Send it, Who for: Nobody → Priya, ' +
       'Due: Mon 11 Jan, 10:00 → Sun 10 Jan, 10:00, 1 day earlier, Check-in: At the due time → 1 hour before',
@@ -161,6 +161,15 @@ describe('Not yet', () => {
     })
     expect(rows[0]).toMatch(/^Next: reminder/)
     expect(rows).toContain(`Not yet, 23:10, From the notification, asking again ${when}, due date unchanged`)
+  })
+
+  test('with a chosen time says when it asks, and that the deadline stayed', () => {
+    const rows = read(
+      lived([['2027-01-07T10:06Z', { type: 'not_yet', askAt: iso('2027-01-07T19:00Z') }]]),
+      '2027-01-07T11:00Z',
+    )
+    expect(rows[0]).toBe('Next: asking again, Today 19:00, You said not yet')
+    expect(rows[2]).toBe('Not yet, 10:06, Put off until today, 19:00, due date unchanged')
   })
 
   test.each([['done'], ['not_yet']])('promises nothing once %s has followed', type => {

@@ -1,0 +1,134 @@
+import { contextAt, iso } from '../../../testing/builders'
+import { EVERY_DAY_AT_8, EVERY_FRIDAY_AT_16, formatAt, lived, read } from '../../../testing/stories'
+import { asPlainText } from '../asPlainText'
+
+const DONE = { type: 'done' }
+const NOW = '2027-02-05T16:05Z'
+
+const fiveWeeks = () =>
+  lived(
+    [
+      ['2027-01-08T16:05Z', { ...DONE, note: 'Added the churn chart' }],
+      ['2027-01-14T09:00Z', { type: 'skip' }],
+      ['2027-01-22T12:00Z', { type: 'reschedule', dueAt: iso('2027-01-25T10:00Z') }],
+      ['2027-01-25T08:00Z', DONE],
+      [NOW],
+    ],
+    EVERY_FRIDAY_AT_16,
+  )
+
+test('the present round is in full, and each earlier one is a line with its notes', () => {
+  expect(read(fiveWeeks(), NOW)).toEqual([
+    'Next: asking again, Tomorrow 16:00, The last check-in has no answer, The next one is due Fri 12 Feb',
+    '# Today',
+    'Check-in, 16:00, In the app only',
+    '# Earlier',
+    'Fri 29 Jan, No answer',
+    'Fri 22 Jan, Done 2 hours before it was due, the first deadline had passed 3 days earlier',
+    'Fri 15 Jan, Skipped',
+    'Fri 8 Jan, Done on time',
+    '> Added the churn chart',
+    'Created, Wed 6 Jan, 10:00, Due Fri 8 Jan, 16:00, every Friday, 16:00',
+  ])
+})
+
+test('a line opens to its entries, each with its day', () => {
+  expect(read(fiveWeeks(), NOW, { isUnfolded: key => key === 'round-2027-01-22' }).slice(6, 8)).toEqual([
+    'Done, Mon 25 Jan, 08:00, 2 hours early, The first deadline had passed 3 days earlier',
+    'Rescheduled, Fri 22 Jan, 12:00, Fri 22 Jan, 16:00 → Mon 25 Jan, 10:00, 3 days later, picked by hand',
+  ])
+})
+
+test('a long pause and a long silence are one line each, which opens to its rounds', () => {
+  const now = '2029-01-07T09:00Z'
+  const commitment = lived(
+    [
+      ['2027-01-07T08:00Z', DONE],
+      ['2027-01-08T07:00Z', { type: 'skip', until: '2028-01-08', note: 'Abroad' }],
+      [now],
+    ],
+    EVERY_DAY_AT_8,
+  )
+  const rows = read(commitment, now)
+  expect(rows.slice(rows.indexOf('# Earlier') + 1, -1)).toEqual([
+    '8 Jan 2028 to 6 Jan, No answer 365 times in a row',
+    '8 Jan 2027 to 7 Jan 2028, Paused, 365 skipped',
+    '> Abroad',
+    'Thu 7 Jan 2027, Done on time',
+  ])
+  const unfolded = read(commitment, now, { isUnfolded: key => key === 'stretch-2028-01-08', limit: 7 })
+  expect(unfolded.slice(-2)).toEqual(['Sat 6 Jan, No answer', 'Fri 5 Jan, No answer'])
+})
+
+test('an edit of the pattern stays in view, and leaves the rounds before it as they were', () => {
+  const mondays = {
+    type: 'edit',
+    dueAt: iso('2027-01-11T09:00Z'),
+    repeat: { unit: 'week', every: 1, weekdays: [1] },
+  }
+  const commitment = lived(
+    [
+      ['2027-01-08T16:05Z', DONE],
+      ['2027-01-09T10:00Z', mondays],
+      ['2027-01-11T09:00Z', DONE],
+    ],
+    EVERY_FRIDAY_AT_16,
+  )
+  expect(read(commitment, '2027-01-13T10:00Z').slice(2, 5)).toEqual([
+    'Mon 11 Jan, Done on time, moved once',
+    'Edited, Sat 9 Jan, 10:00, Repeats: Every Friday, 16:00 → Every Monday, 09:00, ' +
+      'Due: Fri 15 Jan, 16:00 → Mon 11 Jan, 09:00, 4 days earlier',
+    'Fri 8 Jan, Done on time',
+  ])
+})
+
+test('a commitment that no longer repeats keeps its rounds', () => {
+  const commitment = lived(
+    [
+      ['2027-01-08T16:05Z', DONE],
+      ['2027-01-09T10:00Z', { type: 'edit', repeat: null }],
+    ],
+    EVERY_FRIDAY_AT_16,
+  )
+  expect(read(commitment, '2027-01-09T10:00Z').slice(2, 5)).toEqual([
+    'Edited, 10:00, Repeats: Every Friday, 16:00 → Once',
+    '# Earlier',
+    'Fri 8 Jan, Done on time',
+  ])
+})
+
+test('the next row says when it is the next round that asks', () => {
+  const now = '2027-01-07T09:00Z'
+  expect(read(lived([[now]], EVERY_DAY_AT_8), now)[0]).toBe(
+    'Next: check-in, Tomorrow 08:00, For the next one, due tomorrow, 08:00',
+  )
+})
+
+test('Share gives the pattern, the record and the same lines', () => {
+  const shared = commitment => asPlainText(commitment, contextAt(NOW), formatAt(contextAt(NOW))).split('\n')
+  const open = shared(fiveWeeks())
+  expect(open.slice(1, 5)).toEqual([
+    'Needs you · Overdue by 5 minutes',
+    'Done 2 of the last 3',
+    'Due Fri 5 Feb 2027, 16:00',
+    'Every Friday, 16:00',
+  ])
+  expect(open.slice(-5, -1)).toEqual([
+    '- Fri 15 Jan 2027, Skipped',
+    '- Fri 8 Jan 2027, Done on time',
+    '  Note:',
+    '  > Added the churn chart',
+  ])
+  const stopped = lived(
+    [
+      ['2027-01-08T16:05Z', DONE],
+      ['2027-01-09T10:00Z', { type: 'cancel' }],
+    ],
+    EVERY_FRIDAY_AT_16,
+  )
+  expect(shared(stopped).slice(1, 4)).toEqual([
+    'Stopped Sat 9 Jan 2027',
+    'Done 1 of 1',
+    'Every Friday, 16:00',
+  ])
+})
