@@ -1,5 +1,6 @@
-/* Narrower than the mail standards, which allow quotes, braces and numeric hosts. Typed into a sign-up form
-those are slips, and since no mail is sent, nothing else would catch them. Any script's letters count. */
+/* These rules are narrower than the mail standards, which allow quotes, braces and numeric hosts. In a sign-up
+form those are typing mistakes, and since no mail is sent, nothing else would catch them. Letters may be of any
+script. */
 
 const MAILBOX = /^[\p{L}\p{N}_+]([\p{L}\p{M}\p{N}_+=.'&/%#$!*~^?·・-]*[\p{L}\p{M}\p{N}_+=-])?$/u
 const LABEL = /^[\p{L}\p{N}]([\p{L}\p{M}\p{N}·・-]{0,61}[\p{L}\p{M}\p{N}])?$/u
@@ -13,8 +14,8 @@ function isDomain(name) {
 }
 
 /**
- * Whether a new account may have this e-mail address. The sign-up form and the server both ask.
- * Signing in must not ask: an older account may have an address that this refuses.
+ * Whether a new account may have this e-mail address. The sign-up form and the server both use it.
+ * Signing in must not, because an older account may have an address that this refuses.
  */
 export function isAddress(text) {
   const address = text.trim().toLowerCase().normalize()

@@ -1,7 +1,7 @@
 const MORNING = { hour: 9, minute: 0 }
 const LATE_AFTERNOON = { hour: 17, minute: 0 }
 
-const at = (day, { hour, minute }) => day.set({ hour, minute, second: 0, millisecond: 0 })
+const atTime = (day, { hour, minute }) => day.set({ hour, minute, second: 0, millisecond: 0 })
 
 /**
  * The due time for a date given with no time of day: 9:00, or `usualTime` (in a reply, the commitment's own).
@@ -13,13 +13,13 @@ const at = (day, { hour, minute }) => day.set({ hour, minute, second: 0, millise
  * @returns a Luxon DateTime
  */
 export function dayWithoutTime(day, now, usualTime = MORNING) {
-  const usual = at(day, usualTime)
+  const usual = atTime(day, usualTime)
   if (usual > now || !day.hasSame(now, 'day')) return usual
 
-  const later = [at(day, LATE_AFTERNOON), now.plus({ hours: 1 }).startOf('minute')].reduce((a, b) =>
+  const later = [atTime(day, LATE_AFTERNOON), now.plus({ hours: 1 }).startOf('minute')].reduce((a, b) =>
     a > b ? a : b,
   )
   if (later.hasSame(now, 'day')) return later
-  const lastMinute = at(day, { hour: 23, minute: 59 })
+  const lastMinute = atTime(day, { hour: 23, minute: 59 })
   return lastMinute > now ? lastMinute : now.endOf('day')
 }

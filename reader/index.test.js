@@ -1,3 +1,4 @@
+import { readWhen } from './readCommitment.js'
 import { all, parse, table } from './testing.js'
 
 const fields = text => {
@@ -13,6 +14,9 @@ table(
     'CALL MUM SUNDAY 6PM',
     '  call\u00a0mum \t sunday  6\u202fp.m. ',
     'I’ll call mum on Sun. at six o’clock',
+    '**Call mum** _Sunday_ at *6pm*',
+    'call \ufeffmum Sun\u200dday \u20686\u2069 \u202apm\u202c',
+    'call mum 𝗦𝘂𝗻𝗱𝗮𝘆 `6pm`',
     'call mum (14 March, １８：００)',
   ]),
 )
@@ -21,4 +25,20 @@ table(
   'text with no task and no date',
   text => fields(text).isOffered,
   all(false, ['???', 'hello', 'sdfgh', 'set a reminder']),
+)
+
+table(
+  'a phrase that only says when',
+  text => readWhen({ text, now: new Date('2027-03-10T11:20Z'), timezone: 'Europe/London' }),
+  {
+    'next Friday at 4pm': { dueAt: '2027-03-19T16:00:00.000Z', dueDay: null, repeats: false, repeat: null },
+    'every other Tuesday until June': {
+      dueAt: '2027-03-16T09:00:00.000Z',
+      dueDay: '2027-03-16',
+      repeats: true,
+      repeat: { unit: 'week', every: 2, weekdays: [2], until: '2027-06-30' },
+    },
+    'twice a day': { dueAt: null, dueDay: null, repeats: true, repeat: null },
+    ...all(null, ['soon', 'yesterday', '30 February']),
+  },
 )

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
 import { it } from 'node:test'
 import * as fc from 'fast-check'
+import { DateTime } from 'luxon'
 import { rulesReader } from './index.js'
+import { firstMatchFrom } from './repeatDates.js'
 import { lengthOf, MAX_TITLE_LENGTH } from './wording.js'
 
 const holds = (arbitraries, check) =>
@@ -16,7 +18,8 @@ const settings = fc.record({
 const WORDS =
   `call Noor at by on in the next last before to not done cancel push 0 1 5 12 31 99 9999 5th 24:00 3pm 1/2
   31/2/27 half quarter week days hours Friday may tonight noon Easter end of 's , - . ( " constructor İ 🎉 every
-  remind me reminder for meeting set a I'll hi so soup today's at5 tomorrow9 seconds`.split(/\s+/)
+  remind me reminder for meeting set a I'll hi so soup today's at5 tomorrow9 seconds each other until starting except monthly Mondays times
+  twice * PST`.split(/\s+/)
 const jumbles = fc
   .array(fc.constantFrom(...WORDS), { minLength: 1, maxLength: 12 })
   .map(words => words.join(' '))
@@ -77,5 +80,22 @@ it('offers only whole minutes that are ahead, and fields that fit', () => {
     assert.ok(forWhom === null || forWhom.length <= 80)
     for (const due of [dueAt, moved.dueAt].filter(Boolean))
       assert.ok(new Date(due) > setting.now && due.endsWith(':00.000Z'))
+  })
+})
+
+it('the first round of a repeat is ahead, on its pattern and within its end', () => {
+  const repeats = fc.tuple(
+    oneOf(`daily | every 3 days | every other Friday | weekdays | monthly | on the 31st of every month
+      | every last Sunday | every 29 February | at the end of each quarter | every night but Monday`),
+    oneOf(' | at 8 | at midnight | at 2:30am | in the evening | 9am JST'),
+    oneOf(' | starting tomorrow | from next month | until June | for 6 weeks | next week'),
+  )
+  holds([repeats, settings], (parts, setting) => {
+    const { dueAt, repeat } = rulesReader.parse({ text: `stretch ${parts.join(' ')}`, ...setting })
+    if (!repeat) return
+    const first = DateTime.fromISO(dueAt, { zone: setting.timezone }).toISODate()
+    assert.ok(new Date(dueAt) > setting.now)
+    assert.equal(firstMatchFrom(repeat, first), first)
+    assert.ok(!repeat.until || repeat.until >= first)
   })
 })

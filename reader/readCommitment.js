@@ -52,19 +52,23 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
   const spanOf = mention => ({ ...sourceSpan(mention), isRepeat: mention.said.repeats })
   const mentions = found.map(mention => ({ ...mention, span: spanOf(mention) }))
 
-  const { kept, dated, asides, hasOwnVerb } = findPromise(shielded, mentions)
-  const candidates = dated.flatMap((clause, index) =>
+  const { titleClauses, dueClauses, mentionsElsewhere, hasOwnVerb } = findPromise(shielded, mentions)
+  const candidates = dueClauses.flatMap((clause, index) =>
     clause.mentions.map(mention => ({ ...mention, clause: index, hasOwnVerb })),
   )
   const isEnglish = !isForeign(shielded)
-  const hints = kept.map(clause => clause.words.toLowerCase()).join(' ')
+  const hints = titleClauses.map(clause => clause.words.toLowerCase()).join(' ')
   const { due, repeats, repeat, used, inDoubt } = isEnglish
-    ? findTiming(candidates, { text, mentions, asides }, { instant, zone, locale, now, text: hints })
+    ? findTiming(
+        candidates,
+        { text, mentions, mentionsElsewhere },
+        { instant, zone, locale, now, text: hints },
+      )
     : UNCLEAR
-  // Of two leads only one can be kept, so the other stays in the title.
+  // A commitment has one lead, so a second request stays in the title.
   const lead = mentions.find(({ said }) => 'leadMin' in said)
 
-  const words = keptWords(source, kept, [...used, ...(lead ? [lead] : [])].map(spanOf))
+  const words = keptWords(source, titleClauses, [...used, ...(lead ? [lead] : [])].map(spanOf))
   const task = withoutPreambles(words)
   const hasTask = !NO_WORDS.test(task) && !SMALL_TALK.test(task)
   return {

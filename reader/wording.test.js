@@ -26,6 +26,7 @@ for (const title of [
   'Resend it',
   'digitise my tapes',
   'pay Sam 4pm',
+  'Read the next chapter',
 ])
   test(`"${title}" opens with a verb`, () => assert.equal(taskOf(title).opensWithVerb, true))
 
@@ -37,6 +38,10 @@ for (const title of [
   'call with Sam',
   'Water bill',
   'Ring mum. She is upset',
+  'Call mum tomorrow 6pm',
+  "Print tonight's menu",
+  'pay Sam next Friday',
+  'Check the oven in 20 mins',
 ])
   test(`"${title}" is quoted as typed`, () =>
     assert.deepEqual(taskOf(title), { task: title, opensWithVerb: false }))

@@ -1,22 +1,22 @@
 import { IANAZone, Info } from 'luxon'
 
-// Clocks change only on the quarter hour.
+// Clocks change only on the quarter hour, so one offset holds for a whole quarter.
 const QUARTER_HOUR = 15 * 60_000
-// For all zones together, since a server is asked about any.
-const MAX_REMEMBERED = 20_000
+// This limit is for all zones together, because a server can be asked about any number of them.
+const MAX_CACHED_OFFSETS = 20_000
 
 const zones = new Map()
-let remembered = 0
+let cachedOffsetCount = 0
 
-// Luxon asks Intl for every offset, which is slow, and readings and notification plans ask for much the same ones.
-class RememberingZone extends IANAZone {
+// Luxon asks Intl for every offset, which is slow. Readings and notification plans need the same few again and again.
+class ZoneWithCachedOffsets extends IANAZone {
   offsets = new Map()
 
   offset(ms) {
     const quarter = Math.floor(ms / QUARTER_HOUR)
     if (!this.offsets.has(quarter)) {
-      remembered = (remembered + 1) % MAX_REMEMBERED
-      if (remembered === 0) zones.forEach(zone => zone.offsets?.clear())
+      cachedOffsetCount = (cachedOffsetCount + 1) % MAX_CACHED_OFFSETS
+      if (cachedOffsetCount === 0) zones.forEach(zone => zone.offsets?.clear())
       this.offsets.set(quarter, super.offset(ms))
     }
     return this.offsets.get(quarter)
@@ -27,7 +27,7 @@ class RememberingZone extends IANAZone {
 export function zoneNamed(name) {
   if (!zones.has(name)) {
     const zone = Info.normalizeZone(name)
-    zones.set(name, zone.type === 'iana' ? new RememberingZone(name) : zone)
+    zones.set(name, zone.type === 'iana' ? new ZoneWithCachedOffsets(name) : zone)
   }
   return zones.get(name)
 }

@@ -1,7 +1,8 @@
 import { DateTime } from 'luxon'
 import { zoneNamed } from '../zone.js'
 
-// Wall time is held in UTC DateTimes, where no clock change can disturb the arithmetic.
+// Wall time is what a clock in the user's zone shows. It is held in UTC DateTimes, where no clock change can
+// disturb the arithmetic.
 
 export const calendarDay = (year, month, day) => DateTime.utc(year, month, day)
 

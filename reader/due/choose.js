@@ -12,7 +12,7 @@ const isListedAfter = (main, other) =>
   main.role < ROLE.newTime && other.start > main.start && LIST_GAP.test(gapBetween(main, other))
 
 /** Whether a mention elsewhere in the sentence completes the main one, as "tomorrow … at 4" does. */
-function completes(main, other) {
+function completesMain(main, other) {
   // "An hour before" shifts the date in its own clause. In ", remind me an hour before" it is only a lead.
   const isShift = other.said.origin === 'date' && other.clause === main.clause
   if (other.role === ROLE.none) return !namesADay(other.said) && Boolean(isShift || other.said.zone)
@@ -31,10 +31,10 @@ function completes(main, other) {
   return Boolean(parts.period) && ('weekday' in parts || 'day' in parts)
 }
 
-/** What a phrase takes from another: its time if it has none, and the other parts that it `shares`. */
-function borrowed(said, other, shares) {
-  const takes = part => (TIME_PARTS.includes(part) ? !namesATime(said) : shares(part))
-  const parts = Object.entries(other).filter(([part]) => takes(part))
+/** A phrase filled in from another: with that one's time if it has none, and with the parts that they share. */
+function withPartsFrom(said, other, isSharedPart) {
+  const isTaken = part => (TIME_PARTS.includes(part) ? !namesATime(said) : isSharedPart(part))
+  const parts = Object.entries(other).filter(([part]) => isTaken(part))
   return { ...(!said.shift && !other.shift?.minutes && Object.fromEntries(parts)), ...said }
 }
 
@@ -50,7 +50,8 @@ function effectOfPreposition({ said, before, after }) {
 
 /**
  * Which of a sentence's mentions give its due time.
- * Returns `{ said, used, hasRival }`, where `used` are the mentions that it took, or null if none does.
+ * Returns `{ said, used, hasRivalDate }`, or null if none does. `said` holds the parts of the `used` mentions
+ * together, and `hasRivalDate` says that another mention could as well be the due time.
  */
 export function chooseDue(found, now) {
   const mentions = found.map(mention => ({ ...mention, role: roleOf(mention) }))
@@ -59,26 +60,26 @@ export function chooseDue(found, now) {
 
   const used = [main]
   let said = main.said
-  let hasRival = false
+  let hasRivalDate = false
   for (const other of mentions.filter(each => each !== main).sort((a, b) => b.role - a.role)) {
     const fits = canCombine(said, other.said, now)
-    if (fits && completes(main, other)) {
+    if (fits && completesMain(main, other)) {
       said = { ...other.said, ...said }
       used.push(other)
     } else if (isCorrectedBy(main, other)) {
       // "Friday at 3, no wait, Monday" is Monday at 3.
-      said = borrowed(said, other.said, () => !namesADay(main.said))
+      said = withPartsFrom(said, other.said, () => !namesADay(main.said))
       used.push({ ...other, end: main.start })
     } else if (isListedAfter(main, other)) {
       // A range or a choice is due at its start, but of "8am and 8pm" either may come first.
       const isSecondTime = !namesADay(other.said) && gapBetween(main, other).includes('and')
-      hasRival ||= isSecondTime && !main.before.endsWith('between ')
-      said = borrowed(said, other.said, part => part === 'period')
+      hasRivalDate ||= isSecondTime && !main.before.endsWith('between ')
+      said = withPartsFrom(said, other.said, part => part === 'period')
       used.push({ ...other, start: main.end })
     } else if (other.role === main.role && (!fits || namesADay(other.said))) {
-      hasRival = true
+      hasRivalDate = true
     }
   }
   const isTopic = main.hasOwnVerb && main.role <= ROLE.topic
-  return { said: { ...said, isTopic, ...effectOfPreposition({ ...main, said }) }, used, hasRival }
+  return { said: { ...said, isTopic, ...effectOfPreposition({ ...main, said }) }, used, hasRivalDate }
 }

@@ -4,7 +4,7 @@ import { calendarDay, inWeekOf, lastDayOf, nthWeekday, onOrAfter, plusWorkdays }
 const [MONDAY, WEDNESDAY, FRIDAY, SATURDAY, SUNDAY] = [1, 3, 5, 6, 0]
 const WEEK_EDGES = { start: MONDAY, middle: WEDNESDAY, end: FRIDAY }
 
-// Far enough to reach the next 29 February, and the next Friday the 31st.
+// These limits are far enough to reach the next 29 February, and the next Friday the 31st.
 const YEARS_AHEAD = 8
 const MONTHS_AHEAD = 24
 const RECENT_DAYS = { deadline: 21, topic: 120 }
@@ -53,7 +53,7 @@ function inYear(said, today, zone) {
   const dayIn = year =>
     said.holiday ? said.holiday(year, zone) : inSpan(calendarDay(year, said.month, 1), 'month', said)
   if (said.year || said.period) return dayIn(said.year ?? today.year + said.period.offset)
-  // A date just gone is a slip or the subject, far more often than the same date next year.
+  // A date that has just passed is far more often a mistake, or what the task is about, than that date next year.
   const recently = today.minus({ days: said.isTopic ? RECENT_DAYS.topic : RECENT_DAYS.deadline })
   const isJustGone = day => day < today && day >= recently
   if (said.day && !said.isYearly && [today.year, today.year - 1].map(dayIn).some(isJustGone)) return undefined

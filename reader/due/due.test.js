@@ -210,3 +210,40 @@ describe('zones', () => {
     })
   }
 })
+
+table('a date in several parts is read whole', due(), {
+  'Eye test\nDate: 18 March 2027\nPlace: Mill Lane\nTime: 16:30': '2027-03-18 16:30',
+  'Date: 18 March\nTime: 4.30pm\nFetch the keys': '2027-03-18 16:30',
+  'From: Noor\nDate: 9 March 2027\nSubject: keys\nI will post them Friday': '2027-03-12 09:00',
+  ...all('2027-03-12 17:00', [
+    'ring Noor Friday 9am (PST)',
+    'ring Noor 9am Friday PST',
+    'ring Noor Friday 12:00 UTC-5',
+  ]),
+  'ring Noor Friday 14:00 Europe/Berlin': '2027-03-12 13:00',
+  'ring Noor Friday 9am America/New_York': '2027-03-12 14:00',
+  'ring Noor 5 July 3pm (UTC-05:00) Eastern Time (US & Canada)': '2027-07-05 20:00',
+  'pay the fine within 28 days of 1 March': '2027-03-29 09:00',
+  'catch the 7:42 bus on Monday': '2027-03-15 07:42',
+  'cancel the 7pm booking on Monday': '2027-03-15 09:00',
+})
+
+table(
+  'a date that is only partly read is not offered',
+  due(),
+  all(null, [
+    'ring Noor Friday 10:00 AST',
+    'send it back within 30 days of delivery',
+    'catch the 6:15 train tomorrow',
+    'meet Noor off the 4:10 express tomorrow',
+  ]),
+)
+
+table(
+  '"this week" on a Sunday',
+  locale => parse('stretch this week', { now: '2027-03-14 10:00', locale }).dueDay,
+  {
+    'en-US': '2027-03-19',
+    'en-GB': '2027-03-14',
+  },
+)

@@ -10,10 +10,10 @@ const BREAK = new RegExp(
     | ()(?=(?:i|we)(?:'ll| will| need to| have to)\b|(?:so|but) )`.source,
   'gi',
 )
-const REPORTS = /\b(?<!as )(?:told|said|promised?|remind\w*|forget|make sure)\b|\b(?:that|if)$/i
+const REPORTS_SPEECH = /\b(?<!as )(?:told|said|promised?|remind\w*|forget|make sure)\b|\b(?:that|if)$/i
 
 /** "I'll" opens a new clause after "no worries", but not after "tell Noor" or "I promised". */
-const runsOn = words => REPORTS.test(words) || opensWithVerb(withoutIntention(words))
+const continuesClause = words => REPORTS_SPEECH.test(words) || opensWithVerb(withoutIntention(words))
 
 /**
  * The clauses of shielded text, as `{ start, end, sentence }`, where `sentence` counts from 0.
@@ -25,7 +25,7 @@ export function splitIntoClauses(text, spans) {
   let sentence = 0
   for (const { 0: mark, 1: stop, 2: beforeAPromise, index } of text.matchAll(BREAK)) {
     if (spans.some(span => span.start <= index && index + mark.length < span.end)) continue
-    if (beforeAPromise !== undefined && runsOn(text.slice(start, index))) continue
+    if (beforeAPromise !== undefined && continuesClause(text.slice(start, index))) continue
     if (index > start) clauses.push({ start, end: index, sentence })
     start = index + mark.length
     if (stop) sentence++

@@ -13,15 +13,15 @@ export const PLEASANTRY = caseless`^(?:(?:and|but|so|oh|ah|many|do|please|just|r
   |fun)|enjoy|safe|(?:see|find) (?:the )?attached|feel free|(?:look|looking) forward|leave it with me
   |(?:don'?t|do not) worry|bear with|get well|keep me|x+$)\b`
 
-// Said in the future tense, yet no promise of anything to do.
-const NO_DEED = caseless`^(?:not|never|be (?:away|out|off|in|on|back|travell?ing|late|honest|busy)|need|miss
+// After "I'll", these promise no task: "I'll be away", "I'll try".
+const NOTHING_TO_DO = caseless`^(?:not|never|be (?:away|out|off|in|on|back|travell?ing|late|honest|busy)|need|miss
   |see$|try$|keep you|admit|say|do(?: (?:it|that|my best))?$)\b`
 const UNLISTED_VERB = caseless`^(?!${LINKING_WORD} )[a-z]+(?<!ing|ed|s) (?:the|my|our) `
 const STATEMENT = caseless`^(?:(?:and|but|so|then|because|as|cos) )*(?:i|we|you|he|she|they|it|that|there
   |let'?s|if)\b|\b(?:is|are|was|were|has|have|had|will|can|\w+n't|\w+'ll|'s not)\b`
 
 /**
- * What a clause does, from its words less their dates:
+ * What a clause does, judged from its words without their dates:
  *
  *   promise     "I'll send it", "can you send it", "remind me to send it"
  *   order       "send it"
@@ -33,8 +33,8 @@ const STATEMENT = caseless`^(?:(?:and|but|so|then|because|as|cos) )*(?:i|we|you|
 export function kindOf(words) {
   const task = withoutPreambles(words)
   if (!/\p{L}/u.test(task)) return 'empty'
-  const lead = words.slice(0, Math.max(0, words.indexOf(task)))
-  if (INTENTION.test(lead)) return NO_DEED.test(task) ? 'statement' : 'promise'
+  const opening = words.slice(0, Math.max(0, words.indexOf(task)))
+  if (INTENTION.test(opening)) return NOTHING_TO_DO.test(task) ? 'statement' : 'promise'
   if (PLEASANTRY.test(words) || PLEASANTRY.test(task)) return 'pleasantry'
   if (opensWithVerb(task)) return 'order'
   if (STATEMENT.test(words)) return 'statement'

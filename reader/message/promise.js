@@ -6,13 +6,13 @@ import { kindOf } from './kinds.js'
 const FUTURE = caseless`\b(?:will|should|owe)\b|'ll\b|^(?:i'?m |i am )?(?!\w*thing|morning
   |evening)\w+ing (?:it|the|them|you|your)\b`
 // "It is due Friday" and "when I get in tonight" are about the task, though they are clauses of their own.
-const LENDS_ITS_DATE = caseless`\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them|this))\b(?<!was due)
+const GIVES_THE_TASK_ITS_DATE = caseless`\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them|this))\b(?<!was due)
   |^(?:when|once|after|before|on|at|by|put it|make it|if not)\b`
 const ATTENDS = /\b(?:schedule|attend|join|add|go to|calendar)\b/i
 
 const isDated = ({ mentions }) => mentions.length > 0
 
-function describe(text, clause, mentions) {
+function describeClause(text, clause, mentions) {
   const own = mentions.filter(({ span }) => span.start >= clause.start && span.start < clause.end)
   const spans = own.map(({ span }) => ({
     ...span,
@@ -32,10 +32,10 @@ function mainClause(clauses) {
   const ofKind = kind => clauses.filter(clause => clause.kind === kind)
   const [promises, orders] = [ofKind('promise'), ofKind('order')]
   const holdsADate = clause => withContinuations(clause, clauses).some(isDated)
-  const forecast = clauses.find(
+  const datedFutureClause = clauses.find(
     each => each.kind !== 'pleasantry' && isDated(each) && FUTURE.test(each.words),
   )
-  return promises.find(holdsADate) ?? orders.find(isDated) ?? promises[0] ?? orders[0] ?? forecast
+  return promises.find(holdsADate) ?? orders.find(isDated) ?? promises[0] ?? orders[0] ?? datedFutureClause
 }
 
 /** The main clause with the neighbours in its sentence that only continue it, such as the rest of a list. */
@@ -44,20 +44,20 @@ function withContinuations(main, clauses) {
   let first = clauses.indexOf(main)
   let last = first
   while (continues(clauses[first - 1], ['empty'])) first--
-  // Its date closes a promise; before that, a comma may only be part of a list.
+  // A promise ends with its date. Until then, a comma may only separate the items of a list.
   const isClosed = ({ mentions, end }) => mentions.some(({ span }) => span.end >= end - 1)
   while (continues(clauses[last + 1], isClosed(clauses[last]) ? ['empty'] : ['empty', 'phrase', 'order']))
     last++
   return clauses.slice(first, last + 1)
 }
 
-function titleClauses(main, clauses) {
+function clausesOfTitle(main, clauses) {
   const isNote = !main || (main.kind === 'order' && !clauses.some(({ kind }) => kind === 'pleasantry'))
   const kept = isNote ? clauses.filter(({ kind }) => kind !== 'pleasantry') : withContinuations(main, clauses)
   return kept.some(({ kind }) => kind !== 'empty') ? kept : clauses
 }
 
-function dueClauses(main, clauses, kept) {
+function clausesOfDue(main, clauses, kept) {
   if (!main) return kept
   const isNear = clause => {
     const [from, to] = [clause, main].map(each => clauses.indexOf(each)).sort((a, b) => a - b)
@@ -65,8 +65,9 @@ function dueClauses(main, clauses, kept) {
   }
   const isMeantByThen = clause => /\w then\b/.test(main.words) && clause.start < main.start
   const isPartOfIt = clause => clause.kind !== 'statement' && kept.includes(clause)
-  const lends = clause => LENDS_ITS_DATE.test(clause.words) || isMeantByThen(clause) || isPartOfIt(clause)
-  const counts = clause => clause.kind === 'empty' || (!isDated(main) && lends(clause))
+  const givesItsDate = clause =>
+    GIVES_THE_TASK_ITS_DATE.test(clause.words) || isMeantByThen(clause) || isPartOfIt(clause)
+  const counts = clause => clause.kind === 'empty' || (!isDated(main) && givesItsDate(clause))
   // A date on a line of its own belongs to the promise wherever it stands, as in an invitation.
   const isOwnLine = clause => clause.kind === 'empty' && clause.opensALine
   return clauses.filter(clause => clause === main || isOwnLine(clause) || (counts(clause) && isNear(clause)))
@@ -75,18 +76,23 @@ function dueClauses(main, clauses, kept) {
 /**
  * Finds the promise in shielded text, whose `mentions` each have their `span` in it.
  *
- *   kept       the clauses that make the title
- *   dated      those that may give the due time, each with its `mentions`
- *   asides     the mentions in other clauses, less pleasantries
- *   hasOwnVerb whether there is something to do ("print the slides"), and not only something that happens
+ *   titleClauses       the clauses that make the title
+ *   dueClauses         those that may give the due time, each with its `mentions`
+ *   mentionsElsewhere  the mentions in the other clauses, except in pleasantries
+ *   hasOwnVerb         whether there is something to do ("print the slides"), and not only something that happens
  */
 export function findPromise(text, mentions) {
   const spans = mentions.map(({ span }) => span)
-  const clauses = splitIntoClauses(text, spans).map(clause => describe(text, clause, mentions))
+  const clauses = splitIntoClauses(text, spans).map(clause => describeClause(text, clause, mentions))
   const main = mainClause(clauses)
-  const kept = titleClauses(main, clauses)
-  const dated = dueClauses(main, clauses, kept)
+  const kept = clausesOfTitle(main, clauses)
+  const dated = clausesOfDue(main, clauses, kept)
   const others = clauses.filter(clause => !dated.includes(clause) && clause.kind !== 'pleasantry')
   const hasOwnVerb = ['promise', 'order'].includes(main?.kind) && !ATTENDS.test(main.words)
-  return { kept, dated, asides: others.flatMap(clause => clause.mentions), hasOwnVerb }
+  return {
+    titleClauses: kept,
+    dueClauses: dated,
+    mentionsElsewhere: others.flatMap(clause => clause.mentions),
+    hasOwnVerb,
+  }
 }

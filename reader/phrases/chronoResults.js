@@ -54,13 +54,13 @@ function checkWrittenDate(result, { before, after }, { now }) {
 }
 
 // The words that lead into a date tell its role in the sentence, so they must stay outside it.
-function trim(result) {
-  const [lead] = /^[,( ]*(?:(?:on|at|from) ?)?/.exec(result.text)
-  result.index += lead.length
-  result.text = result.text.slice(lead.length).replace(/[,) ]+$/, '')
+function trimLeadIn(result) {
+  const [leadIn] = /^[,( ]*(?:(?:on|at|from) ?)?/.exec(result.text)
+  result.index += leadIn.length
+  result.text = result.text.slice(leadIn.length).replace(/[,) ]+$/, '')
 }
 
-function checkFor({ start, text }) {
+function checkOfKind({ start, text }) {
   if (start.isCertain('weekday')) return checkWeekday
   if (!start.isCertain('day')) return checkClock
   if (HAS_MONTH.test(text)) return checkWrittenDate
@@ -72,8 +72,8 @@ export const checkChronoResults = {
   refine: ({ text, option }, results) =>
     results.filter(result => {
       if (result.start.tags().has(OWN_PHRASE)) return true
-      trim(result)
+      trimLeadIn(result)
       const around = surroundings(text, result.index, result.index + result.text.length)
-      return checkFor(result)(result, around, option)
+      return checkOfKind(result)(result, around, option)
     }),
 }

@@ -21,9 +21,9 @@ function parserOf(sample, { parsers } = casual) {
   return found
 }
 
-// These only report what the text states. Chrono's others count from a Date in the device's own zone.
+// These parsers only report what the text states. Chrono's others count from a Date in the device's own zone.
 const SAMPLES = ['2027-04-06t10:00', '2027/04/06', '6 april', 'april 6', 'friday', '6:30pm']
-const OURS = [
+const OWN_PARSERS = [
   repeatDayParsers,
   repeatIntervalParsers,
   holidayParsers,
@@ -33,7 +33,7 @@ const OURS = [
   delayParsers,
 ]
 const PARSERS = [
-  ...OURS.flat(),
+  ...OWN_PARSERS.flat(),
   ...leadParsers,
   ...namedZoneParsers,
   ...SAMPLES.map(sample => parserOf(sample)),
@@ -58,6 +58,7 @@ const DAY_FIRST = new Chrono({ parsers: [...PARSERS, parserOf('6/4/2027', GB)], 
 
 /**
  * The date and time phrases in normalized text, each as `{ said, start, end, before, after }`.
+ * Such a phrase is called a mention, and `said` holds the components that it states, which parser.js lists.
  * `options` is `{ now, order, isReply }`, with `now` as wall time and `order` from `dateOrder`.
  */
 export function findMentions(text, options) {

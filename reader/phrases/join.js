@@ -3,7 +3,7 @@ import { MAY_REPEAT } from '../text/vocabulary.js'
 
 const DAY_PARTS = ['fromToday', 'holiday', 'period', 'month', 'day', 'weekday', 'nth']
 export const TIME_PARTS = ['hour', 'minute', 'meridiem', 'partOfDay']
-const EXCLUDES = { fromToday: ['holiday', 'period', 'month', 'day'], holiday: ['month', 'day'] }
+const RULED_OUT_BY = { fromToday: ['holiday', 'period', 'month', 'day'], holiday: ['month', 'day'] }
 
 export const namesADay = said => DAY_PARTS.some(part => part in said)
 export const namesATime = said => 'hour' in said || 'partOfDay' in said
@@ -14,8 +14,8 @@ const isOnlyATime = said => namesATime(said) && !namesADay(said) && !said.shift
 export const statedBy = ({ start }) =>
   Object.fromEntries(start.getCertainComponents().map(part => [part, start.get(part)]))
 
-function excludes(a, b, now) {
-  if (Object.keys(a).some(part => EXCLUDES[part]?.some(other => other in b))) return true
+function rulesOut(a, b, now) {
+  if (Object.keys(a).some(part => RULED_OUT_BY[part]?.some(other => other in b))) return true
   if (a.period && 'month' in b && a.period.unit !== 'year') return true
   if (a.origin && a.origin !== 'date') {
     if (a.shift.minutes) return namesADay(b) ? b.fromToday !== 0 : namesATime(b)
@@ -29,7 +29,7 @@ function excludes(a, b, now) {
 export function canCombine(a, b, now) {
   const disagree = Object.keys(a).some(part => part in b && a[part] !== b[part] && part !== 'partOfDay')
   const partsClash = a.partOfDay && b.partOfDay && (a.partOfDay.half === 'am') !== (b.partOfDay.half === 'am')
-  return !disagree && !partsClash && !excludes(a, b, now) && !excludes(b, a, now)
+  return !disagree && !partsClash && !rulesOut(a, b, now) && !rulesOut(b, a, now)
 }
 
 const FILLER = anyOf(`at, on, by, of, the, in, around, about, from, for, before, after, this, sometime,

@@ -17,7 +17,7 @@ export const PLAIN_PARTS = {
 const EARLY = { morning: 8, afternoon: 13, evening: 18 }
 const LATE = { morning: 11, afternoon: 16.5, night: 22 }
 
-const EVERYDAY_MARKS = [
+const DAILY_EVENTS = [
   [part(6, 7), '(?:at|by|before) (?:dawn|sunrise)'],
   [part(8, 10), '1(?:st|th) thing(?: in the morning)?|start of (?:the )?(?:day|business|play)'],
   [part(8, 10), '(?:at|by|before|after|over|during) breakfast|breakfast ?time|before (?:work|school)'],
@@ -33,7 +33,7 @@ const EVERYDAY_MARKS = [
   [NIGHT, 'after (?:dinner|supper)'],
   [LATE_NIGHT, 'before (?:i go to )?(?:bed|sleep)|bed ?time|last thing at night'],
 ]
-const EVERYDAY_MARK = regex`\b(?:${EVERYDAY_MARKS.map(([, words]) => `(${words})`).join('|')})\b`
+const DAILY_EVENT = regex`\b(?:${DAILY_EVENTS.map(([, words]) => `(${words})`).join('|')})\b`
 
 const PLAIN_PART = regex`\b(?:(early|late|later|mid)[ -])?(?:(this|last|in the|during the|at|the) )?
   (?:(early|late|mid)[ -])?(${PART_OF_DAY})\b`
@@ -50,9 +50,9 @@ function partOfDay([, degree, cue, innerDegree, name], { before, after }) {
   return FOLLOWS_A_DATE.test(before) || opensATime || (isCued && ENDS_PHRASE.test(after)) ? said : null
 }
 
-function everydayMark([words, ...groups], { before, after }) {
+function dailyEvent([words, ...groups], { before, after }) {
   const standsAlone = ENDS_PHRASE.test(after) && (words === 'eod' || !/\b(?:the|an?) $/.test(before))
-  return standsAlone && { partOfDay: EVERYDAY_MARKS[groups.findIndex(Boolean)][0] }
+  return standsAlone && { partOfDay: DAILY_EVENTS[groups.findIndex(Boolean)][0] }
 }
 
 /** In a reply "the same time" is the commitment's own, which it keeps anyway. */
@@ -63,7 +63,7 @@ const timeOfNow = ([words], around, { now: { hour, minute }, isReply }) =>
 export const partOfDayParsers = [
   parser(PLAIN_PART, partOfDay),
   parser(/\b(late )?tonight\b/, ([, late]) => ({ fromToday: 0, partOfDay: late ? LATE_NIGHT : NIGHT })),
-  parser(EVERYDAY_MARK, everydayMark),
+  parser(DAILY_EVENT, dailyEvent),
   parser(/\b(?:noon|midday)(?:-?ish| ?time)?\b/, () => ({ hour: 12, minute: 0, meridiem: 1 })),
   parser(/\b(?<=\b(?:this|same) time )next (week|month|year)\b/, ([, unit]) => ({
     shift: shiftOf(`1 ${unit}`, 1),

@@ -93,10 +93,9 @@ export function findRepeat(found, setting) {
   const dates = others.filter(namesADate)
   // The time in "until Friday at 8" is the rounds' own only if they have no other.
   const time = timeOf(others.some(({ said }) => namesATime(said)) ? others : read, setting.now)
-  if (!time) return { due: null, repeat: null, used: [] }
+  if (!time || hasUnreadCondition(read)) return { due: null, repeat: null, used: [] }
 
-  const series =
-    !hasUnreadCondition(read) && readSeries({ pieces: piecesOf(read), dates, ends }, time, setting)
+  const series = readSeries({ pieces: piecesOf(read), dates, ends }, time, setting)
   if (series) return { ...series, used: read.filter(({ said }) => !said.isAdjective) }
 
   // The words of a repeat that is not taken stay in the title.

@@ -2,7 +2,7 @@ import { DURATION_WORDS, shiftOf } from '../phrases/durations.js'
 import { HOLIDAY_NAME } from '../phrases/holidays.js'
 import { parser } from '../phrases/parser.js'
 import { anyOf, regex } from '../text/patterns.js'
-import { MAY_REPEAT, MONTH, PART_OF_DAY, WEEKDAY } from '../text/vocabulary.js'
+import { BEFORE_A_NOUN, DAY_WORD, MAY_REPEAT, MONTH, PART_OF_DAY, WEEKDAY } from '../text/vocabulary.js'
 import { countOf, intervalOf, NO_PATTERN, repeating, saysWhen } from './pieces.js'
 
 const TIMES = String.raw`(once|twice|thrice|(?:\d+(?:-\d)?|a few|a couple of) ?(?:times?|x|days|nights))`
@@ -32,6 +32,8 @@ const ADVERB = regex`\b(?:on an? (?=\S+ basis))?(?:${TIMES} ?)?(bi-?|semi-?|half
 const ADVERB_UNITS = { dai: 'day', night: 'day', annual: 'year' }
 // "Switch the bill to monthly" and "ask if it is paid weekly" describe something else.
 const DESCRIBES_A_THING = /\b(?:to|from|of|than|billed|charged|paid) $/
+// In "monthly review Friday" the next word could be a verb, but one with no object names an event.
+const EVENT_AND_DATE = regex`(?=${BEFORE_A_NOUN.source})^ [a-z]+ (?:on |at |this |next )?(?:${DAY_WORD}|\d)`
 
 function adverbInterval(prefix, name) {
   if (!prefix) return intervalOf(name)
@@ -44,7 +46,8 @@ function adverb([, times, prefix, stem, basis], around) {
   if (DESCRIBES_A_THING.test(around.before)) return null
   const piece = { ...adverbInterval(prefix, ADVERB_UNITS[stem] ?? stem), ...timesOf(times) }
   const isOfTheReminder = /^ (?:reminder|alarm|alert)\b(?! e-?mail| text| letter)/.test(around.after)
-  if (times || basis || isOfTheReminder || saysWhen(around)) return repeating(piece, stem === 'night' && stem)
+  if (times || basis || isOfTheReminder || (saysWhen(around) && !EVENT_AND_DATE.test(around.after)))
+    return repeating(piece, stem === 'night' && stem)
   // "Monthly review Friday" is one review. Such a word counts only if others say that the task repeats.
   return !around.before && { repeat: piece, isAdjective: true }
 }

@@ -44,13 +44,14 @@ export function patternOf(pieces, start) {
   const mixesUnits =
     (pieces.unit === 'day' && unit !== 'day' && every > 1) ||
     (hasWeekdays && unit !== 'week') ||
-    ((monthDay || nth) && unit !== 'month')
+    (nth && unit !== 'month') ||
+    (monthDay && unit !== 'month' && !(unit === 'year' && monthDay === 29))
   const namesEachTime = !('times' in pieces) || times === 1 || times === pieces.weekdays?.length
   if (pieces.fitsNoPattern || mixesUnits || !namesEachTime || (monthDay && nth)) return null
 
   if (unit === 'month')
     return { unit, every, ...(nth ? { nth, weekday } : { monthDay: monthDay ?? start.day }) }
-  if (unit !== 'week') return { unit, every }
+  if (unit !== 'week') return { unit, every, ...(monthDay && { monthDay }) }
   const named = pieces.weekdays ?? (pieces.except ? EVERY_DAY : [start.weekday])
   const weekdays = named.filter(day => !except.includes(day))
   if (weekdays.length === 7 && every === 1) return { unit: 'day', every }

@@ -12,11 +12,15 @@ const MINUTES_IN_A_DAY = 24 * 60
 export const isWholePeriod = said =>
   Boolean(said.period || said.month) && !said.day && !said.edge && !said.nth && !('weekday' in said)
 
+const isLeapDay = said => said.month === 2 && said.day === 29
 const periodUnitOf = ({ period }) => period?.unit.replace('weekend', 'week') ?? 'month'
 
 /** The day from which the repeat runs. For "this month" or "in May", that is its first day still ahead. */
 function startOf(said, unit, today, { zone, locale }) {
-  const [day] = candidateDays({ ...said, isYearly: unit === 'year' }, today, zone, locale)
+  const isYearly = unit === 'year'
+  // A yearly 29 February falls on the 28th in other years, and that may be its first round.
+  const named = isYearly && isLeapDay(said) ? { month: 2, edge: 'end' } : said
+  const [day] = candidateDays({ ...named, isYearly }, today, zone, locale)
   if (!(day >= today)) return undefined
   if (!isWholePeriod(said) || said.period?.unit === 'weekend') return day
   const first = day.startOf(periodUnitOf(said))
@@ -71,6 +75,12 @@ function countOfRounds({ count, lasts }, pattern, first) {
 const movesEachYear = ({ holiday, nth }, zone) =>
   Boolean(nth) || Boolean(holiday && holiday(2030, zone).ordinal !== holiday(2031, zone).ordinal)
 
+/** The day of the month that a start stands for, where its own date would hide that: 28 February for the 29th. */
+function pieceOfStart(said, unit) {
+  if (unit === 'year' && isLeapDay(said)) return { monthDay: 29 }
+  return unit === 'month' && said.edge === 'end' ? { monthDay: -1 } : {}
+}
+
 /** Whether a date with no "starting" before it can open the pattern. "Tomorrow, then every Monday" may not. */
 function opensPattern({ said, before }, start, pattern) {
   if (said.repeat || isWholePeriod(said)) return true
@@ -91,8 +101,11 @@ export function readSeries({ pieces, dates, ends }, time, setting) {
   if (!start || otherDates.length > 0 || ends.length > 1) return null
   if (unit === 'year' && from && movesEachYear(from.said, setting.zone)) return null
 
-  const monthEnd = unit === 'month' && from?.said.edge === 'end' ? { monthDay: -1 } : {}
-  const joined = joinPieces([...pieces, ...dates.map(pieceOf).filter(Boolean), monthEnd])
+  const joined = joinPieces([
+    ...pieces,
+    ...dates.map(pieceOf).filter(Boolean),
+    from ? pieceOfStart(from.said, unit) : {},
+  ])
   const pattern = patternOf(joined, start)
   if (!pattern || (from && !from.isStart && !opensPattern(from, start, pattern))) return null
   const round = firstRound(pattern, start, time, setting)

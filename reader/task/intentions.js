@@ -17,21 +17,21 @@ const INTENDS = String.raw`(?:
   )(?= )`
 
 // With no subject these may be names or nouns: "Will's party", "can opener". They need a verb after them.
-const BARE = '(?:will|can|ill|let me(?! know| forget))'
-const BARE_LEAD = caseless`^${BARE} ${ADVERB}(?=([a-z-]+)( (?:the|it|them|my|your?)\b)?)`
+const AUXILIARY = '(?:will|can|ill|let me(?! know| forget))'
+const OPENS_WITH_AUXILIARY = caseless`^${AUXILIARY} ${ADVERB}(?=([a-z-]+)( (?:the|it|them|my|your?)\b)?)`
 
 /** Tests the words before a task: they end by stating an intention. */
-export const INTENTION = caseless`\b(?:${INTENDS}|${BARE}|to) (?:(?:please|just|also|definitely|probably
+export const INTENTION = caseless`\b(?:${INTENDS}|${AUXILIARY}|to) (?:(?:please|just|also|definitely|probably
   |really|actually) )*$`
 
-const LEADS_IN = caseless`^(?:(?:${INTENDS}|please|kindly|(?:remember|remind me|be sure|make sure|(?:don['’]?t
+const OPENS_WITH_INTENTION = caseless`^(?:(?:${INTENDS}|please|kindly|(?:remember|remind me|be sure|make sure|(?:don['’]?t
   |do not|mustn['’]t|not)(?: let me)? forget) to) )+`
 
 /** "I'll call mum", "I told Noor I'd call mum" and "remind me to call mum" all give "call mum". */
 export function withoutIntention(words) {
-  const task = words.replace(LEADS_IN, '')
-  const [lead, next = '', object] = BARE_LEAD.exec(task.toLowerCase()) ?? []
+  const task = words.replace(OPENS_WITH_INTENTION, '')
+  const [opening, next = '', object] = OPENS_WITH_AUXILIARY.exec(task.toLowerCase()) ?? []
   const takesAnObject = object && !/^(?:is|has|at|on|in|of|to|and|with|needs|wants)$/.test(next)
   const isVerb = isTaskVerb(next) || NOUNS_TOO.has(next) || takesAnObject
-  return isVerb ? withoutIntention(task.slice(lead.length)) : task
+  return isVerb ? withoutIntention(task.slice(opening.length)) : task
 }

@@ -10,10 +10,10 @@ const ORDINARY_ENDING = /\w{3}(?:ing|tion|ment|ance|ness|ed|ly|age|ure|ity|[tpkg
 const A_GROUP = /^(?:team|council|client|customer|staff|board|company|bank|family)$/
 const WORD = /([$£€]?[\p{L}\d](?:[\p{L}\p{M}\d'&/_-]|\.(?=\w))*)(\.?)([,;:!?\n)"]?)/gu
 
-/** How much a place in the sentence says that a word there is a name. */
-export const PROOF = { known: 0, capital: 1, any: 2 }
+/** Which words a place in the sentence accepts as a name. After "text", nearly any word is one. */
+export const ACCEPTS = { listedName: 0, capitalized: 1, anyWord: 2 }
 
-/** Each word as `{ typed, lower, owns, ends, hasCapital }`: `owns` if possessive, `ends` if a name ends. */
+/** Each word as `{ typed, lower, isPossessive, endsAName, hasCapital }`. A name cannot go on past a word that `endsAName`. */
 export function splitIntoWords(text, message = text) {
   // In "Pick Up Milk" capitals say nothing about names. The words left out of a task can still show that they do.
   const capitalsTell = /(?:^| )\p{Ll}/u.test(`${text} ${message}`) || text.split(' ').length < 3
@@ -21,10 +21,10 @@ export function splitIntoWords(text, message = text) {
     const word = raw.replace(/'s?$/i, '')
     const lower = word.toLowerCase()
     const isAbbreviated = dot && HONORIFICS.has(lower)
-    const owns = word !== raw
-    const ends = Boolean(owns || mark || (dot && !isAbbreviated))
+    const isPossessive = word !== raw
+    const endsAName = Boolean(isPossessive || mark || (dot && !isAbbreviated))
     const hasCapital = capitalsTell && index > 0 && /^\p{Lu}['\p{Ll}]/u.test(word)
-    return { typed: isAbbreviated ? word + dot : word, lower, owns, ends, hasCapital }
+    return { typed: isAbbreviated ? word + dot : word, lower, isPossessive, endsAName, hasCapital }
   })
 }
 
@@ -45,7 +45,7 @@ const both = (first, second) => `${first.typed} ${second.typed}`
 function roleAt(words, index, isContacted) {
   const isRole = word => word && (ROLES.has(word.lower) || (isContacted && BUSINESSES.has(word.lower)))
   const first = words[index]
-  const second = first?.ends ? undefined : words[index + 1]
+  const second = first?.endsAName ? undefined : words[index + 1]
   const qualifies = isRole(first) || (couldBeAName(first) && !isKnownName(first))
   if (qualifies && isRole(second)) return both(first, second)
   if (!isRole(first)) return undefined
@@ -64,7 +64,7 @@ function roleAt(words, index, isContacted) {
 function tradeAt(words, index) {
   const isTrade = word => couldBeAName(word) && /(?:[eo]r|ist|man|ian)$/.test(word.lower)
   const [first, second] = words.slice(index, index + 2)
-  if (couldBeAName(first) && !first.ends && isTrade(second)) return both(first, second)
+  if (couldBeAName(first) && !first.endsAName && isTrade(second)) return both(first, second)
   return isTrade(first) ? first.typed : undefined
 }
 
@@ -72,27 +72,27 @@ function tradeAt(words, index) {
 const BRANDED_THING = regex`^(?:bill|subscription|account|membership|order|card|plan|app|renewal|premium|policy|balance
   |fees?|password|login|day|panels?)$`
 
-function isName(word, next, proof) {
+function isName(word, next, accepts) {
   if (FIRST_NAMES.has(word.lower)) return true
   // "June 12", "Ubuntu 24.04"
-  const isNumbered = !word.ends && /^\d/.test(next?.lower)
-  if (WORDS_TOO.has(word.lower)) return proof === PROOF.any || (word.hasCapital && !isNumbered)
-  const isABrand = !word.ends && BRANDED_THING.test(next?.lower)
+  const isNumbered = !word.endsAName && /^\d/.test(next?.lower)
+  if (WORDS_TOO.has(word.lower)) return accepts === ACCEPTS.anyWord || (word.hasCapital && !isNumbered)
+  const isABrand = !word.endsAName && BRANDED_THING.test(next?.lower)
   if (!couldBeAName(word) || isPlaceOrProduct(word.lower) || isABrand) return false
-  return proof === PROOF.any || (proof === PROOF.capital && word.hasCapital && !isNumbered)
+  return accepts === ACCEPTS.anyWord || (accepts === ACCEPTS.capitalized && word.hasCapital && !isNumbered)
 }
 
 /** The person whose name starts at `index`, if there is one. */
-export function personAt(words, index, { proof, isContacted }) {
+export function personAt(words, index, { accepts, isContacted }) {
   const [first, second] = words.slice(index, index + 2)
   const trade = isContacted ? tradeAt(words, index + 1) : undefined
   if (DETERMINERS.has(first.lower)) return roleAt(words, index + 1, isContacted) ?? trade
   const couple = words.slice(index, index + 4)
   if (couple.length === 4 && /^mr (?:and|&) mrs /.test(couple.map(({ lower }) => lower).join(' ')))
     return couple.map(({ typed }) => typed).join(' ')
-  const runsOn = !first.ends && couldBeAName(second)
-  if (HONORIFICS.has(first.lower) && runsOn) return both(first, second)
+  const hasSecondPart = !first.endsAName && couldBeAName(second)
+  if (HONORIFICS.has(first.lower) && hasSecondPart) return both(first, second)
   const role = roleAt(words, index, isContacted)
-  if (role || !isName(first, second, proof)) return role
-  return runsOn && first.hasCapital && second.hasCapital ? both(first, second) : first.typed
+  if (role || !isName(first, second, accepts)) return role
+  return hasSecondPart && first.hasCapital && second.hasCapital ? both(first, second) : first.typed
 }

@@ -1,6 +1,6 @@
 import { anyOf, regex } from '../text/patterns.js'
 import { TASK_VERB } from '../text/vocabulary.js'
-import { PROOF } from './names.js'
+import { ACCEPTS } from './names.js'
 
 const CONTACT = anyOf(
   `(?:call|ring|text)(?: back)?, pay back, phone, txt, e-?mail, message, msg, dm, ping, whatsapp, facetime,
@@ -38,63 +38,70 @@ const HAS_DONE =
   /^\S+ (?:sent|lent|gave|left|wrote|asked|requested|wanted|wants|needs|mentioned|recommended)\b/
 const ENDS_THERE = /^\S*[^s\s]$/
 
-const anyIf = isCertain => (isCertain ? PROOF.any : PROOF.capital)
+const anyWordIf = isCertain => (isCertain ? ACCEPTS.anyWord : ACCEPTS.capitalized)
 
-function proofOfContact({ before, after }) {
+function acceptedForContact({ before, after }) {
   // In "email report to Jo" the report is what is sent.
   const mayBeTheThing = /\b(?:e-?mail|text|message|chase|chase up) $/.test(before) && !AN_OBJECT.test(after)
-  return anyIf(!mayBeTheThing || !/^\S+ (?!about|re\b|and|back|to (?:ask|say))/.test(after))
+  return anyWordIf(!mayBeTheThing || !/^\S+ (?!about|re\b|and|back|to (?:ask|say))/.test(after))
 }
 
-function proofOfGift({ before, after }) {
+function acceptedForGift({ before, after }) {
   const isPaid = /\b(?:pay|lend|give|wire) $/.test(before) && /^\S+ (?:\d|back\b)/.test(after)
-  return AN_OBJECT.test(after) || isPaid ? PROOF.any : undefined
+  return AN_OBJECT.test(after) || isPaid ? ACCEPTS.anyWord : undefined
 }
 
-function proofOfCare({ before, after }) {
+function acceptedForCare({ before, after }) {
   const helpsWithATask = before.endsWith('help ') && HELPED_WITH.test(after)
   // The task's date is gone by now, so in "pay wojciech" nothing follows the name.
   const isPaid = before.endsWith('pay ') && ENDS_THERE.test(after)
-  return anyIf(ONLY_OF_A_PERSON.test(after) || helpsWithATask || isPaid)
+  return anyWordIf(ONLY_OF_A_PERSON.test(after) || helpsWithATask || isPaid)
 }
 
 /** "Take Grandad to the optician" is for Grandad, so someone who is taken counts before where they go. */
-const proofOfTaking = ({ after }) => (/^(?:\S+ ){1,3}to /.test(after) ? PROOF.known : undefined)
+const acceptedForTaking = ({ after }) => (/^(?:\S+ ){1,3}to /.test(after) ? ACCEPTS.listedName : undefined)
 
-function proofAfterTo({ before, after }) {
+function acceptedAfterTo({ before, after }) {
   const opensATask = AN_OBJECT.test(after) || (/^(?:\S+ )?to $/.test(before) && !HANDS_OVER.test(before))
-  if (opensATask || GOES_SOMEWHERE.test(before)) return PROOF.known
-  return anyIf(HANDS_OVER.test(before) && ENDS_THERE.test(after))
+  if (opensATask || GOES_SOMEWHERE.test(before)) return ACCEPTS.listedName
+  return anyWordIf(HANDS_OVER.test(before) && ENDS_THERE.test(after))
 }
 
-const proofOfAsking = ({ after }) => (ASKS.test(after) ? PROOF.any : undefined)
-const proofAfterWith = ({ before, after }) =>
-  TOGETHER.test(before) ? anyIf(ENDS_THERE.test(after)) : PROOF.known
+const acceptedForAsking = ({ after }) => (ASKS.test(after) ? ACCEPTS.anyWord : undefined)
+const acceptedAfterWith = ({ before, after }) =>
+  TOGETHER.test(before) ? anyWordIf(ENDS_THERE.test(after)) : ACCEPTS.listedName
 
-// Where the other party stands, the most telling place first. `cue` tests the two words before it. `proof`
-// says what a word needs there to count as a name, or gives nothing if the wider sentence does not fit.
+// The places in a sentence where the other party can stand, the most reliable first. `cue` tests the two words
+// before the place. `accepts` says which words count as a name there, or gives nothing if the rest of the
+// sentence does not fit. `isContacted` lets a business count too: "call the garage".
 export const POSITIONS = [
-  { cue: /\b(?:promised|told) $/, proof: () => PROOF.any, isContacted: true },
-  { cue: /^$/, proof: proofOfAsking },
-  { cue: regex`\b${CONTACT} $`, proof: proofOfContact, isContacted: true },
-  { cue: regex`\b${GIVE} $`, proof: proofOfGift },
-  { cue: /\b(?:take|drive|drop|walk|run) $/, proof: proofOfTaking },
-  { cue: /\bintroduce $/, proof: () => PROOF.capital },
-  { cue: /(?<!\bgo )\bto $/, proof: proofAfterTo },
-  { cue: /\b(?:with|w\/?) $/, proof: proofAfterWith },
-  { cue: regex`\b${LOOK_AFTER} $`, proof: proofOfCare },
+  { cue: /\b(?:promised|told) $/, accepts: () => ACCEPTS.anyWord, isContacted: true },
+  { cue: /^$/, accepts: acceptedForAsking },
+  { cue: regex`\b${CONTACT} $`, accepts: acceptedForContact, isContacted: true },
+  { cue: regex`\b${GIVE} $`, accepts: acceptedForGift },
+  { cue: /\b(?:take|drive|drop|walk|run) $/, accepts: acceptedForTaking },
+  { cue: /\bintroduce $/, accepts: () => ACCEPTS.capitalized },
+  { cue: /(?<!\bgo )\bto $/, accepts: acceptedAfterTo },
+  { cue: /\b(?:with|w\/?) $/, accepts: acceptedAfterWith },
+  { cue: regex`\b${LOOK_AFTER} $`, accepts: acceptedForCare },
   // "Send Wojtek slides", but not "bring Prosecco" or "book dentist".
-  { cue: /\b(?:send|give|pay|lend|show|teach) $/, proof: () => PROOF.capital },
+  { cue: /\b(?:send|give|pay|lend|show|teach) $/, accepts: () => ACCEPTS.capitalized },
   {
     cue: /\bupdate $/,
-    proof: ({ after }) => (/^\S+ (?:on|about|re)\b/.test(after) ? PROOF.capital : PROOF.known),
+    accepts: ({ after }) => (/^\S+ (?:on|about|re)\b/.test(after) ? ACCEPTS.capitalized : ACCEPTS.listedName),
   },
-  { cue: /\b(?:bring|cook|bake) $/, proof: () => PROOF.known },
+  { cue: /\b(?:bring|cook|bake) $/, accepts: () => ACCEPTS.listedName },
   // "Get Tarquin to sign it", "the contract Leopold sent".
-  { cue: /\b(?:get|have) $/, proof: ({ after }) => (IS_TOLD_TO.test(after) ? PROOF.capital : undefined) },
+  {
+    cue: /\b(?:get|have) $/,
+    accepts: ({ after }) => (IS_TOLD_TO.test(after) ? ACCEPTS.capitalized : undefined),
+  },
   {
     cue: /(?<!\b(?:mrs?|ms|miss|dr))\b $/,
-    proof: ({ after }) => (HAS_DONE.test(after) ? PROOF.capital : undefined),
+    accepts: ({ after }) => (HAS_DONE.test(after) ? ACCEPTS.capitalized : undefined),
   },
-  { cue: /\b(?:for|4) $/, proof: ({ before }) => (FOR_A_PURPOSE.test(before) ? PROOF.known : PROOF.capital) },
+  {
+    cue: /\b(?:for|4) $/,
+    accepts: ({ before }) => (FOR_A_PURPOSE.test(before) ? ACCEPTS.listedName : ACCEPTS.capitalized),
+  },
 ]

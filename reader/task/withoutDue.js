@@ -2,32 +2,34 @@ import { caseless } from '../text/patterns.js'
 import { BEFORE_A_NOUN } from '../text/vocabulary.js'
 
 const ROUGHLY = '(?:(?:about|around|like|approx|the|this|next|early|late|later|either|every|each) )*'
-const LEADS_IN = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|start(?:s|ing)?|beginning|commencing|(?:first|next) (?:one|time|payment)|effective|ending|ends|latest|repeat(?:s|ing)?|recurring|(?:and )?then
+const LEADS_INTO_A_DATE = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|start(?:s|ing)?|beginning|commencing|(?:first|next) (?:one|time|payment)|effective|ending|ends|latest|repeat(?:s|ing)?|recurring|(?:and )?then
   |say|maybe|at some point) )*(?:(?<word>on|at|by|for|in|within|before|b4|after|until|till?|from|to|over
-  |during|around|between|through|thru|as of|up (?:to|until)|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
-const TRAILS = caseless`^(?:'?s\b| (?:sharp|itself|onwards|thereafter|after that(?=\W*$)|at the latest|latest|or so|tops|is(?= \w))\b)+`
+  |during|around|between|through|thru|for the (?:rest|remainder) of|as of|up (?:to|until)|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
+const TRAILS_A_DATE = caseless`^(?:'?s\b| (?:sharp|itself|onwards|thereafter|after that(?=\W*$)|at the latest|latest|or so|tops|is(?= \w))\b)+`
 
-const STANDS_ALONE = String.raw`to|tm|2[mn]|next|this|first thing|e(?:very|ach)(?! \w+day| \d+(?:st|nd|rd|th))|[a-z]+ly\b|once|twice|\d\d?(?::| ?[ap]m)`
-// A small word leads into a date only if it fits that date. Else it is the task's: "hand it in tomorrow".
-const FITS = {
-  in: caseless`^(?!${STANDS_ALONE}|(?:mon|tue|wed|thu|fri|sat|sun)(?!th)|\d\d?(?:st|nd|rd|th))`,
-  on: caseless`^(?!${STANDS_ALONE})`,
+const NEEDS_NO_PREPOSITION = String.raw`to|tm|2[mn]|next|this|first thing|e(?:very|ach)(?! \w+day| \d+(?:st|nd|rd|th))|[a-z]+ly\b|once|twice|\d\d?(?::| ?[ap]m)`
+// A preposition leaves with a date only if it can stand before that date. Otherwise it is part of the task: "hand it in tomorrow".
+const DATES_THAT_FIT = {
+  in: caseless`^(?!${NEEDS_NO_PREPOSITION}|(?:mon|tue|wed|thu|fri|sat|sun)(?!th)|\d\d?(?:st|nd|rd|th))`,
+  on: caseless`^(?!${NEEDS_NO_PREPOSITION})`,
   over: /^(?:the |this |next )?week|christmas|easter|lunch/i,
   around: /^(?!to|tm|next|this|mon|tue|wed|thu|fri|sat|sun)/i,
 }
 const PLURAL_DAY = /(?:day|row|(?:this|next) week)'?s$/i
 const DETERMINER_BEFORE = /\b(?:the|my|our) $/i
-const TAKES_BY = /\b(?:drop|stop|come|pop|swing) $/i
+const VERB_WITH_BY = /\b(?:drop|stop|come|pop|swing) $/i
 
-function wordsBefore(head, date) {
-  const lead = LEADS_IN.exec(head.slice(-60))
-  if (!lead) return head
-  const kept = head.slice(0, head.length - lead[0].length)
-  const { word = '' } = lead.groups
-  const rest = lead[0].slice(lead[0].indexOf(word) + word.length).trimStart() + date
+function withoutLeadIn(head, date) {
+  const leadIn = LEADS_INTO_A_DATE.exec(head.slice(-60))
+  if (!leadIn) return head
+  const kept = head.slice(0, head.length - leadIn[0].length)
+  const { word = '' } = leadIn.groups
+  const rest = leadIn[0].slice(leadIn[0].indexOf(word) + word.length).trimStart() + date
   const isParticle =
-    word === 'by' ? TAKES_BY.test(`${kept.slice(-10)} `) : FITS[word.toLowerCase()]?.test(rest) === false
-  return isParticle ? `${kept} ${word}` : kept + (lead[0].startsWith('(') ? '(' : '')
+    word === 'by'
+      ? VERB_WITH_BY.test(`${kept.slice(-10)} `)
+      : DATES_THAT_FIT[word.toLowerCase()]?.test(rest) === false
+  return isParticle ? `${kept} ${word}` : kept + (leadIn[0].startsWith('(') ? '(' : '')
 }
 
 const IN_A_WORD = /[\p{L}\d]/u
@@ -41,7 +43,7 @@ function wholeWords(text, { start, end }) {
 
 const JOINS_TWO_DATES = caseless`^[ ,]*(?:(?:and|then|every|each) )*$`
 
-function merged(text, spans) {
+function joinTouchingSpans(text, spans) {
   const apart = []
   for (const { start, end, isRepeat } of spans.sort((a, b) => a.start - b.start)) {
     const last = apart.at(-1)
@@ -55,7 +57,7 @@ function merged(text, spans) {
 export function withoutDue(text, spans) {
   if (spans.length === 0) return text
   let words = text
-  const apart = merged(
+  const apart = joinTouchingSpans(
     text,
     spans.map(each => ({ ...each, ...wholeWords(text, each) })),
   )
@@ -66,14 +68,14 @@ export function withoutDue(text, spans) {
     const head = words.slice(earlier.length, span.start)
     // The date in "3pm (PST)" ends before its closing bracket.
     const rest = words.slice(span.end)
-    const tail = (/[([][^)\]]*$/.test(date) ? rest.replace(/^[)\]]/, '') : rest).replace(TRAILS, '')
+    const tail = (/[([][^)\]]*$/.test(date) ? rest.replace(/^[)\]]/, '') : rest).replace(TRAILS_A_DATE, '')
     // In "about tomorrow's meeting" and "for the 9 May party", the words before the date lead into the noun.
     const isPossessive = words.startsWith("'s", span.end) || PLURAL_DAY.test(date)
     const isLabel =
       !span.isRepeat &&
       (isPossessive || DETERMINER_BEFORE.test(head)) &&
       BEFORE_A_NOUN.test(tail.toLowerCase())
-    words = `${earlier}${isLabel ? head : wordsBefore(head, date)} ${tail}`
+    words = `${earlier}${isLabel ? head : withoutLeadIn(head, date)} ${tail}`
   }
   return words
     .replace(/\([ ,]*\)/g, '')

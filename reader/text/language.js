@@ -25,8 +25,8 @@ const OTHER_SCRIPT = /(?![a-z\u00df-\u024f])\p{L}/u
 /** Whether the text is in another language, or names its day in one. Its digits alone would mislead. */
 export function isForeign(text) {
   const typed = text.match(/[\p{L}\p{M}]{2,}|(?<!\S)\p{L}(?!\S)/gu) ?? []
-  let evidence = 0
-  let english = 0
+  let foreignCount = 0
+  let englishCount = 0
   for (const word of typed) {
     const lower = word.toLowerCase()
     const plain = lower.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
@@ -34,8 +34,8 @@ export function isForeign(text) {
     if (SHARED.has(lower)) continue
     // A capital marks a name, which English text may take from anywhere.
     const isAccented = plain !== lower && word === lower
-    if (ENGLISH.test(lower) || isTaskVerb(lower)) english++
-    else if (FOREIGN_GRAMMAR.has(word) || isAccented || OTHER_SCRIPT.test(plain)) evidence++
+    if (ENGLISH.test(lower) || isTaskVerb(lower)) englishCount++
+    else if (FOREIGN_GRAMMAR.has(word) || isAccented || OTHER_SCRIPT.test(plain)) foreignCount++
   }
-  return evidence > english
+  return foreignCount > englishCount
 }

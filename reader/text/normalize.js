@@ -25,9 +25,9 @@ export const tidy = text =>
     .replace(/[\s\p{Cc}]+/gu, gap => (gap.includes('\n') ? '\n ' : ' '))
     .trim()
 
-// Keeps every position. Accented letters become plain ones, or "\b" would find "mon" in "démon".
+// This keeps the text's length, so that positions still match. Accented letters become "x", or "\b" would find "mon" in "démon".
 // Hermes misreads \P inside a class, hence the look-ahead.
-const fold = text =>
+const toPlainLowerCase = text =>
   text
     .replace(/(?![a-zA-Z])\p{L}/gu, letter => 'x'.repeat(letter.length))
     .replace(/[‐‑‒–—−]/g, '-')
@@ -35,4 +35,4 @@ const fold = text =>
     .toLowerCase()
 
 /** Rewrites tidy text into the lower-case spellings that the parsers read, with clock times as "h:mm". */
-export const normalize = tidyText => rewrite(fold(tidyText), RULES)
+export const normalize = tidyText => rewrite(toPlainLowerCase(tidyText), RULES)

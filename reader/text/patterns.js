@@ -23,11 +23,11 @@ export const glossary = entries =>
     }),
   )
 
-const REACH = 60
+const SURROUNDING_LENGTH = 60
 
-/** What stands on each side of a span. The reach is bounded, so that a long text costs no more per match. */
+/** The text on each side of a span. Its length is limited, so that a long text costs no more per match. */
 export const surroundings = (text, start, end) => ({
-  before: text.slice(Math.max(0, start - REACH), start),
-  after: text.slice(end, end + REACH),
+  before: text.slice(Math.max(0, start - SURROUNDING_LENGTH), start),
+  after: text.slice(end, end + SURROUNDING_LENGTH),
   text,
 })

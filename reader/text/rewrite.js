@@ -40,7 +40,13 @@ export function rewrite(source, rules) {
     if (pass.edits.length > 0) passes.push(pass.edits)
     text = pass.text
   }
-  const trace = (position, side) =>
+  const sourcePosition = (position, side) =>
     passes.reduceRight((at, edits) => positionBefore(edits, at, side), position)
-  return { text, sourceSpan: ({ start, end }) => ({ start: trace(start, 'start'), end: trace(end, 'end') }) }
+  return {
+    text,
+    sourceSpan: ({ start, end }) => ({
+      start: sourcePosition(start, 'start'),
+      end: sourcePosition(end, 'end'),
+    }),
+  }
 }

@@ -27,7 +27,7 @@ const LABEL = anyOf(`room, rm, flat, apt, apartment, suite, unit, gate, platform
   phase, ratio, score, verse, psalm, ext, pin, code, model, ios, python, node, windows`)
 
 const NOT_A_CLOCK_OR_DATE = String.raw`(?![\d:/]|[.h]\d| ?[ap]\.?m\b| o'? ?clock|st|nd|rd|th|-\d| ?ish
-  | ${MONTH}\b(?! \d\d?\b(?!:| ?[ap]m))| (?:minutes|hours|days|weeks|${WEEKDAY}'s))`
+  | ${MONTH}\b(?! \d\d?\b(?!:| ?[ap]m))| (?:times|minutes|hours|days|weeks|${WEEKDAY}'s))`
 
 const NUMBERS = [
   /[$£€#] ?\d[\d.,]*(?<![.,])|\bv\d[\d.]*(?<!\.)|\b\d{1,6}(?:\.\d+)? ?[%€]/,
