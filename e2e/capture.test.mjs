@@ -49,7 +49,7 @@ for (const phone of SMALL_PHONES) {
     await person.tap('Save')
     await shows('Type what you promised')
     await person.type(WORDS, 'Bins every Friday')
-    await shows('Fri 8 Jan, any time')
+    await shows('Every Friday, from 8 Jan')
     await person.tap('Who for')
     await person.type('Who for', 'x'.repeat(81))
     await person.field(WORDS).focus()

@@ -3,22 +3,21 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { iconSize, radius, space, TOUCH_TARGET } from '../theme/tokens'
 import Icon from './Icon'
 
-/** An option's ground and the colours of its two lines. `isSuggested` marks one that is offered and not yet taken. */
-function lookOf(colors, { isChosen, isRadio, isSuggested }) {
-  if (isChosen && !isRadio) return { ground: colors.primary, line: colors.primary, ink: colors.onPrimary }
-  if (!isChosen && !isSuggested)
-    return { line: colors.outline, ink: colors.onSurface, soft: colors.onSurfaceVariant }
-  return { ground: colors.secondaryContainer, line: colors.primary, ink: colors.onSecondaryContainer }
+function colorsOf(colors, isChosen, isRadio) {
+  if (!isChosen)
+    return { border: colors.outline, text: colors.onSurface, captionText: colors.onSurfaceVariant }
+  return isRadio
+    ? { background: colors.secondaryContainer, border: colors.primary, text: colors.onSecondaryContainer }
+    : { background: colors.primary, border: colors.primary, text: colors.onPrimary }
 }
 
 /**
- * One of a few options, with `caption` as a second line. With an `icon` it is the suggestion, and fills a row.
+ * One of a few options, with `caption` as a second line.
  * Paper's chips and segmented buttons hold one line, and do not tell a browser which is chosen.
  */
-export default function Choice({ label, caption, icon, isChosen, style, role = 'button', ...props }) {
-  const { colors } = useTheme()
+export default function Choice({ label, caption, isChosen, style, role = 'button', ...props }) {
   const isRadio = role === 'radio'
-  const { ground, line, ink, soft = ink } = lookOf(colors, { isChosen, isRadio, isSuggested: Boolean(icon) })
+  const { background, border, text, captionText = text } = colorsOf(useTheme().colors, isChosen, isRadio)
   const state = isRadio
     ? { 'aria-checked': isChosen }
     : { 'aria-pressed': isChosen, accessibilityState: { selected: isChosen } }
@@ -26,22 +25,18 @@ export default function Choice({ label, caption, icon, isChosen, style, role = '
     <TouchableRipple
       role={role}
       borderless
-      style={[styles.choice, { backgroundColor: ground, borderColor: line }, style]}
+      style={[styles.choice, { backgroundColor: background, borderColor: border }, style]}
       {...state}
       {...props}
     >
-      <View style={[styles.content, icon && styles.suggestion]}>
-        {icon && <Icon name={isChosen ? 'check' : icon} color={ink} />}
-        {isRadio && isChosen && <Icon name='check' size={iconSize.small} color={ink} />}
+      <View style={styles.content}>
+        {isRadio && isChosen && <Icon name='check' size={iconSize.small} color={text} />}
         <View style={styles.words}>
-          <Text
-            variant={icon ? 'titleMedium' : 'labelLarge'}
-            style={[!icon && styles.centred, { color: ink }]}
-          >
+          <Text variant='labelLarge' style={[styles.centred, { color: text }]}>
             {label}
           </Text>
           {caption && (
-            <Text variant='bodySmall' style={[!icon && styles.centred, { color: soft }]}>
+            <Text variant='bodySmall' style={[styles.centred, { color: captionText }]}>
               {caption}
             </Text>
           )}
@@ -54,6 +49,7 @@ export default function Choice({ label, caption, icon, isChosen, style, role = '
 const styles = StyleSheet.create({
   choice: {
     flexGrow: 1,
+    minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
@@ -67,7 +63,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
     padding: space.s,
   },
-  suggestion: { justifyContent: 'flex-start', gap: space.m, paddingHorizontal: space.m },
   words: { flexShrink: 1 },
   centred: { textAlign: 'center' },
 })

@@ -11,9 +11,9 @@ export const TEXT_BOX_HEIGHT = 80
 
 // Text scrolls through an input's padding, so the room that keeps it off the label and the outline is a margin.
 const BOX_MARGIN = space.m
-const inside = height => height - 2 * BOX_MARGIN
+const innerHeight = height => height - 2 * BOX_MARGIN
 
-// `blurOnSubmit` is the browser's name for the same.
+// The return key ends the typing instead of adding a line. `blurOnSubmit` is the web's name for `submitBehavior`.
 const WRAPPING = {
   multiline: true,
   returnKeyType: 'done',
@@ -36,7 +36,7 @@ export default function Field(props) {
   const isOverLimit = isTooLong(value, limit)
   const problem = isOverLimit ? t('common.tooLong', { length: lengthOf(value.trim()), max: limit }) : error
 
-  const follow = (hasFocus, then) => event => {
+  const trackFocus = (hasFocus, then) => event => {
     setIsFocused(hasFocus)
     then?.(event)
   }
@@ -59,11 +59,11 @@ export default function Field(props) {
           style={{ backgroundColor: colors[ground] }}
           contentStyle={[
             wraps && styles.growing,
-            input.multiline && [styles.growing, styles.box, { minHeight: inside(minHeight) }],
+            input.multiline && [styles.growing, styles.box, { minHeight: innerHeight(minHeight) }],
             trailing && styles.beforeTrailing,
           ]}
-          onFocus={follow(true, onFocus)}
-          onBlur={follow(false, onBlur)}
+          onFocus={trackFocus(true, onFocus)}
+          onBlur={trackFocus(false, onBlur)}
           {...(wraps && WRAPPING)}
           {...input}
         />
@@ -77,10 +77,10 @@ export default function Field(props) {
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   outline: { borderRadius: radius.chip },
-  // A phone's field grows with its text by itself, and ignores this.
+  // This makes a browser's field grow with its text, as a phone's does by itself.
   growing: { fieldSizing: 'content' },
   box: {
-    maxHeight: inside(2 * TEXT_BOX_HEIGHT),
+    maxHeight: innerHeight(2 * TEXT_BOX_HEIGHT),
     marginVertical: BOX_MARGIN,
     paddingTop: space.xs,
     paddingBottom: 0,

@@ -7,7 +7,7 @@ import { DAY, inZone, MINUTE, toMs } from '../domain/time'
 import { createFormat } from '../i18n/format'
 import { leadOf } from '../i18n/phrases'
 import { contextAt, NOW } from '../testing/builders'
-import { describeLead, describeStandingLead } from './describeLead'
+import { describeLead, describeKeptCheckin } from './describeLead'
 
 const QUIET = { quietStart: '22:00', quietEnd: '07:00' }
 const timed = time => dueAtTime(toMs(time))
@@ -51,7 +51,7 @@ test('whatever the field says, before saving or after, is when the first notific
         isDay && daysBefore === 1 && `the day before, ${format.time(fireAt)}`,
       ]
       expect(truths).toContain(describeLead(due, leadMin, scheduleContext, format).words)
-      expect(truths).toContain(describeStandingLead(saved, saved.leadMin, scheduleContext, format).words)
+      expect(truths).toContain(describeKeptCheckin(saved, saved.leadMin, scheduleContext, format).words)
     }),
     { numRuns: 1000 },
   )

@@ -1,14 +1,15 @@
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
+import { isSameDue } from '../domain/commitment/due'
 
 const PROBLEMS = ['missing', 'past', 'tooFar']
 
 /**
- * Saving with a due time. `save(due)` answers as the thunks do; a due that is refused becomes the `problem` that
- * DuePicker shows, `{ kind }`, until the due changes. `known` is what was wrong with it on arrival, if anything.
+ * Saves with a due, and remembers why a due was refused. `save(due)` answers as the thunks do. A refusal becomes the
+ * `problem` that DuePicker shows, `{ kind }`, until the due changes. `problemOnArrival` is shown before any attempt.
  */
-export function useDueProblem(due, save, known) {
-  const [refusal, setRefusal] = useState(known ? { due, kind: known } : null)
+export function useDueProblem(due, save, problemOnArrival) {
+  const [refusal, setRefusal] = useState(problemOnArrival ? { due, kind: problemOnArrival } : null)
   const [attempt, setAttempt] = useState(0)
 
   function submit(chosen) {
@@ -20,5 +21,6 @@ export function useDueProblem(due, save, known) {
     setAttempt(attempt + 1)
   }
 
-  return { problem: refusal?.due === due ? refusal : null, attempt, submit }
+  const isAboutThisDue = refusal?.due && due ? isSameDue(refusal.due, due) : !refusal?.due && !due
+  return { problem: isAboutThisDue ? refusal : null, attempt, submit }
 }

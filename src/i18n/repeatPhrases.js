@@ -71,6 +71,7 @@ function daysInWords(pattern) {
   const start = pattern.start && startOfDay(pattern.start, 'UTC')
   const monthDay = pattern.monthDay ?? start?.day
   if (pattern.unit === 'month') return dayOfMonthInWords({ ...pattern, monthDay })
+  if (!start) return t('repeat.dueDate')
   // The year 2000 has every date, 29 February included.
   return start.set({ year: 2000, day: monthDay }).toFormat(t('pattern.date'))
 }

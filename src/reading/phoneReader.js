@@ -1,12 +1,9 @@
-import { dueOf } from '../domain/commitment/due'
 import { inZone } from '../domain/time'
-import { fieldsOf } from './aiReading'
-
-const NOTHING = { due: null, repeats: false }
+import { trustedReading } from './aiReading'
 
 /**
- * Resolves to `read(text, writtenAt, zone)`, which finds `{ due, repeats }` in words by rule, with no request.
- * `due` is null in doubt. The option is a convenience, so a reader that fails finds nothing and stops nothing.
+ * Resolves to `read(text, writtenAt, zone)`, which gives a reading of the words by rule, with no request, or null
+ * when in doubt. It is a convenience, so a reader that fails finds nothing and stops nothing.
  */
 export async function loadPhoneReader({ clock, loadReader }) {
   const reader = await loadReader().catch(() => null)
@@ -15,14 +12,13 @@ export async function loadPhoneReader({ clock, loadReader }) {
   function read(text, writtenAt, zone) {
     try {
       const moment = { now: new Date(writtenAt), timezone: inZone(writtenAt, zone).zoneName, locale }
-      const fields = fieldsOf(reader.rulesReader.parse({ text, ...moment }))
-      return fields?.dueAt ? { due: dueOf(fields), repeats: fields.repeats } : NOTHING
+      return trustedReading(reader.rulesReader.parse({ text, ...moment }))
     } catch {
-      return NOTHING
+      return null
     }
   }
 
-  // The first sentence is the slow one, and should not be the user's.
+  // The first sentence that the reader meets takes it longest, so it is given one before the user types.
   read('call mum on friday at 3pm', clock.now(), timezone)
   return read
 }

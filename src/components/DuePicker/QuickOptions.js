@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { isSameDue } from '../../domain/commitment/due'
@@ -13,8 +12,8 @@ const QUICK = {
   nextWeek: { label: 'picker.quick.nextWeek', wording: 'exact' },
 }
 
-/** The three one-tap dues, each showing the time it gives. */
-function QuickOptions({ value, movedFrom, format, onChoose }) {
+/** The one-tap dues, each showing the time it gives. */
+export default function QuickOptions({ value, movedFrom, format, onChoose }) {
   const { t } = useTranslation()
   return (
     <View style={styles.options}>
@@ -30,7 +29,5 @@ function QuickOptions({ value, movedFrom, format, onChoose }) {
     </View>
   )
 }
-
-export default memo(QuickOptions)
 
 const styles = StyleSheet.create({ options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } })

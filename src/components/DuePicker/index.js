@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { tomorrowMorning } from '../../domain/commitment/quickOptions'
@@ -14,7 +13,7 @@ import { useDayOrTime } from './useDayOrTime'
  * The quick options and the picker for a time or a whole day. `value` and `movedFrom` are dues, and `problem` is
  * from useDueProblem. Only a problem needs `onUseTomorrow`.
  */
-function DuePicker(props) {
+export default function DuePicker(props) {
   const { value, movedFrom, problem, format, onChange, onQuickOption = onChange, onUseTomorrow } = props
   const { t } = useTranslation()
   const { now, zone } = format
@@ -46,8 +45,6 @@ function DuePicker(props) {
     </View>
   )
 }
-
-export default memo(DuePicker)
 
 const styles = StyleSheet.create({
   picker: { gap: space.s },

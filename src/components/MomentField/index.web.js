@@ -14,8 +14,8 @@ const INPUTS = {
 
 /**
  * The browser's own picker. A half-typed value is reported as null.
- * It has no weekday and orders day and month by its own language, so the app's words stand in for it until it has
- * the focus, and then move to the label.
+ * The browser shows no weekday, and orders day and month by its own language. So the input is invisible behind the
+ * app's wording of the value until it has the focus, and that wording then moves to the label.
  */
 export default function MomentField({ label, mode = 'datetime', value, format, isError, onChange }) {
   const { colors, dark, fonts } = useTheme()

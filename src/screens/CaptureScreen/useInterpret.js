@@ -8,26 +8,28 @@ import { selectAiStatus } from '../../redux/selectors'
 import { useLatestRequest } from '../shared/useLatestRequest'
 
 /** Interpret, and whether the details are set by hand instead. Once the picker shows, it stays until the sheet closes. */
-export function useInterpret({ text, typedAt, due, forWhom, leadMin, reading }) {
+export function useInterpret({ text, typedAt, reading, usesWords, ...draft }) {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const { interpret } = useReading()
   const aiStatus = useSelector(selectAiStatus)
   const { isWaiting, send, drop } = useLatestRequest()
-  const [isManual, setIsManual] = useState(!reading && Boolean(due || forWhom || leadMin !== null))
+  const hasDetails =
+    Boolean(usesWords || draft.due || draft.forWhom || draft.repeat) || draft.leadMin !== null
+  const [isManual, setIsManual] = useState(!reading && hasDetails)
   const [hasFailed, setHasFailed] = useState(false)
   if (aiStatus !== 'ready' && !isManual) setIsManual(true)
 
-  function show(fields) {
+  function show(found) {
     if (!navigation.isFocused()) return
     Keyboard.dismiss()
-    setHasFailed(!fields)
-    if (!fields) return setIsManual(true)
-    dispatch(wordsInterpreted({ ...fields, rawText: text, source: 'ai' }))
+    setHasFailed(!found)
+    if (!found) return setIsManual(true)
+    dispatch(wordsInterpreted({ ...found, rawText: text, source: 'ai' }))
     navigation.navigate('Confirm')
   }
 
-  // The same words go back to their reading, and so to what was corrected in it.
+  // Words that were already read need no second request.
   const read = () =>
     reading?.rawText === text ? show(reading) : send(() => interpret(text.trim(), typedAt), show)
 

@@ -4,7 +4,7 @@ import { iso } from '../../testing/builders'
 import { control, field, misses, pick, sees, tap, type, wait, write } from '../../testing/person'
 import { openSignedIn } from '../../testing/renderApp'
 
-const REPEATS = 'Your words repeat, but this is tracked only once'
+const REPEATS = 'Your words repeat in a way that fits no pattern, so this is tracked once'
 const FRIDAY = { dueAt: '2027-01-08T09:00:00Z', dueDay: '2027-01-08' }
 
 async function interpret(parsed, settings) {
@@ -41,7 +41,7 @@ test('Change opens the picker, and a day takes its own leads', async () => {
   await pick('Due', '2027-01-11T15:00Z')
   sees('In 5 days · any time that day')
   await tap(/^Check in/)
-  expect(screen.getAllByRole('radio')).toHaveLength(2)
+  expect(screen.getAllByRole('radio')).toHaveLength(5)
   await tap('The day before', 'radio')
   sees('The day before, 09:00')
   await tap('Confirm')

@@ -17,23 +17,23 @@ function distanceTo(due, format, t) {
   return t(sign > 0 ? 'confirm.in' : 'confirm.ago', { span })
 }
 
-/** The date, large, with how far off it is. Its picker opens beneath: on Change, or by itself where the date won't do. */
-export default function DueCard({ repeats, format, ...picker }) {
+/** The due, large, with how far off it is. Its picker opens beneath on Change, or by itself if it is needed. */
+export default function DueCard({ due, pickerProps }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { value: due, problem } = picker
-  const [isOpen, setIsOpen] = useState(false)
-  const [changes, setChanges] = useState(0)
+  const { format, problem } = pickerProps
+  const [isOpen, setIsOpen] = useState(!due)
+  const [toggleCount, setToggleCount] = useState(0)
   if (problem && !isOpen) setIsOpen(true)
 
   function toggle() {
     Keyboard.dismiss()
     setIsOpen(!isOpen)
-    setChanges(changes + 1)
+    setToggleCount(toggleCount + 1)
   }
 
   return (
-    <Reveal cue={isOpen && changes} style={styles.due}>
+    <Reveal cue={isOpen && toggleCount} style={styles.due}>
       <TintedCard style={styles.card}>
         <View style={styles.row}>
           <View accessible aria-live='polite' style={styles.date}>
@@ -45,15 +45,14 @@ export default function DueCard({ repeats, format, ...picker }) {
               </Hint>
             )}
           </View>
-          {!problem && (
+          {due && !problem && (
             <Button compact style={styles.change} onPress={toggle}>
               {t(isOpen ? 'confirm.hide' : 'confirm.change')}
             </Button>
           )}
         </View>
-        <Hint>{repeats && t('capture.repeats')}</Hint>
       </TintedCard>
-      {isOpen && <DuePicker format={format} style={styles.picker} {...picker} />}
+      {isOpen && <DuePicker style={styles.picker} {...pickerProps} />}
     </Reveal>
   )
 }

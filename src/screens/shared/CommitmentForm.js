@@ -1,46 +1,36 @@
 import { useNavigation } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { isSameDue } from '../../domain/commitment/due'
-import { leadFor } from '../../domain/commitment/lead'
-import { isBlank, MAX_LENGTH } from '../../domain/commitment/text'
-import { space } from '../../theme/tokens'
 import AboveKeyboard, { ShrinkingScroll } from '../../components/AboveKeyboard'
 import Button from '../../components/Button'
-import Field, { isTooLong } from '../../components/Field'
 import LeadField from '../../components/LeadField'
+import RepeatField from '../../components/RepeatField'
+import TitleField from '../../components/TitleField'
 import { useDueProblem } from '../../components/useDueProblem'
+import { useOpenField } from '../../components/useOpenField'
 import WhoForField from '../../components/WhoForField'
+import { space } from '../../theme/tokens'
 import AccountPage from './AccountPage'
-
-/** Whether two sets of the form's fields differ in anything that the user can see. */
-export const haveChanged = (fields, first) =>
-  fields.title.trim() !== first.title.trim() ||
-  fields.forWhom.trim() !== first.forWhom.trim() ||
-  leadFor(fields.due, fields.leadMin) !== leadFor(first.due, first.leadMin) ||
-  (fields.due && first.due ? !isSameDue(fields.due, first.due) : fields.due !== first.due)
+import { canSaveWords } from './formFields'
 
 /**
- * The page of Confirm and Edit: title, who for, due and lead, over buttons that stay above the keyboard.
- * `onChange` gets the fields that changed.
- * The screen draws the due, above the words or below them, given `{ value, problem, onChange, onUseTomorrow }`.
+ * The page of Confirm and Edit: title, who for, due, lead and repeat, over buttons that stay above the keyboard.
+ * `onChange` gets the fields that changed. The screen draws the due itself, in `renderAbove` or `renderBelow` the
+ * title, from DuePicker's props.
  */
 export default function CommitmentForm(props) {
-  const { heading, fields, lead, knownProblem, saveLabel, onChange, onSave } = props
-  const { renderAbove, renderBelow, otherButton, children } = props
+  const { heading, fields, format, leadDescription, repeatDescription, problemOnArrival } = props
+  const { saveLabel, otherButton, renderAbove, renderBelow, onChange, onSave, children } = props
   const navigation = useNavigation()
-  const { t } = useTranslation()
-  const { title, forWhom, due, leadMin } = fields
+  const openingOf = useOpenField()
+  const { title, forWhom, due, leadMin, repeat } = fields
   const set = name => value => onChange({ [name]: value })
 
   function save(chosen) {
     if (chosen !== due) onChange({ due: chosen })
-    const areWordsRefused =
-      isBlank(title) || isTooLong(title, MAX_LENGTH.title) || isTooLong(forWhom, MAX_LENGTH.forWhom)
-    return areWordsRefused ? null : onSave({ title, forWhom, leadMin, ...chosen })
+    return canSaveWords(fields) ? onSave({ title, forWhom, leadMin, repeat, ...chosen }) : null
   }
-  const { problem, attempt, submit } = useDueProblem(due, save, knownProblem)
-  const picker = { value: due, problem, onChange: set('due'), onUseTomorrow: submit }
+  const { problem, attempt, submit } = useDueProblem(due, save, problemOnArrival)
+  const pickerProps = { value: due, problem, format, onChange: set('due'), onUseTomorrow: submit }
 
   const footer = (
     <View style={styles.buttons}>
@@ -55,20 +45,26 @@ export default function CommitmentForm(props) {
     <AboveKeyboard>
       <AccountPage title={heading} onBack={() => navigation.goBack()} footer={footer}>
         <ShrinkingScroll style={styles.form}>
-          {renderAbove?.(picker)}
-          <Field
-            label={t('form.title')}
-            value={title}
-            limit={MAX_LENGTH.title}
-            error={attempt > 0 && isBlank(title) && t('form.titleMissing')}
-            attempt={attempt}
-            onChangeText={set('title')}
-            wraps
-            ground='page'
-          />
+          {renderAbove?.(pickerProps)}
+          <TitleField value={title} attempt={attempt} onChangeText={set('title')} ground='page' />
           <WhoForField value={forWhom} attempt={attempt} onChangeText={set('forWhom')} ground='page' />
-          {renderBelow?.(picker)}
-          <LeadField due={due} value={leadMin} description={lead} onChange={set('leadMin')} />
+          {renderBelow?.(pickerProps)}
+          <LeadField
+            due={due}
+            value={leadMin}
+            description={leadDescription}
+            onChange={set('leadMin')}
+            {...openingOf('lead')}
+          />
+          <RepeatField
+            due={due}
+            value={repeat}
+            description={repeatDescription}
+            format={format}
+            attempt={attempt}
+            onChange={set('repeat')}
+            {...openingOf('repeat')}
+          />
         </ShrinkingScroll>
         {children}
       </AccountPage>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import ConfirmDialog from '../../components/ConfirmDialog'
 import { useOverlayState } from './useOverlayState'
 
-/** Asks before a screen with unsaved changes is left. Draw `question`; leave inside `unasked` after saving. */
+/** Asks before a screen with unsaved changes is left. The screen draws `question`. */
 export function useDiscardGuard(hasChanges) {
   const { t } = useTranslation()
   const navigation = useNavigation()
@@ -15,7 +15,7 @@ export function useDiscardGuard(hasChanges) {
     isSaved.current ? navigation.dispatch(action) : setLeaving(action),
   )
 
-  function unasked(leave) {
+  function leaveWithoutAsking(leave) {
     isSaved.current = true
     const outcome = leave()
     isSaved.current = false
@@ -35,5 +35,5 @@ export function useDiscardGuard(hasChanges) {
       onDecline={() => setLeaving(null)}
     />
   )
-  return { question, unasked }
+  return { question, leaveWithoutAsking }
 }

@@ -1,17 +1,22 @@
-import { toMs } from '../../domain/time'
-import { isAmount, isDate, isFlag, isText, orNull, shape } from './checks'
+import { isAmount, isAnyInstant, isDate, isFlag, isText, listOf, oneOf, orNull, shape } from './checks'
 
-// A draft can hold a year that would be refused, such as one that was mistyped.
-const isAnyInstant = value => isText(value) && !Number.isNaN(toMs(value))
+// A draft can hold what saving would refuse, such as a mistyped year or "every 0 days".
+const isRepeat = shape({
+  unit: oneOf(['day', 'week', 'month', 'year']),
+  every: isAmount,
+  weekdays: orNull(listOf(isAmount)),
+  until: orNull(isText),
+})
 
 const OPTIONAL = { forWhom: orNull(isText), leadMin: orNull(isAmount) }
 
-const isToConfirm = shape({
+const isReading = shape({
   ...OPTIONAL,
   rawText: isText,
   title: isText,
   dueAt: orNull(isAnyInstant),
   dueDay: orNull(isDate),
+  repeat: orNull(isRepeat),
 })
 
 export const isCaptureDraft = shape({
@@ -20,7 +25,8 @@ export const isCaptureDraft = shape({
   typedAt: orNull(isAmount),
   title: orNull(isText),
   due: orNull(shape({ dueAt: isAnyInstant, dueDay: orNull(isDate) })),
-  reading: orNull(isToConfirm),
-  isDueCorrected: orNull(isFlag),
-  again: orNull(isToConfirm),
+  reading: orNull(isReading),
+  repeat: orNull(value => value === 'once' || isRepeat(value)),
+  usesWords: orNull(isFlag),
+  again: orNull(isReading),
 })
