@@ -1,6 +1,6 @@
 import { dueToStore } from '../domain/commitment/due'
 import { leadFor } from '../domain/commitment/lead'
-import { needsYou } from '../domain/commitment/lifecycle'
+import { needsYou } from '../domain/commitment/state'
 import { nextAlert, previewCheckin } from '../domain/schedule/nextAlert'
 import { toMs } from '../domain/time'
 import i18n from '../i18n'

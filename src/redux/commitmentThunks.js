@@ -47,13 +47,13 @@ export const capture = fields => (dispatch, getState, services) => {
   return 'changed'
 }
 
-/** Fills Confirm with a new commitment like this one, and answers whether it could. */
-export const offerAgain = id => (dispatch, getState, services) => {
+/** Fills Confirm for Promise again, and answers whether it could. `read` is the phone's reader. */
+export const offerAgain = (id, read) => (dispatch, getState, services) => {
   dispatch(catchUpWithClock())
   const { now, settings } = ruleContextOf(getState(), services)
   const commitment = selectCommitment(getState(), id)
   if (!commitment || !selectCanAdd(getState())) return false
-  dispatch(confirmationAsked(promisedAgain(commitment, now, settings.timezone)))
+  dispatch(confirmationAsked(promisedAgain(commitment, now, settings.timezone, read)))
   return true
 }
 

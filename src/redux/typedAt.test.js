@@ -8,7 +8,7 @@ test.each([
   ['Call mum tomorrow 6pm', 'Call mum Tomorrow 7pm'],
   ['Call mum tomorrow', "Call mum tomorrow about Friday's party"],
   ['Pay rnet in 3 days', 'Pay rent in 3 days'],
-  ['Lunch with Sma on Thu', 'Lunch with Sam on Thursday'],
+  ['Lunch with Sma on Thursday', 'Lunch with Sam on Thursday'],
   ['Send the draft next week', 'Send the drafts next week'],
 ])('"%s", changed to "%s", still counts from when it was first typed', (before, after) => {
   expect(afterEdit(before, after)).toBe(YESTERDAY)

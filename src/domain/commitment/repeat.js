@@ -46,7 +46,7 @@ export function flawIn(repeat) {
 }
 
 // Only the keys that apply, in one order, so that two repeats which mean the same are the same as JSON.
-function tidy({ unit, every, weekdays, monthDay, nth, weekday, until, count }) {
+export function tidyRepeat({ unit, every, weekdays, monthDay, nth, weekday, until, count }) {
   const days = {
     week: () => ({ weekdays: [...new Set(weekdays)].sort() }),
     month: () => (nth == null ? { monthDay } : { nth, weekday }),
@@ -55,23 +55,25 @@ function tidy({ unit, every, weekdays, monthDay, nth, weekday, until, count }) {
   return { unit, every, ...days[unit]?.(), ...(until ? { until } : count && { count }) }
 }
 
-export const isSameRepeat = (a, b) => JSON.stringify(a && tidy(a)) === JSON.stringify(b && tidy(b))
+export const isSameRepeat = (a, b) =>
+  JSON.stringify(a && tidyRepeat(a)) === JSON.stringify(b && tidyRepeat(b))
 
 /** The repeat that holds from the present round on, with a `count` that includes that round. Null for a one-off. */
 export function repeatOf(commitment) {
   if (!isRepeating(commitment)) return null
   const pattern = commitment.patterns.at(-1)
-  if (pattern.endsBefore) return tidy({ ...pattern, until: roundIdBefore(commitment, pattern.endsBefore) })
+  if (pattern.endsBefore)
+    return tidyRepeat({ ...pattern, until: roundIdBefore(commitment, pattern.endsBefore) })
   const rest = patternFrom(pattern, countRoundsBefore(pattern, commitment.round))
   // After an edit, the present round can still belong to the pattern before.
   for (let id = commitment.round; rest.count && id < rest.start; id = roundIdAfter(commitment, id))
     rest.count++
-  return tidy(rest)
+  return tidyRepeat(rest)
 }
 
 /** The fewest days that can lie between two rounds. */
 export function shortestGapInDays(repeat) {
-  const { unit, every, weekdays } = tidy(repeat)
+  const { unit, every, weekdays } = tidyRepeat(repeat)
   if (unit !== 'week') return every * SHORTEST_DAYS[unit]
   const following = [...weekdays.slice(1), weekdays[0] + 7 * every]
   return Math.min(...weekdays.map((weekday, index) => following[index] - weekday))
@@ -86,7 +88,7 @@ export const defaultLeadFor = (repeat, { defaultLeadMin }) =>
 
 // The series that a form means, before the rounds that have passed are taken off its start.
 function seriesOf(form, commitment, now, zone) {
-  const repeat = tidy(form.repeat)
+  const repeat = tidyRepeat(form.repeat)
   if (commitment && isRepeating(commitment) && isSameDue(form, commitment)) {
     // An untouched due must not pass the time of one moved round on to all.
     const { time, zone: patternZone } = commitment.patterns.at(-1)
