@@ -38,6 +38,7 @@ test.each(['signUp', 'logIn'])('data outlives an account lost while signed out, 
 
 test('a 401 keeps data and notifications, and the same e-mail takes them along under a new id', async () => {
   const phone = await withNotifications()
+  await jest.advanceTimersByTimeAsync(1000)
   const pending = phone.phone.pending()
   await phone.get401()
   await phone.restart(phone.server.loseDatabase)
