@@ -6,10 +6,10 @@ import { GUESS, OPENS_WITH_NO, QUESTION, TAKES_IT_BACK, UNSURE, wordsAfterYes } 
 import { plainWording } from './wording.js'
 
 const PROPOSAL = /\b(?:ok|fine|alright|possible|work)\W*$/
-const PLANS_THE_TASK = phrases`(?<!she |he |they |it )will, going, rest, instead, try, do it, finish, let's,
-  make it, how about, can (?:we|i), (?<!not )until, expect, hop(?:ing|efully), give me, should be, agreed,
-  needed, (?:wants?|needs?|leave|give|put|hold) (?:it|them), ${MOVE_VERB} (?:me|us|the \w+) to,
-  (?:said|told me|asked me) to, (?<=\w me) in, deadline, due, extension`
+const PLANS_THE_TASK = phrases`(?<!she |he |they |it )will, going, rest, instead, try, do it,
+  (?:so|doing it) then, finish, let's, make it, how about, can (?:we|i), (?<!not )until, expect,
+  hop(?:ing|efully), give me, should be, agreed, needed, (?:wants?|needs?|leave|give|put|hold) (?:it|them),
+  ${MOVE_VERB} (?:me|us|the \w+) to, (?:said|told me|asked me) to, (?<=\w me) in, deadline, due, extension`
 const A_NEW_OCCASION = phrases`${MOVE_VERB}, will be, back on, now, new, make ?up, replacement, instead,
   re(?:booked|arranged|play\w*), (?:doing|having|holding) it, offered, suggested, proposed,
   next (?:slot|available)`

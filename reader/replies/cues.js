@@ -1,26 +1,27 @@
 import { anyOf, phrases, regex } from '../text/patterns.js'
-import { DAY_WORD, MOVE_VERB } from '../text/vocabulary.js'
+import { DAY_WORD, MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
 
 // What a clause of a reply may say, in the wording that `plainWording` gives it. A percentage is "number".
 
 export const NEGATION = phrases`not, never, (?<!with |told \w+ )no(?! (?:i|it)\b), ^0, nobody,
   nothing(?! else| more), none, nowhere, far from, yet to`
 export const UNREAL = phrases`will, would, should, could, to be, to get, needs?, want, wish, supposed, if,
-  (?<!for )once, when, unless, thought, expect, hop(?:e|ing|efully), getting, being, pretend, \w+'d`
+  (?<!for )once, when(?! \w+ (?:was|were|${PAST_VERB})\b), unless, thought, expect, hop(?:e|ing|efully),
+  getting, being, pretend, (?:i|we|you|s?he|they|it|that)'d`
 export const BESIDE_THE_POINT = phrases`did not (?:forget|think|expect), (?:almost|nearly) forgot,
   never again, forgot to (?:tick|mark|say|tell you|update|log|reply here|check (?:it|this) off),
   (?:no need to|do not) (?:remind|ask|check),
   ^(?:no|0) (?:\w+ )?(?:errors|issues|problems?|drama|complaints|failed)`
 
 // These say that the task is open: a part is done, it is still ahead, a try failed, or there is an excuse.
-export const PART_WAY = phrases`almost, nearly, half(?! an hour), halfway, partly, partially, barely, hardly,
-  mostly, most of, some of, (?:kind|sort) of, kinda, sorta, just about, pretty much, at least, so far,
-  except, bar the, apart from, other than, (?<!an? |some |to |will |can )rest(?! day), remains?, chipping,
-  \d+ \w+s in$, the other(?:s|'s| [2-9]|$), remaining,
+export const PART_WAY = phrases`almost, nearly, (?<!and a )half(?! an hour| \d), halfway, partly, partially,
+  barely, hardly, mostly, most of, some of, (?:kind|sort) of, kinda, sorta, just about, pretty much,
+  at least, so far, except, bar the, apart from, other than, (?<!an? |some |to |will |can )rest(?! day),
+  remains?, chipping, \d+ \w+s in$, the other(?:s|'s| [2-9]|$), remaining,
   (?<!with .*)(?:\d+(?: \w+)?|few|bit|some|lots?|\w+s) left, \d more, (?<!good )to go, left to do,
   \d+ (?:out )?of (?:the )?\d+, a (?:3th|quarter) of, of the way, getting (?:there|close),
   (?:so|even|very) close, ^close$, number (?:done|there|through|of), ^number$, only (?:got|managed),
-  a (?:start|dent), as far as, up to \d, (?:up to|on) (?:page|chapter), at number$,
+  a (?:start|dent), as far as, up to \d, (?:up to|on) (?:page|chapter|clause|section|step), at number$,
   ^a (?:little|bit|little bit)$,
   1th (?:section|half|page|chapter|batch|lot|part|bit|coat|draft|pass|few|round), (?:the|a|as) draft,
   outline, (?:to|on) staging, on my (?:side|end), drafted, that'?s about it, does (?:that|it) count,
@@ -50,7 +51,7 @@ export const FAILED_TRY = phrases`tried, bounced, (?:came|sent) back(?! clear| f
   (?:is|was|'s|are|were) (?:shut|closed|missing|engaged|blank), ^missing, not find, by (?:mistake|accident),
   (?:call|ring) (?:me )?back, (?:fully|double|over)[ -]?booked, booked (?:up|out|solid),
   forgot (?:the|to attach), left (?:it|them) (?:on|at|in) (?:the|my|home|work)`
-export const EXCUSE = phrases`died, broke, r[au]n(?:ning)? (?:out|late), no (?:time|chance),
+export const EXCUSE = phrases`died, dead, been down, broke, r[au]n(?:ning)? (?:out|late), no (?:time|chance),
   (?<!never )forgot(?:ten)?, slipped my mind, blocked, stuck, busy, swamped, slammed, flat out, snowed under,
   behind, (?:held|tied|caught) up, (?:pulled|dragged) into, called away, keeps? \w+ing, got away, distracted,
   sidetracked, overslept, fell asleep, putting (?:it )?off, procrastinat\w+, avoid(?:ing|ed)?,
@@ -76,14 +77,17 @@ export const UNDONE = phrases`(?:have|has|had|did|could|can|will|would) not(?! $
   (?<!\b(?:i|we)(?:'m|'re| am| are) )not (?!even)\w{2,}ing,
   not?$, nothing(?:$| back| done| happened| from), never (?:got|came|\w+ed)`
 
+const AN_OCCASION = anyOf(`it, that, this, \\w*thing, trip, meeting, party, deal, wedding, game, match,
+  event, plan, job, sale, class, date, dinner, lunch, show, project, visit, holiday, move, practice`)
 export const DROP_IT = phrases`cancel(?:led|ling)?, scrap(?:ped)?, delete, remove, abort, nix, axed?, binned,
   (?:scratch|bin|kill|forget(?: about)?) (?:it|this|that), ditch(?:ed)?, abandon(?:ed|ing)?,
   (?:drop(?:ping)? (?:it|this|that)|(?:has|have|been|was) dropped)(?! (?:it |them )?(?:off|at|in|round|by)),
-  call(?:ed|ing)?(?: it| this| that)? off, \w+(?:'s| is) off$, giv(?:e|en|ing) up, fell through, let it go,
-  killed, shelved, canned, changed (?:my|our) minds?, some(?:one|body) else(?:'s| is), get rid, irrelevant,
-  obsolete, superseded, waived, moot, pointless, (?:backed|pulled) out, stop (?:tracking|reminding|asking),
-  (?<!(?:crossed|ticked|checked)(?: \w+)? )off (?:my|the) list, decided (?:against|to keep), duplicate,
-  off the hook, (?:his|her|their) problem, (?:added|created)(?: \w+)? by mistake`
+  call(?:ed|ing)?(?: it| this| that)? off, ${AN_OCCASION}(?:'s| is) off$, giv(?:e|en|ing) up, fell through,
+  let it go, killed, shelved, canned, changed (?:my|our) minds?, some(?:one|body) else(?:'s| is), get rid,
+  irrelevant, obsolete, superseded, waived, moot, pointless, (?:backed|pulled) out,
+  stop (?:tracking|reminding|asking), (?<!(?:crossed|ticked|checked)(?: \w+)? )off (?:my|the) list,
+  decided (?:against|to keep), duplicate, off the hook, (?:his|her|their) problem,
+  (?:added|created)(?: \w+)? by mistake`
 /** Leaving out one round of a repeating commitment is a cancel too; the app then asks which is meant. */
 export const SKIP_IT = phrases`skip(?:ping|ped)?(?: (?:it|this|that|today|tonight|tomorrow|for|the|\w+day)|$),
   (?:giv(?:e|ing)) (?:it|this \w+|today) a miss, sit(?:ting)? this 1 out, pass(?:ing)? (?:on )?(?:this|today),
@@ -110,11 +114,12 @@ export const FOR_NOW = phrases`yet, (?:for|right|just|doing it) now, at the mome
 export const FINISHED_LATER = regex`(?<!get |getting )\b(?:done|finished|sorted|sent|completed?|paid
   |submitted) (?:tomorrow|next|by (?:\d|${DAY_WORD}|the end|end|eod|noon|lunch|next|this)
   |in (?:\d|an? (?:hour|day|week|few)|half))`
-const WHAT_IS_MOVED = anyOf(String.raw`it, this, that, them, back, forward, out, by, until, for, from,
-  please, again, the (?:deadline|date|time|due),
+const WHAT_IS_MOVED = anyOf(String.raw`it(?! into), this, that, them, back, forward, out, by, until, for,
+  from, please, again, the (?:deadline|date|time|due),
   to(?! the (?!\d|week|end|next|following|morning|afternoon|evening|day)), \d\w*, an?, ${DAY_WORD}, next`)
 export const MOVE_IT = phrases`(?<!\b(?:the|a|we) )(?!changed)${MOVE_VERB}(?=$| ${WHAT_IS_MOVED}\b),
   rain ?check, we (?:moved|pushed|postponed|rescheduled) (?:it|to), (?:can|could|shall) we ${MOVE_VERB},
   rebook(?:ed)?, (?:another|different|other|new|later|fresh) (?:time|day|date|slot),
   (?:swapped|switched) (?:it )?to (?:${DAY_WORD}|next|the \d\w*|\d+), an extension (?:to|until),
-  put (?:it|this) (?:off|back), (?:kick|punt) (?:it|this), make it (?:earlier|later), bring (?:it )?forward`
+  put (?:it|this) (?:off|back), (?:kick|punt) (?:it|this), make it (?:earlier|later),
+  (?:bring|brought) (?:it )?forward`

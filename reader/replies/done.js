@@ -12,7 +12,8 @@ const WHAT_COMES_NEXT = regex`^(?!.*\b(?:not|no|still)\b).*\b(?:will|soon|later|
   |remind me|waiting)\b`
 const ONLY_A_REMARK = /^(?:\w+ ){0,4}(?:late|worth it|took|cost|expensive|fine|good|ok)\b/
 const ABOUT_OTHERS = /^(?:and |now )?(?:s?he|they|the|their|her|his|next)\b/
-const FOLLOW_UP = phrases`again, next 1, too, follow up, chase`
+const FOLLOW_UP = phrases`again, next 1, too, follow up, chase,
+  ^it (?:should|will) (?:get|arrive|reach|land|show|clear)`
 
 // Clauses that do speak against it.
 const HOLDS_IT_UP = /\b(?:before|until|1th$|still (?:not|no))/
@@ -20,6 +21,8 @@ const CLEARLY_UNDOES = phrases`no (?:answer|joy|luck), voicemail, bounced, still
   not (?:pick up|answer|go through|find), (?:just|still) (?:need|have) to, left$,
   will send (?:it|after|when|once)`
 
+// A message is sent whether or not it is answered, but a call that nobody answers was not had.
+const awaitsAnAnswer = ({ text }, terms) => !terms.needsAnAnswer && AWAITS_AN_ANSWER.test(text)
 const isTrouble = ({ signal }) => signal === 'obstacle' || signal === 'negative'
 
 /** What the clauses after a deed make of it: "not_yet", "unknown", or "done" if they are only news. */
@@ -28,8 +31,7 @@ function actionAfter(deed, laterClauses, { afterYes, terms }) {
   const isStated = afterYes !== null || SAYS_DONE.test(deed.text)
   const isOwnVerb = deed.text.split(' ').some(word => terms.past.has(word))
   const isNews = clause => {
-    // A message is sent whether or not it is answered, but a call that nobody answers was not had.
-    if (AWAITS_AN_ANSWER.test(clause.text) && !terms.needsAnAnswer) return true
+    if (awaitsAnAnswer(clause, terms)) return true
     if (clause.isContrast) return ONLY_A_REMARK.test(clause.text) && !clause.signal
     if (clause.signal === 'unfinished') return isStated && HOW_IT_WENT.test(clause.text)
     if (!isTrouble(clause)) return true
@@ -81,6 +83,7 @@ export function isClearYes({ clauses, wording, afterYes, newTime, terms }) {
   if (isHedged || ONLY_AGREES.test(afterYes)) return false
 
   const isNews = clause => {
+    if (clause.text.startsWith('no ') && awaitsAnAnswer(clause, terms)) return true
     if (clause.isContrast) return ONLY_A_REMARK.test(clause.text) && saysNothingMore(clause)
     const isAside = ABOUT_OTHERS.test(clause.text) || FOLLOW_UP.test(clause.text)
     return saysNothingMore(clause) || (isAside && isTrouble(clause))

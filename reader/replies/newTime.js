@@ -1,6 +1,6 @@
 import { chooseDue } from '../due/choose.js'
 import { isInDoubt } from '../due/doubt.js'
-import { resolve } from '../due/resolve.js'
+import { candidateTimes } from '../due/times.js'
 import { findMentions } from '../phrases/findMentions.js'
 import { namesADay, namesATime } from '../phrases/join.js'
 import { phrases, regex } from '../text/patterns.js'
@@ -11,19 +11,20 @@ import { clauseAround } from './wording.js'
 const LOOKS_AHEAD = phrases`will(?! not), should be, expect, (?:done|finished|sorted|sent|paid) by,
   extension, rest, (?<!was )going to, (?:swapped|switched) (?:it )?to, agreed, (?:said|told me|asked me) to,
   back on, suggested, offered, proposed, hold it, not before, (?:gave|given) (?:me|us),
-  (?:changed|brought forward) to, leave it, remind me, try,
+  (?:changed|brought (?:it )?forward) to, leave it, remind me, try,
   (?:${MOVE_VERB}|rebooked)(?: \w+){0,3} (?:to|by|for|until), (?:not|wait)(?: \w+){0,3} until`
 const LOOKS_BACK = phrases`was, were, meant, supposed, forgot, been, already, said, done, next 1,
   (?<!m )(?:good|valid|covered) (?:for|until|from), (?<!'ve |have |get )(?!${MOVE_VERB})${PAST_VERB}`
 const IS_IMPOSSIBLE = phrases`not, no (?:time|good|way|chance), busy, away, swamped, sick, ill, closed, shut,
   packed, bad, is out, on (?:leave|vacation|holiday), (?:is|'s|'m|am|day) off, travell?ing,
-  too (?:soon|early|late), skip(?:ping)?, cancel(?:led)?, only`
+  too (?:soon|early|late), skip(?:ping)?(?= *$| it| this), cancel(?:led)?, only(?= *$)`
+const PLANS_FOR_THEN = /^[^,.]*[,.] (?:so|(?:\w* ?will|i'll|doing|do)(?: \w+){0,3}) then\b/
 const OPENING_NO = /^(?:no(?! (?:time|good|way|chance))|not yet|not done|not now)\b/
 const ABOUT_ANOTHER_TIME = /\b(?:if|as|when|once|after)\b.*|\bnot (?:\w+day|tomorrow|.*\d)\b/
 
 const FILLER = regex`^(?:${LINKING_WORD}|${DAY_WORD}|yes|do|make|say|be|get|go|check|same|time|better|best
   |fine|how|what|can|could|me|us|more|another|gimme|perhaps|aim|just|like|sounds?|suits?|um+|hmm|ugh|oops
-  |rather|am|s|m|d|free|back|later|earlier|due|deadline|new|date|possible|realistic|\w+ly|let|looks|safer
+  |rather|am|s|m|d|free|back|later|earlier|due|deadline|new|date|possible|realistic|\w+ly|lets?|looks|safer
   |easier|earliest|job|agreed|reckon|good|wait|(?:do|go|try|aim|plann|think|look|hop|leav|head|start|finish
   |morn|even|someth)ing)$`
 
@@ -33,7 +34,7 @@ function isOffered(mention) {
   if (/^instead\b(?! of)/.test(rest)) return true
   // "In a minute" means soon, and not in sixty seconds.
   const isVague = mention.said.shift?.minutes === 1
-  if (isVague || mention.said.repeats || rest.startsWith("'s")) return false
+  if (isVague || mention.said.repeats || /^'s(?! (?:fine|ok|good|better))/.test(rest)) return false
   if (LOOKS_AHEAD.test(lead) && !/\b(?:not|no)\b(?!.*\b(?:until|before|will|move|push)\b)/.test(lead))
     return true
   if (/\bsaid$/.test(lead) && /^is (?:ok|fine)/.test(rest)) return true
@@ -43,7 +44,8 @@ function isOffered(mention) {
 
 /** "The party is Saturday, I'll do it Friday": where one time is the plan, the others are its reasons. */
 function offeredOf(mentions) {
-  const offered = mentions.filter(isOffered)
+  // In "she is back on Monday, I'll go then" the plan takes the time of its reason.
+  const offered = mentions.filter(mention => isOffered(mention) || PLANS_FOR_THEN.test(mention.after))
   const concludes = ({ before }) => /\bso (?:\w+ ){0,3}$/.test(before)
   const isPlan = mention =>
     LOOKS_AHEAD.test(clauseAround(mention)[0]) || !/\w{3}/.test(clauseAround(mention).join(''))
@@ -75,7 +77,7 @@ function hasPassed(said, setting) {
   // "Tonight" is still ahead at 21:00.
   if (!('hour' in said))
     return said.partOfDay.at <= setting.now.hour && !(namesADay(said) && said.partOfDay.at >= 17)
-  return !resolve({ ...said, fromToday: 0 }, { ...setting, firstDay: undefined })
+  return candidateTimes(said, setting).some(minutes => minutes <= setting.now.hour * 60 + setting.now.minute)
 }
 
 function chooseTime(candidates, { text, mentions, setting }) {

@@ -13,7 +13,7 @@ const LOOSE_VERBS = wordSet('got took gave brought dropped picked put made set')
 const IDIOM = phrases`dealt with, (?:taken|took) care of, all set,
   (?:tick(?:ed)?|check(?:ed)?|crossed)(?: it| that)? off, wrapped(?: it| that)? up,
   (?:hit|pressed|clicked) (?:send|submit), got a?round to it, (?:nailed|smashed) it, out of the way,
-  up and running, ^it went (?:this|last|yesterday|on \w+day|earlier),
+  up and running, up to date, ^it went (?:this|last|yesterday|on \w+day|earlier),
   mark (?:it |this )?(?:as )?(?:done|complete), went (?:out|through|(?:down )?(?:\w+ )?(?:well|great|fine)),
   in (?:the (?:post|mail)|(?:her|his|their) inbox), (?:is|are|'s) (?:now )?live, order (?:is )?placed,
   placed the order, (?:it's|it is) with (?:her|him|them) now, just (?:hung up|got off the phone),
@@ -35,15 +35,15 @@ const AFTER_OWN_VERB = anyOf(String.raw`it, them, this, that, her, him, all, bot
   for (?:it|them|her|him|you|\w+day|tomorrow|tonight|next|this|now|good|real|sure|once),
   for (?:about|\d\S*|half|ages|an?|the),
   from, through, across, round, last, earlier, already, just, now, ages, finally,
-  \d+(?::| min| minutes| hours| days), \d+(?:[ap]m|[hm]|$), \d+ \d\d$, \w+day, \w+ly, (?:\w+ ){1,4}ago, so,
+  \d+(?::| min| minutes| hours| days), \d+(?:[ap]m|[hm]), \d+ \d\d$, \w+day, \w+ly, (?:\w+ ){1,6}ago, so,
   until, too, a (?:while|week|few|minute), as, before, after, around, about (?:\d|an|half), during, online,
-  yes, tonight, 1th thing, right, straight, ok, fine, i, while, when, deal, good, nice, way`)
+  yes, tonight, 1th thing, right, straight, ok, fine, i, s?he, they, we, while, when, deal, good, nice, way`)
 const ABOUT_THE_TASK = regex`^(?:$|${AFTER_OWN_VERB}\b)`
 const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|(?:the )?\d|next|\w+day)|away|everything else|(?:(?:her
   |him|them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last
   |rest|post|hour|day|week|while|few|(?:up|on|at|from)\b))`
 const SOMEONE_ELSE = regex`^(?:the )?(?!(?:i|we|just|finally)\b|${PAST_VERB}\b)\w+ ${PAST_VERB}\b`
-const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| \w+ ago)|his|everything else)\b/
+const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| .* ago)|his|everything else)\b/
 
 // A particle gives these verbs another sense, unless the title has it too: "signed up", "ran into", "fed up".
 const TAKES_PARTICLES =
@@ -103,6 +103,7 @@ export function outcomeOf(clause, terms) {
   const object = words.slice(verb + 1).join(' ')
   // On "Buy a present", "bought a scarf" may well be the task.
   const mayBeTheTask = words.some(terms.names) || (terms.isOpenEnded && /^an? /.test(object))
-  if (verb >= 0 && SOMETHING_ELSE.test(object) && !mayBeTheTask) return 'decoy'
+  const isOwn = verb >= 0 && !/^(?:s?he|they)$/.test(words[0])
+  if (isOwn && SOMETHING_ELSE.test(object) && !mayBeTheTask) return 'decoy'
   return words.some(reports) ? 'other' : undefined
 }

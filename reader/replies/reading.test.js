@@ -68,6 +68,8 @@ table('a clock time or an exact span says when it was done', replyOn(), {
   ]),
   'sent it on the 4th at 10am': 'done 03-04 10:00',
   'sent it last night at 11': 'done 03-09 23:00',
+  'sent an hour and a half ago': 'done 03-10 09:50',
+  'yes, at ten to eleven': 'done 03-10 10:50',
   'half an hour ago': 'done 03-10 10:50',
   'sent at 8, she will ring at 10': 'done 03-10 08:00',
 })

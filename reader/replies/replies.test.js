@@ -176,6 +176,8 @@ table('new times', reply, {
   'gimme 15': movedTo('2027-03-10 11:35'),
   'need 2 more hours': movedTo('2027-03-10 13:20'),
   'another 2 hours': movedTo('2027-03-10 13:20'),
+  "she is away until Friday, I'll go then": movedTo('2027-03-12 11:30'),
+  "Friday's fine": movedTo('2027-03-12 11:30'),
   'not yet tomorrow': movedTo('2027-03-11 11:30'),
   'move from 2pm to 4pm': movedTo('2027-03-10 16:00'),
   'push to 4.15': movedTo('2027-03-10 16:15'),
@@ -265,7 +267,7 @@ table('a clear yes is done, whatever comes with it', about('Ring the roofer'), {
 })
 
 table('an unanswered message is sent all the same', about('Email the vicar'), {
-  ...all('done', ['emailed him, no reply yet', "sent it but haven't heard back"]),
+  ...all('done', ['emailed him, no reply yet', 'yep, no response yet', "sent it but haven't heard back"]),
   ...all('not_yet', ['sent it, bounced', 'finished it, just need to attach the rota']),
 })
 

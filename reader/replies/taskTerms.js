@@ -79,7 +79,7 @@ export function termsOf(title) {
   return {
     plain: opensWithVerb(task) ? verb : undefined,
     ongoing: formsOf(verb, 'ing'),
-    past: new Set([...deeds.flatMap(deed => formsOf(deed, 'ed')), ...family, ...irregular]),
+    past: new Set([...deeds.flatMap(deed => formsOf(deed, 'ed')), `${verb}'d`, ...family, ...irregular]),
     names: word => word.length > 2 && nouns.has(stem(word)),
     isInTitle: word => words.includes(word),
     needsAnAnswer: NEEDS_AN_ANSWER.has(verb),
