@@ -129,7 +129,7 @@ function afterEveryStep(check, repeat = fc.option(anyRepeat)) {
         else if (type !== 'wait')
           commitment = advance(commitment, actionOf(step, commitment, context), context)
         commitment = catchUp(commitment, {}, context)
-        check(commitment, context, { before, type })
+        check(commitment, context, { before, type, hasClockGoneBack })
       }
     },
   )

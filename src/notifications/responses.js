@@ -47,7 +47,7 @@ async function answerAndSave({ store, flush }, response) {
 
 /**
  * Applies each button pressed on one of this account's notifications, and tells `listener` what to show:
- * `{ id, outcome }`. The outcome is 'tapped' for the notification itself, or else what `changeCommitment` answers.
+ * `{ id, round?, outcome }`. The outcome is 'tapped' for the notification itself, or else what `changeCommitment` answers.
  * Returns how to stop.
  */
 export function followResponses(account, listener) {
@@ -58,6 +58,7 @@ export function followResponses(account, listener) {
     await sync.tick()
     listener({
       id: response.commitmentId,
+      ...(response.round && { round: response.round }),
       outcome: response.button ? await answerAndSave(account, response) : 'tapped',
     })
   })

@@ -45,7 +45,7 @@ export function flawIn(repeat) {
   return until != null && !isDate(until) ? 'until' : null
 }
 
-// Only the keys that apply, in one order, so that two repeats which mean the same are the same as JSON.
+/** Only the keys that apply, in one order, so that two repeats which mean the same are the same as JSON. */
 export function tidyRepeat({ unit, every, weekdays, monthDay, nth, weekday, until, count }) {
   const days = {
     week: () => ({ weekdays: [...new Set(weekdays)].sort() }),
