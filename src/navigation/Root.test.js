@@ -10,11 +10,11 @@ async function withOne() {
 
 test('data that cannot be read is said so, left as it is, and opens on a later try', async () => {
   const app = await withOne()
-  const rows = new Map(app.keyValue.rows)
+  const before = [new Map(app.keyValue.rows), app.pendingTimes()]
   await app.restart(() => (app.keyValue.failReads = true))
   await tap('Try again')
   sees("Couldn't read your data")
-  expect([app.keyValue.rows, app.phone.pending().length]).toEqual([rows, 8])
+  expect([app.keyValue.rows, app.pendingTimes()]).toEqual(before)
   app.keyValue.failReads = false
   await tap('Try again')
   sees('Send the proposal')
