@@ -133,7 +133,7 @@ function afterEveryStep(check, repeat = fc.option(anyRepeat)) {
       }
     },
   )
-  fc.assert(property, { seed: 2027, numRuns: Number(process.env.RUNS ?? 150) })
+  fc.assert(property, { seed: 2027, numRuns: 150 })
 }
 
 test('an open commitment always has a next check-in, a resolved one has none, and storage accepts both', () =>
