@@ -38,7 +38,7 @@ describe('saving', () => {
   test('a launch, the minute tick and state that is not stored write nothing', async () => {
     const app = await relaunch((await launchWith(someCommitments(3))).keyValue)
     const writes = watchWrites(app.keyValue)
-    app.dispatch(timePassed({ now: NOW, uses24h: false, changed: [] }))
+    app.dispatch(timePassed({ now: NOW, uses24h: false, changed: [], awaited: [] }))
     app.dispatch(permissionRead('granted'))
     app.dispatch(connectionChanged(false))
     expect(await app.flush()).toBe(true)

@@ -16,7 +16,8 @@ export function withFakeTimers() {
 /** A store with its persistence and nothing else, not yet loaded. */
 export function createStoredApp(keyValue, options) {
   const persistence = createPersistence({ keyValue, keyPrefix: PREFIX, userId: 'user-1', ...options })
-  const store = createStore(persistence.wrap(rootReducer), {})
+  const clock = { now: () => NOW, preferences: () => ({ timezone: 'Europe/London', uses24h: true }) }
+  const store = createStore(persistence.wrap(rootReducer), { clock, newId, userId: 'user-1' })
   const { dispatch, getState } = store
   return {
     ...persistence,

@@ -1,3 +1,5 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+import { commitmentDeleted } from '../../redux/CommitmentsSlice'
 import { changeCommitment, undo } from '../../redux/commitmentThunks'
 import { chooseSettings } from '../../redux/settingsThunks'
 import { exportStored } from '../../storage/export/exportFile'
@@ -96,26 +98,39 @@ test('on another phone, Active offers Import, which watches all at once, also be
   misses(/^Import \d/)
 })
 
-test('an import that was cut off is completed by the next', async () => {
+test('the preview names what an import could undo, and changes it only if asked', async () => {
   const app = await openSignedIn()
   await app.has('Call mum')
-  const one = fileOf({ files: { shared: [await exported(app)] } })
-  const commitments = Array.from({ length: 40 }, (_, n) => ({
-    ...one.commitments[0],
-    id: `other-${n}`,
-    events: [{ ...one.commitments[0].events[0], id: `event-${n}` }],
-  }))
-  const file = { text: JSON.stringify({ ...one, commitments }) }
+  await app.has('Book the dentist')
+  const [mum, dentist] = app.commitments()
+  await app.dispatch(changeCommitment(mum.id, { type: 'not_yet' }))
+  const file = await exported(app)
+  await app.dispatch(undo())
+  await app.dispatch(changeCommitment(mum.id, { type: 'done' }))
+  await app.dispatch(commitmentDeleted(dentist.id))
+  await app.restart()
+
   await choose(app, file)
-  app.keyValue.writesLeft = 1
-  await tap('Import 40 commitments')
-  sees(/Couldn't save your latest changes/)
-  await app.restart(() => (app.keyValue.writesLeft = Infinity))
-  misses(/lost/)
-  await choose(app, file)
-  sees('15 are already here.')
-  await tap('Import 25 commitments')
-  expect(app.commitments()).toHaveLength(41)
+  sees('Changed both here and in the file', 'Call mum', 'Deleted on this phone', 'Book the dentist')
+  misses(/^Import \d/)
+  await happens(() => fireEvent.press(screen.getByRole('radio', { name: /The file's/ })))
+  sees('Import 1 commitment')
+  await happens(() =>
+    fireEvent(screen.getByRole('switch', { name: 'Book the dentist' }), 'valueChange', true),
+  )
+  await tap('Import 2 commitments')
+  sees('Imported 2 commitments', /Settings and Pro are not in the file/)
+  expect(app.commitments().map(one => one.state)).toEqual(['active', 'active'])
+})
+
+test('an import that cannot be saved is refused', async () => {
+  const app = await openSignedIn()
+  await app.has('Call mum')
+  await choose(app, { text: (await exported(app)).text.replaceAll(/"id":"/g, '"id":"other-') })
+  app.keyValue.failWrites = true
+  await tap('Import 1 commitment')
+  sees(/There isn't room/)
+  expect(app.commitments()).toHaveLength(1)
 })
 
 test('Undo cannot take back an import', async () => {

@@ -7,10 +7,11 @@ import { advance } from '../../domain/commitment/lifecycle'
 import { ON_TIME } from '../../domain/commitment/state'
 import { addNote, annotate } from '../../domain/commitment/notes'
 import { DAY, toIso } from '../../domain/time'
-import { aCommitment, contextAt, shownAt, NOW } from '../../testing/builders'
+import { aCommitment, contextAt, FRIDAYS, shownAt, NOW } from '../../testing/builders'
 import { createFiles } from '../../testing/fakeFiles'
+import { createClock } from '../../testing/standIns'
 import { CURRENT_FORMAT } from '../formats/migrations'
-import { exportText } from './exportFile'
+import { exportText, shareExport } from './exportFile'
 import { chooseExport, parseExport } from './importFile'
 
 const textOf = (all, damaged = []) =>
@@ -91,6 +92,7 @@ test.each([
   ['foreign', 'null'],
   ['foreign', '%PDF-1.7\0\ufffd'],
   ['empty', ' \n'],
+  ['tooLarge', `[${'{},'.repeat(3e6)}{}]`],
   ['newer', JSON.stringify({ app: 'commitment-tracker', format: CURRENT_FORMAT + 1 })],
   ['cut', text.replace(`"format":${CURRENT_FORMAT}`, '"format":null')],
   ['encoding', Buffer.from(`\ufeff${plain}`, 'utf16le').toString()],
@@ -111,6 +113,16 @@ test('a file past the limit is refused unread, and one that fails to open says s
   expect(await chooseExport(files)).toEqual({ name: 'commitments.json', refusal: 'tooLarge' })
   files.pick = async () => ({ size: 1, text: () => Promise.reject(new Error('Gone')) })
   expect(await chooseExport(files)).toEqual({ refusal: 'unreadable' })
+})
+
+test.each([
+  [false, 'a'],
+  [true, '約'],
+])('Export says whether its file passes the limit in bytes: %s', async (isTooLarge, character) => {
+  const state = { commitments: { ids: [] }, storage: {} }
+  const damaged = [character.repeat((MAX_FILE_MB * 1e6) / 3)]
+  const services = { files: createFiles(), clock: createClock() }
+  expect(await shareExport(async () => ({ state, damaged }), services)).toMatchObject({ isTooLarge })
 })
 
 const withEvent =
@@ -136,4 +148,26 @@ test.each([
   Object.assign(file.commitments[1], change(file.commitments[1]))
   const { commitments, skippedCount } = parseExport(JSON.stringify(file).replaceAll('\ufffd', '\\ufffd'))
   expect([commitments.map(one => one.id), skippedCount]).toEqual([[all[0].id], 1])
+})
+
+const withPattern =
+  fields =>
+  ({ patterns }) => ({ patterns: [{ ...patterns[0], ...fields }] })
+
+test.each([
+  ['every 0 weeks', withPattern({ every: 0 })],
+  ['no weekday', withPattern({ weekdays: [] })],
+  ['a start on another weekday', withPattern({ weekdays: [1] })],
+  ['an end before its first round', withPattern({ until: '2027-01-07' })],
+  ['no rounds', withPattern({ count: 0 })],
+  ['a zone that is none', withPattern({ zone: 'Nowhere' })],
+  ['a lead as long as the gap', () => ({ leadMin: 7 * 1440 })],
+  ['a present round that is not one of its own', () => ({ round: '2027-01-09' })],
+  ['a round but no pattern', () => ({ patterns: [] })],
+  ['two patterns at once', ({ patterns }) => ({ patterns: [patterns[0], patterns[0]] })],
+])('a repeat with %s is left out and counted', (_, change) => {
+  const file = JSON.parse(textOf([aCommitment({ repeat: FRIDAYS }), aCommitment({ repeat: FRIDAYS })]))
+  Object.assign(file.commitments[1], change(file.commitments[1]))
+  const { commitments, skippedCount } = parseExport(JSON.stringify(file))
+  expect([commitments.length, skippedCount]).toEqual([1, 1])
 })

@@ -3,7 +3,7 @@ import { isOpen, ON_TIME, STATES } from '../../domain/commitment/state'
 import { MAX_LEAD_MIN } from '../../domain/commitment/lead'
 import { isAmount, isObject, isText, isTimeOfDay, oneOf } from './checks'
 import { date, fieldsOf, id, instant, list, nullable, optional, plain, text, zone } from './fieldTypes'
-import { hasPossibleLead, hasRoundsInOrder, isPossiblePattern } from './patternChecks'
+import { hasPossibleLead, hasRoundsInOrder, isCountable, startsWithARound } from './patternChecks'
 
 /*
 The one list of a commitment's fields. Storage checks what it reads against it, and Import takes exactly these from
@@ -33,7 +33,7 @@ const pattern = fieldsOf(
     zone,
     endsBefore: nullable(date),
   },
-  { isSound: isPossiblePattern },
+  { isSound: isCountable, isImportable: startsWithARound },
 )
 
 // These fields can change, and so can also appear in an event's `changes`.

@@ -72,12 +72,12 @@ test('a due date past the year 9999 is read as the last day of that year', async
   )
   const dueAt = '9999-12-31T00:00:00.000Z'
   app.put({ ...app.all().at(-1) })
-  const { notifications: records } = planNotifications(app.all().slice(-1), contextAt(NOW))
-  app.dispatch(notificationsScheduled({ records, isRefused: false }))
+  const { notifications: scheduled } = planNotifications(app.all().slice(-1), contextAt(NOW))
+  app.dispatch(notificationsScheduled({ scheduled, isRefused: false }))
   await app.flush()
   const next = await relaunch(app.keyValue)
   expect(next.all().at(-1)).toMatchObject({ id: drill.id, dueAt, nextCheckinAt: dueAt })
-  expect([lossOf(next), next.getState().notifications.scheduled]).toEqual([{}, records])
+  expect([lossOf(next), next.getState().notifications.scheduled]).toEqual([{}, scheduled])
 })
 
 test.each([

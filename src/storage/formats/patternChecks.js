@@ -1,4 +1,3 @@
-import { dateOfRound } from 'commitment-reader/repeatDates'
 import { isRoundId, roundIdAt, roundIdBefore } from '../../domain/commitment/patterns'
 import { fitsLead, flawIn } from '../../domain/commitment/repeat'
 
@@ -6,17 +5,15 @@ import { fitsLead, flawIn } from '../../domain/commitment/repeat'
 
 const isRising = values => values.every((value, index) => index === 0 || value > values[index - 1])
 
-function startsWithARound(pattern) {
-  const { unit, weekdays, start } = pattern
-  const weekday = new Date(start).getUTCDay() || 7
-  return unit === 'week'
-    ? isRising(weekdays) && weekdays.includes(weekday)
-    : dateOfRound(pattern, 0) === start
-}
+const startsOnAWeekday = ({ weekdays, start }) =>
+  isRising(weekdays) && weekdays.includes(new Date(start).getUTCDay() || 7)
 
-/** Whether the calendar can count this pattern's rounds, and finds at least one. */
-export const isPossiblePattern = pattern =>
-  flawIn(pattern) === null && startsWithARound(pattern) && roundIdAt(pattern, 0) !== null
+/** Whether the calendar can count this pattern's rounds. */
+export const isCountable = pattern =>
+  flawIn(pattern) === null && (pattern.unit !== 'week' || startsOnAWeekday(pattern))
+
+/** Whether a countable pattern's `start` is one of its rounds, and not past its end. */
+export const startsWithARound = pattern => roundIdAt(pattern, 0) === pattern.start
 
 /** Whether each pattern's rounds come before the next one's, and the commitment's present round is one of theirs. */
 export function hasRoundsInOrder(commitment) {
