@@ -55,7 +55,7 @@ function placeTime([, place, kind], { before, text }) {
 
 function ianaZone([name], { text }) {
   const zone = titleCase(name)
-  return HAS_A_TIME.test(text) && IANAZone.isValidZone(zone) && { zone }
+  return HAS_A_TIME.test(text) && zoneOrDoubt(IANAZone.isValidZone(zone) && zone)
 }
 
 /** The zone of a clock time: "3pm EST", "9:00 (UTC+2)", "10am Tokyo time", "14:00 Europe/Berlin". */

@@ -72,13 +72,15 @@ function tradeAt(words, index) {
 const BRANDED_THING = regex`^(?:bill|subscription|account|membership|order|card|plan|app|renewal|premium|policy|balance
   |fees?|password|login|day|panels?)$`
 
-function isName(word, next, accepts) {
+function isName(word, next, { accepts, isContacted }) {
   if (FIRST_NAMES.has(word.lower)) return true
   // "June 12", "Ubuntu 24.04"
   const isNumbered = !word.endsAName && /^\d/.test(next?.lower)
   if (WORDS_TOO.has(word.lower)) return accepts === ACCEPTS.anyWord || (word.hasCapital && !isNumbered)
   const isABrand = !word.endsAName && BRANDED_THING.test(next?.lower)
-  if (!couldBeAName(word) || isPlaceOrProduct(word.lower) || isABrand) return false
+  if (!couldBeAName(word) || isABrand) return false
+  // A company is the other party when it is contacted: "call Amazon", but not "order it from Amazon".
+  if (isPlaceOrProduct(word.lower)) return isContacted && accepts === ACCEPTS.anyWord && word.hasCapital
   return accepts === ACCEPTS.anyWord || (accepts === ACCEPTS.capitalized && word.hasCapital && !isNumbered)
 }
 
@@ -86,6 +88,9 @@ function isName(word, next, accepts) {
 export function personAt(words, index, { accepts, isContacted }) {
   const [first, second] = words.slice(index, index + 2)
   const trade = isContacted ? tradeAt(words, index + 1) : undefined
+  const isAFamily =
+    first.lower === 'the' && accepts > ACCEPTS.listedName && second?.hasCapital && /s$/.test(second.lower)
+  if (isAFamily && index + 2 === words.length && !isPlaceOrProduct(second.lower)) return second.typed
   if (DETERMINERS.has(first.lower)) return roleAt(words, index + 1, isContacted) ?? trade
   const couple = words.slice(index, index + 4)
   if (couple.length === 4 && /^mr (?:and|&) mrs /.test(couple.map(({ lower }) => lower).join(' ')))
@@ -93,6 +98,6 @@ export function personAt(words, index, { accepts, isContacted }) {
   const hasSecondPart = !first.endsAName && couldBeAName(second)
   if (HONORIFICS.has(first.lower) && hasSecondPart) return both(first, second)
   const role = roleAt(words, index, isContacted)
-  if (role || !isName(first, second, accepts)) return role
+  if (role || !isName(first, second, { accepts, isContacted })) return role
   return hasSecondPart && first.hasCapital && second.hasCapital ? both(first, second) : first.typed
 }

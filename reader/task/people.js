@@ -20,7 +20,8 @@ export const ROLES = wordSet(`mum mom mommy mummy mam mama mother dad daddy papa
   insurer company amma appa ammi abba dadi dada nani didi bhaiya chachi mami masi abuela abuelo nonno
   stepdad stepmum stepmom grandson granddaughter grandkids godson goddaughter mentor mentee leadership management
   auditor bookkeeper realtor surveyor architect handyman decorator locksmith hairdresser barber childminder midwife
-  counsellor counselor principal headteacher instructor secretary treasurer`)
+  counsellor counselor principal headteacher instructor secretary treasurer trustees governors interns contractors builders teachers doctors
+  volunteers members guests patient owner buyer seller candidate lecturer apprentice boys girls`)
 
 /** Parties only when they are contacted: "call the garage", but not "clean the garage". */
 export const BUSINESSES =

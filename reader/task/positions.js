@@ -1,6 +1,7 @@
 import { anyOf, regex } from '../text/patterns.js'
 import { TASK_VERB } from '../text/vocabulary.js'
 import { ACCEPTS } from './names.js'
+import { BUSINESSES } from './people.js'
 
 const CONTACT = anyOf(
   `(?:call|ring|text)(?: back)?, pay back, phone, txt, e-?mail, message, msg, dm, ping, whatsapp, facetime,
@@ -16,7 +17,7 @@ const GIVE = anyOf(
 const LOOK_AFTER = anyOf(
   `see, seeing, meeting, calling, visit, help, pick, pick up, collect, fetch, drop, drop off, take, drive,
     let, invoice, wake, interview, (?:check|in|up) on, train, tutor, coach, treat, host, pay,
-    ask, join, surprise, accompany, refund, reimburse`,
+    ask, join, surprise, sign, enrol, accompany, refund, reimburse`,
 )
 
 const HANDS_OVER = regex`\b(?:send|give|get|hand(?:over)?|return|ship|deliver|submit|forward|transfer|pay|lend
@@ -25,8 +26,10 @@ const GOES_SOMEWHERE = regex`\b(?:go|going|drive|fly|flights?|train|trip|travel|
   |upload|add|take|tickets?|head|migrate|convert|export|save|push|deploy|up) (?:\S+ )*to $`
 const TOGETHER = regex`\b(?:share|discuss|confirm|review|check|go|sync|agree|lunch|dinner|brunch|breakfast
   |coffee|drinks?|date|meeting|call|appointment|session|interview|tennis|walk|stay|book|schedule)\b`
-const FOR_A_PURPOSE = regex`\b(?:reminder|alarm|calendar|pack|register|sign up|apply|study|revise|tickets?
-  |flights?|hotel|visa|pay|pass(?:es)?|train|van|car|directions|parking) (?:\S+ )?for $`
+const USES_A_PRODUCT =
+  /\b(?:clean|wash|treat|spray|paint|pay|replace|open|edit|scan|test|make|build|fill|renew)\b/
+const FOR_A_PURPOSE = regex`\b(?:reminder|alarm|calendar|pack|register|sign up|apply|study|revise|prepare|train|save|leave|tickets?
+  |flights?|hotel|visa|pay|pass(?:es)?|van|car|directions|parking) (?:\S+ )?for $`
 
 const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
 const ASKS = /^(?:\S+ ){1,2}(?:(?:asked|wants|needs|expects) (?!to\b)|is (?:waiting|expecting|asking))/
@@ -61,6 +64,17 @@ function acceptedForCare({ before, after }) {
 /** "Take Grandad to the optician" is for Grandad, so someone who is taken counts before where they go. */
 const acceptedForTaking = ({ after }) => (/^(?:\S+ ){1,3}to /.test(after) ? ACCEPTS.listedName : undefined)
 
+/** A business counts when something is sent to it: "send the deposit to the venue". */
+const acceptedIfSent = ({ before, after }) =>
+  /\b(?:send|e-?mail|forward|pay|confirm|check) (?:\S+ )+(?:to|with) $/.test(before) &&
+  /^(?:the|my|our) \S+$/.test(after) &&
+  BUSINESSES.has(after.split(' ')[1])
+    ? ACCEPTS.listedName
+    : undefined
+
+const acceptedAfterFrom = ({ before }) =>
+  /\b(?:borrow|get|collect|fetch) .*from $/.test(before) ? ACCEPTS.listedName : undefined
+
 function acceptedAfterTo({ before, after }) {
   const opensATask = AN_OBJECT.test(after) || (/^(?:\S+ )?to $/.test(before) && !HANDS_OVER.test(before))
   if (opensATask || GOES_SOMEWHERE.test(before)) return ACCEPTS.listedName
@@ -68,8 +82,10 @@ function acceptedAfterTo({ before, after }) {
 }
 
 const acceptedForAsking = ({ after }) => (ASKS.test(after) ? ACCEPTS.anyWord : undefined)
-const acceptedAfterWith = ({ before, after }) =>
-  TOGETHER.test(before) ? anyWordIf(ENDS_THERE.test(after)) : ACCEPTS.listedName
+function acceptedAfterWith({ before, after }) {
+  if (TOGETHER.test(before)) return anyWordIf(ENDS_THERE.test(after))
+  return USES_A_PRODUCT.test(before) ? ACCEPTS.listedName : ACCEPTS.capitalized
+}
 
 // The places in a sentence where the other party can stand, the most reliable first. `cue` tests the two words
 // before the place. `accepts` says which words count as a name there, or gives nothing if the rest of the
@@ -81,6 +97,7 @@ export const POSITIONS = [
   { cue: regex`\b${GIVE} $`, accepts: acceptedForGift },
   { cue: /\b(?:take|drive|drop|walk|run) $/, accepts: acceptedForTaking },
   { cue: /\bintroduce $/, accepts: () => ACCEPTS.capitalized },
+  { cue: /\b(?:to|with) $/, accepts: acceptedIfSent, isContacted: true },
   { cue: /(?<!\bgo )\bto $/, accepts: acceptedAfterTo },
   { cue: /\b(?:with|w\/?) $/, accepts: acceptedAfterWith },
   { cue: regex`\b${LOOK_AFTER} $`, accepts: acceptedForCare },
@@ -104,4 +121,5 @@ export const POSITIONS = [
     cue: /\b(?:for|4) $/,
     accepts: ({ before }) => (FOR_A_PURPOSE.test(before) ? ACCEPTS.listedName : ACCEPTS.capitalized),
   },
+  { cue: /\bfrom $/, accepts: acceptedAfterFrom },
 ]
