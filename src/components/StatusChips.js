@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
-import { isOpen } from '../domain/commitment/lifecycle'
+import { isOpen } from '../domain/commitment/state'
 import { standingOf } from '../i18n/phrases'
 import { radius, space } from '../theme/tokens'
 

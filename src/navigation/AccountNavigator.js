@@ -6,6 +6,10 @@ import { StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import { selectSettings } from '../redux/SettingsSlice'
+import AskLaterSheet from '../screens/AnswerSheets/AskLaterSheet'
+import RescheduleSheet from '../screens/AnswerSheets/RescheduleSheet'
+import { SkipOrStopSheet, SkipSheet } from '../screens/AnswerSheets/SkipSheets'
+import WhichRoundSheet from '../screens/AnswerSheets/WhichRoundSheet'
 import CaptureScreen from '../screens/CaptureScreen/CaptureScreen'
 import CheckInScreen from '../screens/CheckInScreen/CheckInScreen'
 import ConfirmScreen from '../screens/ConfirmScreen/ConfirmScreen'
@@ -17,7 +21,6 @@ import ImportScreen from '../screens/ImportScreen/ImportScreen'
 import NoteScreen from '../screens/NoteScreen'
 import OnboardingScreen from '../screens/OnboardingScreen/OnboardingScreen'
 import PaywallScreen from '../screens/PaywallScreen'
-import RescheduleScreen from '../screens/RescheduleScreen'
 import SearchScreen from '../screens/SearchScreen/SearchScreen'
 import SignOutScreen from '../screens/SignOutScreen'
 import { linking } from './links'
@@ -28,6 +31,7 @@ import { useNotificationResponses } from './useNotificationResponses'
 const Stack = createStackNavigator()
 
 const byCommitment = ({ params }) => params.id
+const byRound = ({ params }) => `${params.id} ${params.round}`
 
 /** The root stack over the three tabs. With `startsAtHome`, the link that opened the app is not followed. */
 export default function AccountNavigator({ startsAtHome }) {
@@ -63,7 +67,7 @@ export default function AccountNavigator({ startsAtHome }) {
             <Stack.Group screenOptions={TransitionPresets.DefaultTransition}>
               <Stack.Screen name='Tabs' component={Tabs} />
               <Stack.Screen name='Detail' component={DetailScreen} getId={byCommitment} />
-              <Stack.Screen name='CheckIn' component={CheckInScreen} getId={byCommitment} />
+              <Stack.Screen name='CheckIn' component={CheckInScreen} getId={byRound} />
               <Stack.Screen name='Edit' component={EditScreen} getId={byCommitment} />
               <Stack.Screen name='Search' component={SearchScreen} />
               <Stack.Screen name='Confirm' component={ConfirmScreen} />
@@ -75,7 +79,11 @@ export default function AccountNavigator({ startsAtHome }) {
             <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
               <Stack.Screen name='Capture' component={CaptureScreen} />
               <Stack.Screen name='Round' component={RoundScreen} getId={byCommitment} />
-              <Stack.Screen name='Reschedule' component={RescheduleScreen} getId={byCommitment} />
+              <Stack.Screen name='Reschedule' component={RescheduleSheet} getId={byRound} />
+              <Stack.Screen name='AskLater' component={AskLaterSheet} getId={byRound} />
+              <Stack.Screen name='WhichRound' component={WhichRoundSheet} getId={byRound} />
+              <Stack.Screen name='Skip' component={SkipSheet} getId={byRound} />
+              <Stack.Screen name='SkipOrStop' component={SkipOrStopSheet} getId={byRound} />
               <Stack.Screen
                 name='Note'
                 component={NoteScreen}

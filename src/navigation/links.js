@@ -1,7 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 
-const OVER_DETAIL = ['Edit', 'Note', 'Reschedule', 'Round']
+const OVER_DETAIL = ['Edit', 'Note', 'Reschedule', 'AskLater', 'WhichRound', 'Skip', 'SkipOrStop', 'Round']
 
 // These screens change a commitment and then close, so after a page reload its Detail must be under them.
 function withDetailBeneath(path, config) {
@@ -31,6 +31,10 @@ export const linking = () => ({
       Edit: 'commitment/:id/edit',
       Reschedule: 'commitment/:id/reschedule',
       Round: 'commitment/:id/round/:round',
+      AskLater: 'commitment/:id/ask-later',
+      WhichRound: 'commitment/:id/done',
+      Skip: 'commitment/:id/skip',
+      SkipOrStop: 'commitment/:id/cancel',
       Note: 'commitment/:id/note/:eventId?',
     },
   },

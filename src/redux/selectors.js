@@ -1,4 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
+import { freeNotYetsLeft } from '../domain/commitment/limits'
+import { notYetTime } from '../domain/commitment/notYet'
 import { isInOtherZone } from '../domain/commitment/repeat'
 import { needsYou } from '../domain/commitment/state'
 import { inActiveOrder, inResolvedOrder, sectionsOf } from '../domain/lists/sections'
@@ -6,6 +8,7 @@ import { wholeMinute } from '../domain/time'
 import { createFormat } from '../i18n/format'
 import { selectNow } from './ClockSlice'
 import { selectOpenCommitments, selectResolvedCommitments } from './CommitmentsSlice'
+import { selectHasPro } from './EntitlementSlice'
 import { selectIsOnline } from './NetworkSlice'
 import { selectNotifies, selectTimeOverrides } from './NotificationsSlice'
 
@@ -22,7 +25,7 @@ export const selectActiveList = createSelector(
 // The clock is read at each change, but a list can differ only from one minute to the next.
 const selectMinute = state => wholeMinute(selectNow(state))
 
-/** What a list's rows are worded by: a format, and a schedule context as `selectScheduleContext` gives. */
+/** The `format` and `scheduleContext` with which a list words its rows. They change once a minute. */
 export const selectListView = createSelector(
   [selectMinute, state => state.settings, state => state.clock.uses24h, selectNotifies, selectTimeOverrides],
   (now, settings, uses24h, notifies, timeOverrides) => ({
@@ -61,3 +64,9 @@ export const selectScheduleContext = createSelector(
   [state => state.settings, selectNotifies, selectNow, selectTimeOverrides],
   (settings, notifies, now, timeOverrides) => ({ settings, notifies, now, timeOverrides }),
 )
+
+/** How many free Not yets are left. Null with Pro, and where a Not yet only waits for the next round and is not counted. */
+export function selectFreeNotYets(state, commitment) {
+  if (selectHasPro(state) || notYetTime(commitment, null, selectScheduleContext(state)) === null) return null
+  return freeNotYetsLeft(commitment)
+}

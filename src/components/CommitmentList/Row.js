@@ -1,16 +1,18 @@
-import { memo } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { memo, useState } from 'react'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
-import { radius, space, TOUCH_TARGET } from '../../theme/tokens'
+import { isRepeating } from '../../domain/commitment/state'
+import { iconSize, radius, space, TOUCH_TARGET } from '../../theme/tokens'
 import Hint from '../Hint'
+import Icon from '../Icon'
 import StatusChips from '../StatusChips'
-import { describeRow } from './describeRow'
+import { describeRow, unansweredRoundInWords } from './describeRow'
 
 /** From the screen's left edge to a card's content. */
 export const CARD_INSET = space.m + space.l
 
 // Text that would get less room than this, at normal size, takes a line of its own.
-const MIN_TITLE_WIDTH = 150
+const MIN_TITLE_WIDTH = 130
 const MIN_DETAILS_WIDTH = 100
 // A title line is lower than a touch target, so its button reaches this far under the line below.
 const TITLE_OVERLAP = space.l
@@ -20,6 +22,27 @@ const Title = ({ children, style }) => (
     {children}
   </Text>
 )
+
+/** The text under or beside a title. A repeating commitment has an icon, and may have a round with no answer. */
+function Details({ commitment, format, isAtEnd, children }) {
+  const { colors } = useTheme()
+  const look = isAtEnd ? { variant: 'bodySmall', style: styles.endText } : { style: styles.startText }
+  const text = (
+    <Hint numberOfLines={3} {...look}>
+      {children}
+    </Hint>
+  )
+  if (!isRepeating(commitment)) return text
+  return (
+    <>
+      <View style={[styles.withIcon, isAtEnd && styles.atEnd]}>
+        <Icon name='repeat' size={iconSize.small} color={colors.onSurfaceVariant} />
+        {text}
+      </View>
+      <Hint {...look}>{unansweredRoundInWords(commitment, format)}</Hint>
+    </>
+  )
+}
 
 /** A commitment's card. `line` replaces the details under its title. */
 export const Row = memo(function Row({ commitment, view, line, isUnderToday, onOpen }) {
@@ -35,7 +58,9 @@ export const Row = memo(function Row({ commitment, view, line, isUnderToday, onO
       <View style={[styles.line, styles.onlyLine]}>
         <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Title>{commitment.title}</Title>
-          <Hint numberOfLines={3}>{line ?? describeRow(commitment, view, isUnderToday)}</Hint>
+          <Details commitment={commitment} format={view.format}>
+            {line ?? describeRow(commitment, view, isUnderToday)}
+          </Details>
         </View>
         <StatusChips commitment={commitment} format={view.format} />
       </View>
@@ -50,34 +75,33 @@ export const Row = memo(function Row({ commitment, view, line, isUnderToday, onO
 export const RowWithActions = memo(function RowWithActions({ commitment, view, Actions, onOpen }) {
   const { colors } = useTheme()
   const { fontScale } = useWindowDimensions()
-  const open = () => onOpen(commitment)
+  // The whole card shows a press, wherever it lands.
+  const [isPressed, setIsPressed] = useState(false)
+  const opens = {
+    onPress: () => onOpen(commitment),
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+  }
   return (
-    <TouchableRipple
+    <Pressable
       accessible={false}
       tabIndex={-1}
-      borderless
-      onPress={open}
-      style={[styles.card, { backgroundColor: colors.surface }]}
+      style={[styles.card, { backgroundColor: isPressed ? colors.surfaceVariant : colors.surface }]}
+      {...opens}
     >
-      <View>
-        <TouchableRipple role='button' onPress={open}>
-          <View style={[styles.line, styles.titleLine]}>
-            <Title style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-              {commitment.title}
-            </Title>
-            <StatusChips hidesState commitment={commitment} format={view.format} />
-          </View>
-        </TouchableRipple>
-        <View style={[styles.line, styles.actionsLine]}>
-          <Actions commitment={commitment} />
-          <View style={[styles.text, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
-            <Hint variant='bodySmall' numberOfLines={3} style={styles.details}>
-              {describeRow(commitment, view)}
-            </Hint>
-          </View>
+      <Pressable role='button' style={[styles.line, styles.titleLine]} {...opens}>
+        <Title style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>{commitment.title}</Title>
+        <StatusChips hidesState commitment={commitment} format={view.format} />
+      </Pressable>
+      <View style={[styles.line, styles.actionsLine]}>
+        <Actions commitment={commitment} />
+        <View style={[styles.text, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+          <Details isAtEnd commitment={commitment} format={view.format}>
+            {describeRow(commitment, view)}
+          </Details>
         </View>
       </View>
-    </TouchableRipple>
+    </Pressable>
   )
 })
 
@@ -96,5 +120,8 @@ const styles = StyleSheet.create({
   titleLine: { minHeight: TOUCH_TARGET, paddingTop: space.s, paddingBottom: TITLE_OVERLAP },
   actionsLine: { marginTop: -TITLE_OVERLAP, paddingBottom: space.xs },
   text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  details: { textAlign: 'right' },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  atEnd: { justifyContent: 'flex-end' },
+  startText: { flexShrink: 1 },
+  endText: { flexShrink: 1, textAlign: 'right' },
 })

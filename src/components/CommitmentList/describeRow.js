@@ -1,8 +1,12 @@
-import { isOpen } from '../../domain/commitment/lifecycle'
-import { nextAlert } from '../../domain/schedule/nextAlert'
 import { isPostponed } from '../../domain/commitment/notYet'
+import { patternOf } from '../../domain/commitment/patterns'
+import { isInOtherZone, isRoundMoved } from '../../domain/commitment/repeat'
+import { unansweredRoundBefore } from '../../domain/commitment/roundChoices'
+import { isOpen, isRepeating } from '../../domain/commitment/state'
+import { nextAlert } from '../../domain/schedule/nextAlert'
 import i18n from '../../i18n'
 import { capitalised, dotted } from '../../i18n/phrases'
+import { repeatInBrief } from '../../i18n/repeatPhrases'
 
 const { t } = i18n
 
@@ -12,7 +16,8 @@ function timeOf(commitment, { format, scheduleContext }, isUnderToday) {
     return format.isToday(resolvedAt) ? format.stamp(resolvedAt) : capitalised(format.day(resolvedAt))
   }
   if (isPostponed(commitment)) {
-    const { kind, at } = nextAlert(commitment, scheduleContext)
+    const { kind, about, at } = nextAlert(commitment, scheduleContext)
+    if (about === 'nextRound') return t('row.nextAsks', { when: format.when(at) })
     return t(kind === 'reminder' ? 'row.reminds' : 'row.asks', { when: format.when(at) })
   }
   // The row's chip already says "Due today".
@@ -20,8 +25,41 @@ function timeOf(commitment, { format, scheduleContext }, isUnderToday) {
   return isUnderToday ? format.time(commitment) : format.stamp(commitment)
 }
 
-/** The line under a row's title: who it is for, and when it is due, asks again or was marked. */
+// "Fridays 16:00" names the present round only if that is the nearest Friday, at that very time.
+function isNamedByPattern(commitment, pattern, { zone, daysAway }) {
+  return (
+    pattern.weekdays?.length === 1 &&
+    Math.abs(daysAway(commitment)) < 7 &&
+    pattern === patternOf(commitment, commitment.round) &&
+    !isPostponed(commitment) &&
+    !isRoundMoved(commitment, zone) &&
+    !isInOtherZone(commitment, zone)
+  )
+}
+
+function timingOf(commitment, view, isUnderToday) {
+  const { format } = view
+  const time = timeOf(commitment, view, isUnderToday)
+  if (!isRepeating(commitment) || !isOpen(commitment)) return [time]
+  const pattern = commitment.patterns.at(-1)
+  return isNamedByPattern(commitment, pattern, format)
+    ? [repeatInBrief(pattern, format)]
+    : [time, repeatInBrief({ ...pattern, time: null }, format)]
+}
+
+/** A row's details: who it is for, when it is due, asks again or was resolved, and how it repeats. */
 export function describeRow(commitment, view, isUnderToday) {
   const { forWhom } = commitment
-  return dotted(forWhom && t('common.forWhom', { name: forWhom }), timeOf(commitment, view, isUnderToday))
+  return dotted(
+    forWhom && t('common.forWhom', { name: forWhom }),
+    ...timingOf(commitment, view, isUnderToday),
+  )
+}
+
+/** Says that the round before the present one passed without Done or Skip. Null if it did not. */
+export function unansweredRoundInWords(commitment, format) {
+  const round = unansweredRoundBefore(commitment, format.zone)
+  if (!round) return null
+  const day = capitalised(format.day(round))
+  return t(round.status === 'notYet' ? 'otherRounds.beforeNotYet' : 'otherRounds.beforeNoAnswer', { day })
 }

@@ -1,5 +1,5 @@
 import { deadlineOf } from '../commitment/due'
-import { needsYou } from '../commitment/lifecycle'
+import { needsYou } from '../commitment/state'
 import { inZone, wholeMinute } from '../time'
 
 const compareText = (a, b) => (a < b ? -1 : Number(a > b))

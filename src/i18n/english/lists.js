@@ -15,6 +15,12 @@ export default {
     tomorrow: 'Tomorrow',
     nextSevenDays: 'Next 7 days',
     later: 'Later',
+    zoneOffer_one:
+      'Your time zone has changed. “{{title}}” keeps to the clock where you set it, so here it is due at {{time}}.',
+    zoneOffer_other:
+      'Your time zone has changed. {{count}} repeating commitments keep to the clock where you set them.',
+    moveToLocalTime: 'Move to local time',
+    keepZone: 'Keep as is',
     tab_one: '1 active commitment needs you',
     tab_other: '{{badge}} active commitments need you',
   },
@@ -25,7 +31,13 @@ export default {
     all: 'All',
     none: { done: 'Nothing is marked as done yet.', cancelled: 'Nothing was cancelled.' },
   },
-  row: { asks: 'asks {{when}}', reminds: 'reminds {{when}}', anyTime: 'Any time', needsPro: 'Needs Pro' },
+  row: {
+    asks: 'asks {{when}}',
+    nextAsks: 'the next one asks {{when}}',
+    reminds: 'reminds {{when}}',
+    anyTime: 'Any time',
+    needsPro: 'Needs Pro',
+  },
   search: {
     title: 'Search',
     field: 'Search commitments',

@@ -17,6 +17,7 @@ import { useOpenRow } from '../shared/useOpenRow'
 import AddButton, { ADD_CLEARANCE, AddWidthContext } from './AddButton'
 import PlanNotice from './PlanNotice'
 import RowAnswers from './RowAnswers'
+import ZoneOffer from './ZoneOffer'
 
 // The first frame holds a full free plan, even if each row has a section whose header and footer count as cells.
 const FIRST_CELLS = 3 * FREE_OPEN
@@ -75,6 +76,7 @@ export default function ActiveScreen() {
               <StorageNotice />
               <PermissionNotice />
               <PlanNotice />
+              <ZoneOffer />
             </>
           }
           ListEmptyComponent={EmptyState}

@@ -6,8 +6,7 @@ import { useSelector } from 'react-redux'
 import { CARD_INSET } from '../../components/CommitmentList/Row'
 import Hint from '../../components/Hint'
 import Icon from '../../components/Icon'
-import { freeNotYetsLeft } from '../../domain/commitment/limits'
-import { selectHasPro } from '../../redux/EntitlementSlice'
+import { selectFreeNotYets } from '../../redux/selectors'
 import { iconSize, space, TOUCH_TARGET } from '../../theme/tokens'
 import { useAnswer } from '../shared/useAnswer'
 import { AddWidthContext } from './AddButton'
@@ -38,7 +37,7 @@ export default function RowAnswers({ commitment }) {
   const { t } = useTranslation()
   const { id, title } = commitment
   const answer = useAnswer(id)
-  const needsPro = !useSelector(selectHasPro) && freeNotYetsLeft(commitment) === 0
+  const needsPro = useSelector(state => selectFreeNotYets(state, commitment) === 0)
   const leftOfAdd = useWindowDimensions().width - space.l - use(AddWidthContext)
   return (
     <View role='group' aria-label={title} style={[styles.answers, { maxWidth: leftOfAdd - CARD_INSET }]}>

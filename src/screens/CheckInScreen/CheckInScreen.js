@@ -1,29 +1,35 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
-import Button from '../../components/Button'
+import { StyleSheet } from 'react-native'
 import FormScroll from '../../components/FormScroll'
 import { isAnswer } from '../../domain/commitment/events'
+import { answerTo } from '../../domain/commitment/rounds'
 import { space } from '../../theme/tokens'
 import AccountPage from '../shared/AccountPage'
 import ReplyBox from '../shared/ReplyBox'
-import { useAnswer } from '../shared/useAnswer'
+import { useAskedRound } from '../shared/useAskedRound'
 import { useHeld } from '../shared/useHeld'
 import { useOnlyWhileOpen } from '../shared/useOnlyWhileOpen'
 import { withCommitment } from '../shared/withCommitment'
-import NotYetButton from './NotYetButton'
+import Answers from './Answers'
 import Question from './Question'
+
+// An answer to an earlier round than the one asked about leaves the question open.
+const latestAnswerId = ({ events }, round) =>
+  events.findLast(event => isAnswer(event) && !(round && event.round && event.round < round))?.id
 
 function CheckInScreen({ commitment, navigation }) {
   const { t } = useTranslation()
-  const { id, events } = commitment
-  const answer = useAnswer(id)
+  const { id } = commitment
+  const current = useAskedRound(commitment)
+  const { round } = current.asked
 
-  // It leads back once answered, whether here, in the picker, after the Paywall or on Detail.
-  const latestAnswer = events.findLast(isAnswer)?.id
-  const [answerOnArrival] = useState(latestAnswer)
-  const isAnswered = latestAnswer !== answerOnArrival
+  // The screen closes once its question is answered, whether here, in a sheet, after the Paywall or on Detail.
+  const [answerOnArrival] = useState(() => latestAnswerId(commitment, round))
+  const isAnswered =
+    latestAnswerId(commitment, round) !== answerOnArrival ||
+    (current.hasPassed && Boolean(answerTo(commitment, round)))
   useOnlyWhileOpen(commitment, isAnswered)
   useFocusEffect(
     useCallback(() => {
@@ -31,33 +37,23 @@ function CheckInScreen({ commitment, navigation }) {
     }, [isAnswered, navigation]),
   )
 
-  // While it slides away, it stays the question that was answered.
-  const asked = useHeld(commitment, isAnswered)
-
-  // In the footer, they do not move under the thumb when the snackbar of the answer before goes away.
-  const answers = (
-    <ScrollView
-      keyboardShouldPersistTaps='handled'
-      alwaysBounceVertical={false}
-      style={styles.footer}
-      contentContainerStyle={styles.answers}
-    >
-      <Button mode='contained' icon='check' onPress={() => answer({ type: 'done' })}>
-        {t('answer.done')}
-      </Button>
-      <NotYetButton commitment={asked} onPress={() => answer({ type: 'not_yet' })} />
-      <Button mode='outlined' onPress={() => answer({ type: 'reschedule' })}>
-        {t('answer.reschedule')}
-      </Button>
-      <Button onPress={() => answer({ type: 'cancel' })}>{t('checkIn.cancel')}</Button>
-    </ScrollView>
-  )
+  // While the screen slides away, it keeps showing the question that was answered.
+  const { asked, hasPassed } = useHeld(current, isAnswered)
 
   return (
-    <AccountPage title={t('checkIn.title')} onBack={() => navigation.goBack()} footer={answers}>
+    <AccountPage
+      title={t('checkIn.title')}
+      onBack={() => navigation.goBack()}
+      // In the footer, the answers do not move under the thumb when an earlier snackbar goes away.
+      footer={<Answers commitment={asked} hasPassed={hasPassed} />}
+    >
       <FormScroll style={styles.page}>
-        <Question commitment={asked} onDetails={() => navigation.navigate('Detail', { id })} />
-        <ReplyBox commitment={asked} ground='page' />
+        <Question
+          commitment={asked}
+          presentRound={hasPassed && commitment}
+          onDetails={() => navigation.navigate('Detail', { id })}
+        />
+        {!hasPassed && <ReplyBox commitment={asked} ground='page' />}
       </FormScroll>
     </AccountPage>
   )
@@ -65,9 +61,6 @@ function CheckInScreen({ commitment, navigation }) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingTop: space.xl, paddingBottom: 0, gap: space.s },
-  // With large text they scroll, and leave the question its room.
-  footer: { flexGrow: 0, maxHeight: '50%' },
-  answers: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
 })
 
 export default withCommitment(CheckInScreen)

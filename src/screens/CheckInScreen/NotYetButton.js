@@ -3,22 +3,21 @@ import { StyleSheet, View } from 'react-native'
 import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import Hint from '../../components/Hint'
-import { freeNotYetsLeft } from '../../domain/commitment/limits'
 import { alertAfterNotYet } from '../../domain/schedule/nextAlert'
 import { dotted } from '../../i18n/phrases'
-import { selectHasPro } from '../../redux/EntitlementSlice'
-import { selectFormat, selectScheduleContext } from '../../redux/selectors'
+import { selectFormat, selectFreeNotYets, selectScheduleContext } from '../../redux/selectors'
 import { radius, space } from '../../theme/tokens'
 
 function useConsequence(commitment) {
   const { t } = useTranslation()
   const format = useSelector(selectFormat)
   const scheduleContext = useSelector(selectScheduleContext)
-  const left = useSelector(selectHasPro) ? null : freeNotYetsLeft(commitment)
+  const left = useSelector(state => selectFreeNotYets(state, commitment))
   if (left === 0) return t('checkIn.noneLeft')
 
-  const { kind, at, inAppOnly } = alertAfterNotYet(commitment, scheduleContext)
+  const { kind, about, at, inAppOnly } = alertAfterNotYet(commitment, scheduleContext)
   const when = format.isToday(at) ? t('checkIn.atTime', { time: format.time(at) }) : format.when(at)
+  if (about === 'nextRound') return t('askLater.nextRoundAsks', { when })
   const asks = inAppOnly ? 'checkIn.asksInApp' : 'checkIn.asks'
   return dotted(
     t(kind === 'reminder' ? 'checkIn.reminds' : asks, { when }),
@@ -26,7 +25,7 @@ function useConsequence(commitment) {
   )
 }
 
-/** An outlined button with a second line, which Paper's has no room for: what the answer will do. */
+/** Not yet, with a second line that says what it will do. Paper's button has room for only one line. */
 export default function NotYetButton({ commitment, onPress }) {
   const { t } = useTranslation()
   const { colors } = useTheme()

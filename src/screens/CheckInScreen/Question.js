@@ -3,23 +3,30 @@ import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 import Button from '../../components/Button'
+import { unansweredRoundInWords } from '../../components/CommitmentList/describeRow'
 import Heading from '../../components/Heading'
 import Hint from '../../components/Hint'
 import StatusChips from '../../components/StatusChips'
 import TintedCard from '../../components/TintedCard'
+import { eventsOfRound } from '../../domain/commitment/events'
+import { isRepeating } from '../../domain/commitment/state'
 import { dotted, questionFor } from '../../i18n/phrases'
+import { repeatInWords } from '../../i18n/repeatPhrases'
 import { selectFormat } from '../../redux/selectors'
 import { radius, space } from '../../theme/tokens'
 
 const LONG_QUESTION = 60
 
-/** What is asked, with what helps to answer it: when it is due, who it is for, and the latest note. */
-export default function Question({ commitment, onDetails }) {
+/**
+ * The question, with what helps to answer it: when it is due, who it is for, and the latest note.
+ * `presentRound` is given when the question is about a round that has passed.
+ */
+export default function Question({ commitment, presentRound, onDetails }) {
   const { t } = useTranslation()
   const format = useSelector(selectFormat)
-  const { title, forWhom, dueDay, events } = commitment
+  const { title, forWhom, dueDay } = commitment
   const question = questionFor(title)
-  const noted = events.findLast(({ note }) => note)
+  const noted = eventsOfRound(commitment).findLast(({ note }) => note)
   return (
     <View style={styles.question}>
       <Heading
@@ -30,12 +37,22 @@ export default function Question({ commitment, onDetails }) {
       </Heading>
       <Hint variant='bodyLarge'>
         {dotted(
-          // A whole day is named by its date, or the line would only repeat the chip.
+          // A whole day is named by its date, or the line would say the same as the chip.
           t('due.at', { when: dueDay ? format.exact(commitment) : format.when(commitment) }),
           forWhom && t('common.forWhom', { name: forWhom }),
         )}
       </Hint>
-      <StatusChips commitment={commitment} format={format} />
+      {isRepeating(commitment) && (
+        <Hint>
+          {presentRound
+            ? t('checkIn.roundPassed', { when: format.when(presentRound) })
+            : dotted(
+                repeatInWords(commitment.patterns.at(-1), format),
+                unansweredRoundInWords(commitment, format),
+              )}
+        </Hint>
+      )}
+      {!presentRound && <StatusChips commitment={commitment} format={format} />}
       {noted && (
         <TintedCard tint='surfaceVariant' style={styles.note}>
           <Hint variant='bodySmall'>
@@ -62,6 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
     gap: space.xxs,
   },
-  // Its label lines up with the text above.
+  // The negative margin lines the button's label up with the text above.
   details: { alignSelf: 'flex-start', marginLeft: -space.m, marginVertical: -space.xs },
 })

@@ -8,7 +8,7 @@ import Field, { isTooLong } from '../../components/Field'
 import Hint from '../../components/Hint'
 import IconButton from '../../components/IconButton'
 import { isAhead, isSameDue } from '../../domain/commitment/due'
-import { isOpen } from '../../domain/commitment/lifecycle'
+import { isOpen } from '../../domain/commitment/state'
 import { isBlank, MAX_LENGTH } from '../../domain/commitment/text'
 import { keepReplyAsNote } from '../../redux/commitmentThunks'
 import { selectAiStatus, selectFormat } from '../../redux/selectors'
@@ -18,13 +18,15 @@ import ReplyResult from './ReplyResult'
 import { useAnswer } from './useAnswer'
 import { useLatestRequest } from './useLatestRequest'
 
-// A reading holds only for the words and the due that it was made of, and while its own time is ahead.
-const holds = ({ text, due, reading }, current, { now, zone }) =>
-  text === current.text && isSameDue(due, current.due) && (!reading.dueAt || isAhead(reading, now, zone))
+// A reading is withdrawn when the words or the deadline change, or when the time that it names has passed.
+function isStillValid({ text, due, reading }, current, { now, zone }) {
+  const time = reading.askAt ? { dueAt: reading.askAt } : reading
+  return text === current.text && isSameDue(due, current.due) && (!time.dueAt || isAhead(time, now, zone))
+}
 
 /**
- * A reply in the user's own words, read back before anything changes. Without consent, or once the commitment is
- * resolved, it is there only for words that it still holds.
+ * A reply in the user's own words, and how it was read, shown before anything changes. Without consent to AI, or once
+ * the commitment is resolved, the box shows only while it still holds text.
  */
 export default function ReplyBox({ commitment, ground }) {
   const { t } = useTranslation()
@@ -42,7 +44,7 @@ export default function ReplyBox({ commitment, ground }) {
   if (status === 'off' && isBlank(text)) return null
 
   const asked = { text, due: commitment }
-  const reading = status !== 'off' && latest && holds(latest, asked, format) ? latest.reading : null
+  const reading = status !== 'off' && latest && isStillValid(latest, asked, format) ? latest.reading : null
   const setReading = next => setLatest({ ...asked, reading: next })
   const isOverlong = isTooLong(text, MAX_LENGTH.note)
   const canSend = status === 'ready' && !isBlank(text) && !isOverlong
@@ -94,9 +96,9 @@ export default function ReplyBox({ commitment, ground }) {
       <Hint>{status === 'offline' && t('ai.offline')}</Hint>
       {!isBlank(text) && (
         <ReplyResult
+          commitment={commitment}
           reading={reading}
           isOverlong={isOverlong}
-          format={format}
           onApply={() => answer(reading) === 'unchanged' && reading.dueAt && setReading('unchanged')}
           onKeep={keep}
         />

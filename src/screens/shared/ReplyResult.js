@@ -1,35 +1,33 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
+import { useSelector } from 'react-redux'
 import Button from '../../components/Button'
 import Hint from '../../components/Hint'
 import Reveal from '../../components/Reveal'
 import TintedCard from '../../components/TintedCard'
 import { useAnnouncement } from '../../components/useAnnouncement'
+import { selectFormat, selectFreeNotYets, selectScheduleContext } from '../../redux/selectors'
 import { space } from '../../theme/tokens'
+import { describeReading } from './describeReading'
 
 const PROBLEMS = { failed: 'reply.failed', unclear: 'reply.unclear', unchanged: 'reply.unchanged' }
 
-const MEANINGS = {
-  done: 'reply.meaning.done',
-  not_yet: 'reply.meaning.notYet',
-  cancel: 'reply.meaning.cancel',
-  reschedule: 'reply.meaning.reschedule',
-}
-
-function Understood({ action, format, onApply, children }) {
+function Understood({ commitment, action, onApply, children }) {
   const { t } = useTranslation()
-  const meaning =
-    action.type === 'reschedule' && action.dueAt
-      ? t('reply.meaning.rescheduleTo', { when: format.soon(action) })
-      : t(MEANINGS[action.type])
-  const question = t('reply.understood', { meaning })
-  useAnnouncement(question)
+  const format = useSelector(selectFormat)
+  const scheduleContext = useSelector(selectScheduleContext)
+  const freeNotYets = useSelector(state => selectFreeNotYets(state, commitment))
+  const { question, notes } = describeReading(commitment, action, { format, scheduleContext, freeNotYets })
+  useAnnouncement([question, ...notes].join(' '))
   return (
     <TintedCard style={styles.card}>
-      <Text variant='titleMedium' role='status'>
-        {question}
-      </Text>
+      <View role='status'>
+        <Text variant='titleMedium'>{question}</Text>
+        {notes.map(note => (
+          <Hint key={note}>{note}</Hint>
+        ))}
+      </View>
       <View style={styles.buttons}>
         <Button mode='contained' onPress={onApply}>
           {t('reply.apply')}
@@ -40,8 +38,8 @@ function Understood({ action, format, onApply, children }) {
   )
 }
 
-/** What follows the words in the reply box: how they were read, if they were, and the offer to keep them. */
-export default function ReplyResult({ reading, isOverlong, format, onApply, onKeep }) {
+/** Under the reply box: how the reply was read, once it has been sent, and a button that keeps it as a note. */
+export default function ReplyResult({ commitment, reading, isOverlong, onApply, onKeep }) {
   const { t } = useTranslation()
   const keep = (
     <Button compact disabled={isOverlong} onPress={onKeep}>
@@ -51,7 +49,7 @@ export default function ReplyResult({ reading, isOverlong, format, onApply, onKe
   return (
     <Reveal cue={reading}>
       {reading?.type ? (
-        <Understood action={reading} format={format} onApply={onApply}>
+        <Understood commitment={commitment} action={reading} onApply={onApply}>
           {keep}
         </Understood>
       ) : (
