@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import { isOpen } from '../domain/commitment/state'
 import { standingOf } from '../i18n/phrases'
+import { describeSeriesEnd } from '../i18n/recordPhrases'
 import { radius, space } from '../theme/tokens'
 
 const LOOKS = {
@@ -41,7 +42,9 @@ export default function StatusChips({ commitment, format, hidesState }) {
   const standing = isOpen(commitment) && standingOf(commitment, format)
   return (
     <View style={styles.row}>
-      {STATES[state] && !hidesState && <StatusChip look={state} text={t(STATES[state])} />}
+      {STATES[state] && !hidesState && (
+        <StatusChip look={state} text={describeSeriesEnd(commitment) ?? t(STATES[state])} />
+      )}
       {standing && <StatusChip look={standing.isOverdue ? 'overdue' : 'ahead'} text={standing.text} />}
     </View>
   )

@@ -6,6 +6,7 @@ import { isOpen, isRepeating } from '../../domain/commitment/state'
 import { nextAlert } from '../../domain/schedule/nextAlert'
 import i18n from '../../i18n'
 import { capitalised, dotted } from '../../i18n/phrases'
+import { describeRecord } from '../../i18n/recordPhrases'
 import { repeatInBrief } from '../../i18n/repeatPhrases'
 
 const { t } = i18n
@@ -40,14 +41,15 @@ function isNamedByPattern(commitment, pattern, { zone, daysAway }) {
 function timingOf(commitment, view, isUnderToday) {
   const { format } = view
   const time = timeOf(commitment, view, isUnderToday)
-  if (!isRepeating(commitment) || !isOpen(commitment)) return [time]
+  if (!isRepeating(commitment)) return [time]
+  if (!isOpen(commitment)) return [time, describeRecord(commitment, format.zone)]
   const pattern = commitment.patterns.at(-1)
   return isNamedByPattern(commitment, pattern, format)
     ? [repeatInBrief(pattern, format)]
     : [time, repeatInBrief({ ...pattern, time: null }, format)]
 }
 
-/** A row's details: who it is for, when it is due, asks again or was resolved, and how it repeats. */
+/** A row's details: who it is for, when it is due, asks again or was resolved, and its repeat or record. */
 export function describeRow(commitment, view, isUnderToday) {
   const { forWhom } = commitment
   return dotted(
