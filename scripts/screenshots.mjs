@@ -1,40 +1,34 @@
-// Retakes the README's picture from the web build: Active, and one commitment's Detail in both themes.
+// Retakes the README's picture from the web build: Active, a repeating commitment's Detail, and a one-off's in the dark.
 import { arrive } from '../e2e/support/person.mjs'
+import { liveTheWeeklyReport } from '../e2e/support/roundStories.mjs'
 import { startSite } from '../e2e/support/site.mjs'
 import { liveTheProposal, PROPOSAL_BEGINS } from '../e2e/support/stories.mjs'
 
+async function takeScreenshot({ page }) {
+  await page.mouse.move(195, 400)
+  await page.mouse.wheel(0, -2000)
+  await page.mouse.move(0, 0)
+  await page.waitForTimeout(700)
+  return (await page.screenshot()).toString('base64')
+}
+
 const site = await startSite()
 try {
-  const person = await arrive(site, { time: PROPOSAL_BEGINS, deviceScaleFactor: 2 })
-  const { page } = person
-  const shots = []
+  const reporter = await arrive(site, { deviceScaleFactor: 2 })
+  await liveTheWeeklyReport(reporter)
+  const repeating = await takeScreenshot(reporter)
+  await reporter.tap('Back')
+  await reporter.add('Take the bins out', '2027-02-26T21:00')
+  await reporter.add('Call mum', '2027-02-27T18:00')
+  await reporter.add('Return the drill to Tom', '2027-03-02T17:30')
+  await reporter.skipTo('2027-02-26T16:07:00Z')
+  const active = await takeScreenshot(reporter)
 
-  async function shoot(scroll) {
-    await page.mouse.move(195, 400)
-    await page.mouse.wheel(0, scroll)
-    await page.mouse.move(0, 0)
-    await page.waitForTimeout(700)
-    shots.push((await page.screenshot()).toString('base64'))
-  }
+  const proposer = await arrive(site, { time: PROPOSAL_BEGINS, deviceScaleFactor: 2, colorScheme: 'dark' })
+  await liveTheProposal(proposer)
+  const oneOff = await takeScreenshot(proposer)
 
-  await liveTheProposal(person)
-  await shoot(-1000)
-  await page.emulateMedia({ colorScheme: 'dark' })
-  await shoot(545)
-  await page.emulateMedia({ colorScheme: 'light' })
-  await person.tap('Back')
-  for (const words of [
-    'Call mum Sunday 6pm',
-    'Take the bins out tonight at 9',
-    'Return the drill to Tom on Friday',
-  ]) {
-    await person.interpret(words)
-    await person.tap('Confirm')
-  }
-  await person.skipTo('2027-01-06T11:05:00Z')
-  await shoot(0)
-
-  const phones = [shots[2], shots[0], shots[1]].map(
+  const phones = [active, repeating, oneOff].map(
     shot => `<img width="390" style="border-radius:20px" src="data:image/png;base64,${shot}">`,
   )
   const sheet = await site.browser.newPage({ viewport: { width: 1266, height: 892 } })
