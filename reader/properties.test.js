@@ -18,8 +18,8 @@ const settings = fc.record({
 const WORDS =
   `call Noor at by on in the next last before to not done cancel push 0 1 5 12 31 99 9999 5th 24:00 3pm 1/2
   31/2/27 half quarter week days hours Friday may tonight noon Easter end of 's , - . ( " constructor İ 🎉 every
-  remind me reminder for meeting set a I'll hi so soup today's at5 tomorrow9 seconds each other until starting except monthly Mondays times
-  twice * PST`.split(/\s+/)
+  remind me reminder for meeting set a I'll hi so soup today's at5 tomorrow9 seconds
+  each other until starting except monthly Mondays times twice * PST`.split(/\s+/)
 const jumbles = fc
   .array(fc.constantFrom(...WORDS), { minLength: 1, maxLength: 12 })
   .map(words => words.join(' '))

@@ -37,11 +37,11 @@ function asTask(title) {
 }
 
 // These count from the day on which they were typed, so a later question that used them would be untrue.
-const RELATIVE_TIME = caseless`\b(?:today|tonight|tonite|tomm?orr?ow|yesterday|tmrw?|tmw|tomo|tomoz|tmoro|2morr?ow?|2day
-  |2nite|eo[dwm]|(?:this|next|nxt|last|coming) (?:week(?:end)?|wk|month|year|morning|afternoon|arvo|evening|night
-  |(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?)
-  |in (?:\d+ ?|(?:half )?an? (?:few |couple (?:of )?)?|(?:one|two|three|four|five|six|ten|twenty|thirty) )
-  (?:m|mins?|minutes?|h|hrs?|hours?|days?|weeks?|fortnight|months?))s?\b`
+const RELATIVE_TIME = caseless`\b(?:today|tonight|tonite|tomm?orr?ow|yesterday|tmrw?|tmw|tomo|tomoz|tmoro
+  |2morr?ow?|2day|2nite|eo[dwm]|(?:this|next|nxt|last|coming) (?:week(?:end)?|wk|month|year|morning
+  |afternoon|arvo|evening|night|(?:mon|tues?|wed(?:nes|s)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?)
+  |in (?:\d+ ?|(?:half )?an? (?:few |couple (?:of )?)?|(?:one|two|three|four|five|six|ten|twenty
+  |thirty) )(?:m|mins?|minutes?|h|hrs?|hours?|days?|weeks?|fortnight|months?))s?\b`
 const TWO_SENTENCES = /\p{Ll}{3}[.!?] \p{Lu}/u
 
 /**

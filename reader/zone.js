@@ -8,7 +8,8 @@ const MAX_CACHED_OFFSETS = 20_000
 const zones = new Map()
 let cachedOffsetCount = 0
 
-// Luxon asks Intl for every offset, which is slow. Readings and notification plans need the same few again and again.
+// Luxon asks Intl for every offset, which is slow. Readings and notification plans need the same few again
+// and again.
 class ZoneWithCachedOffsets extends IANAZone {
   offsets = new Map()
 

@@ -53,7 +53,8 @@ function inYear(said, today, zone) {
   const dayIn = year =>
     said.holiday ? said.holiday(year, zone) : inSpan(calendarDay(year, said.month, 1), 'month', said)
   if (said.year || said.period) return dayIn(said.year ?? today.year + said.period.offset)
-  // A date that has just passed is far more often a mistake, or what the task is about, than that date next year.
+  // A date that has just passed is far more often a mistake, or what the task is about, than that date next
+  // year.
   const recently = today.minus({ days: said.isTopic ? RECENT_DAYS.topic : RECENT_DAYS.deadline })
   const isJustGone = day => day < today && day >= recently
   if (said.day && !said.isYearly && [today.year, today.year - 1].map(dayIn).some(isJustGone)) return undefined

@@ -3,9 +3,10 @@ import { regex } from '../text/patterns.js'
 import { LINKING_WORD, MONTH, TASK_VERB } from '../text/vocabulary.js'
 import { isLabel } from './subjects.js'
 
-// Text that no parser read is suspect if it looks like a time or a date: "25:00", "on 13/13", "the week of the fair".
-const LOOKS_LIKE_A_DATE = regex`\d:\d\d(?!\d)|\d ?[ap]m\b|\b(?:on|by|due) (?:the )?\d+(?:[-/.]\d|(?:st|nd|rd|th)\W*$)
-  |\bweek (?:of|commencing|\d)|\bw/c\b|\b(?:after next|next next)\b`
+// Text that no parser read is suspect if it looks like a time or a date: "25:00", "on 13/13", "the week of
+// the fair".
+const LOOKS_LIKE_A_DATE = regex`\d:\d\d(?!\d)|\d ?[ap]m\b|\b(?:on|by|due) (?:the )?\d+(?:[-/.]\d|(?:st|nd|rd
+  |th)\W*$)|\bweek (?:of|commencing|\d)|\bw/c\b|\b(?:after next|next next)\b`
 
 // Where only a time of day was read, today would be assumed. These may name another day: a number and
 // a word ("15 mars"), five words with no English among them, a feast that has no rule.
@@ -17,9 +18,10 @@ const MAY_NAME_A_DAY = regex`\d[-/.]\d+\b(?! (?!at |by |from )[a-z])|\d(?:st|nd|
 const POSSIBLE_HOUR_BEFORE = /(?<!\b(?:for|of|to|buy|order|get|take|bring)) (?:[1-9]|1[0-2]) $/
 const POSSIBLE_TIME_AFTER = /^,? (?:1\d|2[0-3]|0?[6-9])[.]?(?:15|30|45)\b/
 
-// The time in "cancel the 7pm booking" is only the task's subject. In "meet Jo off the 6:15" it may be the due time.
-const ONLY_ARRANGES = regex`\b(?:about|re|regarding|for|cancel|book|rebook|buy|move|change|reschedule|confirm|skip
-  |decline|reserve|that|if|whether|of)\b`
+// The time in "cancel the 7pm booking" is only the task's subject. In "meet Jo off the 6:15" it may be the
+// due time.
+const ONLY_ARRANGES = regex`\b(?:about|re|regarding|for|cancel|book|rebook|buy|move|change|reschedule
+  |confirm|skip|decline|reserve|that|if|whether|of)\b`
 const mayBeTheTime = mention =>
   'hour' in mention.said && isLabel(mention) && !ONLY_ARRANGES.test(mention.before)
 const isUnclearZone = ({ said }) => said.doubt && !namesADay(said)
@@ -30,7 +32,10 @@ function unreadParts({ text, mentions }) {
   return starts.map((start, index) => text.slice(start, mentions[index]?.start))
 }
 
-/** Whether the `used` mentions are unsure themselves, or leave out something that looks like a date or a time. */
+/**
+ * Whether the `used` mentions are unsure themselves, or leave out something that looks like a date or a
+ * time.
+ */
 export function hasUnreadDate(used, wholeText) {
   if (
     used.some(({ said }) => said.doubt) ||

@@ -225,6 +225,7 @@ table('a date in several parts is read whole', due(), {
   'ring Noor 5 July 3pm (UTC-05:00) Eastern Time (US & Canada)': '2027-07-05 20:00',
   'pay the fine within 28 days of 1 March': '2027-03-29 09:00',
   'catch the 7:42 bus on Monday': '2027-03-15 07:42',
+  'ring Noor Monday 6pm, family time': '2027-03-15 18:00',
   'cancel the 7pm booking on Monday': '2027-03-15 09:00',
 })
 

@@ -48,9 +48,9 @@ function daysFor(said, { now, zone, locale, firstDay }) {
  * What a phrase means, as `{ instant, day }`, or null if that is past or does not exist. The instant is a
  * whole minute, and `day` is the calendar date where the phrase names no time.
  *
- * `setting` has the `instant` of asking, the `zone`, the `locale`, `now` as wall time there and lower-case `text` to hint
- * at am or pm. A reply adds the commitment's `currentDue` instant, its `usualTime` of day and, if a bare time
- * is on it, its `firstDay`.
+ * `setting` has the `instant` of asking, the `zone`, the `locale`, `now` as wall time there and lower-case
+ * `text` to hint at am or pm. A reply adds the commitment's `currentDue` instant, its `usualTime` of day
+ * and, if a bare time is on it, its `firstDay`.
  */
 export function resolve(said, setting) {
   const { instant } = setting

@@ -1,4 +1,8 @@
-import { caseless } from '../text/patterns.js'
+import { anyOf, caseless } from '../text/patterns.js'
+
+const FORM_LABEL = anyOf(
+  '(?:start |due )?(?:date|time|day)(?: ?(?:and|&|/) ?time)?, when, what, subject, time ?zone',
+)
 
 const ENVELOPE = [
   // A chat's stamp: "[14/09, 11:12] Me:", "14/09/27, 11:12 - Me:", "Noor [11:12 AM]".
@@ -9,7 +13,7 @@ const ENVELOPE = [
   // Mail headers and quoted lines.
   /^ ?(?:(?:From|To|Cc|Sent): |Subject: (?!.*\n (?:Date|Time|When):)|> ).*\n|\n >.*/gm,
   // The labels of a form or an invitation. What follows them stays.
-  /(?<=^ ?|[.,;|] |\d )(?:(?:start |due )?(?:date|time|day)(?: ?(?:and|&|\/) ?time)?|when|what|subject|time ?zone): ?/gim,
+  new RegExp(String.raw`(?<=^ ?|[.,;|] |\d )${FORM_LABEL}: ?`, 'gim'),
   // The signature, and the earlier mail under it.
   caseless`\n (?:(?:(?:best|kind|warm|many|thanks (?:&|and)) )?(?:regards|wishes|best|thanks|cheers
     |sincerely)[,!]?\n|on .{6,80} wrote:|--|sent from my |get outlook for )[^]*`,

@@ -6,8 +6,8 @@ import { kindOf } from './kinds.js'
 const FUTURE = caseless`\b(?:will|should|owe)\b|'ll\b|^(?:i'?m |i am )?(?!\w*thing|morning
   |evening)\w+ing (?:it|the|them|you|your)\b`
 // "It is due Friday" and "when I get in tonight" are about the task, though they are clauses of their own.
-const GIVES_THE_TASK_ITS_DATE = caseless`\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them|this))\b(?<!was due)
-  |^(?:when|once|after|before|on|at|by|put it|make it|if not)\b`
+const GIVES_THE_TASK_ITS_DATE = caseless`\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them
+  |this))\b(?<!was due)|^(?:when|once|after|before|on|at|by|put it|make it|if not)\b`
 const ATTENDS = /\b(?:schedule|attend|join|add|go to|calendar)\b/i
 
 const isDated = ({ mentions }) => mentions.length > 0

@@ -16,12 +16,13 @@ const AHEAD = anyOf('before(?:hand)?, prior, ahead(?: of time)?, in advance, ear
 const THE_DUE_TIME = anyOf(`it(?:'s| is) due, it (?:starts|closes|ends|begins|expires),
   the (?:deadline|due date), it, that, then, each time, hand`)
 // With an object, as in "an hour before my flight", the words give the due time and no lead.
-const NO_OBJECT = String.raw`(?:(?<!prior) (?:to|about)\b|(?= ?(?:$|[,.;:!?)(-])| (?:please|pls|so|thanks|too|as|that|and|i)\b))`
+const NO_OBJECT = String.raw`(?:(?<!prior) (?:to|about)\b
+  |(?= ?(?:$|[,.;:!?)(-])| (?:please|pls|so|thanks|too|as|that|and|i)\b))`
 
 const ASKS_AHEAD = regex`\b${POLITELY}${ASKS}:? (?:(?:about|at least|like|on) )?(?:the (day|week|night|evening)
   |(${DURATION_WORDS})) ${AHEAD}(?: ${THE_DUE_TIME})?${NO_OBJECT}`
-const ASKS_FOR_NOTICE = regex`\b${POLITELY}(?:${WANTS} |(?<=[,(] ?))(?:an? (?=\d))?(\d+-[a-z]+|${DURATION_WORDS})(?:'s?)?
-  (?: ${REMINDER})(?: ${AHEAD})?(?= ?(?:$|[,.;!)])| please)`
+const ASKS_FOR_NOTICE = regex`\b${POLITELY}(?:${WANTS} |(?<=[,(] ?))(?:an? (?=\d))?(\d+-[a-z]+
+  |${DURATION_WORDS})(?:'s?)?(?: ${REMINDER})(?: ${AHEAD})?(?= ?(?:$|[,.;!)])| please)`
 
 function lead(duration) {
   const { minutes = 0, days = 0, months, workdays } = shiftOf(duration, 1)
@@ -50,6 +51,9 @@ export const leadParsers = [
   ),
 ]
 
-/** A lead in minutes. "The night before" depends on `dueTime`, the wall time of a due that has a time of day. */
+/**
+ * A lead in minutes. "The night before" depends on `dueTime`, the wall time of a due that has a time of
+ * day.
+ */
 export const leadMinutes = ({ leadMin, hourTheDayBefore }, dueTime) =>
   hourTheDayBefore && dueTime ? leadMin + (dueTime.hour - hourTheDayBefore) * 60 + dueTime.minute : leadMin

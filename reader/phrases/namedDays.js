@@ -4,7 +4,8 @@ import { parser } from './parser.js'
 
 const FROM_TODAY = { yesterday: -1, today: 0, tomorrow: 1, overmorrow: 2 }
 
-const DAY_CUE = regex`\b(?:on|by|for|before|until|due|from|to|after|around|starting|beginning|monthly|${WEEKDAY},?|month,?) $`
+const DAY_CUE = regex`\b(?:on|by|for|before|until|due|from|to|after|around|starting|beginning|monthly
+  |${WEEKDAY},?|month,?) $`
 const PERIOD_AFTER = regex`^ (?:of )?(?:this|next|the|each|every)(?: \w+)? (?:month|quarter)s?\b`
 const NOUN_AFTER = /^ (?:of|draft|try|go|set|run|visit|test|check|order|call|review|book|post|report|place)\b/
 

@@ -31,10 +31,11 @@ function zoneOfPlace(place) {
 const zoneOrDoubt = zone => (zone ? { zone } : { doubt: true })
 
 // Outlook writes "(UTC-05:00) Eastern Time (US & Canada)" in summer too, so its name counts and not its offset.
-const CALENDAR_LABEL = regex`\((?:utc|gmt)(?:[+-]\d\d:\d\d)?\) ([a-z]+)(?:(?: [a-z]+){0,2} time(?: \([a-z &]+\))?
-  |(?:, [a-z]+)+)`
-const NAMED_ZONE = regex`\b(?:(utc|gmt) ?([+-]\d\d?)(?::?(\d\d))?|(${ABBREVIATION}|${UNCLEAR_ABBREVIATION}|eastern|central
-  |pacific)(?: time)?)\b(?!/| session| scan| app| return| office| station| park| library|\.? \d)`
+const CALENDAR_LABEL = regex`\((?:utc
+  |gmt)(?:[+-]\d\d:\d\d)?\) ([a-z]+)(?:(?: [a-z]+){0,2} time(?: \([a-z &]+\))?|(?:, [a-z]+)+)`
+const NAMED_ZONE = regex`\b(?:(utc|gmt) ?([+-]\d\d?)(?::?(\d\d))?|(${ABBREVIATION}|${UNCLEAR_ABBREVIATION}
+  |eastern|central|pacific)(?: time)?)\b(?!/| session| scan| app| return| office| station| park| library
+  |\.? \d)`
 
 function namedZone([, utc, hours, minutes = '00', name], { before, text }) {
   // Two letters, or a word such as "central", mean a zone only right after a clock time.
@@ -50,7 +51,9 @@ function placeTime([, place, kind], { before, text }) {
   const isAfterAClock = AFTER_A_CLOCK.test(before)
   if (!isAfterAClock && !AFTER_A_DATE.test(before)) return null
   const zone = place === 'central european' ? ZONES.get('cet') : zoneOfPlace(place)
-  return zone || isAfterAClock || kind || /^(?:your|their|his|her)$/.test(place) ? zoneOrDoubt(zone) : null
+  // "3pm, family time" names no zone, but "3pm Perth time" may name one that is not known.
+  const isUnknownZone = isAfterAClock && /\w $/.test(before)
+  return zone || isUnknownZone || kind || /^(?:your|their|his|her)$/.test(place) ? zoneOrDoubt(zone) : null
 }
 
 function ianaZone([name], { text }) {

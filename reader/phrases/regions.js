@@ -13,8 +13,9 @@ const REGIONS = {
   Australasia: /^(?:Australia\/|Pacific\/Auckland)/,
   'British Isles': /^Europe\/(?:London|Dublin|Belfast|Jersey|Guernsey|Isle_of_Man)/,
   'month first': regex`^(?:${UNITED_STATES}|${CANADA}|${EAST_ASIA})`,
-  'Sunday first': regex`^(?:${UNITED_STATES}|${CANADA}|America/(?:Mexico_City|Sao_Paulo|Bogota|Lima)|Asia/(?:Manila
-    |Tokyo|Seoul|Taipei|Hong_Kong|Singapore|Kolkata|Calcutta|Karachi|Jerusalem|Tel_Aviv|Riyadh)|Africa/Johannesburg)`,
+  'Sunday first': regex`^(?:${UNITED_STATES}|${CANADA}|America/(?:Mexico_City|Sao_Paulo|Bogota|Lima)
+    |Asia/(?:Manila|Tokyo|Seoul|Taipei|Hong_Kong|Singapore|Kolkata|Calcutta|Karachi|Jerusalem|Tel_Aviv
+    |Riyadh)|Africa/Johannesburg)`,
   // A fixed offset says nothing about the customs of the place.
   unknown: /^(?:Etc\/|[^/]*$)/,
 }
@@ -25,7 +26,10 @@ const COUNTRY = /^[a-z]{2,3}(?:[-_][a-z]{4})?[-_]([a-z]{2})(?![a-z])/i
 const MONTH_FIRST_COUNTRY = /^(?:US|PR|GU|CA|PH|JP|KR|CN|TW|HU)$/i
 const SUNDAY_FIRST_COUNTRY = /^(?:US|PR|GU|CA|MX|BR|CO|PE|PH|JP|KR|TW|HK|SG|IN|PK|IL|SA|ZA)$/i
 
-/** Whether weeks start on Sunday, by the locale's country or else the zone's. Hermes has no Intl.Locale to ask. */
+/**
+ * Whether weeks start on Sunday, by the locale's country or else the zone's. Hermes has no Intl.Locale to
+ * ask.
+ */
 export function weekStartsOnSunday(locale, zone) {
   const [, country] = COUNTRY.exec(locale ?? '') ?? []
   return country ? SUNDAY_FIRST_COUNTRY.test(country) : isIn('Sunday first', zone)

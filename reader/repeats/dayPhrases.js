@@ -36,8 +36,8 @@ function isTimetableRange(weekdays, { before, after, text }) {
 
 // "They are closed Sundays" and "I usually go on Tuesdays" promise nothing.
 const STATES_A_FACT = /\b(?:closed?s?|shuts?|opens?|usually|normally|used to)\b[a-z ]{0,12}$/
-const DAYS_OF_WEEK = regex`\b(?:(?:(every|each) (?:(other|alternate|single|2th|2nd) )?)|(alternate|alternating) )?
-  (${DAY_LIST})(?: (${PART_OF_DAY})(s)?)?\b(?!')`
+const DAYS_OF_WEEK = regex`\b(?:(?:(every|each) (?:(other|alternate|single|2th|2nd) )?)|(alternate
+  |alternating) )?(${DAY_LIST})(?: (${PART_OF_DAY})(s)?)?\b(?!')`
 
 function daysOfWeek([, every, howMany, alternate, list, namedPart, pluralPart], around) {
   const isPlural =
@@ -69,7 +69,8 @@ const EXCEPTION = regex`\b${BUT_NOT}(?: on| at)?(?: the)? (${DAY_LIST}(?: or ${L
 const NAMES_A_MONTH = /\b(?:month|quarter)(?:s|ly)?\b/
 const NTH = `(?:${ORDINAL}|last|final)`
 const PLACE_IN_MONTH = regex`\b(every |each )?(?:the )?(${NTH})((?:(?:,|,? and| &| ?/) ?(?:the )?${NTH})*)
-  (?: (${WEEKDAY}|day|weekend|week|(?:work(?:ing)?|business|week) ?day)(?:'?s)?)?( (?:of|in) (?:the |a )?month)?\b`
+  (?: (${WEEKDAY}|day|weekend|week|(?:work(?:ing)?|business|week) ?day)(?:'?s)?)?( (?:of|in) (?:the 
+  |a )?month)?\b`
 
 function placeInMonth([, every, place, morePlaces, name, ofTheMonth], { before, after, text }) {
   const isWeekday = WEEKDAYS.includes(name)

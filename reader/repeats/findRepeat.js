@@ -8,8 +8,8 @@ import { isWholePeriod, readSeries } from './series.js'
 
 const START_CUE = regex`\b(?:start(?:s|ing)?|begin(?:s|ning)?|commencing|from|as of|effective):?
   (?: (?:on|in|from|with))? (?:the )?$`
-const END_CUE = regex`\b(?:until|through(?: to)?|thru|up to|ends|ending|finishing|stop(?:ping)?) (?:on |in |after )?
-  (?:the )?$`
+const END_CUE = regex`\b(?:until|through(?: to)?|thru|up to|ends|ending|finishing|stop(?:ping)?) (?:on |in 
+  |after )?(?:the )?$`
 const RANGE_CUE = /(?:\bto|-) ?(?:the )?$/
 
 const namesADate = ({ said }) => namesADay(said) || Boolean(said.shift && said.origin !== 'date')
@@ -65,8 +65,8 @@ function timeOf(mentions, now) {
 }
 
 // Words that no parser read and that would change the pattern: "except in the holidays", "and evening".
-const UNREAD_CONDITION = regex`\b(?:except|excluding|apart from|other than|but not)\b
-  |^,? (?:and|&|or) (?:at |in the )?(?:${PART_OF_DAY}|\d\d?\b)|^,? (?:twice|on (?:\S+ )?(?:\w*day|anniversary)\b)
+const UNREAD_CONDITION = regex`\b(?:except|excluding|apart from|other than|but not)\b|^,? (?:and|&
+  |or) (?:at |in the )?(?:${PART_OF_DAY}|\d\d?\b)|^,? (?:or $|twice|on (?:\S+ )?(?:\w*day|anniversary)\b)
   |\b${PART_OF_DAY},? (?:and|&) (?:$|${PART_OF_DAY})|${ORDINAL},? (?:and|&) (?:the )?$`
 
 function hasUnreadCondition(mentions) {

@@ -15,8 +15,8 @@ function timesOf(words) {
 const HOW_MANY = anyOf(String.raw`other, alternate, single, couple(?: of)?, few, half(?: an?)?,
   \d+(?:\.\d|(?:-| to | or )\d+)?(?:st|nd|rd|th)?`)
 const UNIT = anyOf('minute, min, hour, day, week, fortnight, month, quarter, year')
-const INTERVAL = regex`\b(?:of |(?<=day )in )?(?:${TIMES} ?(?:(?:every|each|an?|per|in) |/ ?)|(every ?|each |alternate ))
-  (?:(${HOW_MANY}) ?)?(?:(${UNIT})s?(?:[ -](end))?|(${PART_OF_DAY})s?)\b(?!')`
+const INTERVAL = regex`\b(?:of |(?<=day )in )?(?:${TIMES} ?(?:(?:every|each|an?|per|in) |/ ?)|(every ?|each 
+  |alternate ))(?:(${HOW_MANY}) ?)?(?:(${UNIT})s?(?:[ -](end))?|(${PART_OF_DAY})s?)\b(?!')`
 
 function interval([words, times, opener, howMany, unit, end, partOfDay], around) {
   // "Everyday shoes" are not worn to a schedule, and "3 times in 2 days" is over after them.
@@ -27,8 +27,8 @@ function interval([words, times, opener, howMany, unit, end, partOfDay], around)
   return end ? { ...said, period: { unit, offset: 0 }, edge: 'end' } : said
 }
 
-const ADVERB = regex`\b(?:on an? (?=\S+ basis))?(?:${TIMES} ?)?(bi-?|semi-?|half[ -])?(hour|dai|night|week|fortnight|month
-  |quarter|year|annual)ly( basis)?\b`
+const ADVERB = regex`\b(?:on an? (?=\S+ basis))?(?:${TIMES} ?)?(bi-?|semi-?|half[ -])?(hour|dai|night|week
+  |fortnight|month|quarter|year|annual)ly( basis)?\b`
 const ADVERB_UNITS = { dai: 'day', night: 'day', annual: 'year' }
 // "Switch the bill to monthly" and "ask if it is paid weekly" describe something else.
 const DESCRIBES_A_THING = /\b(?:to|from|of|than|billed|charged|paid) $/
@@ -68,7 +68,8 @@ function length([, rounds, duration, ...otherCounts], { before, text }) {
 
 // "£100 a month" is only a price, until the words say when it starts or for how long it is paid.
 const RATE = /\b(?:a|per) (day|week|fortnight|month)(?=,? (?:for \d|starting|from|until|on the \d))/
-const BEFORE_A_DATE = regex`\b(?:every|each)(?= (?:\d\d?(?:st|nd|rd|th)? (?:of )?)?${MONTH}\b| ${HOLIDAY_NAME}\b)`
+const BEFORE_A_DATE = regex`\b(?:every|each)(?= (?:\d\d?(?:st|nd|rd|th)? (?:of )?)?${MONTH}\b
+  | ${HOLIDAY_NAME}\b)`
 const PLURAL_PART = regex`\b(?:in the (${PART_OF_DAY})s|(${PART_OF_DAY})s(?= at \d))\b`
 
 /** How often a repeat comes, and for how long: "every 3 days", "twice a week", "monthly", "for 6 weeks". */

@@ -37,7 +37,9 @@ const UNITS = {
 export function intervalOf(name, count = 1) {
   if (name === 'hour' && count % 24 === 0) return intervalOf('day', count / 24)
   const [unit, size] = UNITS[name] ?? []
-  return unit && Number.isInteger(count) && count > 0 ? { unit, every: size * count } : NO_PATTERN
+  return unit && Number.isInteger(count) && count > 0 && count < 1000
+    ? { unit, every: size * count }
+    : NO_PATTERN
 }
 
 /** The number in "every other" or "every 3rd". A vague one, such as "few" or "2-3", gives NaN. */

@@ -105,6 +105,7 @@ table(
     'on the 1st and 15th of each month',
     'every 2nd and 4th Friday',
     'every fifth Sunday',
+    'every Monday or Friday',
     'every other weekday',
     'every month on payday',
     'every day except public holidays',

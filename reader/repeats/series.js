@@ -71,11 +71,17 @@ function countOfRounds({ count, lasts }, pattern, first) {
   return rounds > 0 ? { count: rounds } : {}
 }
 
-/** Easter and "the second Sunday of May" fall on another date each year, which a yearly pattern cannot follow. */
+/**
+ * Easter and "the second Sunday of May" fall on another date each year, which a yearly pattern cannot
+ * follow.
+ */
 const movesEachYear = ({ holiday, nth }, zone) =>
   Boolean(nth) || Boolean(holiday && holiday(2030, zone).ordinal !== holiday(2031, zone).ordinal)
 
-/** The day of the month that a start stands for, where its own date would hide that: 28 February for the 29th. */
+/**
+ * The day of the month that a start stands for, where its own date would hide that: 28 February for the
+ * 29th.
+ */
 function pieceOfStart(said, unit) {
   if (unit === 'year' && isLeapDay(said)) return { monthDay: 29 }
   return unit === 'month' && said.edge === 'end' ? { monthDay: -1 } : {}
@@ -94,8 +100,12 @@ function opensPattern({ said, before }, start, pattern) {
  */
 export function readSeries({ pieces, dates, ends }, time, setting) {
   const today = setting.now.startOf('day')
-  const unit = unitOf(joinPieces(pieces))
-  const pieceOf = ({ said, isStart }) => !isStart && pieceOfDate(said, unit)
+  const stated = joinPieces(pieces)
+  const unit = unitOf(stated)
+  // The Friday in "cover weekends by Friday" is not one more day of the pattern.
+  const addsToPattern = ({ before, isStart }) =>
+    !isStart && (!stated.weekdays || /(?:and|&) (?:on )?$/.test(before))
+  const pieceOf = date => addsToPattern(date) && pieceOfDate(date.said, unit)
   const [from, ...otherDates] = dates.filter(date => !pieceOf(date))
   const start = from ? startOf(from.said, unit, today, setting) : today
   if (!start || otherDates.length > 0 || ends.length > 1) return null

@@ -27,7 +27,10 @@ function findByPosition(words) {
   return undefined
 }
 
-/** Finds the person in "Tom's drill" and "my wife birthday", but not "eat at Tom's", "order Domino's" or "Mother's Day". */
+/**
+ * Finds the person in "Tom's drill" and "my wife birthday", but not "eat at Tom's", "order Domino's" or
+ * "Mother's Day".
+ */
 const findOwner = words =>
   words.find((word, index) => {
     const next = words[index + 1]?.lower
@@ -41,7 +44,8 @@ const findOwner = words =>
   })?.typed
 
 const GREETING = caseless`(?:^|[.!?] )(?:hi|hiya|hello|hey|dear|happy \w+|(?:good )?(?:morning|afternoon
-  |evening)|(?:\w+ ){0,2}thanks|thank you|cheers|sorry|sure(?: thing)?|of course|will do|yep|yeah|ok(?:ay)?|yes|no (?:worries|problem)),? `
+  |evening)|(?:\w+ ){0,2}thanks|thank you|cheers|sorry|sure(?: thing)?|of course|will do|yep|yeah|ok(?:ay)?
+  |yes|no (?:worries|problem)),? `
 
 /** Finds the person whom a pasted message greets. */
 function findGreeted(message) {

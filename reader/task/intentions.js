@@ -24,7 +24,8 @@ const OPENS_WITH_AUXILIARY = caseless`^${AUXILIARY} ${ADVERB}(?=([a-z-]+)( (?:th
 export const INTENTION = caseless`\b(?:${INTENDS}|${AUXILIARY}|to) (?:(?:please|just|also|definitely|probably
   |really|actually) )*$`
 
-const OPENS_WITH_INTENTION = caseless`^(?:(?:${INTENDS}|please|kindly|(?:remember|remind me|be sure|make sure|(?:don['’]?t
+const OPENS_WITH_INTENTION = caseless`^(?:(?:${INTENDS}|please|kindly|(?:remember|remind me|be sure
+  |make sure|(?:don['’]?t
   |do not|mustn['’]t|not)(?: let me)? forget) to) )+`
 
 /** "I'll call mum", "I told Noor I'd call mum" and "remind me to call mum" all give "call mum". */

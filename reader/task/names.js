@@ -13,9 +13,13 @@ const WORD = /([$£€]?[\p{L}\d](?:[\p{L}\p{M}\d'&/_-]|\.(?=\w))*)(\.?)([,;:!?\
 /** Which words a place in the sentence accepts as a name. After "text", nearly any word is one. */
 export const ACCEPTS = { listedName: 0, capitalized: 1, anyWord: 2 }
 
-/** Each word as `{ typed, lower, isPossessive, endsAName, hasCapital }`. A name cannot go on past a word that `endsAName`. */
+/**
+ * Each word as `{ typed, lower, isPossessive, endsAName, hasCapital }`. A name cannot go on past a word
+ * that `endsAName`.
+ */
 export function splitIntoWords(text, message = text) {
-  // In "Pick Up Milk" capitals say nothing about names. The words left out of a task can still show that they do.
+  // In "Pick Up Milk" capitals say nothing about names. The words left out of a task can still show that
+  // they do.
   const capitalsTell = /(?:^| )\p{Ll}/u.test(`${text} ${message}`) || text.split(' ').length < 3
   return Array.from(text.matchAll(WORD), ({ 1: raw, 2: dot, 3: mark, index }) => {
     const word = raw.replace(/'s?$/i, '')
@@ -69,8 +73,8 @@ function tradeAt(words, index) {
 }
 
 // A capitalized word before one of these is a brand: "the Octopus bill".
-const BRANDED_THING = regex`^(?:bill|subscription|account|membership|order|card|plan|app|renewal|premium|policy|balance
-  |fees?|password|login|day|panels?)$`
+const BRANDED_THING = regex`^(?:bill|subscription|account|membership|order|card|plan|app|renewal|premium
+  |policy|balance|fees?|password|login|day|panels?)$`
 
 function isName(word, next, { accepts, isContacted }) {
   if (FIRST_NAMES.has(word.lower)) return true

@@ -16,7 +16,7 @@ const GIVE = anyOf(
 )
 const LOOK_AFTER = anyOf(
   `see, seeing, meeting, calling, visit, help, pick, pick up, collect, fetch, drop, drop off, take, drive,
-    let, invoice, wake, interview, (?:check|in|up) on, train, tutor, coach, treat, host, pay,
+    let, invoice, wake, interview, (?:check|in|up) on, train, tutor, coach, treat, host,
     ask, join, surprise, sign, enrol, accompany, refund, reimburse`,
 )
 
@@ -28,13 +28,14 @@ const TOGETHER = regex`\b(?:share|discuss|confirm|review|check|go|sync|agree|lun
   |coffee|drinks?|date|meeting|call|appointment|session|interview|tennis|walk|stay|book|schedule)\b`
 const USES_A_PRODUCT =
   /\b(?:clean|wash|treat|spray|paint|pay|replace|open|edit|scan|test|make|build|fill|renew)\b/
-const FOR_A_PURPOSE = regex`\b(?:reminder|alarm|calendar|pack|register|sign up|apply|study|revise|prepare|train|save|leave|tickets?
-  |flights?|hotel|visa|pay|pass(?:es)?|van|car|directions|parking) (?:\S+ )?for $`
+const FOR_A_PURPOSE = regex`\b(?:reminder|alarm|calendar|pack|register|sign up|apply|study|revise|prepare
+  |train|save|leave|tickets?|flights?|hotel|visa|pay|pass(?:es)?|van|car|directions|parking) (?:\S+ )?for $`
 
 const AN_OBJECT = /^\S+ (?:the|an?|my|our|his|her|their|some|that|those|[$£€]\S+)(?: |$)/
 const ASKS = /^(?:\S+ ){1,2}(?:(?:asked|wants|needs|expects) (?!to\b)|is (?:waiting|expecting|asking))/
-const ONLY_OF_A_PERSON =
-  /^\S+ (?:know|(?:up )?from (?:school|nursery|daycare|practice)|(?:up )?(?:at|from) the (?:station|airport)|to (?:school|nursery|daycare|practice|football|soccer|cricket|ballet|swimming|the (?:airport|station|dentist|doctors?)))/
+const ONLY_OF_A_PERSON = regex`^\S+ (?:know|(?:up )?from (?:school|nursery|daycare|practice)|(?:up )?(?:at
+  |from) the (?:station|airport)|to (?:school|nursery|daycare|practice|football|soccer|cricket|ballet
+  |swimming|the (?:airport|station|dentist|doctors?)))`
 const HELPED_WITH = regex`^\S+ (?:with|to|out|${TASK_VERB})\b`
 const IS_TOLD_TO = regex`^\S+ to ${TASK_VERB}\b`
 const HAS_DONE =
@@ -42,6 +43,10 @@ const HAS_DONE =
 const ENDS_THERE = /^\S*[^s\s]$/
 
 const anyWordIf = isCertain => (isCertain ? ACCEPTS.anyWord : ACCEPTS.capitalized)
+const beforeWords =
+  (pattern, accepted) =>
+  ({ after }) =>
+    pattern.test(after) ? accepted : undefined
 
 function acceptedForContact({ before, after }) {
   // In "email report to Jo" the report is what is sent.
@@ -56,21 +61,15 @@ function acceptedForGift({ before, after }) {
 
 function acceptedForCare({ before, after }) {
   const helpsWithATask = before.endsWith('help ') && HELPED_WITH.test(after)
-  // The task's date is gone by now, so in "pay wojciech" nothing follows the name.
-  const isPaid = before.endsWith('pay ') && ENDS_THERE.test(after)
-  return anyWordIf(ONLY_OF_A_PERSON.test(after) || helpsWithATask || isPaid)
+  return anyWordIf(ONLY_OF_A_PERSON.test(after) || helpsWithATask)
 }
 
-/** "Take Grandad to the optician" is for Grandad, so someone who is taken counts before where they go. */
-const acceptedForTaking = ({ after }) => (/^(?:\S+ ){1,3}to /.test(after) ? ACCEPTS.listedName : undefined)
-
 /** A business counts when something is sent to it: "send the deposit to the venue". */
-const acceptedIfSent = ({ before, after }) =>
-  /\b(?:send|e-?mail|forward|pay|confirm|check) (?:\S+ )+(?:to|with) $/.test(before) &&
-  /^(?:the|my|our) \S+$/.test(after) &&
-  BUSINESSES.has(after.split(' ')[1])
-    ? ACCEPTS.listedName
-    : undefined
+function acceptedIfSent({ before, after }) {
+  const [, noun] = /^(?:the|my|our) (\S+)$/.exec(after) ?? []
+  const isSent = /\b(?:send|e-?mail|forward|pay|confirm|check) /.test(before)
+  return isSent && BUSINESSES.has(noun) ? ACCEPTS.listedName : undefined
+}
 
 const acceptedAfterFrom = ({ before }) =>
   /\b(?:borrow|get|collect|fetch) .*from $/.test(before) ? ACCEPTS.listedName : undefined
@@ -81,7 +80,6 @@ function acceptedAfterTo({ before, after }) {
   return anyWordIf(HANDS_OVER.test(before) && ENDS_THERE.test(after))
 }
 
-const acceptedForAsking = ({ after }) => (ASKS.test(after) ? ACCEPTS.anyWord : undefined)
 function acceptedAfterWith({ before, after }) {
   if (TOGETHER.test(before)) return anyWordIf(ENDS_THERE.test(after))
   return USES_A_PRODUCT.test(before) ? ACCEPTS.listedName : ACCEPTS.capitalized
@@ -92,10 +90,11 @@ function acceptedAfterWith({ before, after }) {
 // sentence does not fit. `isContacted` lets a business count too: "call the garage".
 export const POSITIONS = [
   { cue: /\b(?:promised|told) $/, accepts: () => ACCEPTS.anyWord, isContacted: true },
-  { cue: /^$/, accepts: acceptedForAsking },
+  { cue: /^$/, accepts: beforeWords(ASKS, ACCEPTS.anyWord) },
   { cue: regex`\b${CONTACT} $`, accepts: acceptedForContact, isContacted: true },
   { cue: regex`\b${GIVE} $`, accepts: acceptedForGift },
-  { cue: /\b(?:take|drive|drop|walk|run) $/, accepts: acceptedForTaking },
+  // "Take Grandad to the optician" is for Grandad, so someone who is taken counts before where they go.
+  { cue: /\b(?:take|drive|drop|walk|run) $/, accepts: beforeWords(/^(?:\S+ ){1,3}to /, ACCEPTS.listedName) },
   { cue: /\bintroduce $/, accepts: () => ACCEPTS.capitalized },
   { cue: /\b(?:to|with) $/, accepts: acceptedIfSent, isContacted: true },
   { cue: /(?<!\bgo )\bto $/, accepts: acceptedAfterTo },
@@ -109,14 +108,8 @@ export const POSITIONS = [
   },
   { cue: /\b(?:bring|cook|bake) $/, accepts: () => ACCEPTS.listedName },
   // "Get Tarquin to sign it", "the contract Leopold sent".
-  {
-    cue: /\b(?:get|have) $/,
-    accepts: ({ after }) => (IS_TOLD_TO.test(after) ? ACCEPTS.capitalized : undefined),
-  },
-  {
-    cue: /(?<!\b(?:mrs?|ms|miss|dr))\b $/,
-    accepts: ({ after }) => (HAS_DONE.test(after) ? ACCEPTS.capitalized : undefined),
-  },
+  { cue: /\b(?:get|have) $/, accepts: beforeWords(IS_TOLD_TO, ACCEPTS.capitalized) },
+  { cue: /(?<!\b(?:mrs?|ms|miss|dr))\b $/, accepts: beforeWords(HAS_DONE, ACCEPTS.capitalized) },
   {
     cue: /\b(?:for|4) $/,
     accepts: ({ before }) => (FOR_A_PURPOSE.test(before) ? ACCEPTS.listedName : ACCEPTS.capitalized),

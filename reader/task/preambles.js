@@ -21,9 +21,9 @@ const OPENERS = [
     |send me (?:a )?notice|(?:don'?t|do not)(?: let me)? forget|(?:remember|note|write down)(?= that )
     |make sure(?: that)? i)(?: again)?${ABOUT}(?![^\s,.:])`,
   // Only the app is asked for "a reminder" with no more said. One "to Robin" is sent, and "the alarm" is set.
-  caseless`^(?:(?:i(?:'d
-    | would)? )?${ASK_FOR} )?(?:an? )?(?:new |calendar |event |repeating |recurring )?(?:reminder(?: notification)?
-    |notification)(?! (?:e-?mail|text|letter|call|(?:on|in) (?!my )))${ABOUT}(?![^\s,.:])`,
+  caseless`^(?:(?:i(?:'d| would)? )?${ASK_FOR} )?(?:an? )?(?:new |calendar |event |repeating 
+    |recurring )?(?:reminder(?: notification)?|notification)(?! (?:e-?mail|text|letter|call|(?:on
+    |in) (?!my )))${ABOUT}(?![^\s,.:])`,
   caseless`^(?:i )?${ASK_FOR} (?:an? )?(?:new |calendar )?(?:alert|alarm|timer|entry|event|note(?= to ))(?=$
     |[,:.]| (?:for|to|that|about|called|(?:in|on) my) )${ABOUT}(?![^\s,.:])`,
   caseless`^(?:(?:add|put)(?: it| this)? (?:to|in|on)|mark|in|on) ${CALENDAR}(?: put)?${ABOUT}(?![^\s,.:])`,

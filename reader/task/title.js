@@ -5,7 +5,8 @@ const isShouted = text => text.includes(' ') && text === text.toUpperCase()
 
 /** The words of these clauses of `source`, without the `spans` that gave the due time. */
 export function keptWords(source, clauses, spans) {
-  // Other clauses become blanks, so that the spans still match. The punctuation after a clause stays with it, up to the next word.
+  // Other clauses become blanks, so that the spans still match. The punctuation after a clause stays with
+  // it, up to the next word.
   let text = ''
   for (const { start, end } of clauses) {
     const from = source[start - 1] === '(' ? start - 1 : start

@@ -27,7 +27,10 @@ export const TASK_VERBS = wordSet(`accept activate add adjust agree amend analys
   skip soak solve sow spend split spray stain sterilise strip subscribe suggest supply sync tackle thaw tie
   tighten toss validate view volunteer wait warn wax weigh`)
 
-/** Verbs that are just as often nouns: "board the ferry", but "board pack". As verbs they need an object or a particle. */
+/**
+ * Verbs that are just as often nouns: "board the ferry", but "board pack". As verbs they need an object or
+ * a particle.
+ */
 export const NOUNS_TOO = wordSet(`address audit back bill board bump cash chair dress intro lift roast shift
   surprise tip trade welcome chat clock coach count cover demo deposit design dry dust figure film iron mark
   finance fit form fund grade head heat hold interview invoice issue label launch lead light list load map
@@ -53,7 +56,10 @@ const AN_EVENT = regex`^(?:(?:call|review|phone call|drink|visit|order|present|m
   |hand cream|paint for|book for|open (?:house|evening|mic)|pack of|(?:drop|pick|check)[ -]?(?:off|up
   |in) (?:is|time))(?= |$)`
 
-/** Whether the words open with a verb in its plain form, so that they can follow "Did you". Doubt gives false. */
+/**
+ * Whether the words open with a verb in its plain form, so that they can follow "Did you". Doubt gives
+ * false.
+ */
 export function opensWithVerb(words) {
   const lower = words.toLowerCase()
   const [, first = '', rest = ''] = /^([a-z-]+)(?: (.*)|$)/.exec(lower) ?? []

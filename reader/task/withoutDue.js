@@ -2,13 +2,18 @@ import { caseless } from '../text/patterns.js'
 import { BEFORE_A_NOUN } from '../text/vocabulary.js'
 
 const ROUGHLY = '(?:(?:about|around|like|approx|the|this|next|early|late|later|either|every|each) )*'
-const LEADS_INTO_A_DATE = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time|start(?:s|ing)?|beginning|commencing|(?:first|next) (?:one|time|payment)|effective|ending|ends|latest|repeat(?:s|ing)?|recurring|(?:and )?then
-  |say|maybe|at some point) )*(?:(?<word>on|at|by|for|in|within|before|b4|after|until|till?|from|to|over
-  |during|around|between|through|thru|for the (?:rest|remainder) of|as of|up (?:to|until)|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
-const TRAILS_A_DATE = caseless`^(?:'?s\b| (?:sharp|itself|onwards|thereafter|after that(?=\W*$)|at the latest|latest|or so|tops|is(?= \w))\b)+`
+const LEADS_INTO_A_DATE = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time
+  |start(?:s|ing)?|beginning|commencing|(?:first|next) (?:one|time|payment)|effective|ending|ends|latest
+  |repeat(?:s|ing)?|recurring|(?:and )?then|say|maybe|at some point) )*(?:(?<word>on|at|by|for|in|within
+  |before|b4|after|until|till?|from|to|over|during|around|between|through|thru|for the (?:rest|remainder) of
+  |as of|up (?:to|until)|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
+const TRAILS_A_DATE = caseless`^(?:'?s\b| (?:sharp|itself|onwards|thereafter|after that(?=\W*$)
+  |at the latest|latest|or so|tops|is(?= \w))\b)+`
 
-const NEEDS_NO_PREPOSITION = String.raw`to|tm|2[mn]|next|this|first thing|e(?:very|ach)(?! \w+day| \d+(?:st|nd|rd|th))|[a-z]+ly\b|once|twice|\d\d?(?::| ?[ap]m)`
-// A preposition leaves with a date only if it can stand before that date. Otherwise it is part of the task: "hand it in tomorrow".
+const NEEDS_NO_PREPOSITION = String.raw`to|tm|2[mn]|next|this|first thing|e(?:very|ach)(?! \w+day| \d+(?:st|nd|rd|th))
+  |[a-z]+ly\b|once|twice|\d\d?(?::| ?[ap]m)`
+// A preposition leaves with a date only if it can stand before that date. Otherwise it is part of the task:
+// "hand it in tomorrow".
 const DATES_THAT_FIT = {
   in: caseless`^(?!${NEEDS_NO_PREPOSITION}|(?:mon|tue|wed|thu|fri|sat|sun)(?!th)|\d\d?(?:st|nd|rd|th))`,
   on: caseless`^(?!${NEEDS_NO_PREPOSITION})`,

@@ -10,7 +10,10 @@ import {
   PART_OF_DAY,
 } from './vocabulary.js'
 
-/** The time as "h:mm", or nothing if it is impossible. A leading zero is kept, since it marks a 24-hour time. */
+/**
+ * The time as "h:mm", or nothing if it is impossible. A leading zero is kept, since it marks a 24-hour
+ * time.
+ */
 export function clock(hour, minute = 0, meridiem = '') {
   if (hour > 24 || minute > 59) return undefined
   const is24Hour = hour > 12 || Number(hour) === 0

@@ -5,10 +5,11 @@ import { LINKING_WORD, MONTH, PART_OF_DAY, WEEKDAY } from './vocabulary.js'
 const SHIELDED = [
   // Quotes. An apostrophe or an inch mark opens none, since it follows a letter or a digit.
   /(?<![^\s(:])(?:"[^"\n]+"|'[^\s'](?:[^'\n]|'(?=\w))*'(?!\w))/,
-  // Links, addresses, paths and file names, without the punctuation that follows them.
-  regex`(?<![^\s(])(?![A-Z][a-z]+/[A-Z])(?=[^\s(]*?(?:://|www\.|\w@[a-z][\w-]*\.[a-z]|\w_\w|[a-z]{2}-\d+-\d+-\d|\d-\d+\.[a-z]{2}
-    |[a-z]{2}\.[a-z]{2,}/|\w\.(?:com|org|net|io|co|pdf|docx?|xlsx?|pptx?|csv|txt|md|zip|png|jpe?g|mp[34]|mov
-    |log|json|sql|key)\b))\S*[^\s.,;:!?)]`,
+  // Links, addresses, paths and file names, without the punctuation that follows them. A zone is no path.
+  regex`(?<![^\s(])(?!America/|Asia/|Africa/|Australia/|Europe/|Pacific/)(?=[^\s(]*?(?:://|www\.
+    |\w@[a-z][\w-]*\.[a-z]|\w_\w|[a-z]{2}-\d+-\d+-\d|\d-\d+\.[a-z]{2}|[a-z]{2}\.[a-z]{2,}/|\w\.(?:com|org
+    |net|io|co|pdf|docx?|xlsx?|pptx?|csv|txt|md|zip|png|jpe?g|mp[34]|mov|log|json|sql
+    |key)\b))\S*[^\s.,;:!?)]`,
   // References such as INV-2027-03 and 12-08-4471.
   /\b[A-Z]{2,}-\d\d[\d/-]*\b(?![:a-z])|\b(?!20\d\d-)\d+-\d+-(?!20\d\d\b)\d{3,}\b/,
   // A name with a day in it: "Saturday Night Live", "28 Days Later", "my USA Today subscription".

@@ -25,12 +25,16 @@ export const PAST_VERB =
 
 export const MOVES_SOMETHING = regex`\b${MOVE_VERB}\b`
 
-/** Tests a whole text: it has a word that repeats are made of. Phrases such as "for 6 weeks" count only then. */
-export const MAY_REPEAT = regex`\b(?:(?:every|each|alternate|alternating) ?(?:other|single|couple|few|last|final|\d|day
-  |week|work|business|school|fortnight|month|quarter|year|hour|${PART_OF_DAY}|${WEEKDAY}|${MONTH}\b)
-  |(?<!\b${DETERMINER} )(?:bi|fort)?(?:dai|night|week|month|quarter|year|annual)ly\b|week(?:day|night|end)s
-  |${WEEKDAY}'s(?! (?!at |on |and |until |for |from |in |start)[a-z])|(?:once|twice|times|\dx) (?:a|per|every)\b
-  |${PART_OF_DAY}s\b|(?:a|per) (?:day|week|fortnight|month)(?: for| starting| until|(?<=(?:\d|number) \w+ \w+) $)|(?:dai|week|month)ly (?:remind|al))`
+/**
+ * Tests a whole text: it has a word that repeats are made of. Phrases such as "for 6 weeks" count only
+ * then.
+ */
+export const MAY_REPEAT = regex`\b(?:(?:every|each|alternate|alternating) ?(?:other|single|couple|few|last
+  |final|\d|day|week|work|business|school|fortnight|month|quarter|year|hour|${PART_OF_DAY}|${WEEKDAY}
+  |${MONTH}\b)|(?<!\b${DETERMINER} )(?:bi|fort)?(?:dai|night|week|month|quarter|year|annual)ly\b|week(?:day
+  |night|end)s|${WEEKDAY}'s(?! (?!at |on |and |until |for |from |in |start)[a-z])|(?:once|twice|times
+  |\dx) (?:a|per|every)\b|${PART_OF_DAY}s\b|(?:a|per) (?:day|week|fortnight|month)(?: for| starting| until
+  |(?<=(?:\d|number) \w+ \w+) $)|(?:dai|week|month)ly (?:remind|al))`
 
 export const LINKING_WORD = anyOf(`at, on, in, by, to, for, from, with, about, re, and, or, but, so, if, then,
   that, because, as, when, before, after, until, till, around, this, next, please, pls, plz, thanks, ok, okay,
@@ -49,11 +53,11 @@ export const BEFORE_A_NOUN = regex`^ (?!(?:${LINKING_WORD}|${DAY_WORD}|${PART_OF
   |starting|beginning|except|apart|excluding|through|ending|onwards)\b)[a-z]`
 
 /** Tests the text after a number: it counts something, or is part of an address. */
-export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:(?!(?:this|his|is|was|as|pls|thanks|works
-  |tops|plus|unless|class|sounds|suits|lets)\b)[a-z]+s(?!')|percent|per|people|children|each|more|of|k|kg|km
-  |mph|ft|feet|quid|grand|cent|star|minute|hour|day|week|month|year
-  |(?:(?!${LINKING_WORD} )[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|drive|way|close|place|square|court
-  |blvd))\b)`
+export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:(?!(?:this|his|is|was|as|pls|thanks
+  |works|tops|plus|unless|class|sounds|suits|lets)\b)[a-z]+s(?!')|percent|per|people|children|each|more|of|k
+  |kg|km|mph|ft|feet|quid|grand|cent|star|minute|hour|day|week|month|year
+  |(?:(?!${LINKING_WORD} )[a-z]+ ){1,2}(?:street|st|road|rd|avenue|ave|lane|drive|way|close|place|square
+  |court|blvd))\b)`
 
 export const AFTER_MONTH = regex`\b${MONTH}\.? $`
 export const AFTER_WEEKDAY = regex`\b${WEEKDAY},? $`
