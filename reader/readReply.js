@@ -9,7 +9,7 @@ import { isForeign } from './text/language.js'
 import { normalize, tidy } from './text/normalize.js'
 import { shield } from './text/shields.js'
 
-// Any other percentage is progress.
+// "100%" is a yes, and normalizing would hide it among the percentages that mean part-way.
 const normalized = text => normalize(shield(tidy(text).replace(/\b100 ?%/g, 'totally'))).text
 
 /**

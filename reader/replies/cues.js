@@ -5,9 +5,11 @@ import { DAY_WORD, MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
 
 export const NEGATION = phrases`not, never, (?<!with |told \w+ )no(?! (?:i|it)\b), ^0, nobody,
   nothing(?! else| more), none, nowhere, far from, yet to`
+/** What makes a deed a wish or a plan: "should be done", "when it is sent". */
 export const UNREAL = phrases`will, would, should, could, to be, to get, needs?, want, wish, supposed, if,
   (?<!for )once, when(?! \w+ (?:was|were|${PAST_VERB})\b), unless, thought, expect, hop(?:e|ing|efully),
   getting, being, pretend, (?:i|we|you|s?he|they|it|that)'d`
+/** Negatives that say nothing against the task: "nearly forgot", "no errors". */
 export const BESIDE_THE_POINT = phrases`did not (?:forget|think|expect), (?:almost|nearly) forgot,
   never again, forgot to (?:tick|mark|say|tell you|update|log|reply here|check (?:it|this) off),
   (?:no need to|do not) (?:remind|ask|check),
@@ -61,6 +63,7 @@ const PREPARED = anyOf(`opened, unboxed, printed, measured, downloaded, research
   made (?:a list|a note|an account), wrote it down`)
 /** A first step towards most tasks, unless it is the task's own verb. */
 export const PREPARATION = regex`^(?:i |i've |just |only )*${PREPARED}\b`
+/** Work on the task itself that is still to do, also after a reported deed. */
 export const WORK_LEFT = phrases`(?:just|still|only) (?:needs?|(?:have|got) to|gotta|the), still to do,
   to follow$, yet to, ^not(?: yet| really| quite)?$,
   (?:will|to|must) (?:do|finish)(?: it| that| this| them|$| to| on| by| in| at| later| soon),
@@ -90,7 +93,7 @@ export const DROP_IT = phrases`cancel(?:led|ling)?, scrap(?:ped)?, delete, remov
   (?:added|created)(?: \w+)? by mistake`
 /** Leaving out one round of a repeating commitment is a cancel too; the app then asks which is meant. */
 export const SKIP_IT = phrases`skip(?:ping|ped)?(?: (?:it|this|that|today|tonight|tomorrow|for|the|\w+day)|$),
-  (?:giv(?:e|ing)) (?:it|this \w+|today) a miss, sit(?:ting)? this 1 out, pass(?:ing)? (?:on )?(?:this|today),
+  giv(?:e|ing) (?:it|this \w+|today) a miss, sit(?:ting)? this 1 out, pass(?:ing)? (?:on )?(?:this|today),
   tak(?:e|ing) (?:this week|today|the (?:day|week|night)) off, rest day`
 const WANTED = '(?:need(?:ed|s)?|necessary|required|relevant|happening|applicable|matters?|interested)'
 export const NOT_WANTED = phrases`never mind, no point, no use, no need(?! to (?:cancel|move|resched)),

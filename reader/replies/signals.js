@@ -9,7 +9,7 @@ import { CLAUSE_BREAK } from './wording.js'
  *   unfinished  the task itself fell short or is still to do, which contradicts a "done"
  *   obstacle    something is ahead or in the way, which means "not yet" alone but is only news after a "done"
  *   step        a preparation was made, which means "not yet" where nothing else is said
- *   keep         a refused cancel
+ *   keep        a refused cancel
  *   doubt       a hedged cancel, or a hedged deed
  *   other       something else was finished
  *   negative    a negative, which may or may not be about the task
