@@ -12,6 +12,7 @@ table('several dates in one sentence', due(), {
   "I told Noor on Monday I'd reply Friday": '2027-03-12 09:00',
   'ring Noor Friday at 3, no wait, Monday': '2027-03-15 15:00',
   'hire a van by Sunday for the 9 May move': '2027-03-14 09:00',
+  'skip the gym on Monday, go Tuesday 6pm instead': '2027-03-16 18:00',
   'ring Noor Friday or Saturday': '2027-03-12 09:00',
   'on Friday take the cat in at 4': '2027-03-12 16:00',
   'ring Noor Thursday or Friday next week': '2027-03-18 09:00',

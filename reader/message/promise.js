@@ -67,7 +67,9 @@ function clausesOfDue(main, clauses, kept) {
   const isPartOfIt = clause => clause.kind !== 'statement' && kept.includes(clause)
   const givesItsDate = clause =>
     GIVES_THE_TASK_ITS_DATE.test(clause.words) || isMeantByThen(clause) || isPartOfIt(clause)
-  const counts = clause => clause.kind === 'empty' || (!isDated(main) && givesItsDate(clause))
+  const replacesIt = clause => clause.kind === 'order' && /\binstead$/i.test(clause.words)
+  const counts = clause =>
+    clause.kind === 'empty' || replacesIt(clause) || (!isDated(main) && givesItsDate(clause))
   // A date on a line of its own belongs to the promise wherever it stands, as in an invitation.
   const isOwnLine = clause => clause.kind === 'empty' && clause.opensALine
   return clauses.filter(clause => clause === main || isOwnLine(clause) || (counts(clause) && isNear(clause)))

@@ -1,7 +1,7 @@
 import { PLAIN_PARTS } from '../phrases/partsOfDay.js'
 import { opensWithVerb } from '../task/verbs.js'
 import { regex } from '../text/patterns.js'
-import { BEFORE_A_NOUN, DETERMINER } from '../text/vocabulary.js'
+import { BEFORE_A_NOUN, DETERMINER, ORDINAL } from '../text/vocabulary.js'
 
 /*
 The words of a repeat can be spread over a sentence: "every other week, on Fridays, for 3 months". Each phrase
@@ -48,11 +48,12 @@ export function countOf(words = 'single') {
   return /^(?:other|altern|couple)/.test(words) ? 2 : Number(words.replace(/st|nd|rd|th/, ''))
 }
 
+const OPENS_THE_TEXT = regex`^(?:remind me )?(?:on )?(?:the ${ORDINAL},? )?$`
 const AFTER_A_DETERMINER = regex`\b${DETERMINER} $`
 
 /** Whether a word such as "weekly" or "Mondays" says when, and does not describe a noun: "the weekly shop". */
 export function saysWhen({ before, after }) {
-  const opensATask = /^(?:on |remind me (?:on )?)?$/.test(before) && opensWithVerb(after.trim())
+  const opensATask = OPENS_THE_TEXT.test(before) && opensWithVerb(after.trim())
   const followsADeterminer =
     AFTER_A_DETERMINER.test(before) && !(before.endsWith('on the ') && /^\W*$|^ at /.test(after))
   const describesANoun = followsADeterminer || BEFORE_A_NOUN.test(after.replace(/^ \w+ly\b/, ''))

@@ -62,6 +62,7 @@ it('starts a yearly 29 February on the 28th of a year that lacks it', () => {
 })
 
 table('starts and ends', firstAndPattern, {
+  'every 6 months, next due 1 May': ['2027-05-01', months(6, { monthDay: 1 })],
   'every Monday starting in May': ['2027-05-03', weeks(1, [1])],
   'every other Tuesday 9am until June': ['2027-03-16 09:00', weeks(2, [2], { until: '2027-06-30' })],
   'every weekday at 7am until Friday': [

@@ -52,7 +52,8 @@ function roleAt(words, index, isContacted) {
   const second = first?.endsAName ? undefined : words[index + 1]
   const qualifies = isRole(first) || (couldBeAName(first) && !isKnownName(first))
   if (qualifies && isRole(second)) return both(first, second)
-  if (!isRole(first)) return undefined
+  const isAHoliday = first?.isPossessive && words[index + 1]?.lower === 'day'
+  if (!isRole(first) || isAHoliday) return undefined
   if (second && (isKnownName(second) || (second.hasCapital && couldBeAName(second)))) return second.typed
   // "The team jerseys" and "the client database" are things.
   const describesAThing =

@@ -85,7 +85,7 @@ table('who for', text => parse(text).forWhom, {
   ...all(null, [
     'clean the garage',
     'pay Globex bill',
-    "buy Mother's Day flowers",
+    "buy flowers for Mother's Day",
     'pick up bread',
     'drive to Leeds',
     'get back to him',

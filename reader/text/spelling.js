@@ -49,7 +49,7 @@ export const spellingRules = [
   rule(/\b(?:mid[ -](?:night|day)|week[ -]end|after noon)\b/, ([words]) => words.replace(/[ -]/, '')),
   rule(/(?<=\b(?:this|next) )(week|month|morning|afternoon|evening)s\b/, ([, unit]) => `${unit}'s`),
   rule(
-    /\b(?:first|next) (?:one|time|payment)(?: is)?(?: due)?\b/,
+    /\b(?:first|next) (?:one|time|payment|due)(?: is)?(?: due)?\b/,
     (match, { before }) => MAY_REPEAT.test(before) && 'starting',
   ),
   rule(/\bm-f\b/, 'monday-friday'),
