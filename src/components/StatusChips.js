@@ -34,7 +34,7 @@ const StatusChip = memo(function StatusChip({ look, text }) {
 
 /**
  * A commitment's state, unless it is plainly active, and how far off an open one is.
- * `hidesState` is for a row under a heading that already names the state.
+ * `hidesState` is for places where the state is plain already, such as under the heading "Needs you".
  */
 export default function StatusChips({ commitment, format, hidesState }) {
   const { t } = useTranslation()

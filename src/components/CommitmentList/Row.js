@@ -13,7 +13,7 @@ export const CARD_INSET = space.m + space.l
 
 // Text that would get less room than this, at normal size, takes a line of its own.
 const MIN_TITLE_WIDTH = 130
-const MIN_DETAILS_WIDTH = 100
+const MIN_DETAILS_WIDTH = { oneOff: 100, repeating: 140 }
 // A title line is lower than a touch target, so its button reaches this far under the line below.
 const TITLE_OVERLAP = space.l
 
@@ -75,6 +75,7 @@ export const Row = memo(function Row({ commitment, view, line, isUnderToday, onO
 export const RowWithActions = memo(function RowWithActions({ commitment, view, Actions, onOpen }) {
   const { colors } = useTheme()
   const { fontScale } = useWindowDimensions()
+  const detailsWidth = MIN_DETAILS_WIDTH[isRepeating(commitment) ? 'repeating' : 'oneOff']
   // The whole card shows a press, wherever it lands.
   const [isPressed, setIsPressed] = useState(false)
   const opens = {
@@ -95,7 +96,7 @@ export const RowWithActions = memo(function RowWithActions({ commitment, view, A
       </Pressable>
       <View style={[styles.line, styles.actionsLine]}>
         <Actions commitment={commitment} />
-        <View style={[styles.text, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}>
+        <View style={[styles.text, { flexBasis: detailsWidth * fontScale }]}>
           <Details isAtEnd commitment={commitment} format={view.format}>
             {describeRow(commitment, view)}
           </Details>

@@ -33,8 +33,7 @@ function isNamedByPattern(commitment, pattern, { zone, daysAway }) {
     Math.abs(daysAway(commitment)) < 7 &&
     pattern === patternOf(commitment, commitment.round) &&
     !isPostponed(commitment) &&
-    !isRoundMoved(commitment, zone) &&
-    !isInOtherZone(commitment, zone)
+    !isRoundMoved(commitment, zone)
   )
 }
 
@@ -44,6 +43,8 @@ function timingOf(commitment, view, isUnderToday) {
   if (!isRepeating(commitment)) return [time]
   if (!isOpen(commitment)) return [time, describeRecord(commitment, format.zone)]
   const pattern = commitment.patterns.at(-1)
+  // In another zone even the weekday can differ, so the pattern keeps its time and names its place.
+  if (isInOtherZone(commitment, format.zone)) return [time, repeatInBrief(pattern, format)]
   return isNamedByPattern(commitment, pattern, format)
     ? [repeatInBrief(pattern, format)]
     : [time, repeatInBrief({ ...pattern, time: null }, format)]

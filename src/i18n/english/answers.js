@@ -57,7 +57,7 @@ export default {
   },
   reschedule: {
     unchanged: 'It is already due then, so nothing changed. Pick another time.',
-    thisRoundOnly: 'This moves only this one.',
+    thisRoundOnly: 'Only this one moves. Later ones stay as they are.',
     afterNextRound:
       'The next one asks {{when}}, so this one must be due before then. You can skip it, or edit the repeat.',
   },

@@ -94,7 +94,7 @@ test('over the free limit, the banner says why', async () => {
   sees(`Pro couldn't be confirmed. ${OVER}`)
   await app.skipTo('2028-01-07T10:00Z')
   sees(`Pro has ended. ${OVER}`)
-  app.billingMode = 'grant'
+  app.billingMode = 'refuse'
   await app.restart()
   sees(`Pro has ended. ${OVER}`)
 })

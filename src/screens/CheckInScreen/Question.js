@@ -52,7 +52,7 @@ export default function Question({ commitment, presentRound, onDetails }) {
               )}
         </Hint>
       )}
-      {!presentRound && <StatusChips commitment={commitment} format={format} />}
+      {!presentRound && <StatusChips hidesState commitment={commitment} format={format} />}
       {noted && (
         <TintedCard tint='surfaceVariant' style={styles.note}>
           <Hint variant='bodySmall'>

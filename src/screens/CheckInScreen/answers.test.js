@@ -53,7 +53,7 @@ test('it shows the latest note, tells a reply from one, and names what Cancel en
       await dispatch(writeNote(id, null, 'Still need the numbers'))
     },
   })
-  sees('Your note, yesterday', 'Still need the numbers', 'Needs you', 'Due in 3 hours')
+  sees('Your note, yesterday', 'Still need the numbers', 'Due in 3 hours')
   misses('Asked Tom')
   await app.dispatch(
     changeCommitment(app.latest().id, { type: 'not_yet', via: 'ai_reply', note: 'not quite' }),

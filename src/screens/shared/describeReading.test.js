@@ -54,7 +54,7 @@ test.each([
   [REPORT, { type: 'done' }, undefined, 'For the one due today, 16:00.'],
   [TABLET, { type: 'done' }, '2027-01-08T07:00Z', 'Apply asks which one you mean.'],
   [REPORT, { type: 'cancel' }, undefined, 'Apply asks whether to skip this time or stop repeating.'],
-  [REPORT, moveTo('2027-01-11T10:00Z'), undefined, 'This moves only this one.'],
+  [REPORT, moveTo('2027-01-11T10:00Z'), undefined, 'Only this one moves. Later ones stay as they are.'],
   [REPORT, moveTo('2027-01-18T10:00Z'), undefined, /^The next one asks before then/],
   [REPORT, askAt('2027-01-18T10:00Z'), undefined, /^The next one asks before then/],
   [TABLET, { type: 'not_yet' }, '2027-01-08T07:30Z', 'The next one asks today, 08:00'],
