@@ -47,7 +47,7 @@ story(
     await liveTheWeeklyReport(person)
     await person.tap('Skip')
     await person.openRow('Until…')
-    await person.page.locator('input[type=date]').fill('2027-04-02')
+    await person.type('Ask again from', '2027-04-02')
     await person.tap('Save')
     await holds(person, 'Paused through Fri 26 Mar', 'Due Fri 2 Apr, 16:00', '26 Feb to 26 Mar')
 
@@ -58,7 +58,7 @@ story(
 
     await person.tap('More options')
     await person.tap('Stop repeating', 'menuitem')
-    await person.openRow('Stop repeating')
+    await person.openRow(/^Stop repeating/)
     await holds(person, 'Stopped today', 'Done 5 of the last 6', 'Stopped repeating', 'Reopen')
 
     await person.tap('More options')

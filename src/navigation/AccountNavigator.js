@@ -78,7 +78,7 @@ export default function AccountNavigator({ startsAtHome }) {
             </Stack.Group>
             <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
               <Stack.Screen name='Capture' component={CaptureScreen} />
-              <Stack.Screen name='Round' component={RoundScreen} getId={byCommitment} />
+              <Stack.Screen name='Round' component={RoundScreen} getId={byRound} />
               <Stack.Screen name='Reschedule' component={RescheduleSheet} getId={byRound} />
               <Stack.Screen name='AskLater' component={AskLaterSheet} getId={byRound} />
               <Stack.Screen name='WhichRound' component={WhichRoundSheet} getId={byRound} />

@@ -61,12 +61,18 @@ test('a pause is named until its last round has passed, or until it is ended', (
   expect(pausedThrough(resumed, friday(2) + DAY, ZONE)).toBeNull()
 })
 
+test('rounds that pass unanswered after a pause was cut short are one stretch', () => {
+  const resumed = [friday(2) + DAY, { type: 'reopen_round', round: null }]
+  const [newest] = earlierLines(lived([PAUSE, resumed, [friday(8)]], EVERY_FRIDAY_AT_16), ZONE)
+  expect(newest.stretch).toMatchObject({ oldestId: '2027-02-05', newestId: '2027-02-26', count: 4 })
+})
+
 test.each([
-  ['the latest answer', weeks('.D'), '2027-01-15', ['skip', 'reopen']],
+  ['the latest answer', weeks('.D'), '2027-01-15', ['reopen', 'skip']],
   ['an older answer', weeks('SD'), '2027-01-08', ['done']],
   ['a round with no answer', weeks('.D'), '2027-01-08', ['done', 'skip']],
   ['the present round', weeks('D.'), '2027-01-15', ['done', 'skip']],
-  ['a round of a pause', lived([PAUSE], EVERY_FRIDAY_AT_16), '2027-01-22', ['done', 'endPause']],
+  ['a round of a pause', lived([PAUSE], EVERY_FRIDAY_AT_16), '2027-01-22', ['endPause', 'done']],
   ['a round of a resolved series', weeks('.X'), '2027-01-08', []],
   ['a date that is no round', weeks('DD'), '2027-01-09', undefined],
   ['a link with no date', weeks('DD'), '2027-02-31x', undefined],

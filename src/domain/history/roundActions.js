@@ -17,12 +17,12 @@ export function choicesForRound(commitment, id, { now, settings }) {
   const isPaused = Boolean(round.answer?.lastRound)
   const reopenable = reopenableRound(commitment, now, zone)
   const choices = [
-    { name: 'done', action: { type: 'done', round: id, isCorrection: true } },
-    { name: 'skip', action: { type: 'skip', round: id, isCorrection: true } },
     reopenable?.answer === round.answer && {
       name: isPaused ? 'endPause' : 'reopen',
       action: { type: 'reopen_round', round: reopenable.id },
     },
+    { name: 'done', action: { type: 'done', round: id, isCorrection: true } },
+    { name: 'skip', action: { type: 'skip', round: id, isCorrection: true } },
   ]
   // Trying each action asks the very rules that will apply it, so no button is offered that would do nothing.
   const hasEffect = ({ action }) =>

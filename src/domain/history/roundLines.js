@@ -3,7 +3,7 @@ import { dueOf } from '../commitment/due'
 import { isCheckin } from '../commitment/events'
 import { needsYou } from '../commitment/state'
 import { roundIdAfter, roundIdBefore } from '../commitment/patterns'
-import { answerTo, roundOf } from '../commitment/rounds'
+import { answerTo, pausesOf, roundOf } from '../commitment/rounds'
 import { summarise } from './dueHistory'
 import { judgeEnding } from './outcome'
 
@@ -38,9 +38,12 @@ export const lineOfRound = (commitment, id, zone) => ({
   round: roundWithOutcome(commitment, id, zone),
 })
 
-// The latest round before `id` in which the user did something, or with which a pause ended. Null if there is none.
-function latestTouchedBefore({ events }, id) {
-  const touchedIds = events.flatMap(event => (isCheckin(event) ? [] : [event.round, event.lastRound]))
+// The latest date before `id` of a round in which the user did something, or of the end of a pause. Null if none.
+function latestTouchedBefore(commitment, id) {
+  const touchedIds = [
+    ...commitment.events.filter(event => !isCheckin(event)).map(event => event.round),
+    ...pausesOf(commitment).map(pause => pause.to),
+  ]
   return touchedIds.reduce((latest, one) => (one && one < id && one > (latest ?? '') ? one : latest), null)
 }
 

@@ -15,7 +15,7 @@ headings, and then a line for each earlier round. Besides the rows of entries.js
 
   { type: 'next', due, isUnanswered, nextRound, …what nextAlert gives }
   { type: 'heading', at }     a day, or with no `at` the heading over the earlier rounds
-  { type: 'round', round or stretch, canUnfold, isUnfolded, isInStretch }
+  { type: 'round', round or stretch, canUnfold, isUnfolded, canAnswer, isInStretch }
   { type: 'note', event }     a note of a round whose line is closed
 
 The entries of an earlier round have `isInRound`.
@@ -86,6 +86,7 @@ function* rowsOfLine(commitment, line, zone, isUnfolded) {
     type: 'round',
     canUnfold: !round || round.events.length > 0,
     isUnfolded: isUnfolded(key),
+    canAnswer: Boolean(round) && isOpen(commitment),
   }
   yield row
   if (round) yield* rowsUnderLine(round, row.isUnfolded, isUnfolded)

@@ -19,7 +19,7 @@ export default {
     pause: 'Pause',
     yearPattern: 'yyyy',
     coming: 'Coming {{date}}',
-    openHint: 'Answers or corrects this round',
+    openHint: 'Opens this round',
     answer: 'Answer',
     answerFor: 'Answer {{date}}',
     change: 'Change',

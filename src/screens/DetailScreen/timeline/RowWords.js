@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import { Text, useTheme } from 'react-native-paper'
 import Hint from '../../../components/Hint'
-import { space } from '../../../theme/tokens'
+import Icon from '../../../components/Icon'
+import { iconSize, space } from '../../../theme/tokens'
 
 /** Before → after. Each side is a Text of its own, so that right-to-left words cannot turn the arrow around. */
 function Change({ label, from, to, size }) {
@@ -22,31 +23,45 @@ function Change({ label, from, to, size }) {
   )
 }
 
-/** Draws what `describeRow` gives, except the note. */
-export default function RowWords({ isSmall, title, time, changes, detail, remark, link }) {
+/** Draws what `describeRow` gives, except the note. `chevron` names an icon that follows the title. */
+export default function RowWords({
+  isSmall,
+  title,
+  chevron,
+  time,
+  changes,
+  detail,
+  remark,
+  link,
+  isLinkOnOwnLine,
+}) {
   const { colors } = useTheme()
-  const lastLine = remark || detail
+  const lines = [detail, remark].filter(Boolean)
+  const textBeforeLink = link && !isLinkOnOwnLine && lines.pop()
   return (
     <View style={styles.words}>
       <View style={styles.headline}>
-        <Text variant={isSmall ? 'bodyMedium' : 'titleMedium'} style={styles.wrapping}>
-          {title}
-        </Text>
+        <View style={[styles.title, styles.wrapping]}>
+          <Text variant={isSmall ? 'bodyMedium' : 'titleMedium'} style={styles.wrapping}>
+            {title}
+          </Text>
+          {chevron && <Icon name={chevron} size={iconSize.medium} color={colors.primary} />}
+        </View>
         <Hint>{time}</Hint>
       </View>
       {changes.map((change, index) => (
         <Change key={index} {...change} />
       ))}
-      <Hint>{remark && detail}</Hint>
-      {link ? (
+      {lines.map(line => (
+        <Hint key={line}>{line}</Hint>
+      ))}
+      {link && (
         <Hint>
-          {lastLine && `${lastLine} · `}
+          {textBeforeLink && `${textBeforeLink} · `}
           <Text variant='labelLarge' style={{ color: colors.primary }}>
             {link}
           </Text>
         </Hint>
-      ) : (
-        <Hint>{lastLine}</Hint>
       )}
     </View>
   )
@@ -62,6 +77,7 @@ const styles = StyleSheet.create({
     minHeight: space.xl,
     columnGap: space.s,
   },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   ends: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
   before: { maxWidth: '100%', textDecorationLine: 'line-through' },

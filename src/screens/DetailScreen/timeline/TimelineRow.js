@@ -11,9 +11,9 @@ import Rail, { HeadingRow } from './Rail'
 import RowNote from './RowNote'
 import RowWords from './RowWords'
 
-/** A badge and its words, which a screen reader hears as one sentence. With an `onPress` it is a button. */
-function Row({ words, isSmall, line = 'solid', spokenDay, ...button }) {
-  const label = [sentenceOf(words), words.link, spokenDay].filter(Boolean).join(', ')
+/** A badge and its words, which a screen reader hears as one sentence with `spokenEnd`. `onPress` makes it a button. */
+function Row({ words, isSmall, line = 'solid', spokenEnd, ...button }) {
+  const label = [sentenceOf(words), words.link, spokenEnd].filter(Boolean).join(', ')
   const content = (
     <View style={styles.content}>
       <Rail look={words.look} isSmall={isSmall} line={line} />
@@ -49,7 +49,7 @@ function EventRow({ row, format, hasDraft, actions }) {
         words={words}
         isSmall={row.isInRun || row.isInRound}
         line={line}
-        spokenDay={spokenDayOf(row, format)}
+        spokenEnd={spokenDayOf(row, format)}
         accessibilityHint={t(note ? 'timeline.editHint' : 'timeline.addHint')}
         onPress={openNote}
       />
@@ -62,30 +62,35 @@ const RunRow = ({ row, format, actions }) => (
   <Row
     words={describeRow(row, format)}
     isSmall={row.isInRound}
-    spokenDay={spokenDayOf(row, format)}
+    spokenEnd={spokenDayOf(row, format)}
     aria-expanded={row.isUnfolded}
     onPress={() => actions.toggle(row.key)}
   />
 )
 
 const NextRow = ({ row, format, actions }) => (
-  <Row words={describeRow(row, format)} line='dashed' onPress={actions.askLater} />
+  <Row
+    words={{ ...describeRow(row, format), isLinkOnOwnLine: true }}
+    line='dashed'
+    onPress={actions.askLater}
+  />
 )
 
 // A round that lacks an answer offers one at once. An answer that it has can be changed once the line is open.
 function RoundRow({ row, format, actions }) {
   const { t } = useTranslation()
-  const { round, canUnfold, isUnfolded } = row
+  const { round, canUnfold, isUnfolded, canAnswer } = row
   const words = describeRow(row, format)
-  if (canUnfold) words.link = t(isUnfolded ? 'timeline.hide' : 'timeline.show')
+  if (canUnfold) words.chevron = isUnfolded ? 'chevron-up' : 'chevron-down'
   const isAnswered = round?.status === 'done' || round?.status === 'skipped'
-  const hasButton = round && (!isAnswered || isUnfolded || !canUnfold)
+  const hasButton = canAnswer && (!isAnswered || isUnfolded || !canUnfold)
   return (
     <View style={styles.withButton}>
       <View style={styles.beforeButton}>
         <Row
           words={words}
           isSmall={row.isInStretch}
+          spokenEnd={canUnfold && t(isUnfolded ? 'timeline.hide' : 'timeline.show')}
           aria-expanded={isUnfolded}
           onPress={canUnfold ? () => actions.toggle(row.key) : undefined}
         />
