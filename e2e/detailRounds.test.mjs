@@ -78,7 +78,7 @@ story(
     for (const month of ['03', '04', '05', '06', '07', '08'])
       await person.skipTo(`2027-${month}-20T10:00:00Z`)
     await holds(person, 'Done 0 of the last 6')
-    await person.openRow('No answer 24 times in a row')
+    await person.openRow('24 rounds with no answer')
     await person.control('button', 'Answer Fri 6 Aug').waitFor()
     await doubleTextSize(person)
     await assertFits(person)

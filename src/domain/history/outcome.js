@@ -58,7 +58,8 @@ function verdictOf({ kind, doneAt, timing, isDueChosen }) {
  *   doneAt         when the user said that they did it: an instant, ON_TIME or null
  *   at             the instant that was judged: `doneAt` if that is one, or else `tappedAt`
  *   afterDue       the distance from the deadline to `at`, which is negative if `at` came first
- *   afterFirstDue  the same from the first deadline, if that was moved and had passed; otherwise null
+ *   afterFirstDue  the same from the first deadline, if that was moved and had passed, or else null. ON_TIME gives
+ *                  no instant to measure to, so then it is the distance between the two deadlines
  *   canSetDoneTime whether the user may say, or correct, when they did it
  */
 export function judgeEnding(events, index, due) {
@@ -78,7 +79,7 @@ export function judgeEnding(events, index, due) {
     doneAt,
     at,
     afterDue: distanceBetween(due, at, zone),
-    afterFirstDue: hadFirstDuePassed ? distanceBetween(firstDue, at, zone) : null,
+    afterFirstDue: hadFirstDuePassed ? distanceBetween(firstDue, doneAt === ON_TIME ? due : at, zone) : null,
     canSetDoneTime: verdict === 'marked' || doneAt !== null,
   }
 }

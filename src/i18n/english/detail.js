@@ -29,6 +29,7 @@ export default {
     dated: 'Done {{when}}',
     cancelled: 'Cancelled when it was due',
     firstDuePassed: 'the first deadline had passed {{span}} earlier',
+    firstDueEarlier: 'the first deadline was {{span}} earlier',
     timeThere: 'that was {{when}}',
     openFor: 'Open for {{span}}',
     resolvedAfter: 'Resolved after {{span}}',

@@ -15,7 +15,7 @@ export default {
     },
     range: '{{from}} to {{to}}',
     paused: 'Paused · {{count}} skipped',
-    unanswered: 'No answer {{count}} times in a row',
+    unanswered: '{{count}} rounds with no answer',
     pause: 'Pause',
     yearPattern: 'yyyy',
     coming: 'Coming {{date}}',

@@ -1,4 +1,4 @@
-import { isRepeating } from '../../../domain/commitment/state'
+import { isRepeating, ON_TIME } from '../../../domain/commitment/state'
 import { earliestDoneTime } from '../../../domain/commitment/doneTime'
 import { distanceBetween } from '../../../domain/distance'
 import { outcomeOf } from '../../../domain/history/outcome'
@@ -25,8 +25,11 @@ export function describeVerdict({ kind, verdict, at, afterDue }, format) {
   return t(verdict === 'marked' ? 'outcome.marked' : 'outcome.dated', values)
 }
 
-export const describeFirstDeadline = ({ afterFirstDue }) =>
-  afterFirstDue && t('outcome.firstDuePassed', { span: spanOf(afterFirstDue) })
+export const describeFirstDeadline = ({ afterFirstDue, doneAt }) =>
+  afterFirstDue &&
+  t(doneAt === ON_TIME ? 'outcome.firstDueEarlier' : 'outcome.firstDuePassed', {
+    span: spanOf(afterFirstDue),
+  })
 
 /** The phone's clock can seem to contradict a verdict from another zone, so this gives the time there. */
 export function describeAnswerZone({ at, zone }, format) {

@@ -68,6 +68,15 @@ test.each([
     ],
     'Done, 10:00, 1 hour early, The first deadline had passed 14 days earlier',
   ],
+  [
+    [
+      ['2027-01-07T11:00Z', { type: 'reschedule', dueAt: iso('2027-01-09T10:00Z') }],
+      LATE_TAP,
+      saidDoneAt(ON_TIME),
+    ],
+    ['Done on time', 'The first deadline was 2 days earlier', 'Marked done Mon 11 Jan, 08:10'],
+    'Done, 08:10, On time, as you said later, The first deadline was 2 days earlier',
+  ],
 ])('the card and the one Done entry agree: %#', (steps, lines, entry) => {
   expect(card(lived(steps))).toEqual(lines)
   expect(endings(lived(steps))).toEqual([entry])

@@ -51,7 +51,7 @@ test('a long pause and a long silence are one line each, which opens to its roun
   )
   const rows = read(commitment, now)
   expect(rows.slice(rows.indexOf('# Earlier') + 1, -1)).toEqual([
-    '8 Jan 2028 to 6 Jan, No answer 365 times in a row',
+    '8 Jan 2028 to 6 Jan, 365 rounds with no answer',
     '8 Jan 2027 to 7 Jan 2028, Paused, 365 skipped',
     '> Abroad',
     'Thu 7 Jan 2027, Done on time',
