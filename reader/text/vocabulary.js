@@ -46,7 +46,7 @@ export const LINKING_WORD = anyOf(`at, on, in, by, to, for, from, with, about, r
 
 /** Tests the text after a number or a name: it stands alone, and counts or describes no noun. */
 export const ENDS_PHRASE = regex`^(?:$|[.,:](?!\d)| ?[^\w\s.,:%/'$£€°+-]| -
-  | (?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}|${TASK_VERB}|noon|midnight|\d\d?:\d\d[apm]*)\b)`
+  | (?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}|${TASK_VERB}|last night|noon|midnight|\d\d?:\d\d[apm]*)\b)`
 
 /** Tests the text after a date: a word follows that the date may describe, as in "Tuesday email". */
 export const BEFORE_A_NOUN = regex`^ (?!(?:${LINKING_WORD}|${DAY_WORD}|${PART_OF_DAY}s?|noon
