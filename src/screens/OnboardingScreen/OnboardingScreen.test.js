@@ -14,7 +14,7 @@ test('Onboarding comes once, with private defaults, and the app then opens offli
   )
   expect(control('Previews off · chosen, Commitment check-in', 'img')).toBeOnTheScreen()
   expect(control('Previews on, Did you call mum?, Done, Not yet', 'img')).toBeOnTheScreen()
-  sees(/live on this phone only/)
+  sees(/kept on this phone and in the phone's own backup/)
   sees(/commitments and replies is sent to this app's server, which may pass it to an AI service/)
   await tap('Continue')
   expect(app.phone.permission).toBe('granted')
