@@ -2,7 +2,8 @@ import { MINUTE, toMs } from '../domain/time'
 import { noticeNewInstall } from '../notifications/noticeNewInstall'
 import { createNotificationSync } from '../notifications/notificationSync'
 import { followResponses } from '../notifications/responses'
-import { checkEntitlement } from '../redux/EntitlementSlice'
+import { checkEntitlement, selectHasPro } from '../redux/EntitlementSlice'
+import { onChange } from '../redux/listeners'
 import { connectionChanged } from '../redux/NetworkSlice'
 import { signedInWithoutData } from '../redux/StorageSlice'
 import { createStore, rootReducer } from '../redux/store'
@@ -41,6 +42,12 @@ export async function openAccount({ user, keyPrefix, isSignIn, wasCleared, how }
   const stops = [
     startTicking(store, clock, sync.tick),
     startExpiringSnackbars(store, clock),
+    // When Pro runs out with the app in front, the subscription may just have been renewed.
+    onChange(
+      store,
+      [selectHasPro],
+      () => selectHasPro(store.getState()) || store.dispatch(checkEntitlement()),
+    ),
     network.subscribe(isOnline => store.dispatch(connectionChanged(isOnline))),
     appState.subscribe(isInFront => {
       // Timers stop in the background, so wait for any scheduling that is under way and save its result too.

@@ -26,7 +26,9 @@ export async function launchApp(platform, options = {}) {
   const expo = createExpoNotifications({ platform, isExpoGo })
   expo.phone.permission = permission
   const lasting = { clock: createClock(), install: createInstall(), keyValue: createKeyValue() }
-  const billingFor = () => ({ checkEntitlement: async () => ({ isPro: app.isPro, expiresAt: null }) })
+  const billingFor = () => ({
+    checkEntitlement: async () => ({ isPro: app.isPro, expiresAt: app.proExpiresAt }),
+  })
   let process
 
   async function settle(result) {
@@ -37,6 +39,7 @@ export async function launchApp(platform, options = {}) {
   const app = {
     ...lasting,
     isPro,
+    proExpiresAt: null,
     phone: expo.phone,
     /** What `followResponses` has asked to be shown. */
     shown: [],
