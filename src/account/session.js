@@ -6,8 +6,10 @@ import { createSigningOut } from './signingOut'
  * Holds what the app shows, which is one of:
  *   { status: 'starting' }
  *   { status: 'signedOut', expired }               Welcome. `expired` is set if the last user did not sign out.
- *   { status: 'askingToMoveData', email, answer }  May this password account take over a platform account's data?
- *   { status: 'stopped', reason, retry }           'unreadable', 'newer', 'notErased' or 'elsewhere' (another tab).
+ *   { status: 'askingToMoveData', email, answer }  May this password account take over an Apple or Google account's
+ *                                                  data? The screen calls `answer(true)` or `answer(false)`.
+ *   { status: 'stopped', reason, retry }           The data is 'unreadable', from a 'newer' release, 'notErased'
+ *                                                  although that was asked for, or open 'elsewhere' (another tab).
  *                                                  Without a `retry` of its own, it is retried by `start`.
  *   { status: 'open', account }                    AccountContext.js lists the parts of `account`.
  */
@@ -20,7 +22,8 @@ function createSessionState() {
     listeners.forEach(listener => listener())
   }
 
-  const isOpen = signIn => state.account?.signIn === signIn
+  // `savedSignIn` is the stored object that tells one sign-in from the next, even of the same user.
+  const isOpen = savedSignIn => state.account?.signIn === savedSignIn
 
   return {
     get: () => state,
@@ -30,8 +33,8 @@ function createSessionState() {
       show({ status: 'stopped', reason: error.kind === 'newer' ? 'newer' : 'unreadable' }),
 
     /** Changes what `useAccount` gives, unless that sign-in has ended meanwhile. */
-    updateDetails(signIn, changes) {
-      if (!isOpen(signIn)) return
+    updateDetails(savedSignIn, changes) {
+      if (!isOpen(savedSignIn)) return
       show({ ...state, account: { ...state.account, details: { ...state.account.details, ...changes } } })
     },
 
@@ -51,6 +54,7 @@ export function createSession(services) {
   const { launch, signIn } = createSigningIn({ accounts, state, signingOut }, services)
   let launching = null
 
+  // On the web, only one tab may have the data open. This runs when another tab claims it.
   otherWindows.onClaimed(async claim => {
     await launching
     await signingOut.giveWayToOtherWindow(claim)
@@ -74,8 +78,9 @@ export function createSession(services) {
       await launching
       await signingOut.signOut()
     },
-    onResponse: notifier.onResponse,
-    platformProvider: () => platformSignIn.available(),
+    onNotificationResponse: notifier.onResponse,
+    /** Resolves to 'apple' or 'google' if this phone offers that sign-in, or else to null. */
+    findPlatformProvider: () => platformSignIn.available(),
 
     async signInWithPlatform() {
       const identity = await platformSignIn.signIn()

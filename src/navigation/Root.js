@@ -48,7 +48,7 @@ function SessionScreen({ session, hasCrashed }) {
           onSignOut={session.signOut}
         />
       )}
-      <UntakenAnswer onResponse={session.onResponse} />
+      <UntakenAnswer onResponse={session.onNotificationResponse} />
     </>
   )
 }

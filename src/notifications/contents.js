@@ -20,9 +20,11 @@ function badgeCounter(commitments) {
 /**
  * What the notifications of these open commitments should hold. `contentOf(notification)` gives
  * `{ body, buttons, badge, owner, round }`, and `badgeAt(ms)` the count for the app's icon, or null if it has none.
+ * `owner` names the account's data, so that a button never answers for another account. `round` is the date of the
+ * occurrence that is asked about, if the commitment repeats.
  */
-export function contentsFor(state, commitments, { hasBadge, owner }) {
-  const badgeAt = hasBadge ? badgeCounter(commitments) : () => null
+export function contentsFor(state, commitments, { supportsBadge, owner }) {
+  const badgeAt = supportsBadge ? badgeCounter(commitments) : () => null
   const hidden = hiddenBody()
   const questions = new Map()
 
@@ -39,6 +41,7 @@ export function contentsFor(state, commitments, { hasBadge, owner }) {
   function contentOf(notification) {
     const { commitmentId, fireAt, round = null } = notification
     const common = { owner, round, badge: badgeAt(toMs(fireAt)) }
+    // The one notification that belongs to no commitment asks the user to open the app, so that more can be scheduled.
     if (commitmentId === REFILL) return { ...common, body: i18n.t('notification.refill'), buttons: [] }
     const commitment = selectCommitment(state, commitmentId)
     return {

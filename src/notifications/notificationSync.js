@@ -1,5 +1,6 @@
 import { toMs } from '../domain/time'
 import { catchUpWithClock } from '../redux/catchUpWithClock'
+import { selectNow } from '../redux/ClockSlice'
 import { selectEntitlement } from '../redux/EntitlementSlice'
 import { onChange } from '../redux/listeners'
 import {
@@ -9,9 +10,10 @@ import {
   selectTimeOverrides,
 } from '../redux/NotificationsSlice'
 import { selectSettings } from '../redux/SettingsSlice'
-import { matchNotifications } from './matchNotifications'
+import { updateNotifications } from './updateNotifications'
 
-// What the notifications depend on. Pro decides whether one has a Not yet button.
+// What the notifications depend on. Time overrides keep a change of zone or quiet hours from doubling or dropping
+// one, and Pro decides whether one has a Not yet button.
 const INPUTS = [
   state => state.commitments,
   selectSettings,
@@ -21,28 +23,29 @@ const INPUTS = [
 ]
 
 /**
- * Decides when the phone's notifications are matched to the store. One "run" asks the phone what it has, catches up
- * with the clock, and calls `matchNotifications`. Runs never overlap. `account` is `{ store, notifier, clock, owner }`.
+ * Decides when the phone's notifications are brought in line with the store. One "run" asks the phone what it has, catches up
+ * with the clock, and calls `updateNotifications`. Runs never overlap. `account` is `{ store, notifier, clock, owner }`.
  */
 export function createNotificationSync(account) {
   const { store, notifier, clock } = account
-  const needs = { run: false, resendAll: false, permission: false }
+  const needs = { run: false, rescheduleAll: false, permissionCheck: false }
   const waitingForCatchUp = []
   let knowsPermission = false
-  let isLaunch = true
+  let isFirstUpdate = true
   let running = null
+  // When (ms) time alone calls for another run. It is null during a run, and after one that failed.
   let validUntil = null
   let listeners = null
   let lastRunAt
 
   async function learnPermission(getPermission) {
-    needs.permission = false
+    needs.permissionCheck = false
     try {
       const permission = await getPermission()
       knowsPermission = true
       store.dispatch(permissionRead(permission))
     } catch {
-      needs.permission = true
+      needs.permissionCheck = true
     }
   }
   const readPermission = () => learnPermission(notifier.permission)
@@ -51,19 +54,23 @@ export function createNotificationSync(account) {
     selectScheduled(store.getState()).some(({ fireAt }) => toMs(fireAt) <= clock.now())
 
   async function readPhone() {
-    if (needs.permission) await readPermission()
+    if (needs.permissionCheck) await readPermission()
     const pending = await notifier.pending().catch(() => null)
-    const shown = await notifier.shown().catch(() => null)
+    const inTray = await notifier.shown().catch(() => null)
     // A permission that could not be read is no reason to cancel anything.
-    return { pending, shown, isAllowed: !knowsPermission || selectPermission(store.getState()) === 'granted' }
+    return {
+      pending,
+      inTray,
+      isAllowed: !knowsPermission || selectPermission(store.getState()) === 'granted',
+    }
   }
 
   async function run() {
     // When the clock goes back, alarms that the phone may have dropped lie ahead again.
-    const resendsAll = needs.resendAll || clock.now() < lastRunAt
+    const reschedulesAll = needs.rescheduleAll || clock.now() < lastRunAt
     const waiting = waitingForCatchUp.splice(0)
     lastRunAt = clock.now()
-    Object.assign(needs, { run: false, resendAll: false })
+    Object.assign(needs, { run: false, rescheduleAll: false })
     validUntil = null
 
     const report = await readPhone()
@@ -74,9 +81,9 @@ export function createNotificationSync(account) {
     waiting.forEach(resolve => resolve())
     // This run covers every change so far, so another is needed only for a caller that began to wait meanwhile.
     needs.run = waitingForCatchUp.length > 0
-    validUntil = await matchNotifications(account, report, { resendsAll, isLaunch })
-    if (validUntil) isLaunch = false
-    else needs.resendAll ||= resendsAll
+    validUntil = await updateNotifications(account, report, { reschedulesAll, isFirstUpdate })
+    if (validUntil) isFirstUpdate = false
+    else needs.rescheduleAll ||= reschedulesAll
   }
 
   async function runWhileNeeded() {
@@ -93,7 +100,7 @@ export function createNotificationSync(account) {
     running ??= Promise.resolve().then(runWhileNeeded)
   }
 
-  /** Resolves once the state has caught up with the clock and with what the phone showed. The run goes on. */
+  /** Resolves once the store knows the time and what the phone showed, without waiting for the scheduling after that. */
   async function catchUpWithPhone(extraNeeds) {
     if (!listeners) return
     requestRun(extraNeeds)
@@ -102,7 +109,7 @@ export function createNotificationSync(account) {
 
   function runIfOutdated() {
     const now = clock.now()
-    if (needs.permission || !validUntil || now >= validUntil || now < lastRunAt) requestRun()
+    if (needs.permissionCheck || !validUntil || now >= validUntil || now < lastRunAt) requestRun()
   }
 
   /** Resolves when no run is under way. */
@@ -116,16 +123,15 @@ export function createNotificationSync(account) {
     settled,
     // Android still lists the alarms that it lost to a force-stop, so `start` and `refresh` schedule everything again.
     start() {
-      listeners = [
-        onChange(store, INPUTS, () => requestRun()),
-        onChange(store, [state => state.clock], runIfOutdated),
-      ]
-      return catchUpWithPhone({ resendAll: true })
+      listeners = [onChange(store, INPUTS, () => requestRun()), onChange(store, [selectNow], runIfOutdated)]
+      return catchUpWithPhone({ rescheduleAll: true })
     },
-    refresh: () => catchUpWithPhone({ resendAll: true, permission: true }),
+    refresh: () => catchUpWithPhone({ rescheduleAll: true, permissionCheck: true }),
     /** Time has passed. The phone is asked only if a notification should have shown meanwhile. */
     tick: () =>
-      isAnyNotificationDue() ? catchUpWithPhone({ permission: true }) : store.dispatch(catchUpWithClock()),
+      isAnyNotificationDue()
+        ? catchUpWithPhone({ permissionCheck: true })
+        : store.dispatch(catchUpWithClock()),
     stop() {
       listeners?.forEach(stopListening => stopListening())
       listeners = null

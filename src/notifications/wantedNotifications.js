@@ -6,14 +6,14 @@ import { selectTimeOverrides } from '../redux/NotificationsSlice'
 import { contentsFor } from './contents'
 
 /**
- * What the phone should have, given what it has: `phone` is `{ pending, shown, isAllowed }`.
+ * What the phone should have, given what it has: `phone` is `{ pending, inTray, isAllowed }`.
  *   planned               the notifications that should be pending
  *   late                  pending ones whose time has passed, and which may still come
  *   kept                  shown ones that stay in the tray
  *   contentOf, badgeAt    see `contentsFor`
  *   validUntil            the instant (ms) at which time alone can change all this
  */
-export function wantedNotifications(state, { pending, shown, isAllowed }, { notifier, owner }, now) {
+export function wantedNotifications(state, { pending, inTray, isAllowed }, { notifier, owner }, now) {
   const { settings } = state
   const notifies = isAllowed && settings.notificationsOn
   const commitments = notifies ? selectOpenCommitments(state) : []
@@ -28,8 +28,8 @@ export function wantedNotifications(state, { pending, shown, isAllowed }, { noti
   return {
     planned: notifications,
     late,
-    kept: keptInTray(shown, commitmentOf, now),
-    ...contentsFor(state, commitments, { hasBadge: notifier.hasBadge, owner }),
+    kept: keptInTray(inTray, commitmentOf, now),
+    ...contentsFor(state, commitments, { supportsBadge: notifier.supportsBadge, owner }),
     validUntil: late.length > 0 ? Math.min(validUntil, now + MINUTE) : validUntil,
   }
 }

@@ -103,15 +103,15 @@ export function createNotifier(expo = require('expo-notifications'), platform = 
   }
 
   // On Android a count of 0 would clear the whole tray.
-  const hasBadge = platform === 'ios'
-  const setBadge = async count => hasBadge && expo.setBadgeCountAsync(count)
+  const supportsBadge = platform === 'ios'
+  const setBadge = async count => supportsBadge && expo.setBadgeCountAsync(count)
 
   return {
     /** Whether what is scheduled stays so when the app ends. */
     outlivesApp: true,
     /** Android stops an app that goes unused for a few months, and its alarms with it. */
     maxDaysUnopened: platform === 'android' ? 60 : null,
-    hasBadge,
+    supportsBadge,
     setBadge,
     /** Makes a set of buttons known to the phone. Until then a notification shows without them. */
     registerButtons,

@@ -82,7 +82,7 @@ export function createNotifier() {
   return {
     outlivesApp: false,
     maxDaysUnopened: null,
-    hasBadge: false,
+    supportsBadge: false,
     setBadge: async () => {},
     registerButtons: async () => {},
     permission,

@@ -1,6 +1,10 @@
 import { toIso, toMs } from '../time'
 
-// A commitment's log of events: what they mean, and where a new one goes.
+/*
+A commitment's log of events: what they mean, and where a new one goes. An event's `via` says where the user acted,
+and its `round` is the date of the occurrence that it belongs to, or null if the commitment does not repeat.
+A `context` is { now, settings, newId }.
+*/
 
 const ANSWERS = ['done', 'skipped', 'not_yet', 'rescheduled', 'cancelled', 'reopened']
 const TIMING_FIELDS = ['dueAt', 'dueDay', 'nextCheckinAt']

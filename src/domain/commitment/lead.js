@@ -1,7 +1,7 @@
 import { MINUTE, toIso, toMs } from '../time'
 import { dueToStore } from './due'
 
-// The lead is how many minutes before the due time the check-in comes.
+// The lead is how many minutes before the due time the check-in comes. In names here, MIN means minutes.
 
 export const DAY_MIN = 1440
 export const MAX_LEAD_MIN = 7 * DAY_MIN

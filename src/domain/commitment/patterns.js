@@ -3,7 +3,8 @@ import { atTimeOfDay, startOfDay, toIso } from '../time'
 import { isAhead, morningOf, YEAR_LIMIT } from './due'
 
 /*
-The dates of a commitment's rounds, which follow from its `patterns` alone. A round's id is its date here, even if
+The dates of a repeating commitment's rounds (its occurrences), which follow from its `patterns` alone.
+A round's id is its date here, even if
 the user later moves that round.
 
 A pattern is a repeat (see reader/repeatDates.js) with

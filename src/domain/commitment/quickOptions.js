@@ -2,6 +2,8 @@ import { atTimeOfDay, HOUR, inZone, timeOfDayOf, toMs } from '../time'
 import { deadlineOf, dueAtTime, dueOnDay, isAhead, MORNING } from './due'
 import { takeoverTime } from './rounds'
 
+// A due is `{ dueAt, dueDay }` (see due.js), and a round is one occurrence of a repeating commitment.
+
 const daysAhead = (days, timeOfDay, now, zone) => atTimeOfDay(inZone(now, zone).plus({ days }), timeOfDay)
 
 export const tomorrowMorning = (now, zone) => dueAtTime(daysAhead(1, MORNING, now, zone).toMillis())
@@ -14,7 +16,7 @@ export const reachesNextRound = (commitment, due, zone) =>
 export function quickOptions({ now, zone, from }) {
   const fromMs = from ? toMs(from.dueAt) : now
   const nextWeek = daysAhead(7, from ? timeOfDayOf(inZone(fromMs, zone)) : MORNING, now, zone)
-  // While a day with no time lasts, "+1 h" would pull its deadline forward from midnight.
+  // A promise for any time on a day is due at midnight, so until then "+1 h" would make it due sooner.
   const offersHour = !(from?.dueDay && isAhead(from, now, zone))
   return [
     ...(offersHour ? [{ key: 'hour', due: dueAtTime(Math.max(now, fromMs) + HOUR) }] : []),

@@ -16,7 +16,11 @@ import {
 } from './rounds'
 import { isOpen } from './state'
 
-// What the user can do to the rounds of a repeating commitment. lifecycle.js says how these functions are called.
+/*
+What the user can do to a round, which is one occurrence of a repeating commitment and has its date as its id.
+Each function takes the commitment, the user's action, the start of the event to log, and { now, settings, newId }.
+It returns the changed commitment, or the very same object if the action is not allowed.
+*/
 
 // Besides past rounds and the present one, the next can be answered, since Done offers it when it is the nearer.
 function canAnswer(commitment, { round, isCorrection }, kind, zone) {

@@ -5,7 +5,8 @@ import { roundIdAfter, roundIdBefore } from './patterns'
 import { answerTo, nextRoundOf, roundOf } from './rounds'
 import { isOpen, isRepeating, needsYou } from './state'
 
-// Which rounds other than the present one the screens offer to answer or reopen.
+// A round is one occurrence of a repeating commitment, and its id is its original date.
+// These functions tell which rounds other than the present one the screens offer to answer or reopen.
 
 /** The round before the present one if it passed without Done or Skip, or else null. */
 export function unansweredRoundBefore(commitment, zone) {

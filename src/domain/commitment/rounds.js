@@ -7,7 +7,8 @@ import { dueByPattern, patternOf, roundIdAfter, roundIdBefore } from './patterns
 import { isOpen, isRepeating } from './state'
 
 /*
-How each round of a repeating commitment stands, and which is the present one. All of it follows from the patterns,
+A round is one occurrence of a repeating commitment, and its id is its original date. This file tells how each round
+stands, and which is the present one. All of it follows from the patterns,
 the events and the clock. The commitment's own due, check-in, state and count of Not yets are those of its present
 round, so the rest of the app treats that round like any one-off.
 */

@@ -6,5 +6,5 @@ export const ON_TIME = 'on_time'
 export const isOpen = ({ state }) => state === 'active' || state === 'needs_checkin'
 export const needsYou = ({ state }) => state === 'needs_checkin'
 
-/** Whether it follows a pattern now. One whose pattern was removed still has its past rounds. */
+/** Whether it repeats now. Its `round` is then the date of the present occurrence. */
 export const isRepeating = ({ round }) => Boolean(round)

@@ -45,7 +45,7 @@ export default function WelcomeScreen({ session, expired }) {
   const passwordInput = useRef(null)
 
   useEffect(() => {
-    session.platformProvider().then(setProvider)
+    session.findPlatformProvider().then(setProvider)
   }, [session])
 
   const buttonFor = how => ({ loading: busyWith === how, onPress: () => submit(how) })
