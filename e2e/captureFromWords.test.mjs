@@ -124,7 +124,7 @@ story('mending a typo in yesterday\'s draft leaves its "tomorrow" where it was',
 story('words with no date show the picker on Confirm, and an error only after a tap', async person => {
   await person.signUp({ withAi: true })
   await person.interpret('Send Sarah the figures')
-  await person.sees('No date yet', 'Pick a date and time')
+  await person.sees('No date yet', 'Next week')
   await person.misses('Pick when it is due')
   await person.tap('Confirm')
   await person.sees('Pick when it is due')
@@ -140,15 +140,12 @@ for (const withAi of [false, true])
     await person.sees('1 of 5 free commitments used')
     await person.openRow('Send the report')
     await person.tap('Edit')
-    await person
-      .control('button', 'Check in, 2 days before')
-      .or(person.page.getByText('“2 days before”'))
-      .waitFor()
+    await person.control('button', 'Check in, 2 days before').waitFor()
     await person.control('button', 'Repeats, Every Friday, 16:00').waitFor()
   })
 
 story('words that fit no pattern are said to be tracked once', async person => {
   await person.signUp()
   await write(person, 'Take the tablets twice a day')
-  await person.sees('Your words repeat in a way that fits no pattern, so this is tracked once')
+  await person.sees('Your words repeat, but no pattern fits them, so this is tracked once')
 })

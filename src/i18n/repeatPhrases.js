@@ -1,6 +1,7 @@
 import { Info } from 'luxon'
 import { atTimeOfDay, inZone, startOfDay } from '../domain/time'
 import i18n from '.'
+import { placeOf } from './format'
 
 /*
 Words for a pattern: a repeat (see the reader's repeatDates.js) with the `start` date of its first round, and the
@@ -82,7 +83,7 @@ function timeInWords({ time, zone }, format) {
   const clock = atTimeOfDay(startOfDay('2000-01-01', format.zone), time)
   const words = format.time(clock.toMillis())
   if (!zone || inZone(format.now, zone).offset === format.local(format.now).offset) return words
-  return t('repeat.timeIn', { time: words, place: zone.split('/').at(-1).replaceAll('_', ' ') })
+  return t('repeat.timeIn', { time: words, place: placeOf(zone) })
 }
 
 function endInWords({ until, count }, format) {
@@ -92,12 +93,13 @@ function endInWords({ until, count }, format) {
 
 const isEveryDay = ({ every, weekdays }) => every === 1 && weekdays?.length === WEEKDAYS.length
 
-/** "every Friday, 16:00"; "every month on the 1st, until 1 Jun" */
-export function repeatInWords(pattern, format) {
+/** "every Friday, 16:00"; with `saysStart`, "every month on the 1st, from 1 Feb, until 1 Jun" */
+export function repeatInWords(pattern, format, { saysStart } = {}) {
   const days = isEveryDay(pattern)
     ? t(LONG.day, { count: 1 })
     : t(LONG[pattern.unit], { count: pattern.every, on: daysInWords(pattern) })
-  return [days, timeInWords(pattern, format), endInWords(pattern, format)].filter(Boolean).join(', ')
+  const start = saysStart && t('repeat.from', { date: format.date({ dueDay: pattern.start }) })
+  return [days, timeInWords(pattern, format), start, endInWords(pattern, format)].filter(Boolean).join(', ')
 }
 
 /** For a row or a button: "Fridays 16:00"; "monthly" */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { dayOfMonthKindOf, withDayOfMonthKind } from '../../domain/commitment/repeatForm'
 import ChoiceGroup from '../ChoiceGroup'
+import Hint from '../Hint'
 import NumberRow from './NumberRow'
 import WeekdaySelector from './WeekdaySelector'
 
@@ -20,6 +21,7 @@ export default function DayOfMonthPicker({ repeat, date, onChange }) {
   const change = changes => onChange({ ...repeat, ...changes })
   return (
     <>
+      <Hint aria-hidden>{t('repeat.on.label')}</Hint>
       <ChoiceGroup
         label={t('repeat.on.label')}
         options={Object.entries(KINDS).map(([value, label]) => ({ value, label: t(label) }))}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { endKindOf, withEndKind } from '../../domain/commitment/repeatForm'
 import ChoiceGroup from '../ChoiceGroup'
+import Hint from '../Hint'
 import MomentField from '../MomentField'
 import NumberRow from './NumberRow'
 
@@ -12,6 +13,7 @@ export default function EndPicker({ repeat, date, format, onChange }) {
   const kind = endKindOf(repeat)
   return (
     <>
+      <Hint aria-hidden>{t('repeat.end.label')}</Hint>
       <ChoiceGroup
         label={t('repeat.end.label')}
         options={Object.entries(KINDS).map(([value, label]) => ({ value, label: t(label) }))}

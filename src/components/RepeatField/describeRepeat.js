@@ -1,4 +1,4 @@
-import { dateOf, isSameDue } from '../../domain/commitment/due'
+import { dateOf, isAhead, isSameDue } from '../../domain/commitment/due'
 import { leadFor } from '../../domain/commitment/lead'
 import {
   flawIn,
@@ -41,6 +41,13 @@ function problemInWords(problem, { repeat, due, leadMin }) {
   return t(PROBLEMS[problem], { maxInterval: MAX_INTERVAL, maxCount: MAX_COUNT, ...lengths })
 }
 
+function laterStartInWords(due, firstDue, format) {
+  const first = format.exactDay(firstDue)
+  return isAhead(due, format.now, format.zone)
+    ? t('repeat.dueUnmatched', { due: format.exactDay(due), first })
+    : t('repeat.duePassed', { due: format.exact(due), first })
+}
+
 // In Edit, the due that is shown can be that of one moved round, so the time is taken from the pattern that is saved.
 function patternToSave(form, commitment, format) {
   const saved = planRounds(form, commitment, format.now, format.zone)?.patterns.at(-1)
@@ -77,7 +84,7 @@ export function describeRepeat(fields, { commitment = null, hasUnfitWords, forma
     words: repeatInWords(patternToSave(form, commitment, format), format),
     brief,
     dates: rounds.length > 0 && t('repeat.dates', { dates: rounds.map(format.exactDay).join(', ') }),
-    note: !isSameDue(firstDue, due) && t('repeat.startsLater', { first: format.exact(firstDue) }),
+    note: !isSameDue(firstDue, due) && laterStartInWords(due, firstDue, format),
     problem,
     firstDue,
   }

@@ -24,7 +24,7 @@ test('it says the pattern and its next three dates', () => {
 test('a due that the pattern does not have is said to give way to the first match', () => {
   expect(describeForm({ repeat: { unit: 'month', every: 1, monthDay: 31 } })).toMatchObject({
     dates: 'Next: Sun 31 Jan, Sun 28 Feb, Wed 31 Mar',
-    note: 'It starts on Sun 31 Jan, 16:00, the first match still ahead',
+    note: 'Fri 8 Jan is not one of its dates, so it starts on Sun 31 Jan',
     firstDue: { dueAt: iso('2027-01-31T16:00Z') },
   })
 })
@@ -34,7 +34,7 @@ test.each([
   [{ repeat: { ...WEEKLY, weekdays: [] } }, /at least one day/],
   [{ repeat: { unit: 'month', every: 1, monthDay: 32 } }, /from 1 to 31/],
   [{ repeat: { ...WEEKLY, count: 0 } }, /number of times/],
-  [{ repeat: { ...WEEKLY, until: '' } }, /Pick the date/],
+  [{ repeat: { ...WEEKLY, until: '' } }, /Pick the last day/],
   [{ repeat: { ...WEEKLY, until: '2027-01-07' } }, /end before its first round/],
   [{ repeat: { ...WEEKLY, weekdays: [3, 5] }, leadMin: 2880 }, /“2 days before” is too early.* 2 days apart/],
 ])('%j is refused with its cause', (fields, message) => {

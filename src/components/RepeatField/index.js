@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { endKindOf } from '../../domain/commitment/repeatForm'
 import { capitalised } from '../../i18n/phrases'
 import { space } from '../../theme/tokens'
 import FieldButton from '../FieldButton'
@@ -16,6 +17,8 @@ export default function RepeatField(props) {
   const { due, value, description, format, attempt, isOpen, hasButton = true, onToggle, onChange } = props
   const { t } = useTranslation()
   const { words, dates, note, problem } = description
+  // An end date or a count adds an input at the bottom, which may lie below the edge of the screen.
+  const endWithInput = isOpen && value && endKindOf(value) !== 'never' && endKindOf(value)
   const saysPattern = value && !problem && (isOpen || !hasButton)
 
   return (
@@ -32,7 +35,7 @@ export default function RepeatField(props) {
       )}
       {isOpen && <RepeatEditor due={due} value={value} format={format} onChange={onChange} />}
       {(value || note) && (
-        <Reveal cue={problem && `${attempt} ${problem}`}>
+        <Reveal cue={problem ? attempt : endWithInput}>
           <Hint isError>{problem}</Hint>
           <View aria-live='polite'>
             <Hint>{saysPattern && capitalised(words)}</Hint>

@@ -17,10 +17,10 @@ function withoutDays({ unit, every, until, count }) {
   return { unit, every, ...(until != null && { until }), ...(count != null && { count }) }
 }
 
-/** The repeat in another unit. Its interval and its end stay. `repeat` is null for a one-off. */
+/** A repeat that comes once in each `unit`, with the end that it had. `repeat` is null for a one-off. */
 export function withUnit(repeat, unit, date) {
   const days = { week: { weekdays: [weekdayOf(date)] }, month: { monthDay: dayOfMonthOf(date) } }
-  return { ...withoutDays(repeat ?? { every: 1 }), unit, ...days[unit] }
+  return { ...withoutDays(repeat ?? {}), unit, every: 1, ...days[unit] }
 }
 
 /** How a monthly repeat names its day: 'date', 'weekday' or 'lastDay'. */

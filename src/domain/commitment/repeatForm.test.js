@@ -15,9 +15,9 @@ test('whatever is chosen first, the due that was picked stays the first round', 
   }
 })
 
-test('another unit keeps the interval and the end, and drops the days of the old one', () => {
+test('another unit keeps the end, and drops the interval and the days of the old one', () => {
   const weekly = { unit: 'week', every: 2, weekdays: [1, 4], count: 6 }
-  expect(withUnit(weekly, 'month', '2027-01-22')).toEqual({ unit: 'month', every: 2, monthDay: 22, count: 6 })
+  expect(withUnit(weekly, 'month', '2027-01-22')).toEqual({ unit: 'month', every: 1, monthDay: 22, count: 6 })
 })
 
 test('each kind of day and of end replaces the one before', () => {

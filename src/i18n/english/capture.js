@@ -21,7 +21,6 @@ export default {
     byHand: 'Pick a time by hand',
     nearDay: '{{day}}, {{when}}',
     wholeDay: '{{day}}, any time',
-    repeatFrom: '{{pattern}}, from {{date}}',
     lead: 'check in {{lead}}',
     fromWords: 'From your words',
     readOnPhone: 'From your words, read on this phone',

@@ -4,7 +4,7 @@ import { iso } from '../../testing/builders'
 import { control, field, misses, pick, sees, tap, type, wait, write } from '../../testing/person'
 import { openSignedIn } from '../../testing/renderApp'
 
-const REPEATS = 'Your words repeat in a way that fits no pattern, so this is tracked once'
+const REPEATS = 'Your words repeat, but no pattern fits them, so this is tracked once'
 const FRIDAY = { dueAt: '2027-01-08T09:00:00Z', dueDay: '2027-01-08' }
 
 async function interpret(parsed, settings) {

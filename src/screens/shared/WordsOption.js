@@ -10,16 +10,14 @@ import Icon from '../../components/Icon'
 import { patternStartingAt } from '../../components/RepeatField/describeRepeat'
 import { useAnnouncement } from '../../components/useAnnouncement'
 
-export const WORDS_OPTION_HEIGHT = 76
+export const WORDS_OPTION_HEIGHT = 78
 
 const ICONS = { false: 'radiobox-blank', true: 'check-circle', mixed: 'minus-circle' }
 
 function whenInWords(reading, format) {
   const { t } = i18n
-  if (reading.repeat) {
-    const pattern = repeatInWords(patternStartingAt(reading.repeat, reading, format), format)
-    return t('capture.repeatFrom', { pattern, date: format.date(reading) })
-  }
+  if (reading.repeat)
+    return repeatInWords(patternStartingAt(reading.repeat, reading, format), format, { saysStart: true })
   const when = reading.dueDay ? t('capture.wholeDay', { day: format.exact(reading) }) : format.exact(reading)
   return Math.abs(format.daysAway(reading)) < 2
     ? t('capture.nearDay', { day: format.day(reading), when })
@@ -95,7 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.m,
     paddingHorizontal: space.m,
-    paddingVertical: space.xs,
+    paddingVertical: space.s,
   },
   words: { flex: 1 },
 })
