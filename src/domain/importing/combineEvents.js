@@ -1,4 +1,4 @@
-import { eventsOfRound, isAnswer, isCheckin } from '../commitment/events'
+import { isCheckin } from '../commitment/events'
 import { isRoundId } from '../commitment/patterns'
 import { isOpen } from '../commitment/state'
 import { toMs } from '../time'
@@ -7,7 +7,9 @@ import { toMs } from '../time'
 
 /** Whether a commitment has a round with this id. A resolved series has none after the one that it ended in. */
 export const hasRound = (commitment, round) =>
-  Boolean(round) && isRoundId(commitment, round) && (isOpen(commitment) || round <= (commitment.round ?? round))
+  Boolean(round) &&
+  isRoundId(commitment, round) &&
+  (isOpen(commitment) || round <= (commitment.round ?? round))
 
 /**
  * Both phones log the same check-in under ids of their own, so ours takes the place of theirs. An event that both
@@ -57,19 +59,20 @@ const asNote = ({ id, commitmentId, at, zone, round }) => ({
   changes: null,
 })
 
+const isOfPresentCheckin = (event, commitment) =>
+  isCheckin(event) && isOpen(commitment) && event.at >= commitment.nextCheckinAt
+
 // The other version may have had other rounds. An event must not name one that is yet to come, since the rules
 // would take that round for the present one.
 function roundFor(event, earlier, commitment) {
-  const isOfPresentCheckin = isCheckin(event) && isOpen(commitment) && event.at >= commitment.nextCheckinAt
-  if (isOfPresentCheckin) return commitment.round
+  if (isOfPresentCheckin(event, commitment)) return commitment.round
   const canKeepItsOwn = hasRound(commitment, event.round) && event.round <= (commitment.round ?? event.round)
   return canKeepItsOwn ? event.round : earlier.round
 }
 
 // If this phone has already asked about the check-in that the file was waiting for, it must not log it again.
 function withStateAfterCheckins(commitment) {
-  const last = eventsOfRound(commitment).findLast(event => isCheckin(event) || isAnswer(event))
-  const wasAsked = isOpen(commitment) && last && isCheckin(last) && last.at >= commitment.nextCheckinAt
+  const wasAsked = commitment.events.some(event => isOfPresentCheckin(event, commitment))
   return wasAsked ? { ...commitment, state: 'needs_checkin' } : commitment
 }
 

@@ -1,6 +1,7 @@
 import { isCheckin } from '../commitment/events'
 import { withPresentRound } from '../commitment/rounds'
 import { isOpen } from '../commitment/state'
+import { inPhoneZone } from '../schedule/travel'
 import { toMs } from '../time'
 import { combineNotes } from './combineNotes'
 import { hasRound, theirEventsAsKnownHere, withDecisionsAdded, withNotesAndCheckins } from './combineEvents'
@@ -50,6 +51,14 @@ const sideOf = (commitment, other) => ({
   decisions: decisionsOnlyIn(commitment, other),
 })
 
+// The file may be rounds behind this phone, or from another zone. Left so, this phone's check-ins would not fit its
+// times and be logged again. This goes as far as the later side's last change, and the clock does the rest.
+function withTimesAsHere(commitment, ours) {
+  const timezone = ours.dueDay ? ours.dueZone : commitment.dueZone
+  const current = withPresentRound(commitment, { now: toMs(commitment.updatedAt), settings: { timezone } })
+  return isOpen(current) && current.dueDay === ours.dueDay ? inPhoneZone(current, 0, timezone) : current
+}
+
 /**
  * Returns `{ commitment, isConflict }`. The commitment is the very object `ours` if theirs adds nothing to it.
  * It is a conflict if each side has decisions that cannot be added to the other. Ours is then the base, unless
@@ -79,10 +88,7 @@ export function combineVersions(ours, theirs, { prefersTheirs = false } = {}) {
     ...(noteEdits && { noteEdits }),
     events: withDecisionsAdded(baseEvents, joined),
   }
-  // A series is brought up to the later side's last change. The clock's next tick brings it up to the present.
-  const asOfLastChange = { now: toMs(updatedAt), settings: { timezone: decided.dueZone } }
-  const mayHaveMovedOn = joined.length > 0 || (!isOursTheBase && isOpen(base))
-  const current = mayHaveMovedOn ? withPresentRound(decided, asOfLastChange) : decided
+  const current = isOursTheBase && joined.length === 0 ? decided : withTimesAsHere(decided, ours)
 
   const joinedRounds = new Set(joined.map(({ round }) => round))
   const isWanted = event => !isCheckin(event) || !isOursTheBase || joinedRounds.has(event.round)

@@ -4,6 +4,7 @@ import { advance } from '../commitment/lifecycle'
 import { addNote, annotate } from '../commitment/notes'
 import { roundOf } from '../commitment/rounds'
 import { catchUp } from '../schedule/checkins'
+import { inPhoneZone } from '../schedule/travel'
 import { DAY, HOUR } from '../time'
 import { combineVersions } from './combineVersions'
 
@@ -99,6 +100,13 @@ describe('a one-off', () => {
       ZONE,
       'Asia/Tokyo',
     ])
+  })
+
+  test('does not ask again about a day whose morning has come here, but not where the file is from', () => {
+    const day = aCommitment({ dueAt: '2027-01-08T09:00Z', dueDay: '2027-01-08' })
+    const theirs = inPhoneZone(after(day, [rename]), NOW, 'America/New_York')
+    const { commitment } = combineVersions(after(day, [48]), theirs)
+    expect(commitment).toMatchObject({ title: 'Renamed', state: 'needs_checkin', dueAt: day.dueAt })
   })
 
   test('is unchanged by a file from a phone on which its day with no time has travelled', () => {
