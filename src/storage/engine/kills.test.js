@@ -12,6 +12,7 @@ import {
   withFakeTimers,
 } from '../../testing/storedApp'
 import { commitmentDeleted } from '../../redux/CommitmentsSlice'
+import { EVENTS_PER_PART } from './parts'
 
 withFakeTimers()
 
@@ -22,6 +23,8 @@ const CHANGES = {
   answer: now => now && done(now),
   outgrowLine: now => now && withNotes(now, 35, NOTE),
   outgrowRow: now => now && withNotes(now, 1, NOTE.repeat(700)),
+  outgrowRun: now => now && withNotes(now, 2 * EVENTS_PER_PART - 1, ''),
+  dropEarlyNote: now => now && { ...now, events: now.events.filter((event, index) => index !== 1) },
   restore: (now, first) => first,
   remove: () => undefined,
 }

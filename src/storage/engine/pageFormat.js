@@ -11,6 +11,8 @@ In memory a page is { name, entries }, with an entry { id, line } for each commi
 {
   commitment:   the object that the line stands for. The page needs writing when the store has another one.
   partNames:    the part rows that the line names
+  hasRuns:      whether a later line can reuse some of those parts (see parts.js)
+  isDuplicate:  whether an earlier line has the same commitment
   span:         { text, start, end }, where the line's characters are. Without it, they are encoded again.
   canBeDropped: only on a line that is damaged or a duplicate. Given the store's commitments, it tells whether
                 the line's contents are safe elsewhere.

@@ -1,12 +1,6 @@
-import {
-  countCommitments,
-  encodeCommitment,
-  encodePage,
-  MAX_LINE_LENGTH,
-  PAGE_SIZE,
-  spanOver,
-} from './pageFormat'
-import { splitIntoRows, tryWrite } from './rows'
+import { countCommitments, encodePage, PAGE_SIZE, spanOver } from './pageFormat'
+import { layOut } from './parts'
+import { tryWrite } from './rows'
 
 const partNamesOf = lines => lines.flatMap(line => line?.partNames ?? [])
 const storedLinesOf = page => page.entries.map(entry => entry.line)
@@ -59,16 +53,17 @@ export function createPageWriter(found, { rows, pageRows, partRows, codec, pageC
 
   // The line for a commitment, or null if it needs parts and they find no room. New parts take new names, so the old
   // ones stay whole until the page no longer names them.
-  async function prepareLine(commitment) {
-    const text = encodeCommitment(commitment, codec)
-    if (text.length <= MAX_LINE_LENGTH) return { commitment, partNames: [], span: spanOver(text) }
-    const pieces = splitIntoRows(text)
-    const partNames = pieces.map(partRows.nextName)
+  async function prepareLine(commitment, storedLine) {
+    const { text, parts, hasRuns } = layOut(commitment, storedLine, codec)
+    if (!parts) return { commitment, partNames: [], span: spanOver(text) }
+    const namedParts = parts.map(part => ({ ...part, name: part.name ?? partRows.nextName() }))
+    const newParts = namedParts.filter(part => part.text)
     const arePartsWritten = await tryWrite(async () => {
-      for (const [index, name] of partNames.entries()) await rows.set(name, pieces[index])
+      for (const part of newParts) await rows.set(part.name, part.text)
     })
-    if (arePartsWritten) return { commitment, partNames, span: spanOver(JSON.stringify(partNames)) }
-    markUnused(partNames)
+    const partNames = namedParts.map(({ name }) => name)
+    if (arePartsWritten) return { commitment, partNames, hasRuns, span: spanOver(JSON.stringify(partNames)) }
+    markUnused(newParts.map(({ name }) => name))
     await removeUnusedParts()
     return null
   }
@@ -76,7 +71,7 @@ export function createPageWriter(found, { rows, pageRows, partRows, codec, pageC
   async function nextLineOf(entry, commitments) {
     if (isToBeDropped(entry, commitments)) return null
     if (entry.id === undefined || !isOutOfDate(entry, commitments)) return entry.line
-    return (await prepareLine(commitments.entities[entry.id])) ?? entry.line
+    return (await prepareLine(commitments.entities[entry.id], entry.line)) ?? entry.line
   }
 
   // A write that reports failure may still have reached the disk. So until one succeeds, the page keeps in

@@ -1,6 +1,7 @@
 import { combineVersions, originOf } from '../../domain/importing/combineVersions'
 import { openingOf } from '../formats/codec'
 import { decodeCommitment, partNamesIn, textOfSpan } from './pageFormat'
+import { isCutIntoRuns } from './parts'
 import { isUnreadable } from './rows'
 
 const NO_PARTS = []
@@ -74,7 +75,9 @@ export function createLineReader(texts, context) {
     const commitment = decodeCommitment(text, context)
     if (!commitment) return setAsideAsDamaged(entry)
     if (commitments.entities[commitment.id]) return acceptDuplicate(entry, commitment)
-    releaseText(entry.line)
+    if (partNames.length === 0) releaseText(entry.line)
+    else if (text.startsWith(currentOpening))
+      entry.line.hasRuns = isCutIntoRuns(commitment, partNames.length, texts.get(partNames[0]) ?? '')
     return accept(entry, commitment)
   }
 

@@ -1,4 +1,5 @@
-import { aCommitment } from '../../testing/builders'
+import { annotate } from '../../domain/commitment/notes'
+import { aCommitment, contextAt, NOW } from '../../testing/builders'
 import { bytesOf } from '../../testing/fakeKeyValue'
 import {
   done,
@@ -14,6 +15,7 @@ import {
 } from '../../testing/storedApp'
 import { commitmentDeleted, commitmentsImported } from '../../redux/CommitmentsSlice'
 import { MAX_LINE_LENGTH, PAGE_SIZE } from './pageFormat'
+import { EVENTS_PER_PART } from './parts'
 import { MAX_ROW_LENGTH, splitIntoRows } from './rows'
 
 withFakeTimers()
@@ -61,6 +63,19 @@ test('a commitment with 5,000 events is split, is not rewritten for a neighbour,
   app.dispatch(commitmentDeleted(long.id))
   await app.flush()
   expect(storedText(app.keyValue)).not.toContain('約')
+})
+
+test('a change to a long history rewrites its fields, the runs that changed and the last, also after a launch', async () => {
+  const { keyValue } = await launchWith([withNotes(aCommitment(), 10 * EVENTS_PER_PART, 'Taken')])
+  const app = await relaunch(keyValue)
+  const written = []
+  app.keyValue.onWrite = (key, text) => key.includes('part') && text && written.push(text)
+  const [long] = app.all()
+  const changed = done(annotate(long, long.events[300].id, 'Changed', contextAt(NOW)))
+  app.put(changed)
+  await app.flush()
+  expect(written).toHaveLength(3)
+  expect((await relaunch(app.keyValue)).all()).toEqual([changed])
 })
 
 test('a split never falls inside an emoji', () => {

@@ -1,24 +1,24 @@
 import { toMs } from '../../domain/time'
 
-// What the rules and screens rely on. A check that is stricter than that would hide good data.
-// Fields that are not named here are kept as they are.
+// Checks for stored values. They ask only for what the rules and screens rely on, since a stricter check would hide
+// good data. A field that a `shape` does not name is kept as it is.
 
 export const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value)
 export const isText = value => typeof value === 'string'
 export const isFlag = value => typeof value === 'boolean'
 export const isAmount = value => Number.isFinite(value) && value >= 0
-// A launch checks tens of thousands, and on Hermes a regular expression takes twice as long as the parsing.
+// A launch checks tens of thousands of instants, and on Hermes a regular expression takes twice as long as the parsing.
 export const isInstant = value =>
   typeof value === 'string' &&
   value[4] === '-' &&
   value[10] === 'T' &&
   value[0] <= '9' &&
   !Number.isNaN(Date.parse(value))
-/** Also one past the year 9999, which does not sort as text. */
+/** Like `isInstant`, but also takes one past the year 9999, which does not sort as text. */
 export const isAnyInstant = value => isText(value) && !Number.isNaN(toMs(value))
-export const isDate = value => isText(value) && /^\d{4}-\d\d-\d\d$/.test(value) && !Number.isNaN(toMs(value))
+export const isDate = value => isText(value) && value.length === 10 && isInstant(`${value}T00:00Z`)
 export const isTimeOfDay = value => isText(value) && /^([01]\d|2[0-3]):[0-5]\d$/.test(value)
-// Ids are the keys of a plain object.
+// Ids become the keys of a plain object, so "constructor" cannot be one.
 export const isId = value => isText(value) && !(value in Object.prototype)
 
 export const oneOf = options => value => options.includes(value)
