@@ -75,7 +75,13 @@ export function buildIndex(commitments, limit = Infinity) {
 export function search({ commitments, texts }, query) {
   const terms = termsOf(query)
   function searchWith(hasTerm) {
-    const found = commitments.filter((_, at) => terms.every(term => hasTerm(texts[at], term)))
+    const found = []
+    // This runs over every commitment at each keystroke, so it makes no function or array per commitment.
+    for (let at = 0; at < texts.length; at++) {
+      let matched = 0
+      while (matched < terms.length && hasTerm(texts[at], terms[matched])) matched++
+      if (matched === terms.length) found.push(commitments[at])
+    }
     return { found, terms, hasTerm }
   }
   const atWordStarts = searchWith(hasAtWordStart)

@@ -19,8 +19,8 @@ import PlanNotice from './PlanNotice'
 import RowAnswers from './RowAnswers'
 import ZoneOffer from './ZoneOffer'
 
-// The first frame holds a full free plan, even if each row has a section whose header and footer count as cells.
-const FIRST_CELLS = 3 * FREE_OPEN
+// The first frame holds a full free plan, even if each row has a heading of its own.
+const FIRST_CELLS = 2 * FREE_OPEN
 
 const SECTIONS = {
   needsYou: { heading: 'active.needsYou', Actions: RowAnswers },

@@ -17,7 +17,7 @@ const REASONS = { note: 'search.note', words: 'search.words' }
 
 // To keep typing smooth, a keystroke draws only the visible rows. Keyed by position, they are updated in place.
 const SCREENS_DRAWN = { atTop: 1, scrolled: 5 }
-const byPosition = (commitment, position) => `${position}`
+const byPosition = (item, position) => `${position}`
 
 /** What `query` finds, or with a `person` the commitments made to them. It is null while the index is being built. */
 function useSearch(query, person) {
@@ -40,7 +40,7 @@ function Results({ query, person }) {
   const [isScrolled, setIsScrolled] = useState(false)
   const list = useRef(null)
   useEffect(() => {
-    list.current.getScrollResponder()?.scrollTo({ y: 0, animated: false })
+    list.current.scrollToOffset({ offset: 0, animated: false })
   }, [query])
 
   const sections = useMemo(() => {
