@@ -33,7 +33,7 @@ for (const colorScheme of ['light', 'dark']) {
 
       await person.tap('Done')
       await person.sees('Due Fri 5 Mar, 16:00')
-      await person.tap('Fri 26 Feb, Done on time')
+      await person.tap('Today, Fri 26 Feb, Done on time')
       await person.tap('Reopen this round')
       await holds(person, 'Due today, 16:00', 'Reopened')
     },

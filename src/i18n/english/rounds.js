@@ -16,7 +16,7 @@ export default {
     range: '{{from}} to {{to}}',
     paused: 'Paused · {{count}} skipped',
     unanswered: '{{count}} rounds with no answer',
-    pause: 'Pause',
+    pause: 'Paused',
     yearPattern: 'yyyy',
     coming: 'Coming {{date}}',
     openHint: 'Opens this round',

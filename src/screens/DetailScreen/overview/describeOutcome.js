@@ -13,16 +13,13 @@ const { t } = i18n
 
 /** "Done 2 hours before it was due" */
 export function describeVerdict({ kind, verdict, at, afterDue }, format) {
-  const values = {
+  if (verdict === 'onTime') return t(kind === 'done' ? 'outcome.onTime' : 'outcome.cancelled')
+  if (verdict === 'marked') return t('outcome.marked', { when: format.moment(at) })
+  if (verdict === 'dated') return t('outcome.dated', { when: format.moment(at) })
+  return t(verdict === 'early' ? 'outcome.early' : 'outcome.late', {
     state: t(kind === 'done' ? 'state.done' : 'state.cancelled'),
     span: spanOf(afterDue),
-    when: format.moment(at),
-  }
-  if (verdict === 'early') return t('outcome.early', values)
-  if (verdict === 'late') return t('outcome.late', values)
-  if (kind === 'cancelled') return t('outcome.cancelled')
-  if (verdict === 'onTime') return t('outcome.onTime')
-  return t(verdict === 'marked' ? 'outcome.marked' : 'outcome.dated', values)
+  })
 }
 
 export const describeFirstDeadline = ({ afterFirstDue, doneAt }) =>

@@ -29,10 +29,12 @@ function RoundCell({ line, label, isPresent, format, onOpenRound }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const words = describeLine(line, format)
+  // Voice control finds a button by its visible label, so the spoken name has to contain that too.
+  const sentence = sentenceOf(words)
   return (
     <TouchableRipple
       role='button'
-      aria-label={sentenceOf(words)}
+      aria-label={sentence.includes(label) ? sentence : `${label}, ${sentence}`}
       accessibilityHint={t('rounds.openHint')}
       borderless
       onPress={() => onOpenRound(line.round?.id ?? line.stretch.oldestId)}

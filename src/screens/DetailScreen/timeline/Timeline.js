@@ -13,7 +13,9 @@ import { space } from '../../../theme/tokens'
 import EaseIn from './EaseIn'
 import TimelineRow from './TimelineRow'
 
-const ROWS_AT_A_TIME = 20
+// Only the rows that fit under the overview are worked out before the first frame. More follow as the list needs them.
+const FIRST_ROWS = 8
+const ROWS_AT_A_TIME = 30
 
 /**
  * The whole scrolling page: `header`, then the rows. `drafts` are the unsaved notes, by event id, and `actions` are
@@ -22,7 +24,7 @@ const ROWS_AT_A_TIME = 20
 export default function Timeline({ commitment, drafts, scheduleContext, format, header, actions }) {
   const { t } = useTranslation()
   const [unfoldedKeys, setUnfoldedKeys] = useState([])
-  const [limit, setLimit] = useState(ROWS_AT_A_TIME)
+  const [limit, setLimit] = useState(FIRST_ROWS)
   const [idsOnArrival] = useState(() => new Set(commitment.events.map(event => event.id)))
   const rows = useMemo(
     () =>
@@ -91,7 +93,7 @@ export default function Timeline({ commitment, drafts, scheduleContext, format, 
           contentContainerStyle={styles.list}
           // Android would detach the reply box, and its focus, when it scrolls out of view.
           removeClippedSubviews={false}
-          initialNumToRender={8}
+          initialNumToRender={FIRST_ROWS}
           windowSize={5}
           onEndReached={() => rows.length >= limit && setLimit(limit + ROWS_AT_A_TIME)}
           onEndReachedThreshold={2}
