@@ -13,7 +13,7 @@ async function interpret(parsed) {
   return app
 }
 
-test('words, time, person and lead outlive the app, unsaved', async () => {
+test('words, time, person, lead and an unfinished repeat outlive the app, unsaved', async () => {
   const app = await openSignedIn({ aiConsent: true })
   await write('send the figures')
   await tap('Pick a time by hand')
@@ -22,10 +22,18 @@ test('words, time, person and lead outlive the app, unsaved', async () => {
   await type('Who for', 'Priya')
   await tap(/^Check in/)
   await tap('1 hour before', 'radio')
+  await tap(/^Repeats/)
+  await tap('Weekly', 'radio')
+  await tap('Thursday', 'checkbox')
   await app.restart()
   await tap('Add')
-  expect(app.commitments()).toEqual([])
   await tap('Save')
+  sees('Pick at least one day of the week')
+  expect(app.commitments()).toEqual([])
+  await tap(/^Repeats/)
+  await tap('Thursday', 'checkbox')
+  await tap('Save')
+  expect(app.latest().patterns).toMatchObject([{ unit: 'week', weekdays: [4], time: '15:00' }])
   expect(app.commitments()).toMatchObject([
     { title: 'send the figures', forWhom: 'Priya', dueAt: iso('2027-01-07T15:00Z'), leadMin: 60 },
   ])
