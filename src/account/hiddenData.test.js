@@ -1,6 +1,8 @@
+import { advance } from '../domain/commitment/lifecycle'
 import { commitmentDeleted, selectAllCommitments } from '../redux/CommitmentsSlice'
+import { withoutOwner } from '../storage/formats/commitment'
 import { ADA, BO, DRILL, OTHER_PASSWORD, withDrill } from '../testing/accountPhone'
-import { NOW } from '../testing/builders'
+import { contextAt, NOW } from '../testing/builders'
 
 beforeEach(() => jest.useFakeTimers({ now: NOW }))
 afterEach(() => jest.clearAllTimers())
@@ -169,6 +171,25 @@ describe('hidden data that joins an account', () => {
     expect(phone.stores('drill')).toBe(false)
     await phone.account().storage.exportFile()
     expect(phone.files.copy.text).toMatch('Half a promi')
+  })
+
+  test('doubles nothing where both changed one commitment, and keeps the other version for an export', async () => {
+    const phone = await withFirstPasswordAgain()
+    const { rows } = phone.keyValue
+    const [hidden, own] = ['drill', 'Call mum'].map(title => hiddenPage(phone, title))
+    const drill = JSON.parse(rows.get(hidden))
+    const versionWith = action =>
+      JSON.stringify({ v: drill.v, ...withoutOwner(advance(drill, action, contextAt(NOW))) })
+    rows.set(hidden, versionWith({ type: 'cancel', note: 'Lent it on' }))
+    rows.set(own, `${rows.get(own).trimEnd()}\n${versionWith({ type: 'not_yet' })}`)
+    await phone.logIn()
+    await phone.account().storage.exportFile()
+    const { commitments, damaged } = JSON.parse(phone.files.copy.text)
+    expect(commitments.map(({ title, state }) => [title, state])).toEqual(
+      BOTH.map(title => [title, 'active']),
+    )
+    expect(commitments[1].events.map(({ note }) => note)).toContain('Lent it on')
+    expect(damaged.map(text => JSON.parse(text).state)).toEqual(['cancelled'])
   })
 
   test('joins once, also while one of its pages cannot be read', async () => {

@@ -1,7 +1,7 @@
 import { deletionsInherited } from '../redux/DeletedSlice'
 import { importCommitments } from '../redux/importThunks'
 import { selectSettings } from '../redux/SettingsSlice'
-import { isAny, lossInherited } from '../redux/StorageSlice'
+import { isAnyMissing, lossInherited } from '../redux/StorageSlice'
 import { openEngine } from '../storage/engine/engine'
 import { withoutOwner } from '../storage/formats/commitment'
 import { keyPrefixOf } from './accountRows'
@@ -31,10 +31,10 @@ export async function mergeDatasets(account, signIn, { accounts, keyValue }) {
       phoneZone: selectSettings(store.getState()).timezone,
     })
     const { commitments, storage } = state
-    const isComplete = !isAny(storage.unread)
+    const isComplete = !isAnyMissing(storage.unreadable)
     const { plan } = store.dispatch(importCommitments(Object.values(commitments.entities)))
     store.dispatch(deletionsInherited(state.deleted?.ids ?? []))
-    if (isComplete && isAny(storage.loss)) store.dispatch(lossInherited())
+    if (isComplete && isAnyMissing(storage.loss)) store.dispatch(lossInherited())
     const isDamagedTextSaved = await keepDamaged([...(await readDamaged()), ...losingVersionsIn(plan)])
     if (!(await flush()) || !isDamagedTextSaved()) continue
     await accounts.finishMerge(signIn, dataId, isComplete)

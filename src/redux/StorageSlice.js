@@ -2,14 +2,17 @@ import { createSlice, isAnyOf } from '@reduxjs/toolkit'
 import { commitmentCaptured, commitmentLost, commitmentsImported, importTakenBack } from './CommitmentsSlice'
 
 /*
+What the user must be told about the phone's storage.
 {
   writeFailed: whether a change is still waiting to be saved (not stored),
-  loss: what storage has lost since the user last dismissed it {
-    count: of commitments, isUncounted: whether there may be more, reset: ['settings' | 'draft']
+  loss: what has gone for good since the user last dismissed the notice {
+    count: of commitments,
+    isUncounted: whether more may be gone than could be counted,
+    reset: what had to start afresh, of 'settings' and 'draft'
   },
-  unread: { count, isUncounted }, commitments whose rows could not be read at this launch (not stored),
-  dismissedUnread: that count when it was dismissed, or null,
-  offersImport: whether the account came to this phone without its commitments, and has had none since
+  unreadable: { count, isUncounted } of the commitments that the phone failed to read at this launch (not stored),
+  dismissedUnreadableCount: that count when the user dismissed its notice, or null,
+  offersImport: whether Active suggests Import, as the user signed in on a phone that has none of their commitments
 }
 */
 
@@ -20,8 +23,8 @@ const slice = createSlice({
   initialState: {
     writeFailed: false,
     loss: NO_LOSS,
-    unread: { count: 0, isUncounted: false },
-    dismissedUnread: null,
+    unreadable: { count: 0, isUncounted: false },
+    dismissedUnreadableCount: null,
     offersImport: false,
   },
   reducers: {
@@ -30,7 +33,7 @@ const slice = createSlice({
     },
     lossDismissed: state => {
       state.loss = NO_LOSS
-      state.dismissedUnread = isAny(state.unread) ? state.unread.count : null
+      state.dismissedUnreadableCount = isAnyMissing(state.unreadable) ? state.unreadable.count : null
     },
     // Data that was merged into this account had a loss. It adds no count, since a kill makes the merge run again.
     lossInherited: state => {
@@ -56,11 +59,12 @@ const slice = createSlice({
 export const { writeEnded, lossDismissed, lossInherited, signedInWithoutData } = slice.actions
 export default slice.reducer
 
-export const isAny = ({ count, isUncounted }) => count > 0 || isUncounted
+/** Whether a `loss` or `unreadable` stands for any commitment at all. */
+export const isAnyMissing = ({ count, isUncounted }) => count > 0 || isUncounted
 
 export const selectStorage = state => state.storage
 export const selectOffersImport = state => state.storage.offersImport
 
-/** `unread`, unless there is none or the user has dismissed it. */
-export const selectUnread = ({ storage: { unread, dismissedUnread } }) =>
-  isAny(unread) && unread.count !== dismissedUnread ? unread : null
+/** `unreadable`, unless there is none or the user has dismissed it. */
+export const selectUndismissedUnreadable = ({ storage: { unreadable, dismissedUnreadableCount } }) =>
+  isAnyMissing(unreadable) && unreadable.count !== dismissedUnreadableCount ? unreadable : null

@@ -70,13 +70,13 @@ export function watchWrites(keyValue) {
 export const storedText = ({ rows }, name = '') =>
   [...rows].flatMap(([key, text]) => (key.startsWith(PREFIX + name) ? [text] : [])).join('')
 
-/** What the app has to tell of: the commitments that are lost or unread, and whatever else it found. */
+/** What the app has to tell of: the commitments that are lost or unreadable, and whatever else it found. */
 export function lossOf(app) {
-  const { loss, unread } = app.getState().storage
+  const { loss, unreadable } = app.getState().storage
   const found = {
     lost: loss.count,
-    unread: unread.count,
-    isUncounted: loss.isUncounted || unread.isUncounted,
+    unreadable: unreadable.count,
+    isUncounted: loss.isUncounted || unreadable.isUncounted,
     reset: loss.reset.join(),
   }
   return Object.fromEntries(Object.entries(found).filter(([, value]) => value))
@@ -105,11 +105,11 @@ const placesIn = holder =>
     ...(value instanceof Object ? placesIn(value) : []),
   ])
 
-/** The record with `value` in the place, at any depth, that `index` picks. */
+/** The JSON with `value` in the place, at any depth, that `index` picks. */
 export const withValueAt = (index, value) => text => {
-  const record = JSON.parse(text)
-  const places = placesIn(record)
+  const parsed = JSON.parse(text)
+  const places = placesIn(parsed)
   const [holder, key] = places[index % places.length]
   holder[key] = value
-  return JSON.stringify(record)
+  return JSON.stringify(parsed)
 }

@@ -9,11 +9,11 @@ export default {
     lostAtLeast_other: "At least {{count}} commitments were lost from this phone's storage.",
     lostUncounted: "Some of this phone's storage was damaged, so commitments may be missing.",
     wayBack: 'If you have an export, import it in Settings.',
-    unread_one:
+    unreadable_one:
       "1 commitment can't be read, so it gets no check-ins. The app tries again when it next starts.",
-    unread_other:
+    unreadable_other:
       "{{count}} commitments can't be read, so they get no check-ins. The app tries again when it next starts.",
-    unreadUncounted:
+    unreadableUncounted:
       "Some commitments can't be read, so they get no check-ins. The app tries again when it next starts.",
     settingsReset: "Some settings couldn't be read. Check them in Settings.",
     draftLost: "Any text that you had typed but not saved couldn't be read.",
@@ -38,6 +38,8 @@ export default {
     new_other: '{{count}} are new to this phone.',
     updated_one: '1 has later entries, and will bring the one here up to date.',
     updated_other: '{{count}} have later entries, and will bring those here up to date.',
+    reopened_one: '1 was reopened in the file, and will be open again here.',
+    reopened_other: '{{count}} were reopened in the file, and will be open again here.',
     conflict_one: '1 was changed both here and in the file.',
     conflict_other: '{{count}} were changed both here and in the file.',
     deleted_one: '1 was deleted on this phone.',
@@ -51,7 +53,7 @@ export default {
       conflict: 'Changed both here and in the file',
       conflictHelp: 'Pick the version to keep. The notes of both are kept.',
       deleted: 'Deleted on this phone',
-      deletedHelp: 'Switch on any that you want back.',
+      deletedHelp: 'Switch on any that you want back, as the file has it.',
       reopened: 'Reopened in the file',
       reopenedHelp: 'Importing moves these from Resolved back to Active.',
     },
@@ -88,7 +90,7 @@ export default {
       tooLarge: 'This file is too large. The most that can be imported is {{megabytes}} MB.',
       noRoom:
         "There isn't room to save all of this file, so nothing was imported. Free some space and try again.",
-      unreadable: "Couldn't open that file. Save it to this phone and try again.",
+      unreadableable: "Couldn't open that file. Save it to this phone and try again.",
     },
   },
 }

@@ -46,7 +46,8 @@ export function PlanSummary({ file, plan }) {
   const found = t(isAllHere ? 'importing.allHere' : 'importing.found', { count: plan.length })
   const lines = [
     ['plus', 'importing.new', countOf('new')],
-    ['update', 'importing.updated', countOf('updated') + countOf('reopened')],
+    ['update', 'importing.updated', countOf('updated')],
+    ['flag-outline', 'importing.reopened', countOf('reopened')],
     ['call-split', 'importing.conflict', countOf('conflict')],
     ['delete-outline', 'importing.deleted', countOf('deleted')],
     ['check', 'importing.same', isAllHere ? 0 : countOf('same')],

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 import Notice from '../../components/Notice'
-import { lossDismissed, selectStorage, selectUnread } from '../../redux/StorageSlice'
+import { lossDismissed, selectStorage, selectUndismissedUnreadable } from '../../redux/StorageSlice'
 
-function sentencesOn({ count, isUncounted, reset }, unread, t) {
+function sentencesOn({ count, isUncounted, reset }, unreadable, t) {
   const lost = isUncounted ? t('storage.lostAtLeast', { count }) : t('storage.lost', { count })
   return [
     count > 0 ? lost : isUncounted && t('storage.lostUncounted'),
     (count > 0 || isUncounted) && t('storage.wayBack'),
-    unread &&
-      (unread.isUncounted ? t('storage.unreadUncounted') : t('storage.unread', { count: unread.count })),
+    unreadable &&
+      (unreadable.isUncounted
+        ? t('storage.unreadableUncounted')
+        : t('storage.unreadable', { count: unreadable.count })),
     reset.includes('settings') && t('storage.settingsReset'),
     reset.includes('draft') && t('storage.draftLost'),
   ].filter(Boolean)
@@ -20,7 +22,7 @@ export default function StorageNotice() {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { loss } = useSelector(selectStorage)
-  const sentences = sentencesOn(loss, useSelector(selectUnread), t)
+  const sentences = sentencesOn(loss, useSelector(selectUndismissedUnreadable), t)
   if (sentences.length === 0) return null
   return (
     <Notice

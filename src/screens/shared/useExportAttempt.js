@@ -1,16 +1,16 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MAX_FILE_MB } from '../../domain/importing/planImport'
-import { isAny } from '../../redux/StorageSlice'
+import { isAnyMissing } from '../../redux/StorageSlice'
 
 /** Returns null where there is nothing to say: the user backed out, or the platform does not tell whether they did. */
-function describeExport({ delivery, unread, isTooLarge }, t) {
+function describeExport({ delivery, unreadable, isTooLarge }, t) {
   if (delivery === 'cancelled') return null
   const tooLarge = isTooLarge ? t('exporting.tooLargeBody', { megabytes: MAX_FILE_MB }) : ''
-  if (isAny(unread)) {
-    const lacks = unread.isUncounted
+  if (isAnyMissing(unreadable)) {
+    const lacks = unreadable.isUncounted
       ? t('exporting.lacksUncounted')
-      : t('exporting.lacks', { count: unread.count })
+      : t('exporting.lacks', { count: unreadable.count })
     return { title: t('exporting.incomplete'), body: `${lacks} ${tooLarge}`.trim(), isProblem: true }
   }
   if (isTooLarge) return { title: t('exporting.tooLarge'), body: tooLarge, isProblem: true }

@@ -22,8 +22,8 @@ test.each([
   ['saved', true, /^Import takes files of up to \d+ MB/],
   ['cancelled', true, /^$/],
 ])('an export that was %s (too large: %s) says %s', async (delivery, isTooLarge, words) => {
-  const unread = { count: 0, isUncounted: false }
-  expect(await wordsAfter(async () => ({ delivery, unread, isTooLarge }))).toMatch(words)
+  const unreadable = { count: 0, isUncounted: false }
+  expect(await wordsAfter(async () => ({ delivery, unreadable, isTooLarge }))).toMatch(words)
 })
 
 test('an export says how many commitments it could not read, from an open account and from Welcome', async () => {

@@ -36,7 +36,7 @@ describe('a damaged commitment', () => {
 
   test.each([
     ['cut short', line => line.slice(0, 200)],
-    ['not a record', () => 'null'],
+    ['not an object', () => 'null'],
     ['a second copy of another', withFields({ id: all[0].id })],
     ['an id that every object has', withFields({ id: '__proto__' })],
     ['an impossible version', withFields({ v: 99 })],
@@ -112,7 +112,7 @@ test.each([
   const keyValue = createKeyValue((await launchWith(all)).keyValue.rows)
   keyValue.unreadable.add(PREFIX + name)
   const app = await launch(keyValue)
-  expect([app.all().length, lossOf(app)]).toEqual([shown, { unread: 32 - shown }])
+  expect([app.all().length, lossOf(app)]).toEqual([shown, { unreadable: 32 - shown }])
 
   const changed = done(app.all().at(-1))
   const added = aCommitment()

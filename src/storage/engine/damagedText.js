@@ -1,24 +1,25 @@
 import { splitIntoRows } from './rows'
 
 /**
- * Keeps stored text that the app cannot understand, in "damaged:<n>" rows, so that an export can still hand it to
- * the user. Whoever sets a text aside leaves the original in place until the copy has been written.
+ * Keeps stored text that the app cannot understand, so that an export can still hand it to the user. To set a
+ * text aside is to copy it into AsyncStorage rows named "damaged:<n>", and `rowNumbering` gives those names. The
+ * caller leaves the original in place until the copy has been written.
  */
-export function createDamagedText(rows, damagedRows) {
+export function createDamagedText(rows, rowNumbering) {
   const notYetCopied = new Map()
 
   /** Queues a copy of the text. Returns a function that tells whether the copy has been written. */
   function setAside(text) {
     const pieces = text.trim() === '' ? [] : splitIntoRows(text)
-    const names = pieces.map(damagedRows.nextName)
+    const names = pieces.map(rowNumbering.nextName)
     names.forEach((name, index) => notYetCopied.set(name, pieces[index]))
     return () => !names.some(name => notYetCopied.has(name))
   }
 
-  /** Every text that was ever set aside, whether or not its copy has been written. */
+  /** Every text that was ever set aside, written yet or not. A long one comes in pieces, one for each row. */
   async function readAll() {
     const queued = [...notYetCopied]
-    const written = await rows.read((await rows.list()).filter(damagedRows.includes))
+    const written = await rows.read((await rows.list()).filter(rowNumbering.includes))
     return [...new Map([...written, ...queued]).values()].filter(Boolean)
   }
 
@@ -26,11 +27,14 @@ export function createDamagedText(rows, damagedRows) {
     setAside,
     readAll,
 
-    /** Sets aside those of the texts that are not kept here yet. Resolves to a function like that of `setAside`. */
-    async keep(texts) {
-      const kept = new Set(await readAll())
-      const copies = texts.filter(text => !kept.has(text)).map(setAside)
-      return () => copies.every(isCopied => isCopied())
+    /** Like `setAside` for several texts, but skips what is here already, so that a merge can run twice. */
+    async setAsideIfNew(texts) {
+      const present = new Set(await readAll())
+      const checks = texts
+        .flatMap(splitIntoRows)
+        .filter(piece => !present.has(piece))
+        .map(setAside)
+      return () => checks.every(isCopied => isCopied())
     },
 
     hasCopiesToWrite: () => notYetCopied.size > 0,

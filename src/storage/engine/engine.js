@@ -1,4 +1,4 @@
-import { isAny } from '../../redux/StorageSlice'
+import { isAnyMissing } from '../../redux/StorageSlice'
 import { createCodec } from '../formats/codec'
 import { MIGRATIONS } from '../formats/migrations'
 import { createDamagedText } from './damagedText'
@@ -9,11 +9,17 @@ import { readPages } from './readPages'
 import { numberedRows, openRows, tryWrite } from './rows'
 import { openSmallRows, SMALL_ROWS } from './smallRows'
 
+/*
+The engine turns one account's state into AsyncStorage rows and back. Commitments go into pages, which are rows of up
+to 16 each (pageFormat.js), and every other slice has a row of its own (smallRows.js). A kill, in these files, is the
+system ending the app without warning, which can happen between any two writes.
+*/
+
 export const STORED_SLICES = ['commitments', 'storage', ...SMALL_ROWS]
 
 // The `version` row makes an older release refuse the data, where it would take newer values for damage.
 function openVersionRow(text, { rows, codec, damagedText }) {
-  if (text && !codec.isVersionRowSound) damagedText.setAside(text)
+  if (text && !codec.isVersionRowValid) damagedText.setAside(text)
   let isSaved = text === `${codec.version}`
   return async function saveVersion() {
     if (!isSaved) await rows.set('version', `${codec.version}`)
@@ -21,8 +27,8 @@ function openVersionRow(text, { rows, codec, damagedText }) {
   }
 }
 
-// Each write sets one row, and the app can be killed between any two. This order makes that harmless, and lets a
-// deletion through when nothing else has room. Resolves to whether everything is saved.
+// Each write sets one row. This order makes a kill harmless, and lets a deletion through when nothing else has room.
+// Resolves to whether everything is saved.
 async function writeInOrder({ commitments, storage, ...slices }, writers) {
   const { saveVersion, pageWriter, pageCounts, damagedText, smallRows } = writers
   const pages = pageWriter.stepsToSave(commitments)
@@ -96,11 +102,11 @@ async function open({ keyValue, keyPrefix, userId, phoneZone = 'UTC', migrations
     isEmpty: pageRows.names.length === 0 && !names.includes('settings') && !names.includes(PAGE_COUNTS_ROW),
     areSettingsReadable: smallRows.areSettingsReadable,
     /** Ids that drafts or notifications still name, of commitments that are gone. */
-    strayIds: isAny(pageCounts.unread) ? [] : smallRows.commitmentIds.filter(isGone),
+    strayIds: isAnyMissing(pageCounts.unreadable) ? [] : smallRows.commitmentIds.filter(isGone),
     /** Resolves to whether all is saved. Calls must not overlap. The next call writes what this one could not. */
     write: state => writeInOrder(state, writers).catch(() => false),
     lateEvents,
-    keepDamaged: damagedText.keep,
+    keepDamaged: damagedText.setAsideIfNew,
     readDamaged() {
       lateEvents.read(Infinity)
       return damagedText.readAll()

@@ -1,6 +1,6 @@
 import { isOpen } from '../../domain/commitment/state'
 import { openingOf, parseJson } from '../formats/codec'
-import { hasSoundFields } from '../formats/commitment'
+import { hasValidFields } from '../formats/commitment'
 import { migrate } from '../formats/migrations'
 
 // A stored commitment has its events last. These marks cannot come from a user's text, where quotes are escaped.
@@ -51,7 +51,7 @@ export function createLateEvents({ codec, userId, upgradeZone }) {
     const fieldsText = text.slice(start + format.opening.length, eventsStart)
     const stored = fieldsText.includes(MARK_OF_RESOLVED) && parseJson(`{${fieldsText}}`)
     const fields = stored && migrate(format.steps, 'commitmentFields', stored, migrationContext)
-    return hasSoundFields(fields) && !isOpen(fields) ? fields : undefined
+    return hasValidFields(fields) && !isOpen(fields) ? fields : undefined
   }
 
   return {

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { advance } from '../../domain/commitment/lifecycle'
 import { commitmentDeleted } from '../../redux/CommitmentsSlice'
-import { lossDismissed, selectUnread } from '../../redux/StorageSlice'
+import { lossDismissed, selectUndismissedUnreadable } from '../../redux/StorageSlice'
 import { aCommitment, contextAt, NOW } from '../../testing/builders'
 import { createKeyValue } from '../../testing/fakeKeyValue'
 import {
@@ -107,19 +107,19 @@ test.each([
 
 test('a dismissed unreadable page stays dismissed, until it has come back and failed again', async () => {
   const keyValue = createKeyValue((await saved()).rows)
-  async function unreadAtLaunch(names, dismisses) {
+  async function unreadableAtLaunch(names, dismisses) {
     keyValue.unreadable = new Set(names.map(name => PREFIX + name))
     const app = await launch(keyValue)
-    const count = selectUnread(app.getState())?.count
+    const count = selectUndismissedUnreadable(app.getState())?.count
     if (dismisses) app.dispatch(lossDismissed())
     await app.close()
     return count
   }
-  expect(await unreadAtLaunch(['page:1'], true)).toBe(16)
-  expect(await unreadAtLaunch(['page:1'])).toBeUndefined()
-  expect(await unreadAtLaunch(['page:1', 'page:3'])).toBe(24)
-  expect(await unreadAtLaunch([])).toBeUndefined()
-  expect(await unreadAtLaunch(['page:1'])).toBe(16)
+  expect(await unreadableAtLaunch(['page:1'], true)).toBe(16)
+  expect(await unreadableAtLaunch(['page:1'])).toBeUndefined()
+  expect(await unreadableAtLaunch(['page:1', 'page:3'])).toBe(24)
+  expect(await unreadableAtLaunch([])).toBeUndefined()
+  expect(await unreadableAtLaunch(['page:1'])).toBe(16)
 })
 
 test('a commitment that was imported and changed while its page was unreadable keeps the change', async () => {

@@ -1,9 +1,9 @@
 import { parseJson } from '../formats/codec'
 import { isCommitment, withoutOwner } from '../formats/commitment'
-import { MAX_ROW_LENGTH, MIN_FILE_LENGTH } from './rows'
+import { MAX_ROW_LENGTH, PADDED_ROW_LENGTH } from './rows'
 
 /*
-A page is a row with one line for each of up to 16 commitments. A line is the commitment's JSON. Where that is too
+A page is an AsyncStorage row with one line for each of up to 16 commitments. A line is the commitment's JSON. Where that is too
 long, it is cut into "part:<n>" rows, and the line is a JSON list of their names.
 
 In memory a page is { name, entries }, with an entry { id, line } for each commitment that it has or is to have.
@@ -42,7 +42,7 @@ export const encodePage = (lines, codec) =>
   lines
     .map(({ span, commitment }) => (span ? textOfSpan(span) : encodeCommitment(commitment, codec)))
     .join('\n')
-    .padEnd(MIN_FILE_LENGTH)
+    .padEnd(PADDED_ROW_LENGTH)
 
 /** The commitment that this JSON holds, or undefined if it is damaged. */
 export function decodeCommitment(text, { codec, userId, upgradeZone }) {

@@ -2,10 +2,14 @@ import { countCommitments, encodePage, PAGE_SIZE, spanOver } from './pageFormat'
 import { layOut } from './parts'
 import { tryWrite } from './rows'
 
+/*
+Writes the commitments. A page is an AsyncStorage row with one commitment on each line, and a long commitment is in
+further rows, its parts. pageFormat.js shows how pages, entries and lines look in memory. Here `commitments` is always
+the store's slice, `{ ids, entities }`.
+*/
+
 const partNamesOf = lines => lines.flatMap(line => line?.partNames ?? [])
 const storedLinesOf = page => page.entries.map(entry => entry.line)
-
-// In these helpers `commitments` is the store's slice, and entries and lines are those of pageFormat.js.
 
 const isOutOfDate = ({ id, line }, commitments) =>
   id === undefined ? Boolean(line?.canBeDropped) : line?.commitment !== commitments.entities[id]

@@ -3,7 +3,8 @@ import { encodeCommitment, MAX_LINE_LENGTH } from './pageFormat'
 import { splitIntoRows } from './rows'
 
 /*
-The texts of a commitment's parts, joined in order, are its JSON, wherever they were cut. A long history is cut
+A commitment that is too long for a line of its page is stored in further AsyncStorage rows, its parts.
+Their texts, joined in order, are its JSON, wherever they were cut. A long history is cut
 between events: the first part has the fields, and each further one a run of events. An answer to a repeat that has
 gone on for years then rewrites only the first part and the last.
 */

@@ -4,6 +4,11 @@ import { decodeCommitment, partNamesIn, textOfSpan } from './pageFormat'
 import { isCutIntoRuns } from './parts'
 import { isUnreadable } from './rows'
 
+/*
+A page is an AsyncStorage row with one commitment on each line. A long one is in further rows, its parts, which the
+line names. This file decides what each line is: a commitment, damage, a duplicate, or unreadable for now.
+*/
+
 const NO_PARTS = []
 
 const entryFor = (span, partNames) => ({ id: undefined, line: { commitment: null, partNames, span } })
@@ -68,7 +73,7 @@ export function createLineReader(texts, context) {
     const partNames = partNamesIn(lineText)
     const entry = entryFor(span, partNames)
     if (partNames.some(name => isUnreadable(texts, name))) {
-      pageCounts.unread.count += 1
+      pageCounts.unreadable.count += 1
       return entry
     }
     const text = partNames.length > 0 ? partNames.map(name => texts.get(name)).join('') : lineText

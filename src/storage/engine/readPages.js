@@ -2,15 +2,20 @@ import { countCommitments, spansOfLines } from './pageFormat'
 import { createLineReader } from './readLines'
 import { isUnreadable } from './rows'
 
+/*
+The launch's pass over the pages, which are the AsyncStorage rows that hold the commitments, one a line (see
+pageFormat.js). It finds out what is lost by comparing each page with its stored count (see pageCounts.js).
+*/
+
 // Below about 500 commitments, reading and checking everything at once takes no time that anyone would notice.
 export const MIN_PAGES_FOR_LATE_EVENTS = 32
 
 // Compares a page's lines with its stored count, adds what is missing to the loss, and tells whether there was any.
 function countLoss(name, lines, pageCounts) {
   const count = countCommitments(lines)
-  const soundLines = count + lines.filter(line => line.isDuplicate).length
-  const hasDamagedLine = soundLines < lines.length
-  const missing = Math.max((pageCounts.expected[name] ?? 0) - soundLines, 0)
+  const validLines = count + lines.filter(line => line.isDuplicate).length
+  const hasDamagedLine = validLines < lines.length
+  const missing = Math.max((pageCounts.countsAtLaunch[name] ?? 0) - validLines, 0)
   pageCounts.loss.count += missing
   pageCounts.loss.isUncounted ||= hasDamagedLine && missing === 0
   pageCounts.set(name, count)
@@ -18,10 +23,10 @@ function countLoss(name, lines, pageCounts) {
 }
 
 // A page that cannot be read may come back at the next launch, so it keeps its count and is not a loss.
-function countUnread(name, pageCounts) {
-  const count = pageCounts.expected[name] ?? 0
-  pageCounts.unread.count += count
-  pageCounts.unread.isUncounted ||= count === 0
+function countUnreadable(name, pageCounts) {
+  const count = pageCounts.countsAtLaunch[name] ?? 0
+  pageCounts.unreadable.count += count
+  pageCounts.unreadable.isUncounted ||= count === 0
   pageCounts.set(name, count)
 }
 
@@ -38,16 +43,16 @@ export function readPages(texts, context) {
   function readPage(name) {
     const spans = spansOfLines(texts.get(name))
     // A page that differs from its count is checked in full now. Damage found later would be counted a second time.
-    const leavesEvents = canLeaveEvents && spans.length === pageCounts.expected[name]
+    const leavesEvents = canLeaveEvents && spans.length === pageCounts.countsAtLaunch[name]
     return { name, entries: spans.map(leavesEvents ? readWithLateEvents : read) }
   }
 
   const unreadableNames = pageRows.names.filter(name => isUnreadable(texts, name))
   const pages = pageRows.names.filter(name => !isUnreadable(texts, name)).map(readPage)
   if (unreadableNames.length > 0 && pages.length === 0) throw new Error('No commitments can be read')
-  unreadableNames.forEach(name => countUnread(name, pageCounts))
+  unreadableNames.forEach(name => countUnreadable(name, pageCounts))
 
-  const vanishedPages = Object.keys(pageCounts.expected)
+  const vanishedPages = Object.keys(pageCounts.countsAtLaunch)
     .filter(name => pageRows.includes(name) && !texts.has(name))
     .map(name => ({ name, entries: [] }))
   const linesOf = page => page.entries.map(entry => entry.line)
@@ -55,7 +60,8 @@ export function readPages(texts, context) {
     .map(page => countLoss(page.name, linesOf(page), pageCounts))
     .includes(true)
 
-  // A kill leaves parts that no line names, and they can go. After a loss they may be all that is left of a
+  // If the app was killed during a write, there are parts that no line names, and they can go.
+  // After a loss they may be all that is left of a
   // commitment, so they are set aside first. While a page is unreadable it may name any of them, so all stay.
   function findUnusedParts() {
     if (unreadableNames.length > 0 || partRows.names.length === 0) return []

@@ -19,7 +19,7 @@ withFakeTimers()
 const all = someCommitments(20)
 const saved = async () => createKeyValue((await launchWith(all)).keyValue.rows)
 const withStep = commitment => ({ migrations: [...MIGRATIONS, { commitment }] })
-const nextRelease = withStep(record => ({ ...record, tags: record.tags ? ['twice'] : [] }))
+const nextRelease = withStep(value => ({ ...value, tags: value.tags ? ['twice'] : [] }))
 
 async function expectRefusal(keyValue, kind, options) {
   const writes = watchWrites(keyValue)
@@ -92,15 +92,15 @@ describe('data from a newer version', () => {
     await expectRefusal(keyValue, 'newer')
   })
 
-  test('opens in that version, each record migrated once although only one page was rewritten', async () => {
+  test('opens in that version, each value migrated once although only one page was rewritten', async () => {
     const app = await relaunch(await afterNextRelease(), nextRelease)
     expect(app.all().map(one => one.tags)).toEqual(all.map(() => []))
   })
 })
 
 test.each([
-  ['throws', record => record.missing.field],
-  ['gives a broken record', ({ events, ...rest }) => rest],
+  ['throws', value => value.missing.field],
+  ['gives a broken value', ({ events, ...rest }) => rest],
 ])('a migration that %s writes nothing', async (_, step) => {
   await expectRefusal(await saved(), 'unreadable', withStep(step))
 })

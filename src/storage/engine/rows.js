@@ -4,8 +4,9 @@
 export const MAX_ROW_LENGTH = 330_000
 
 // iOS keeps a value of up to 1,024 characters in a shared manifest. When a longer one shrinks to that,
-// it deletes the value's file before it saves the manifest, and a kill in between would lose the row.
-export const MIN_FILE_LENGTH = 1025
+// it deletes the value's file before it saves the manifest, and the row is lost if the app is killed in between.
+// So rows that can shrink are padded with spaces to this length.
+export const PADDED_ROW_LENGTH = 1025
 
 const endsInsideEmoji = text => /[\ud800-\udbff]/.test(text.at(-1))
 

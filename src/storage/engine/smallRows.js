@@ -1,13 +1,13 @@
 import { REFILL } from '../../domain/schedule/plan'
 import { isCaptureDraft } from '../formats/captureDraft'
 import { isObject } from '../formats/checks'
-import { isDeleted, isEntitlement, isNotifications, isWordDrafts } from '../formats/otherRows'
-import { soundSettings } from '../formats/settings'
+import { isDeletedIds, isEntitlement, isNotifications, isWordDrafts } from '../formats/otherRows'
+import { validSettings } from '../formats/settings'
 import { MAX_ROW_LENGTH, tryWrite } from './rows'
 
 // This is twenty times what a commitment or a note can hold.
 export const MAX_DRAFT_LENGTH = 10_000
-const SHORTEST_DRAFT_LENGTH = 64
+const LOWEST_TEXT_LIMIT = 64
 
 // These two limits keep their rows under 1 MB.
 const MAX_TIME_OVERRIDES = 2000
@@ -20,13 +20,15 @@ function encodeDraft(draft, { codec }, limit = MAX_DRAFT_LENGTH) {
   const text = codec.encode(draft, (key, value) =>
     typeof value === 'string' ? value.slice(0, limit) : value,
   )
-  const isShortEnough = text.length <= MAX_ROW_LENGTH || limit / 2 < SHORTEST_DRAFT_LENGTH
+  const isShortEnough = text.length <= MAX_ROW_LENGTH || limit / 2 < LOWEST_TEXT_LIMIT
   return isShortEnough ? text : encodeDraft(draft, { codec }, Math.floor(limit / 2))
 }
 
 /*
-The slices that are stored whole, each in a row of its own name, in the order in which they are written.
-  isSound          checks what was stored
+The Redux slices that are stored whole, each in an AsyncStorage row of its own name, in the order in which they are
+written. `wordDrafts` is what has been typed into reply boxes and notes, and `deleted` the ids of deleted commitments.
+
+  isValid          checks what was stored
   salvage          takes the usable fields from it
   encode           gives the row's text
   lossName         what the user is told was reset if the row is lost. Without one, the row silently starts afresh.
@@ -35,21 +37,21 @@ The slices that are stored whole, each in a row of its own name, in the order in
   commitmentIdsIn  the commitments that the slice refers to
 */
 const SLICES = {
-  captureDraft: { isSound: isCaptureDraft, encode: encodeDraft, lossName: 'draft', waitsForPages: true },
+  captureDraft: { isValid: isCaptureDraft, encode: encodeDraft, lossName: 'draft', waitsForPages: true },
   wordDrafts: {
-    isSound: isWordDrafts,
+    isValid: isWordDrafts,
     encode: encodeDraft,
     lossName: 'draft',
     waitsForPages: true,
     commitmentIdsIn: ({ replies, notes }) => Object.keys({ ...replies, ...notes }),
   },
   deleted: {
-    isSound: isDeleted,
+    isValid: isDeletedIds,
     encode: ({ ids }, { codec }) => codec.encode({ ids: ids.slice(-MAX_DELETED_IDS) }),
   },
-  entitlement: { isSound: isEntitlement, encode: (slice, { codec }) => codec.encode(slice) },
+  entitlement: { isValid: isEntitlement, encode: (slice, { codec }) => codec.encode(slice) },
   notifications: {
-    isSound: isNotifications,
+    isValid: isNotifications,
     encode: ({ scheduled, usedButtons, installId, timeOverrides }, { codec }) =>
       codec.encode({
         scheduled,
@@ -63,8 +65,8 @@ const SLICES = {
   },
   // Format 2 kept the time overrides in the settings, so these are rewritten only after `notifications`.
   settings: {
-    isSound: isObject,
-    salvage: soundSettings,
+    isValid: isObject,
+    salvage: validSettings,
     encode: (settings, { codec, upgradeZone }) => codec.encode({ ...settings, upgradeZone }),
     lossName: 'settings',
   },
@@ -74,7 +76,10 @@ export const SMALL_ROWS = Object.keys(SLICES)
 
 const countFields = value => Object.keys(value).length
 
-/** Reads these slices from `texts` into `state`, and from then on can save those that differ from their rows. */
+/**
+ * Reads these slices into `state`, and from then on can save those that differ from their rows. `texts` has each
+ * row's text by name: null where there is no such row, and undefined where the phone failed to read it.
+ */
 export function openSmallRows(texts, { rows, codec, damagedText, pageCounts, phoneZone }) {
   const state = {}
   // By name: the row's `text`, the `slice` that it was made from, and whether the row `canBeReplaced` yet.
@@ -82,18 +87,19 @@ export function openSmallRows(texts, { rows, codec, damagedText, pageCounts, pho
 
   for (const name of SMALL_ROWS) {
     const text = texts.get(name)
-    const { isSound, salvage, lossName } = SLICES[name]
-    const value = text && codec.decode(name, text, isSound)
+    const { isValid, salvage, lossName } = SLICES[name]
+    const value = text && codec.decode(name, text, isValid)
     if (value) state[name] = salvage ? salvage(value) : value
     const isWhole = value && countFields(state[name]) === countFields(value)
     stored[name] = { text, canBeReplaced: text && !isWhole ? damagedText.setAside(text) : () => true }
-    const isLost = text === null ? pageCounts.expected[name] > 0 : !isWhole
+    const isLost = text === null ? pageCounts.countsAtLaunch[name] > 0 : !isWhole
     if (isLost && lossName) pageCounts.loss.reset = [...new Set([...pageCounts.loss.reset, lossName])]
   }
   pageCounts.set('settings', texts.get('settings') === null ? 0 : 1)
 
-  // Commitments of an older format are migrated at every launch, and must get the same zone each time, wherever the
-  // phone is by then. So the settings row keeps that zone, which is no setting and stays out of the store.
+  // `upgradeZone` is the time zone that was stored when the app was upgraded to format 3. Older commitments have no
+  // zones and get this one as they are read, at every launch, so it must not follow the phone. The settings row keeps
+  // it, but it is no setting and stays out of the store.
   const { upgradeZone = phoneZone, timeOverrides = [], ...settings } = state.settings ?? {}
   state.settings = settings
   state.notifications = {

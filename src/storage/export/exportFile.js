@@ -28,7 +28,7 @@ const isTooLargeToImport = text =>
  * Hands the user a file of the `{ state, damaged }` that `readContents` resolves to. Rejects with an error whose
  * `kind` is 'diskFull' or 'unknown', or resolves to:
  *   delivery    what `files.share` answered
- *   unread      the commitments that the file lacks, as in the `storage` slice
+ *   unreadable      the commitments that the file lacks, as in the `storage` slice
  *   isTooLarge  whether Import would refuse the file for its size
  */
 export async function shareExport(readContents, { clock, files }) {
@@ -38,7 +38,7 @@ export async function shareExport(readContents, { clock, files }) {
     const day = inZone(now, clock.preferences().timezone).toISODate()
     const text = exportText({ commitments: state.commitments, damaged }, now)
     const delivery = await files.share(`commitments-${day}.json`, text)
-    return { delivery, unread: state.storage.unread, isTooLarge: isTooLargeToImport(text) }
+    return { delivery, unreadable: state.storage.unreadable, isTooLarge: isTooLargeToImport(text) }
   } catch (cause) {
     const kind = cause?.kind === 'diskFull' ? 'diskFull' : 'unknown'
     throw Object.assign(new Error('Nothing was exported'), { kind, cause })

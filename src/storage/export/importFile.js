@@ -7,7 +7,7 @@ const START_OF_FILE = `{"app":"${APP_NAME}"`
 const APP_MARK = new RegExp(`"app"\\s*:\\s*"${APP_NAME}"`)
 
 // Parsing takes memory for each value, so a file of nothing but "{}," could exhaust it within the size limit.
-// An export that is as large as the limit has about 3.5 million of these marks.
+// An export that is as large as the limit has under 3 million of these marks.
 const MAX_VALUE_MARKS = 5e6
 
 function hasTooManyValues(text) {

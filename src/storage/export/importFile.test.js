@@ -164,6 +164,7 @@ test.each([
   ['a lead as long as the gap', () => ({ leadMin: 7 * 1440 })],
   ['a present round that is not one of its own', () => ({ round: '2027-01-09' })],
   ['a round but no pattern', () => ({ patterns: [] })],
+  ['a pattern that goes on, but no round', () => ({ round: null })],
   ['two patterns at once', ({ patterns }) => ({ patterns: [patterns[0], patterns[0]] })],
 ])('a repeat with %s is left out and counted', (_, change) => {
   const file = JSON.parse(textOf([aCommitment({ repeat: FRIDAYS }), aCommitment({ repeat: FRIDAYS })]))

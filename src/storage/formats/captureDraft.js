@@ -1,14 +1,14 @@
-import { isAmount, isAnyInstant, isDate, isFlag, isText, listOf, oneOf, orNull, shape } from './checks'
+import { isZeroOrMore, isAnyInstant, isDate, isFlag, isText, listOf, oneOf, orNull, shape } from './checks'
 
 // A draft can hold what saving would refuse, such as a mistyped year or "every 0 days".
 const isRepeat = shape({
   unit: oneOf(['day', 'week', 'month', 'year']),
-  every: isAmount,
-  weekdays: orNull(listOf(isAmount)),
+  every: isZeroOrMore,
+  weekdays: orNull(listOf(isZeroOrMore)),
   until: orNull(isText),
 })
 
-const OPTIONAL = { forWhom: orNull(isText), leadMin: orNull(isAmount) }
+const OPTIONAL = { forWhom: orNull(isText), leadMin: orNull(isZeroOrMore) }
 
 const isReading = shape({
   ...OPTIONAL,
@@ -22,7 +22,7 @@ const isReading = shape({
 export const isCaptureDraft = shape({
   ...OPTIONAL,
   text: isText,
-  typedAt: orNull(isAmount),
+  typedAt: orNull(isZeroOrMore),
   title: orNull(isText),
   due: orNull(shape({ dueAt: isAnyInstant, dueDay: orNull(isDate) })),
   reading: orNull(isReading),

@@ -6,7 +6,7 @@ import { toMs } from '../../domain/time'
 export const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value)
 export const isText = value => typeof value === 'string'
 export const isFlag = value => typeof value === 'boolean'
-export const isAmount = value => Number.isFinite(value) && value >= 0
+export const isZeroOrMore = value => Number.isFinite(value) && value >= 0
 // A launch checks tens of thousands of instants, and on Hermes a regular expression takes twice as long as the parsing.
 export const isInstant = value =>
   typeof value === 'string' &&

@@ -1,50 +1,52 @@
 import { EVENT_KINDS, VIAS } from '../../domain/commitment/events'
 import { isOpen, ON_TIME, STATES } from '../../domain/commitment/state'
 import { MAX_LEAD_MIN } from '../../domain/commitment/lead'
-import { isAmount, isObject, isText, isTimeOfDay, oneOf } from './checks'
-import { date, fieldsOf, id, instant, list, nullable, optional, plain, text, zone } from './fieldTypes'
-import { hasPossibleLead, hasRoundsInOrder, isCountable, startsWithARound } from './patternChecks'
+import { isZeroOrMore, isObject, isText, isTimeOfDay, oneOf } from './checks'
+import { date, fieldsOf, id, instant, list, nullable, optional, scalar, text, zone } from './fieldTypes'
+import { hasPossibleLead, hasRoundsInOrder, isPossibleRepeat, startsOnItsFirstRound } from './patternChecks'
 
 /*
 The one list of a commitment's fields. Storage checks what it reads against it, and Import takes exactly these from
 a file. A field that the rules write and this list lacks fails export/twoPhones.test.js.
+fieldTypes.js explains the types, and their two checks `isValid` and `isImportable`.
 */
 
-const count = plain(isAmount, Number.isSafeInteger)
-const dayNumber = optional(plain(Number.isInteger))
-const title = plain(isText, value => text.isImportable(value) && value.trim() !== '')
-const doneAt = plain(
-  value => value === ON_TIME || instant.isSound(value),
+const count = scalar(isZeroOrMore, Number.isSafeInteger)
+const optionalInteger = optional(scalar(Number.isInteger))
+const title = scalar(isText, value => text.isImportable(value) && value.trim() !== '')
+const doneAt = scalar(
+  value => value === ON_TIME || instant.isValid(value),
   value => value === ON_TIME || instant.isImportable(value),
 )
 
+// `until` is the end that the user chose, and `endsBefore` the date from which an edit replaced the pattern.
 const pattern = fieldsOf(
   {
-    unit: plain(oneOf(['day', 'week', 'month', 'year'])),
+    unit: scalar(oneOf(['day', 'week', 'month', 'year'])),
     every: count,
     weekdays: optional(list(count)),
-    monthDay: dayNumber,
-    nth: dayNumber,
-    weekday: dayNumber,
+    monthDay: optionalInteger,
+    nth: optionalInteger,
+    weekday: optionalInteger,
     until: optional(date),
     count: optional(count),
     start: date,
-    time: nullable(plain(isTimeOfDay)),
+    time: nullable(scalar(isTimeOfDay)),
     zone,
     endsBefore: nullable(date),
   },
-  { isSound: isCountable, isImportable: startsWithARound },
+  { isValid: isPossibleRepeat, isImportable: startsOnItsFirstRound },
 )
 
 // These fields can change, and so can also appear in an event's `changes`.
 const CHANGING_FIELDS = {
   title,
   forWhom: nullable(text),
-  state: plain(oneOf(STATES)),
+  state: scalar(oneOf(STATES)),
   dueAt: instant,
   dueDay: nullable(date),
   dueZone: zone,
-  leadMin: plain(isAmount, value => Number.isInteger(value) && value <= MAX_LEAD_MIN),
+  leadMin: scalar(isZeroOrMore, value => Number.isInteger(value) && value <= MAX_LEAD_MIN),
   nextCheckinAt: nullable(instant),
   snoozeCount: count,
   resolvedAt: nullable(instant),
@@ -68,7 +70,7 @@ function everyChange(value, check) {
 }
 
 const changes = {
-  isSound: value => isObject(value) && everyChange(value, 'isSound'),
+  isValid: value => isObject(value) && everyChange(value, 'isValid'),
   isImportable: value => everyChange(value, 'isImportable'),
   copy: value =>
     Object.fromEntries(
@@ -81,23 +83,24 @@ const changes = {
 // Only the creation changes a field such as `dueAt` from null.
 const hasEarlierValues = changed =>
   Object.entries(CHANGING_FIELDS).every(
-    ([field, type]) => !changed[field] || type.isSound(changed[field].from),
+    ([field, type]) => !changed[field] || type.isValid(changed[field].from),
   )
 
+// Only a pause has a `lastRound`, the last of the rounds that it skips, and so has the Reopen that ends one.
 const event = fieldsOf(
   {
     id,
     at: instant,
     zone,
-    kind: plain(oneOf(EVENT_KINDS)),
-    via: nullable(plain(oneOf(VIAS))),
+    kind: scalar(oneOf(EVENT_KINDS)),
+    via: nullable(scalar(oneOf(VIAS))),
     note: nullable(text),
     round: nullable(date),
     lastRound: optional(date),
     changes: nullable(changes),
   },
   {
-    isSound: ({ kind, note, changes }) =>
+    isValid: ({ kind, note, changes }) =>
       kind === 'note' ? isText(note) : changes != null || kind === 'checkin_sent',
     isImportable: ({ kind, changes }) =>
       (kind === 'created' || hasEarlierValues(changes ?? {})) &&
@@ -112,27 +115,28 @@ const FIELDS = {
   createdAt: instant,
   updatedAt: instant,
   ...CHANGING_FIELDS,
+  // There is one edit for each time that the user set or removed an event's note.
   noteEdits: optional(list(fieldsOf({ id, eventId: id }))),
 }
 
 const fieldsButEvents = fieldsOf(FIELDS, {
-  isSound: value =>
+  isValid: value =>
     (isOpen(value) ? value.nextCheckinAt : value.resolvedAt) != null &&
     (value.round == null || value.patterns[0]?.start <= value.round),
 })
 
 const isCreation = first => first?.kind === 'created' && 'dueAt' in first.changes
 
-const areEventsDistinct = events =>
+const hasOneCreationAndUniqueIds = events =>
   events.findLastIndex(({ kind }) => kind === 'created') === 0 &&
   new Set(events.map(one => one.id)).size === events.length
 
 const commitment = fieldsOf(
   { ...FIELDS, events: list(event) },
   {
-    isSound: value => fieldsButEvents.isSound(value) && isCreation(value.events[0]),
+    isValid: value => fieldsButEvents.isValid(value) && isCreation(value.events[0]),
     isImportable: value =>
-      hasRoundsInOrder(value) && hasPossibleLead(value) && areEventsDistinct(value.events),
+      hasRoundsInOrder(value) && hasPossibleLead(value) && hasOneCreationAndUniqueIds(value.events),
   },
 )
 
@@ -143,11 +147,11 @@ export const withoutOwner = ({ userId, events, ...fields }) => ({
 })
 
 /** Checks every field but `events`. */
-export const hasSoundFields = fieldsButEvents.isSound
+export const hasValidFields = fieldsButEvents.isValid
 
-export const isCommitment = commitment.isSound
+export const isCommitment = commitment.isValid
 
 /** The commitment with only the fields that the app knows, or null if it must not be taken from a file. */
 export function asImported(value) {
-  return commitment.isSound(value) && commitment.isImportable(value) ? commitment.copy(value) : null
+  return commitment.isValid(value) && commitment.isImportable(value) ? commitment.copy(value) : null
 }

@@ -4,18 +4,19 @@ import { isDate, isId, isInstant, isText, listOf, orNull, shape } from './checks
 
 /*
 The types from which commitment.js lists its fields. A type has three functions:
-  isSound       whether the rules and screens can rely on a stored value
-  isImportable  whether a sound value is also exactly as the app writes it, since anyone can write a file
+  isValid       whether the rules and screens can rely on a stored value
+  isImportable  whether a valid value is also exactly as the app writes it, since anyone can write a file
   copy          the value without any field that the list does not name
 */
 
 const always = () => true
 
-export const plain = (isSound, isImportable = always) => ({ isSound, isImportable, copy: value => value })
+/** A number or a text, which is copied as it is. */
+export const scalar = (isValid, isImportable = always) => ({ isValid, isImportable, copy: value => value })
 
 /** A value that can be null. A copy has null where it is missing. */
 export const nullable = type => ({
-  isSound: orNull(type.isSound),
+  isValid: orNull(type.isValid),
   isImportable: orNull(type.isImportable),
   copy: value => (value == null ? null : type.copy(value)),
 })
@@ -27,12 +28,12 @@ export const optional = type => ({
 })
 
 export const list = type => ({
-  isSound: listOf(type.isSound),
+  isValid: listOf(type.isValid),
   isImportable: listOf(type.isImportable),
   copy: values => values.map(type.copy),
 })
 
-/** An object with fields of these types. `rules` can add an `isSound` and an `isImportable` for the whole object. */
+/** An object with fields of these types. `rules` can add an `isValid` and an `isImportable` for the whole object. */
 export function fieldsOf(types, rules = {}) {
   const fields = Object.entries(types)
 
@@ -51,7 +52,7 @@ export function fieldsOf(types, rules = {}) {
     return known
   }
 
-  return { isSound: checkOf('isSound'), isImportable: checkOf('isImportable'), copy }
+  return { isValid: checkOf('isValid'), isImportable: checkOf('isImportable'), copy }
 }
 
 // This is far above the app's own limits, which count an emoji of many code units as one character.
@@ -60,8 +61,8 @@ const MAX_TEXT_LENGTH = 50_000
 // The app compares instants and dates as text, so each must have its one exact spelling.
 const isExactInstant = value => !Number.isNaN(toMs(value)) && toIso(toMs(value)) === value
 
-export const text = plain(isText, value => value.length <= MAX_TEXT_LENGTH)
-export const id = plain(isId, value => /^[\w-]{1,64}$/.test(value))
-export const instant = plain(isInstant, isExactInstant)
-export const date = plain(isDate, value => isExactInstant(`${value}T00:00:00.000Z`))
-export const zone = plain(isText, value => zoneNamed(value).isValid)
+export const text = scalar(isText, value => value.length <= MAX_TEXT_LENGTH)
+export const id = scalar(isId, value => /^[\w-]{1,64}$/.test(value))
+export const instant = scalar(isInstant, isExactInstant)
+export const date = scalar(isDate, value => isExactInstant(`${value}T00:00:00.000Z`))
+export const zone = scalar(isText, value => zoneNamed(value).isValid)

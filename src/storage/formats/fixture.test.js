@@ -18,10 +18,15 @@ withFakeTimers()
 const FIXTURES = [format1, format2, format3]
 
 // Format 3 moved the time overrides out of the settings, and renamed two kinds of notification.
-function inTodaysPlaces({ settings: { pinned, ...settings }, notifications, ...slices }) {
+function inTodaysPlaces({ settings: { pinned, ...settings }, notifications, storage, ...slices }) {
   const renamed = one => ({ ...one, kind: { first: 'checkin', again: 'nudge' }[one.kind] ?? one.kind })
   const moved = { ...notifications, scheduled: notifications?.scheduled.map(renamed), timeOverrides: pinned }
-  return { ...slices, settings, ...(notifications && { notifications: pinned ? moved : notifications }) }
+  return {
+    ...slices,
+    settings,
+    storage: { loss: storage?.loss ?? NO_LOSS },
+    ...(notifications && { notifications: pinned ? moved : notifications }),
+  }
 }
 
 test('every format has a fixture', () => {
@@ -29,7 +34,7 @@ test('every format has a fixture', () => {
 })
 
 test.each(FIXTURES)('format $version opens whole, also after it is saved again', async ({ rows, state }) => {
-  const expected = { storage: { loss: NO_LOSS }, ...inTodaysPlaces(state) }
+  const expected = inTodaysPlaces(state)
   const app = await launch(createKeyValue(Object.entries(rows)))
   expect(app.getState()).toMatchObject(expected)
   app.all().forEach(one => app.put({ ...one }))

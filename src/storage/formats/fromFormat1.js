@@ -3,7 +3,7 @@ import { toIso, toMs } from '../../domain/time'
 import { isAnyInstant, isInstant, isText, listOf, orNull, shape } from './checks'
 import { isCommitment } from './commitment'
 import { fromFormat2 } from './fromFormat2'
-import { soundSettings } from './settings'
+import { validSettings } from './settings'
 
 // Format 1 is release 1.0.0's.
 
@@ -57,7 +57,7 @@ const timeOverridesFrom = (carriedOver, settings) =>
 const settings = ({ carriedOver, ...chosen }) => ({
   ...chosen,
   pinned: isCarriedOver(carriedOver)
-    ? timeOverridesFrom(carriedOver, { timezone: 'UTC', ...soundSettings(chosen) })
+    ? timeOverridesFrom(carriedOver, { timezone: 'UTC', ...validSettings(chosen) })
     : null,
 })
 
@@ -74,7 +74,7 @@ export const fromFormat1 = {
   commitment,
   settings,
   notifications,
-  wasSound: {
+  wasValid: {
     commitment: older =>
       Array.isArray(older.events) && isCommitment(fromFormat2.commitment(older, { upgradeZone: 'UTC' })),
     notifications: shape({

@@ -1,5 +1,5 @@
 import {
-  isAmount,
+  isZeroOrMore,
   isAnyInstant,
   isFlag,
   isInstant,
@@ -15,7 +15,7 @@ import {
 
 export const isWordDrafts = shape({ replies: recordOf(isText), notes: recordOf(recordOf(isText)) })
 
-export const isDeleted = shape({ ids: listOf(isText) })
+export const isDeletedIds = shape({ ids: listOf(isText) })
 
 export const isEntitlement = shape({
   isPro: isFlag,
@@ -34,8 +34,8 @@ export const isNotifications = shape({
 })
 
 export const isPageCounts = shape({
-  held: recordOf(isAmount),
-  loss: shape({ count: isAmount, isUncounted: isFlag, reset: listOf(oneOf(['settings', 'draft'])) }),
-  dismissedUnread: orNull(isAmount),
+  held: recordOf(isZeroOrMore),
+  loss: shape({ count: isZeroOrMore, isUncounted: isFlag, reset: listOf(oneOf(['settings', 'draft'])) }),
+  dismissedUnread: orNull(isZeroOrMore),
   offersImport: isFlag,
 })

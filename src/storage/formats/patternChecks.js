@@ -9,20 +9,23 @@ const startsOnAWeekday = ({ weekdays, start }) =>
   isRising(weekdays) && weekdays.includes(new Date(start).getUTCDay() || 7)
 
 /** Whether the calendar can count this pattern's rounds. */
-export const isCountable = pattern =>
+export const isPossibleRepeat = pattern =>
   flawIn(pattern) === null && (pattern.unit !== 'week' || startsOnAWeekday(pattern))
 
-/** Whether a countable pattern's `start` is one of its rounds, and not past its end. */
-export const startsWithARound = pattern => roundIdAt(pattern, 0) === pattern.start
+/** Whether a possible pattern's `start` is one of its rounds, and not past its end. */
+export const startsOnItsFirstRound = pattern => roundIdAt(pattern, 0) === pattern.start
 
-/** Whether each pattern's rounds come before the next one's, and the commitment's present round is one of theirs. */
+/** Whether each pattern's rounds come before the next one's, and the present round is one of theirs or all have ended. */
 export function hasRoundsInOrder(commitment) {
   const { patterns, round } = commitment
   const endsInTime = (pattern, index) =>
     index === patterns.length - 1 ||
     (pattern.endsBefore != null &&
       roundIdBefore({ patterns: [pattern] }, pattern.endsBefore) < patterns[index + 1].start)
-  return patterns.every(endsInTime) && (round == null || isRoundId(commitment, round))
+  const hasPresentRound = round
+    ? isRoundId(commitment, round)
+    : patterns.every(({ endsBefore }) => endsBefore)
+  return patterns.every(endsInTime) && hasPresentRound
 }
 
 /** Whether the lead is shorter than the gap between the rounds to come. */

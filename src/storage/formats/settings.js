@@ -1,6 +1,6 @@
 import { zoneNamed } from 'commitment-reader/zone'
 import { MAX_DEFAULT_LEAD_MIN } from '../../domain/commitment/lead'
-import { isAmount, isFlag, isText, isTimeOfDay, oneOf, orNull, shape } from './checks'
+import { isZeroOrMore, isFlag, isText, isTimeOfDay, oneOf, orNull, shape } from './checks'
 import { areTimeOverrides } from './otherRows'
 
 // The two times stand or fall together. Quiet hours that end when they start would never end.
@@ -17,7 +17,7 @@ const SETTINGS = new Map(
     lockPreview: oneOf(['full', 'hidden']),
     quietStart: isQuietTime,
     quietEnd: isQuietTime,
-    defaultLeadMin: value => isAmount(value) && value <= MAX_DEFAULT_LEAD_MIN,
+    defaultLeadMin: value => isZeroOrMore(value) && value <= MAX_DEFAULT_LEAD_MIN,
     timezone: isZone,
     isZoneOfferDismissed: isFlag,
     lastQuietHours: shape({ quietStart: isTimeOfDay, quietEnd: isTimeOfDay }),
@@ -27,7 +27,7 @@ const SETTINGS = new Map(
 )
 
 /** The settings without those that are damaged, which then take their defaults. */
-export const soundSettings = settings =>
+export const validSettings = settings =>
   Object.fromEntries(
     Object.entries(settings).filter(([name, value]) => SETTINGS.get(name)?.(value, settings) ?? true),
   )
