@@ -5,12 +5,13 @@ import { plainDates } from '../testing/plainCalendar'
 import { dateAt, isQuietAt, release, wallTime } from '../testing/plainTime'
 import { dueAtTime, dueOnDay, isSameDue } from './commitment/due'
 import { create } from './commitment/editing'
-import { eventsAsOf } from './commitment/events'
+import { eventBetween, eventsAsOf } from './commitment/events'
 import { advance } from './commitment/lifecycle'
 import { addNote } from './commitment/notes'
 import { isRoundId, roundIdAfter, roundIdBefore } from './commitment/patterns'
 import { repeatOf } from './commitment/repeat'
-import { answerTo, roundOf, takeoverTime, withPresentRound } from './commitment/rounds'
+import { answerTo, roundOf, takeoverTime } from './commitment/rounds'
+import { withPresentRound } from './commitment/presentRound'
 import { isOpen, isRepeating } from './commitment/state'
 import { upcomingAlerts } from './schedule/alerts'
 import { catchUp } from './schedule/checkins'
@@ -116,11 +117,11 @@ function afterEveryStep(check, repeat = fc.option(anyRepeat)) {
     (first, steps) => {
       let commitment = aCommitment({ repeat: first })
       let context = contextAt(NOW)
-    let hasClockGoneBack = false
+      let hasClockGoneBack = false
       for (const step of steps) {
         const { type, jump, timezone, quiet } = step
         const before = commitment
-      hasClockGoneBack ||= jump < 0
+        hasClockGoneBack ||= jump < 0
         commitment = catchUp(commitment, {}, { ...context, now: context.now + jump })
         context = contextAt(context.now + jump, { timezone, quietStart: quiet[0], quietEnd: quiet[1] })
         if (isOpen(commitment))
@@ -133,7 +134,7 @@ function afterEveryStep(check, repeat = fc.option(anyRepeat)) {
       }
     },
   )
-  fc.assert(property, { seed: 2027, numRuns: 150 })
+  fc.assert(property, { seed: 2027, numRuns: Number(process.env.RUNS ?? 150) })
 }
 
 test('an open commitment always has a next check-in, a resolved one has none, and storage accepts both', () =>
@@ -188,10 +189,18 @@ test('the present round is an unanswered round of its patterns, and follows from
     expect([derived.round, isSameDue(derived, commitment)]).toEqual([commitment.round, true])
   }))
 
+test('a new title is always accepted, and changes nothing else', () =>
+  afterEveryStep((commitment, context) => {
+    if (!isOpen(commitment)) return
+    const edited = advance(commitment, { ...commitment, type: 'edit', title: 'Another title' }, context)
+    expect(Object.keys(eventBetween(commitment, edited).changes)).toEqual(['title'])
+  }))
+
 test('an edit rewrites no past round', () =>
   afterEveryStep((commitment, context, { before, type }) => {
     const id = type === 'edit' && isRepeating(before) && roundIdBefore(before, before.round)
-    if (!id || toMs(before.updatedAt) > context.now) return
+    if (!id || id >= dateAt(context.now, context.settings.timezone) || toMs(before.updatedAt) > context.now)
+      return
     const [was, is] = [before, commitment].map(one => roundOf(one, id, context.settings.timezone))
     expect([isRoundId(commitment, id), isSameDue(was, is), is.answer]).toEqual([true, true, was.answer])
   }))

@@ -1,5 +1,6 @@
 import { lengthOf } from 'commitment-reader/wording'
-import { advance, create, refusalOf } from '../domain/commitment/lifecycle'
+import { advance, refusalOf } from '../domain/commitment/lifecycle'
+import { create } from '../domain/commitment/editing'
 import { needsPro } from '../domain/commitment/limits'
 import { addNote, annotate } from '../domain/commitment/notes'
 import { promisedAgain } from '../domain/commitment/promiseAgain'

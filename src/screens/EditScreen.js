@@ -7,10 +7,10 @@ import DuePicker from '../components/DuePicker'
 import Hint from '../components/Hint'
 import { describeRepeat } from '../components/RepeatField/describeRepeat'
 import { isSameDue } from '../domain/commitment/due'
+import { leadMovesCheckin } from '../domain/commitment/editing'
 import { leadFor } from '../domain/commitment/lead'
 import { isOpen } from '../domain/commitment/state'
 import { repeatOf } from '../domain/commitment/repeat'
-import { toMs } from '../domain/time'
 import { changeCommitment } from '../redux/commitmentThunks'
 import { selectFormat, selectScheduleContext } from '../redux/selectors'
 import { space } from '../theme/tokens'
@@ -23,8 +23,7 @@ import { withCommitment } from './shared/withCommitment'
 function describeEditedLead(commitment, due, leadMin, scheduleContext, format) {
   const isDueKept = Boolean(due) && isSameDue(due, commitment)
   const lead = leadFor(due, leadMin)
-  const keepsCheckin =
-    isDueKept && (lead === commitment.leadMin || toMs(commitment.dueAt) <= scheduleContext.now)
+  const keepsCheckin = isDueKept && !leadMovesCheckin(commitment, lead, scheduleContext.now)
   return keepsCheckin && isOpen(commitment)
     ? describeKeptCheckin(commitment, lead, scheduleContext, format)
     : describeLead(isDueKept ? commitment : due, leadMin, scheduleContext, format)

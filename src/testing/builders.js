@@ -1,4 +1,5 @@
-import { advance, create } from '../domain/commitment/lifecycle'
+import { advance } from '../domain/commitment/lifecycle'
+import { create } from '../domain/commitment/editing'
 import { catchUp } from '../domain/schedule/checkins'
 import { toIso, toMs } from '../domain/time'
 

@@ -19,10 +19,11 @@ function alertsOf({ nextCheckinAt, dueAt, dueDay, leadMin, events }, settings, n
       (ANSWERS.includes(kind) ||
         (kind === 'edited' && (changes.nextCheckinAt || changes.dueAt || changes.dueDay))),
   )
+  const lead = dueDay
+    ? sameWallTime(due, -Math.floor(leadMin / 1440), settings.timezone)
+    : due - leadMin * 60_000
   const answeredAt = answer ? Date.parse(answer.at) : now
-  const alerts = new Map(
-    [checkin, ...[due - leadMin * 60_000, due].filter(at => at > answeredAt)].map(at => [at, at]),
-  )
+  const alerts = new Map([checkin, ...[lead, due].filter(at => at > answeredAt)].map(at => [at, at]))
   if (dueDay) {
     const at = wallTime(Date.parse(`${dueDay}T17:00Z`), settings.timezone)
     if (at > due && at > answeredAt && release(at, settings) < endOf(dueDay, settings.timezone))

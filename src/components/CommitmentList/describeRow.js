@@ -1,6 +1,7 @@
 import { isPostponed } from '../../domain/commitment/notYet'
 import { patternOf } from '../../domain/commitment/patterns'
-import { isInOtherZone, isRoundMoved } from '../../domain/commitment/repeat'
+import { isInOtherZone } from '../../domain/commitment/repeat'
+import { isRoundMoved } from '../../domain/commitment/rounds'
 import { unansweredRoundBefore } from '../../domain/commitment/roundChoices'
 import { isOpen, isRepeating } from '../../domain/commitment/state'
 import { nextAlert } from '../../domain/schedule/nextAlert'

@@ -1,14 +1,7 @@
 import { dateOf, isAhead, isSameDue } from '../../domain/commitment/due'
 import { leadFor } from '../../domain/commitment/lead'
-import {
-  flawIn,
-  MAX_COUNT,
-  MAX_INTERVAL,
-  planRounds,
-  previewRounds,
-  repeatProblem,
-  shortestGapInDays,
-} from '../../domain/commitment/repeat'
+import { flawIn, MAX_COUNT, MAX_INTERVAL, shortestGapInDays } from '../../domain/commitment/repeat'
+import { planRounds, previewRounds, repeatProblem } from '../../domain/commitment/planRounds'
 import { timeOfDayOf } from '../../domain/time'
 import i18n from '../../i18n'
 import { capitalised, leadOf, spanOf } from '../../i18n/phrases'

@@ -1,11 +1,13 @@
-import { countRoundsBefore } from 'commitment-reader/repeatDates'
+import { addDays, countRoundsBefore } from 'commitment-reader/repeatDates'
 import { oneLine, shorten } from 'commitment-reader/wording'
 import { toIso, toMs } from '../time'
 import { dueOf, dueProblem, isSameDue } from './due'
 import { lastAnswerOf, logChange } from './events'
 import { fieldsForDue, firstCheckinAt, leadFor } from './lead'
-import { dueByPattern, firstIndexAhead, patternFrom, patternOf, patternsBefore, roundIdAt } from './patterns'
-import { isInOtherZone, isRoundMoved, isSameRepeat, planRounds, repeatOf, repeatProblem } from './repeat'
+import { dueByPattern, patternFrom, patternOf, patternsBefore, roundIdAt } from './patterns'
+import { isInOtherZone, isSameRepeat, repeatOf } from './repeat'
+import { isRoundMoved } from './rounds'
+import { planRounds, repeatProblem } from './planRounds'
 import { isRepeating, needsYou } from './state'
 import { isBlank, MAX_LENGTH } from './text'
 
@@ -62,18 +64,26 @@ export function create(fields, context) {
   return logChange(blank, first, { kind: 'created', via: 'button' }, context)
 }
 
-// With the due unchanged, a new lead moves the check-in only while the due time is ahead.
+/** With the due unchanged, a new lead moves the check-in only while the due time is ahead. */
+export const leadMovesCheckin = (commitment, leadMin, now) =>
+  leadMin !== commitment.leadMin && toMs(commitment.dueAt) > now
+
 function fieldsForLead(commitment, leadMin, now) {
-  if (leadMin === commitment.leadMin || toMs(commitment.dueAt) <= now) return {}
+  if (!leadMovesCheckin(commitment, leadMin, now)) return {}
   return { state: 'active', nextCheckinAt: toIso(firstCheckinAt({ ...commitment, leadMin }, now)) }
 }
 
 function fieldsForRepeat(commitment, form, context) {
   const { now, settings } = context
   const plan = planRounds(form, commitment, now, settings.timezone)
-  const fields = fieldsForFirstRound(plan, form.leadMin, context)
-  if (!plan.keepsRound && !isSameDue(fields, commitment)) return fields
-  return { ...fieldsForLead(commitment, form.leadMin, now), patterns: plan.patterns, round: plan.round }
+  const fields = plan.keptDue
+    ? fieldsForDue(plan.keptDue, form.leadMin, context)
+    : fieldsForFirstRound(plan, form.leadMin, context)
+  const timing = isSameDue(plan.keptDue ?? fields, commitment)
+    ? fieldsForLead(commitment, form.leadMin, now)
+    : fields
+  const isSamePatterns = JSON.stringify(plan.patterns) === JSON.stringify(commitment.patterns)
+  return { ...timing, patterns: isSamePatterns ? commitment.patterns : plan.patterns, round: plan.round }
 }
 
 function timingFields(commitment, form, context) {
@@ -117,14 +127,13 @@ export function moveToLocalTime(commitment, action, event, context) {
   const local = { ...patterns.at(-1), zone }
   const isUnderWay =
     needsYou(commitment) || lastAnswerOf(commitment)?.kind === 'not_yet' || isRoundMoved(commitment, zone)
-  const index = Math.max(
-    countRoundsBefore(local, round),
-    firstIndexAhead(local, isUnderWay && round, now, zone),
-  )
+  const index = countRoundsBefore(local, isUnderWay ? addDays(round, 1) : round)
   const start = roundIdAt(local, index)
   if (!start) return commitment
   const moved = [...patternsBefore(patterns, start), patternFrom(local, index)]
-  const fields =
-    start === round ? fieldsForFirstRound({ patterns: moved, round }, leadMin, context) : { patterns: moved }
-  return logChange(commitment, fields, event, context)
+  if (start !== round) return logChange(commitment, { patterns: moved }, event, context)
+  // After a flight east the local time can have passed, and then the round asks at once.
+  const due = dueByPattern(local, round, zone)
+  const nextCheckinAt = toIso(Math.max(now, firstCheckinAt({ ...due, leadMin }, now)))
+  return logChange(commitment, { ...due, nextCheckinAt, patterns: moved }, event, context)
 }

@@ -1,4 +1,4 @@
-import { MINUTE, toIso, toMs } from '../time'
+import { inZone, MINUTE, toIso, toMs } from '../time'
 import { dueToStore } from './due'
 
 // The lead is how many minutes before the due time the check-in comes. In names here, MIN means minutes.
@@ -20,8 +20,12 @@ export const leadsFor = due => [0, ...(due?.dueDay ? [] : LEADS_UNDER_A_DAY), ..
 /** What a lead becomes on this due: a day with no time keeps only its whole days. */
 export const leadFor = (due, leadMin) => (due?.dueDay ? leadMin - (leadMin % DAY_MIN) : leadMin)
 
-/** The instant (ms) that lies the lead before the due time. */
-export const leadTime = fields => toMs(fields.dueAt) - leadFor(fields, fields.leadMin) * MINUTE
+/** The instant (ms) that lies the lead before the due time. For a day with no time it is that many mornings earlier. */
+export function leadTime({ dueAt, dueDay, dueZone, leadMin }) {
+  if (!dueDay) return toMs(dueAt) - leadMin * MINUTE
+  const days = Math.floor(leadMin / DAY_MIN)
+  return days === 0 ? toMs(dueAt) : inZone(toMs(dueAt), dueZone).minus({ days }).toMillis()
+}
 
 /** When to ask first. A lead that reaches into the past gives the due time, or saving would ask at once. */
 export const firstCheckinAt = (fields, now) =>
@@ -29,7 +33,7 @@ export const firstCheckinAt = (fields, now) =>
 
 /** The fields that give a commitment a new due, with the check-in worked out afresh. */
 export function fieldsForDue(due, leadMin, { now, settings: { timezone } }) {
-  const stored = dueToStore(due, now, timezone)
+  const stored = { ...dueToStore(due, now, timezone), dueZone: due.dueZone ?? timezone }
   const nextCheckinAt = toIso(firstCheckinAt({ ...stored, leadMin }, now))
-  return { state: 'active', ...stored, dueZone: due.dueZone ?? timezone, nextCheckinAt }
+  return { state: 'active', ...stored, nextCheckinAt }
 }

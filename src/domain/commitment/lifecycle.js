@@ -1,7 +1,7 @@
 import { addDays } from 'commitment-reader/repeatDates'
 import { HOUR, toIso, toMs } from '../time'
 import { acceptedDoneAt } from './doneTime'
-import { dueAtTime, dueOf, dueProblem, isAhead, isSameDue } from './due'
+import { dueAtTime, dueOf, dueOnDay, dueProblem, isAhead, isSameDue } from './due'
 import { edit, formProblem, moveToLocalTime } from './editing'
 import { logChange } from './events'
 import { fieldsForDue, leadFor } from './lead'
@@ -17,9 +17,6 @@ What the user can do to a commitment. Each function takes the commitment, the us
 to log, and the context { now, settings, newId }. It returns the next commitment with that event in its log, or the
 very same object if nothing changes.
 */
-
-export { create } from './editing'
-export { isOpen, needsYou, ON_TIME, STATES } from './state'
 
 const fieldsOfResolved = (state, now) => ({ state, resolvedAt: toIso(now), nextCheckinAt: null })
 
@@ -49,11 +46,11 @@ function reschedule(commitment, action, event, context) {
 
 function reopen(commitment, action, event, context) {
   const { now, settings } = context
-  const { round, patterns, leadMin, dueZone } = commitment
-  const isStillAhead = isAhead(commitment, now, settings.timezone)
-  const resumed = isRepeating(commitment) && resumeSeries(commitment, isStillAhead, event, context)
+  const { round, patterns, leadMin, dueDay, dueZone } = commitment
+  const resumed = isRepeating(commitment) && resumeSeries(commitment, event, context)
   if (resumed) return resumed
-  const due = isStillAhead ? { ...dueOf(commitment), dueZone } : dueAtTime(now + HOUR)
+  const ownDue = dueDay ? dueOnDay(dueDay, now, settings.timezone) : { ...dueOf(commitment), dueZone }
+  const due = isAhead(commitment, now, settings.timezone) ? ownDue : dueAtTime(now + HOUR)
   const asOneOff = isRepeating(commitment) && {
     patterns: patternsBefore(patterns, addDays(round, 1)),
     round: null,

@@ -142,6 +142,11 @@ describe('a day with no time', () => {
     expect(aCommitment({ ...FRIDAY, leadMin: chosen })).toMatchObject({ leadMin, nextCheckinAt: iso(at) })
   })
 
+  test('a lead in days asks in the morning also across a clock change', () => {
+    const monday = { dueDay: '2027-03-29', dueAt: '2027-03-29T08:00Z', leadMin: 2880 }
+    expect(aCommitment(monday).nextCheckinAt).toBe(iso('2027-03-27T09:00Z'))
+  })
+
   test('it can be set until it ends, and then asks later that day', () => {
     expect(aCommitment(FRIDAY, toMs('2027-01-08T12:00Z'))).toMatchObject({
       dueDay: '2027-01-08',

@@ -1,24 +1,10 @@
-import { addDays, countRoundsBefore, dateOfRound, firstMatchFrom } from 'commitment-reader/repeatDates'
-import { inZone, timeOfDayOf, toMs } from '../time'
-import { dateOf, dueOf, isAhead, isSameDue } from './due'
-import { DAY_MIN, leadFor } from './lead'
-import {
-  dueByPattern,
-  firstIndexAhead,
-  patternFrom,
-  patternOf,
-  patternsBefore,
-  roundIdAfter,
-  roundIdAt,
-  roundIdBefore,
-} from './patterns'
+import { addDays, countRoundsBefore, dateOfRound } from 'commitment-reader/repeatDates'
+import { DAY_MIN } from './lead'
+import { dueByPattern, patternFrom, roundIdAfter, roundIdBefore } from './patterns'
 import { isRepeating } from './state'
 
-/*
-A repeat as Capture, Confirm and Edit hold it (see reader/repeatDates.js), and the patterns that it becomes.
-A `form` is { dueAt, dueDay, leadMin, repeat }. Its due gives the time of day, and the date from which to start.
-Where a function takes a `commitment`, that is the one being edited, and is absent for a new one.
-*/
+// A repeat is the rule that the user sets, such as "every Friday, 5 times". reader/repeatDates.js has its fields.
+// Each date that it gives is a round.
 
 export const MAX_INTERVAL = 999
 export const MAX_COUNT = 9999
@@ -85,75 +71,6 @@ export const fitsLead = (repeat, leadMin) => !repeat || leadMin < shortestGapInD
 /** The default lead for a new commitment, or 0 where that does not fit its repeat. */
 export const defaultLeadFor = (repeat, { defaultLeadMin }) =>
   (repeat && flawIn(repeat)) || fitsLead(repeat, defaultLeadMin) ? defaultLeadMin : 0
-
-// The series that a form means, before the rounds that have passed are taken off its start.
-function seriesOf(form, commitment, now, zone) {
-  const repeat = tidyRepeat(form.repeat)
-  if (commitment && isRepeating(commitment) && isSameDue(form, commitment)) {
-    // An untouched due must not pass the time of one moved round on to all.
-    const { time, zone: patternZone } = commitment.patterns.at(-1)
-    const isOnPattern = firstMatchFrom(repeat, commitment.round) === commitment.round
-    const start = isOnPattern
-      ? commitment.round
-      : firstMatchFrom(repeat, inZone(now, patternZone).toISODate())
-    return { ...repeat, start, time, zone: patternZone, endsBefore: null }
-  }
-  const time = form.dueDay ? null : timeOfDayOf(inZone(toMs(form.dueAt), zone))
-  return { ...repeat, start: firstMatchFrom(repeat, dateOf(form, zone)), time, zone, endsBefore: null }
-}
-
-/** Whether the user has moved the present round away from its pattern. */
-export function isRoundMoved(commitment, zone) {
-  const { round } = commitment
-  return !isSameDue(commitment, dueByPattern(patternOf(commitment, round), round, zone))
-}
-
-/**
- * What a form with a sound repeat makes of a commitment: `{ patterns, round, keepsRound }`, or null if it leaves no round.
- * The first round is the first match that is still ahead. A present round that is overdue or was moved stays as it
- * is unless the form changes its due, and the new pattern then follows it.
- */
-export function planRounds(form, commitment, now, zone) {
-  const { count, ...series } = seriesOf(form, commitment, now, zone)
-  if (series.unit === 'year' && !/02-2[89]$/.test(series.start)) delete series.monthDay
-  const { patterns = [], round = null } = commitment ?? {}
-  const keepsRound =
-    round !== null &&
-    isSameDue(form, commitment) &&
-    (isRoundMoved(commitment, zone) || !isAhead(commitment, now, zone))
-  const earlier = round === null ? patterns : patternsBefore(patterns, keepsRound ? addDays(round, 1) : round)
-  const lastEarlierId = earlier.length > 0 && roundIdBefore({ patterns: earlier }, earlier.at(-1).endsBefore)
-  const afterDate = keepsRound ? [round, dateOf(commitment, zone)].sort().at(-1) : lastEarlierId
-
-  const pattern = patternFrom(series, firstIndexAhead(series, afterDate, now, zone))
-  const countLeft = count && count - Number(keepsRound)
-  const hasRounds = countLeft !== 0 && roundIdAt(pattern, 0) !== null
-  if (!hasRounds)
-    return keepsRound && !(series.until < round) ? { patterns: earlier, round, keepsRound } : null
-  const added = { ...pattern, ...(countLeft && { count: countLeft }) }
-  return { patterns: [...earlier, added], round: keepsRound ? round : added.start, keepsRound }
-}
-
-/** Why a form's repeat cannot be saved: what `flawIn` finds, 'leadTooLong' or 'endsBeforeStart'. Null if it can. */
-export function repeatProblem(form, commitment, now, zone) {
-  if (!form.repeat) return null
-  const flaw = flawIn(form.repeat)
-  if (flaw) return flaw
-  if (!fitsLead(form.repeat, leadFor(form, form.leadMin ?? 0))) return 'leadTooLong'
-  return form.dueAt && !planRounds(form, commitment, now, zone) ? 'endsBeforeStart' : null
-}
-
-/** The dues of the first three rounds that saving this form would give, or none while its repeat is impossible. */
-export function previewRounds(form, commitment, now, zone) {
-  const plan = form.repeat && form.dueAt && !flawIn(form.repeat) && planRounds(form, commitment, now, zone)
-  if (!plan) return []
-  const dues = []
-  for (let id = plan.round; id && dues.length < 3; id = roundIdAfter(plan, id)) {
-    const isKept = plan.keepsRound && id === plan.round
-    dues.push(dueOf(isKept ? commitment : dueByPattern(patternOf(plan, id), id, zone)))
-  }
-  return dues
-}
 
 /** Whether a timed repeat's clock shows another time than the phone's, as after a flight. */
 export function isInOtherZone(commitment, zone) {

@@ -10,8 +10,9 @@ import {
 } from '../../testing/builders'
 import { addNote } from './notes'
 import { roundIdAfter } from './patterns'
-import { defaultLeadFor, isInOtherZone, previewRounds, repeatOf, repeatProblem } from './repeat'
-import { roundOf } from './rounds'
+import { defaultLeadFor, isInOtherZone, repeatOf } from './repeat'
+import { previewRounds, repeatProblem } from './planRounds'
+import { nextRoundOf, roundOf } from './rounds'
 
 const LONDON = 'Europe/London'
 const NEW_YORK = { timezone: 'America/New_York' }
@@ -110,6 +111,81 @@ describe('Edit', () => {
   })
 })
 
+describe('Edit never swallows a round', () => {
+  const MONTHLY = { unit: 'month', every: 1, monthDay: 1 }
+  const rent = () => aCommitment({ dueAt: '2027-02-01T09:00Z', repeat: MONTHLY })
+  const move = (commitment, dueAt) => answeredAt(commitment, NOW, { type: 'reschedule', dueAt: iso(dueAt) })
+  const nextDue = commitment => nextRoundOf(commitment, LONDON).dueAt
+
+  test('a new time for a moved round holds for it and for the later ones', () => {
+    const edited = edit(move(rent(), '2027-02-03T09:00Z'), '2027-02-02T10:00Z', {
+      dueAt: iso('2027-02-03T12:00Z'),
+    })
+    expect([edited.round, edited.dueAt, nextDue(edited)]).toEqual([
+      '2027-02-01',
+      iso('2027-02-03T12:00Z'),
+      iso('2027-03-01T12:00Z'),
+    ])
+  })
+
+  test('a moved round of a fortnight does not shift its weeks', () => {
+    const moved = move(report({ ...FRIDAYS, every: 2 }), '2027-01-09T16:00Z')
+    expect(nextDue(edit(moved, NOW, { dueAt: iso('2027-01-09T12:00Z') }))).toBe(iso('2027-01-22T12:00Z'))
+  })
+
+  test('a new time that has passed leaves the overdue round asking', () => {
+    const edited = edit(rent(), '2027-02-01T12:00Z', { dueAt: iso('2027-02-01T10:00Z') })
+    expect([edited.round, edited.state, nextDue(edited)]).toEqual([
+      '2027-02-01',
+      'needs_checkin',
+      iso('2027-03-01T10:00Z'),
+    ])
+  })
+
+  test('a date that the pattern does not have moves this round only', () => {
+    const edited = edit(rent(), NOW, { dueAt: iso('2027-02-03T09:00Z') })
+    expect([edited.dueAt, nextDue(edited)]).toEqual(['2027-02-03T09:00Z', '2027-03-01T09:00Z'].map(iso))
+  })
+
+  test('a longer lead neither ends a moved round early nor dates a check-in in the past', () => {
+    const moved = move(report(), '2027-01-13T18:00Z')
+    const form = { ...moved, repeat: FRIDAYS, leadMin: 3 * 1440 }
+    expect(repeatProblem(form, moved, NOW, LONDON)).toBe('leadTooLong')
+    const edited = openedAt(edit(moved, '2027-01-13T10:00Z', { leadMin: 3 * 1440 }), '2027-01-13T10:01Z')
+    expect([edited.round, nextRoundOf(edited, LONDON).nextCheckinAt]).toEqual([
+      '2027-01-08',
+      iso('2027-01-15T16:00Z'),
+    ])
+  })
+
+  test('a weekday that is added starts this week', () => {
+    expect(edit(doneOnce(), '2027-01-11T10:00Z', { repeat: { ...FRIDAYS, weekdays: [2, 5] } }).round).toBe(
+      '2027-01-12',
+    )
+  })
+})
+
+describe('during a pause', () => {
+  const TIME = '2027-01-10T10:00Z'
+  const paused = answeredAt(aCommitment({ dueAt: '2027-01-07T08:00Z', repeat: DAILY }), NOW, {
+    type: 'skip',
+    until: '2027-03-01',
+  })
+  const resume = commitment => answeredAt(commitment, TIME, { type: 'reopen_round', round: undefined })
+
+  test('an edit leaves the pause, which can still be ended and then has the new time', () => {
+    const edited = edit(paused, TIME, { dueAt: iso('2027-03-01T09:00Z') })
+    expect([edited.round, resume(edited).dueAt]).toEqual(['2027-03-01', iso('2027-01-11T09:00Z')])
+    expect(resume(edit(paused, TIME, { leadMin: 30 })).nextCheckinAt).toBe(iso('2027-01-11T07:30Z'))
+  })
+
+  test('a due within it ends it there', () => {
+    const edited = edit(paused, TIME, { dueAt: iso('2027-01-12T08:00Z') })
+    expect([edited.round, nextRoundOf(edited, LONDON).round]).toEqual(['2027-01-12', '2027-01-13'])
+    expect(roundOf(edited, '2027-01-11', LONDON).status).toBe('skipped')
+  })
+})
+
 describe('in another zone', () => {
   const move = (commitment, time) => answeredAt(commitment, time, { type: 'move_to_local_time' }, NEW_YORK)
 
@@ -126,6 +202,17 @@ describe('in another zone', () => {
     expect(moved).toMatchObject({ dueAt: FRIDAY.dueAt, state: 'needs_checkin' })
     expect(answeredAt(moved, '2027-01-08T17:01Z', { type: 'done' }, NEW_YORK).dueAt).toBe(
       iso('2027-01-15T21:00Z'),
+    )
+  })
+
+  test('after a flight east, a round whose local time has passed asks at once and not in the night', () => {
+    const [time, sydney] = ['2027-01-07T23:00Z', { timezone: 'Australia/Sydney' }]
+    const done = answeredAt(aCommitment({ dueAt: '2027-01-07T08:00Z', repeat: DAILY }), '2027-01-07T08:05Z', {
+      type: 'done',
+    })
+    const moved = answeredAt(done, time, { type: 'move_to_local_time' }, sydney)
+    expect([moved.nextCheckinAt, nextRoundOf(moved, sydney.timezone).dueAt]).toEqual(
+      [time, '2027-01-08T21:00Z'].map(iso),
     )
   })
 

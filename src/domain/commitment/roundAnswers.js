@@ -1,10 +1,12 @@
-import { addDays } from 'commitment-reader/repeatDates'
+import { addDays, countRoundsBefore } from 'commitment-reader/repeatDates'
 import { HOUR, toIso, toMs, wholeMinute } from '../time'
 import { acceptedDoneAt } from './doneTime'
+import { isAhead } from './due'
 import { logChange, logEvent } from './events'
 import { firstCheckinAt } from './lead'
 import { firstIndexAhead, isRoundId, patternFrom, patternsBefore, roundIdAt, roundIdBefore } from './patterns'
-import { reopenableRound } from './roundChoices'
+import { presentRoundId } from './presentRound'
+import { roundToReopen } from './roundChoices'
 import {
   answerTo,
   atRound,
@@ -14,7 +16,6 @@ import {
   pausesOf,
   roundOf,
 } from './rounds'
-import { isOpen } from './state'
 
 /*
 What the user can do to a round, which is one occurrence of a repeating commitment and has its date as its id.
@@ -80,19 +81,30 @@ function resumeAt(commitment, id, fields, event, context) {
 
 /** Takes back the latest round's answer, or ends a pause. An action that names a `round` reopens no other. */
 export function reopenRound(commitment, action, event, context) {
-  const round = isOpen(commitment) && reopenableRound(commitment, context.now, context.settings.timezone)
-  if (!round || (action.round && action.round !== round.id)) return commitment
-  return resumeAt(commitment, round.id, {}, event, context)
+  const target = roundToReopen(commitment, context.now, context.settings.timezone)
+  if (!target || (action.round && action.round !== target.id)) return commitment
+  return resumeAt(commitment, target.id, { patterns: target.patterns }, event, context)
 }
 
 /** Takes a resolved series up again with its next round that is ahead. Null if it has none left. */
-export function resumeSeries(commitment, isRoundAhead, event, context) {
-  const { round, patterns } = commitment
-  if (isRoundAhead) return resumeAt(commitment, round, {}, event, context)
-  const pattern = patterns.at(-1)
-  const index = firstIndexAhead(pattern, round, context.now, context.settings.timezone)
-  const id = roundIdAt(pattern, index)
+export function resumeSeries(commitment, event, context) {
+  const { now, settings } = context
+  const zone = settings.timezone
+  const { round, patterns, resolvedAt } = commitment
+  // If it was stopped while the clock ran ahead, the round at which it stopped has not come yet.
+  const earlierId = toMs(resolvedAt) > now && presentRoundId(commitment, now, zone)
+  if (earlierId && earlierId < round) return resumeAt(commitment, earlierId, {}, event, context)
+  if (isAhead(commitment, now, zone)) return resumeAt(commitment, round, {}, event, context)
+
   // The dates that passed while it was stopped were never rounds, so the pattern starts afresh after them.
-  const resumed = [...patternsBefore(patterns, addDays(round, 1)), patternFrom(pattern, index)]
-  return id && resumeAt(commitment, id, { patterns: resumed }, event, context)
+  const { count, ...pattern } = patterns.at(-1)
+  const isStopped = answerTo(commitment, round)?.kind === 'cancelled'
+  const countLeft = count && count - countRoundsBefore(pattern, isStopped ? round : addDays(round, 1))
+  const index = firstIndexAhead(pattern, round, now, zone)
+  const id = countLeft !== 0 && roundIdAt(pattern, index)
+  const resumed = [
+    ...patternsBefore(patterns, addDays(round, 1)),
+    { ...patternFrom(pattern, index), ...(count && { count: countLeft }) },
+  ]
+  return id ? resumeAt(commitment, id, { patterns: resumed }, event, context) : null
 }

@@ -1,9 +1,10 @@
+import { dateOfRound, firstMatchFrom } from 'commitment-reader/repeatDates'
 import { inZone, toMs } from '../time'
 import { dateOf, deadlineOf, isAhead } from './due'
-import { lastAnswerOf } from './events'
-import { roundIdAfter, roundIdBefore } from './patterns'
+import { eventsOfRound, isCheckin } from './events'
+import { firstIndexAhead, patternsBefore, roundIdAfter, roundIdBefore } from './patterns'
 import { answerTo, nextRoundOf, roundOf } from './rounds'
-import { isOpen, isRepeating, needsYou } from './state'
+import { isOpen, isRepeating } from './state'
 
 // A round is one occurrence of a repeating commitment, and its id is its original date.
 // These functions tell which rounds other than the present one the screens offer to answer or reopen.
@@ -41,22 +42,37 @@ export function roundsThatDoneMayMean(commitment, now, zone) {
   return { reason: 'nextIsNearer', rounds: [present, roundOf(commitment, next.round, zone)] }
 }
 
-// A pause resumes with its first round that is still ahead, or else with its last.
-function roundToResume(commitment, pause, lastId, now, zone) {
+// A pause resumes with its first round that is still ahead, or else with its last. If the pattern was edited during
+// the pause, the new pattern is brought forward to that date.
+function resumptionOfPause(commitment, pause, now, zone) {
+  const { patterns } = commitment
+  const lastId = roundIdBefore(commitment, commitment.round)
   let id = pause.round
   while (id < lastId && !isAhead(roundOf(commitment, id, zone), now, zone)) id = roundIdAfter(commitment, id)
-  return id
+  const latest = patterns.at(-1)
+  if (latest.start <= id || latest.unit === 'year') return { id, patterns }
+  const forward = { ...latest, start: firstMatchFrom(latest, id) }
+  const resumed = { ...latest, start: dateOfRound(forward, firstIndexAhead(forward, null, now, zone)) }
+  return { id: resumed.start, patterns: [...patternsBefore(patterns, id), resumed] }
 }
 
 /**
- * The round that `reopen_round` would bring back, or null: the latest answered one, until the present round has been
- * asked about or answered. During a pause it is the round with which the commitment would resume.
+ * What `reopen_round` would bring back, as the round's `id` and the `patterns` that then hold, or null. It is the latest
+ * answered round, until the present one has had its check-in. During a pause it is the round that would end the pause.
  */
-export function reopenableRound(commitment, now, zone) {
-  if (!isRepeating(commitment) || !isOpen(commitment) || needsYou(commitment) || lastAnswerOf(commitment))
-    return null
+export function roundToReopen(commitment, now, zone) {
+  if (!isRepeating(commitment) || !isOpen(commitment)) return null
+  if (eventsOfRound(commitment).some(event => isCheckin(event) && toMs(event.at) <= now)) return null
   const id = roundIdBefore(commitment, commitment.round)
   const answer = id && answerTo(commitment, id)
   if (!answer || answer.kind === 'cancelled') return null
-  return roundOf(commitment, answer.lastRound ? roundToResume(commitment, answer, id, now, zone) : id, zone)
+  return answer.lastRound
+    ? resumptionOfPause(commitment, answer, now, zone)
+    : { id, patterns: commitment.patterns }
+}
+
+/** The same round, as `roundOf` describes it. */
+export function reopenableRound(commitment, now, zone) {
+  const target = roundToReopen(commitment, now, zone)
+  return target && roundOf({ ...commitment, patterns: target.patterns }, target.id, zone)
 }

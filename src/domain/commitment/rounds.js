@@ -1,40 +1,52 @@
 import { addDays } from 'commitment-reader/repeatDates'
-import { MINUTE, toIso, toMs } from '../time'
-import { dueOf } from './due'
+import { toIso, toMs } from '../time'
+import { dueOf, isSameDue } from './due'
 import { eventsByRound, eventsOfRound, isAnswer, isCheckin } from './events'
-import { leadTime } from './lead'
-import { dueByPattern, patternOf, roundIdAfter, roundIdBefore } from './patterns'
+import { firstCheckinAt, leadTime } from './lead'
+import { dueByPattern, patternOf, roundIdAfter } from './patterns'
 import { isOpen, isRepeating } from './state'
 
 /*
 A round is one occurrence of a repeating commitment, and its id is its original date. This file tells how each round
-stands, and which is the present one. All of it follows from the patterns,
-the events and the clock. The commitment's own due, check-in, state and count of Not yets are those of its present
+stands, which follows from the patterns and the events.
+The commitment's own due, check-in, state and count of Not yets are those of its present
 round, so the rest of the app treats that round like any one-off.
 */
 
 const STATUS_OF_ANSWER = { done: 'done', skipped: 'skipped', cancelled: 'stopped' }
 const ROUND_FIELDS = ['dueAt', 'dueDay', 'nextCheckinAt', 'snoozeCount']
 
-const closesRound = ({ kind }) => kind in STATUS_OF_ANSWER
+/** Whether an event is a Done, a Skip or a Stop. */
+export const closesRound = ({ kind }) => kind in STATUS_OF_ANSWER
 
-const knownPauses = new WeakMap()
+// The few events that bear on rounds other than their own. They are picked out once for each log.
+const knownSeriesEvents = new WeakMap()
 
-/** The pauses, as `{ from, to, event }`. A pause is one Skip that covers many rounds; Reopen cuts it short. */
-export function pausesOf({ events }) {
-  if (!knownPauses.has(events)) {
-    const pauses = []
-    for (const event of events) {
-      if (!event.lastRound) continue
-      if (event.kind === 'skipped') pauses.push({ from: event.round, to: event.lastRound, event })
-      else for (const pause of pauses) if (pause.to >= event.round) pause.to = addDays(event.round, -1)
-    }
-    knownPauses.set(events, pauses)
-  }
-  return knownPauses.get(events)
+function seriesEventsOf({ events }) {
+  if (!knownSeriesEvents.has(events))
+    knownSeriesEvents.set(
+      events,
+      events.filter(({ lastRound, changes }) => lastRound || changes?.patterns || changes?.leadMin),
+    )
+  return knownSeriesEvents.get(events)
 }
 
-const pauseOver = (commitment, id) => pausesOf(commitment).findLast(({ from, to }) => from <= id && id <= to)
+/**
+ * The pauses, as `{ from, to, event }`. A pause is one Skip that covers the rounds up to its `lastRound`.
+ * It is cut short by a Reopen, and by a new pattern that starts within it.
+ */
+export function pausesOf(commitment) {
+  const pauses = []
+  for (const event of seriesEventsOf(commitment)) {
+    if (event.kind === 'skipped') pauses.push({ from: event.round, to: event.lastRound, event })
+    else for (const pause of pauses) if (pause.to >= event.round) pause.to = addDays(event.round, -1)
+  }
+  return pauses
+}
+
+/** The pause that covers a round, if any does. */
+export const pauseOver = (commitment, id) =>
+  pausesOf(commitment).findLast(({ from, to }) => from <= id && id <= to)
 
 /** The Done, Skip or Stop that stands as a round's answer, or null. */
 export function answerTo(commitment, id) {
@@ -43,7 +55,7 @@ export function answerTo(commitment, id) {
   return pauseOver(commitment, id)?.event ?? null
 }
 
-export const isAnyRoundDone = commitment =>
+const isAnyRoundDone = commitment =>
   [...eventsByRound(commitment).keys()].some(id => id && answerTo(commitment, id)?.kind === 'done')
 
 /** The id of the first round after this one that has no answer, or null. */
@@ -54,10 +66,23 @@ export function openRoundIdAfter(commitment, id) {
   return next
 }
 
+/** When (ms) a round's check-in comes by its pattern. An edit during an earlier round never puts it in the past. */
+export function checkinByPattern(commitment, id, zone) {
+  const fields = { ...dueByPattern(patternOf(commitment, id), id, zone), leadMin: commitment.leadMin }
+  const edit = seriesEventsOf(commitment).findLast(({ kind, round }) => kind === 'edited' && round < id)
+  return edit ? Math.max(toMs(edit.at), firstCheckinAt(fields, toMs(edit.at))) : leadTime(fields)
+}
+
+/** Whether the user has moved the present round away from its pattern. */
+export function isRoundMoved(commitment, zone) {
+  const { round } = commitment
+  return !isSameDue(commitment, dueByPattern(patternOf(commitment, round), round, zone))
+}
+
 /** The commitment as it is while this round is the present one: the pattern's times, and the user's changes. */
 export function atRound(commitment, id, zone) {
   const due = dueByPattern(patternOf(commitment, id), id, zone)
-  const nextCheckinAt = toIso(leadTime({ ...due, leadMin: commitment.leadMin }))
+  const nextCheckinAt = toIso(checkinByPattern(commitment, id, zone))
   const fields = { ...due, nextCheckinAt, state: 'active', snoozeCount: 0, round: id }
   for (const event of eventsOfRound(commitment, id)) {
     if (isCheckin(event) || isAnswer(event)) fields.state = isCheckin(event) ? 'needs_checkin' : 'active'
@@ -68,23 +93,28 @@ export function atRound(commitment, id, zone) {
   return { ...commitment, ...fields }
 }
 
+const NO_NEXT_ROUND = { next: null, takeover: Infinity }
 const knownNextRounds = new WeakMap()
 
-/** The commitment as it will be in its next round, or null if there is none. Every tick of the clock asks this. */
-export function nextRoundOf(commitment, zone) {
-  if (!isRepeating(commitment)) return null
+// Every tick of the clock asks for the next round, so it is remembered.
+function lookAhead(commitment, zone) {
+  if (!isRepeating(commitment)) return NO_NEXT_ROUND
   if (knownNextRounds.get(commitment)?.zone !== zone) {
     const id = openRoundIdAfter(commitment, commitment.round)
-    knownNextRounds.set(commitment, { zone, next: id && atRound(commitment, id, zone) })
+    const next = id && atRound(commitment, id, zone)
+    const takeover = id
+      ? Math.min(toMs(next.nextCheckinAt), checkinByPattern(commitment, id, zone))
+      : Infinity
+    knownNextRounds.set(commitment, { zone, next, takeover })
   }
-  return knownNextRounds.get(commitment).next
+  return knownNextRounds.get(commitment)
 }
 
+/** The commitment as it will be in its next round, or null if there is none. */
+export const nextRoundOf = (commitment, zone) => lookAhead(commitment, zone).next
+
 /** When (ms) the next round's check-in takes over from the present round. Infinity if none does. */
-export function takeoverTime(commitment, zone) {
-  const next = nextRoundOf(commitment, zone)
-  return next ? Math.min(toMs(next.nextCheckinAt), leadTime(next)) : Infinity
-}
+export const takeoverTime = (commitment, zone) => lookAhead(commitment, zone).takeover
 
 function statusOf(commitment, id, answer) {
   if (answer) return STATUS_OF_ANSWER[answer.kind]
@@ -115,50 +145,9 @@ export function roundOf(commitment, id, zone) {
   }
 }
 
-// The latest round whose check-in, by its pattern, has come. Null before the first.
-function latestRoundByClock(commitment, now, zone) {
-  const { leadMin } = commitment
-  const hasCome = id => leadTime({ ...dueByPattern(patternOf(commitment, id), id, zone), leadMin }) <= now
-  // The date in UTC is within a day of the date in any zone.
-  let id = roundIdBefore(commitment, addDays(toIso(now + leadMin * MINUTE).slice(0, 10), 2))
-  while (id && !hasCome(id)) id = roundIdBefore(commitment, id)
-  return id
-}
-
-// The latest round that has been asked about or acted on. Only Reopen can go back behind it.
-function latestRoundByEvents({ events }, now) {
-  const nowIso = toIso(now)
-  const past = events.filter(({ at }) => at <= nowIso)
-  const sinceReopen = past.slice(
-    Math.max(
-      0,
-      past.findLastIndex(({ kind }) => kind === 'reopened'),
-    ),
-  )
-  return sinceReopen.reduce((latest, { round }) => (round && round > (latest ?? '') ? round : latest), null)
-}
-
-/** The id of the round that is the present one at `now`, or null if the last round has its answer. */
-export function presentRoundId(commitment, now, zone) {
-  const reached = [latestRoundByClock(commitment, now, zone), latestRoundByEvents(commitment, now)]
-  const id = [commitment.patterns[0].start, ...reached].filter(Boolean).sort().at(-1)
-  return answerTo(commitment, id) ? openRoundIdAfter(commitment, id) : id
-}
-
 /** The fields of a series that is over: it counts as done if any round was. */
 export const fieldsOfEndedSeries = (commitment, endedAt) => ({
   state: isAnyRoundDone(commitment) ? 'done' : 'cancelled',
   resolvedAt: endedAt,
   nextCheckinAt: null,
 })
-
-/** Works a repeating commitment's fields out again from its events, as after joining those of two phones. */
-export function withPresentRound(commitment, { now, settings: { timezone } }) {
-  if (!isRepeating(commitment)) return commitment
-  const ending = commitment.events.findLast(({ changes }) => changes?.resolvedAt)
-  const isEnded = Boolean(ending?.changes.resolvedAt.to)
-  const id = !isEnded && presentRoundId(commitment, now, timezone)
-  if (id) return { ...atRound(commitment, id, timezone), resolvedAt: null }
-  const last = isEnded ? ending : commitment.events.findLast(closesRound)
-  return { ...atRound(commitment, last.round, timezone), ...fieldsOfEndedSeries(commitment, last.at) }
-}

@@ -3,7 +3,8 @@ import { toMs } from '../time'
 import { advance, refusalOf } from './lifecycle'
 import { addNote } from './notes'
 import { reopenableRound, roundsThatDoneMayMean, unansweredRoundBefore } from './roundChoices'
-import { roundOf, withPresentRound } from './rounds'
+import { roundOf } from './rounds'
+import { withPresentRound } from './presentRound'
 
 const LONDON = 'Europe/London'
 const DONE = { type: 'done' }
@@ -213,6 +214,17 @@ describe('ending', () => {
     const reopened = answeredAt(stopped, '2027-02-08T10:00Z', { type: 'reopen' })
     expect(reopened).toMatchObject({ state: 'active', resolvedAt: null, dueAt: iso('2027-02-19T16:00Z') })
     expect(unansweredRoundBefore(reopened, LONDON)).toBeNull()
+  })
+
+  test('the weeks in which it was stopped do not use up its count', () => {
+    const stopped = answeredAt(once, '2027-01-09T10:00Z', { type: 'cancel' })
+    const reopened = answeredAt(stopped, '2027-02-08T10:00Z', { type: 'reopen' })
+    expect([reopened.round, reopened.patterns.at(-1).count]).toEqual(['2027-02-12', 1])
+  })
+
+  test('a series that was stopped under a clock far ahead reopens at the real date', () => {
+    const stopped = answeredAt(tablet(), '2028-01-06T10:00Z', { type: 'cancel' })
+    expect(answeredAt(stopped, '2027-01-06T11:00Z', { type: 'reopen' }).round).toBe('2027-01-07')
   })
 
   test('with no round left, Reopen makes it a one-off', () => {

@@ -1,5 +1,5 @@
 import { isCheckin } from '../commitment/events'
-import { withPresentRound } from '../commitment/rounds'
+import { withPresentRound } from '../commitment/presentRound'
 import { isOpen } from '../commitment/state'
 import { inPhoneZone } from '../schedule/travel'
 import { toMs } from '../time'

@@ -9,7 +9,7 @@ An alert is a time at which an open commitment notifies, if nobody answers it fi
   at       when it falls (ms), and `fireAt` when it notifies, which quiet hours can make later
   kind     'checkin'; 'nudge', which asks again; or 'reminder', which changes no state and logs nothing
   about    the time that it marks: 'checkin', 'lead', 'due', 'endOfDay', or 'nudge' for the days after those
-  round    the round that it asks about, or null
+  round    the date of the occurrence that it asks about, or null for a one-off; `isLastRound` if none follows
   key      a name that stays the same when the zone or the quiet hours change, for timeOverrides.js
 
 The functions here take a `scheduleContext`: { now, settings, timeOverrides }.
@@ -87,7 +87,8 @@ function* alertsOfAllRounds(commitment, { settings, timeOverrides }, since) {
       const override = overrides.find(({ key }) => key === alert.key)
       const fireAt = override ? toMs(override.fireAt) : afterQuietHours(alert.at, settings)
       const decidedAt = override ? toMs(override.since) : alert.at
-      if (fireAt < takeover) yield { ...alert, fireAt, decidedAt, round: current.round }
+      if (fireAt < takeover)
+        yield { ...alert, fireAt, decidedAt, round: current.round, isLastRound: takeover === Infinity }
     }
   }
 }

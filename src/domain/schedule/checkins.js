@@ -1,5 +1,6 @@
 import { eventsAsOf, lastAnswerOf, logChange } from '../commitment/events'
-import { atRound, presentRoundId, takeoverTime } from '../commitment/rounds'
+import { atRound, takeoverTime } from '../commitment/rounds'
+import { presentRoundId } from '../commitment/presentRound'
 import { isOpen, isRepeating, needsYou } from '../commitment/state'
 import { DAY, MINUTE, toIso, toMs } from '../time'
 import { logShownNotifications } from './delivery'

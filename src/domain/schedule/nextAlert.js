@@ -1,6 +1,6 @@
-import { deadlineOf, dueProblem, dueToStore } from '../commitment/due'
+import { deadlineOf, dueOf, dueProblem } from '../commitment/due'
 import { lastAnswerOf } from '../commitment/events'
-import { firstCheckinAt, leadTime } from '../commitment/lead'
+import { fieldsForDue, leadTime } from '../commitment/lead'
 import { advance } from '../commitment/lifecycle'
 import { nextRoundOf, takeoverTime } from '../commitment/rounds'
 import { needsYou } from '../commitment/state'
@@ -71,7 +71,7 @@ export function alertAfterNotYet(commitment, scheduleContext, askAt) {
 export function previewCheckin(due, leadMin, { settings, notifies, now }) {
   const { timezone } = settings
   if (dueProblem(due, now, timezone)) return null
-  const at = firstCheckinAt({ ...dueToStore(due, now, timezone), leadMin }, now)
+  const at = toMs(fieldsForDue(dueOf(due), leadMin, { now, settings }).nextCheckinAt)
   const fireAt = notifies ? afterQuietHours(at, settings) : at
   return { at, fireAt, isHeldPastDue: fireAt > deadlineOf(due, timezone) }
 }

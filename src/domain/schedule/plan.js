@@ -1,6 +1,4 @@
 import { MORNING } from '../commitment/due'
-import { nextRoundOf } from '../commitment/rounds'
-import { isRepeating } from '../commitment/state'
 import { compareText } from '../compareText'
 import { atTimeOfDay, DAY, inZone, toIso } from '../time'
 import { upcomingAlerts } from './alerts'
@@ -30,11 +28,10 @@ const soonestFirst = (a, b) =>
 // A commitment's next check-in or deadline, followed by the check-ins of its rounds in the week after that.
 function essentialAlerts(commitment, scheduleContext) {
   const found = []
-  const hasLaterRounds = isRepeating(commitment) && nextRoundOf(commitment, scheduleContext.settings.timezone)
   for (const alert of upcomingAlerts(commitment, scheduleContext)) {
     if (found.length > 0 && alert.fireAt >= found[0].fireAt + ROUNDS_RESERVED_FOR) return found
     if (found.length === 0 ? alert.about !== 'nudge' : alert.kind === 'checkin') found.push(alert)
-    if (!hasLaterRounds) return found
+    if (alert.isLastRound) return found
   }
 }
 

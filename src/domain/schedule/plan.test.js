@@ -63,6 +63,14 @@ describe('with the app never opened', () => {
     expect(daysAsked(plan([...tablets, ...dueAtTimes(times)]))).toBeGreaterThanOrEqual(6)
   })
 
+  test('the last round is nudged like a one-off, also if the app has yet to roll on to it', () => {
+    const twice = aCommitment({ dueAt: '2027-01-07T08:00Z', repeat: { ...DAILY, count: 2 } })
+    expect(plan([twice], {}, toMs('2027-01-08T08:00Z'))[0]).toMatchObject({
+      kind: 'nudge',
+      round: '2027-01-08',
+    })
+  })
+
   test('a weekly round is nudged until the next takes over', () => {
     const notifications = plan([aCommitment({ dueAt: '2027-01-08T16:00Z', repeat: FRIDAYS })]).slice(0, 6)
     expect(
