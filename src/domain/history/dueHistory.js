@@ -24,7 +24,10 @@ export function moveOf(event, dueAfter) {
 export const firstDueOf = (events, index, due) =>
   events.slice(0, index + 1).reduceRight((dueAfter, event) => dueBefore(event, dueAfter), due)
 
-/** The last deadline that the user chose, given the one that held after `events[index]`. Reopen chooses for them. */
+/**
+ * The last deadline that the user picked, given the one that held after `events[index]`. Reopen replaces a deadline
+ * that has passed without asking, so its changes are undone.
+ */
 export function chosenDue(events, index, due) {
   for (let earlier = index; earlier >= 0; earlier--) {
     if (events[earlier].kind !== 'reopened' && moveOf(events[earlier], due)) break
@@ -35,7 +38,7 @@ export function chosenDue(events, index, due) {
 
 export const isDueFromReopening = (events, index, due) => !isSameDue(chosenDue(events, index, due), due)
 
-/** What the events add up to, given the deadline after the last of them. */
+/** The first deadline and a few counts, given the deadline after the last of the events. */
 export function summarise(events, due) {
   const summary = { firstDue: due, moves: 0, checkins: 0, wasReopened: false }
   for (const event of [...events].reverse()) {

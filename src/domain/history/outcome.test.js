@@ -14,13 +14,13 @@ const REOPENED = ['2027-01-12T09:00Z', { type: 'reopen' }]
 test.each([
   ['early', false, [done('2027-01-07T08:00Z')]],
   ['onTime', false, [done('2027-01-07T10:15:59Z')]],
-  ['marked', true, [done('2027-01-07T10:16Z')]],
+  ['onlyMarked', true, [done('2027-01-07T10:16Z')]],
   ['onTime', true, [LATE_TAP, saidDoneAt(ON_TIME)]],
   ['early', true, [LATE_TAP, saidDoneAt('2027-01-07T07:00Z')]],
   ['late', true, [LATE_TAP, saidDoneAt(ON_TIME), saidDoneAt('2027-01-09T07:00Z')]],
   ['early', true, [done('2027-01-11T08:10Z', '2027-01-06T16:00Z')]],
-  ['marked', true, [LATE_TAP, saidDoneAt(ON_TIME), REOPENED, done('2027-01-12T09:05Z')]],
-  ['dated', true, [LATE_TAP, REOPENED, done('2027-01-12T09:05Z'), saidDoneAt('2027-01-09T07:00Z')]],
+  ['onlyMarked', true, [LATE_TAP, saidDoneAt(ON_TIME), REOPENED, done('2027-01-12T09:05Z')]],
+  ['notJudged', true, [LATE_TAP, REOPENED, done('2027-01-12T09:05Z'), saidDoneAt('2027-01-09T07:00Z')]],
   ['late', false, [['2027-01-11T08:10Z', { type: 'cancel' }]]],
   [
     'early',
@@ -35,7 +35,7 @@ test.each([
   ['2027-01-06T23:00Z', 'early'],
   ['2027-01-07T00:00Z', 'onTime'],
   ['2027-01-08T00:15Z', 'onTime'],
-  ['2027-01-08T00:16Z', 'marked'],
+  ['2027-01-08T00:16Z', 'onlyMarked'],
 ])('on a day with no time, an answer at %s is %s', (time, verdict) => {
   expect(outcomeOf(lived([done(time)], onDay('2027-01-07'))).verdict).toBe(verdict)
 })
@@ -43,7 +43,7 @@ test.each([
 test('a day with no time ends by the clock of the zone in which the answer was given', () => {
   const answeredIn = timezone => lived([done('2027-01-09T01:00Z')], onDay('2027-01-08'), { timezone })
   expect(outcomeOf(answeredIn('America/New_York')).verdict).toBe('onTime')
-  expect(outcomeOf(answeredIn('Europe/London')).verdict).toBe('marked')
+  expect(outcomeOf(answeredIn('Europe/London')).verdict).toBe('onlyMarked')
 })
 
 test.each([

@@ -10,7 +10,7 @@ import { toIso } from '../../../domain/time'
 import { space } from '../../../theme/tokens'
 import { describeDoneTimeProblem } from './describeOutcome'
 
-const Choice = ({ color, ...props }) => <Button mode='outlined' textColor={color} {...props} />
+const OutlinedButton = ({ color, ...props }) => <Button mode='outlined' textColor={color} {...props} />
 
 function DoneTimePicker({ commitment, outcome, color, format, onSave, onClose }) {
   const { t } = useTranslation()
@@ -28,9 +28,9 @@ function DoneTimePicker({ commitment, outcome, color, format, onSave, onClose })
       />
       <Hint isError>{problem}</Hint>
       <View style={styles.buttons}>
-        <Choice color={color} disabled={!doneAt || Boolean(problem)} onPress={() => onSave(doneAt)}>
+        <OutlinedButton color={color} disabled={!doneAt || Boolean(problem)} onPress={() => onSave(doneAt)}>
           {t('common.save')}
-        </Choice>
+        </OutlinedButton>
         <Button textColor={color} onPress={onClose}>
           {t('common.close')}
         </Button>
@@ -53,12 +53,12 @@ export default function DoneTimeQuestion({ onAnswer, ...props }) {
         <DoneTimePicker {...props} onSave={onAnswer} onClose={() => setIsPicking(false)} />
       ) : (
         <View style={styles.buttons}>
-          <Choice color={color} onPress={() => onAnswer(ON_TIME)}>
+          <OutlinedButton color={color} onPress={() => onAnswer(ON_TIME)}>
             {t('outcome.sayOnTime')}
-          </Choice>
-          <Choice color={color} onPress={() => setIsPicking(true)}>
+          </OutlinedButton>
+          <OutlinedButton color={color} onPress={() => setIsPicking(true)}>
             {t('outcome.pickTime')}
-          </Choice>
+          </OutlinedButton>
         </View>
       )}
     </>

@@ -14,8 +14,8 @@ const { t } = i18n
 /** "Done 2 hours before it was due" */
 export function describeVerdict({ kind, verdict, at, afterDue }, format) {
   if (verdict === 'onTime') return t(kind === 'done' ? 'outcome.onTime' : 'outcome.cancelled')
-  if (verdict === 'marked') return t('outcome.marked', { when: format.moment(at) })
-  if (verdict === 'dated') return t('outcome.dated', { when: format.moment(at) })
+  if (verdict === 'onlyMarked') return t('outcome.marked', { when: format.moment(at) })
+  if (verdict === 'notJudged') return t('outcome.dated', { when: format.moment(at) })
   return t(verdict === 'early' ? 'outcome.early' : 'outcome.late', {
     state: t(kind === 'done' ? 'state.done' : 'state.cancelled'),
     span: spanOf(afterDue),

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
@@ -13,9 +13,9 @@ import { space } from '../../../theme/tokens'
 import EaseIn from './EaseIn'
 import TimelineRow from './TimelineRow'
 
-// Only the rows that fit under the overview are worked out before the first frame. More follow as the list needs them.
-const FIRST_ROWS = 8
-const ROWS_AT_A_TIME = 30
+// Earlier rounds cost date arithmetic, so the first frame has only the top rows and the others follow straight after.
+const ROWS_IN_FIRST_FRAME = 5
+const ROWS_AT_A_TIME = 20
 
 /**
  * The whole scrolling page: `header`, then the rows. `drafts` are the unsaved notes, by event id, and `actions` are
@@ -24,7 +24,8 @@ const ROWS_AT_A_TIME = 30
 export default function Timeline({ commitment, drafts, scheduleContext, format, header, actions }) {
   const { t } = useTranslation()
   const [unfoldedKeys, setUnfoldedKeys] = useState([])
-  const [limit, setLimit] = useState(FIRST_ROWS)
+  const [wantedRows, setWantedRows] = useState(ROWS_AT_A_TIME)
+  const limit = useDeferredValue(wantedRows, ROWS_IN_FIRST_FRAME)
   const [idsOnArrival] = useState(() => new Set(commitment.events.map(event => event.id)))
   const rows = useMemo(
     () =>
@@ -93,9 +94,9 @@ export default function Timeline({ commitment, drafts, scheduleContext, format, 
           contentContainerStyle={styles.list}
           // Android would detach the reply box, and its focus, when it scrolls out of view.
           removeClippedSubviews={false}
-          initialNumToRender={FIRST_ROWS}
+          initialNumToRender={8}
           windowSize={5}
-          onEndReached={() => rows.length >= limit && setLimit(limit + ROWS_AT_A_TIME)}
+          onEndReached={() => rows.length >= limit && setWantedRows(limit + ROWS_AT_A_TIME)}
           onEndReachedThreshold={2}
         />
       )}

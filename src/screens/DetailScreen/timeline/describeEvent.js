@@ -70,7 +70,7 @@ function describeEnding({ outcome }, format) {
   const { kind, verdict, doneAt, afterDue } = outcome
   const span = spanOf(afterDue)
   const remark = dotted(describeFirstDeadline(outcome), describeAnswerZone(outcome, format))
-  if (verdict === 'marked') {
+  if (verdict === 'onlyMarked') {
     const timing = afterDue.count > 0 ? t('timeline.afterDueDate', { span }) : t('timeline.afterReopening')
     return { title: t('timeline.kind.marked'), details: [timing], remark }
   }
@@ -78,7 +78,7 @@ function describeEnding({ outcome }, format) {
     doneAt === ON_TIME
       ? t('timeline.youSaid')
       : doneAt && t('timeline.youDidIt', { when: format.when(doneAt) })
-  return { details: [verdict !== 'dated' && t(VERDICTS[kind][verdict], { span }), given], remark }
+  return { details: [verdict !== 'notJudged' && t(VERDICTS[kind][verdict], { span }), given], remark }
 }
 
 function describeNotYet({ event, asksAgainAt }, { when }) {
