@@ -90,7 +90,7 @@ export default {
       tooLarge: 'This file is too large. The most that can be imported is {{megabytes}} MB.',
       noRoom:
         "There isn't room to save all of this file, so nothing was imported. Free some space and try again.",
-      unreadableable: "Couldn't open that file. Save it to this phone and try again.",
+      unreadable: "Couldn't open that file. Save it to this phone and try again.",
     },
   },
 }
