@@ -3,7 +3,7 @@ import { story } from './support/suite.mjs'
 
 const PHONE = { hasTouch: true, viewport: { width: 375, height: 667 } }
 
-/** A finger whose taps are 100 ms apart on the page's clock, which stands still so that load cannot part them. */
+/** A finger whose taps are 100 ms apart on the page's clock. The clock is paused, so a busy machine cannot widen that. */
 async function fingerOf({ context, page }) {
   const browser = await context.newCDPSession(page)
   const touch = (type, ...touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints })
@@ -95,7 +95,7 @@ story(
     await finger.tap(place)
     await finger.rest()
     assert.equal(await person.control('tab', 'Active').getAttribute('aria-selected'), 'true')
-    // A tap that is meant shows that a tab is there.
+    // A separate tap at the same place proves that a tab lies there.
     await finger.tap(place)
     await person.control('heading', 'Settings').waitFor()
   },

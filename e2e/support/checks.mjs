@@ -2,7 +2,7 @@ import axe from 'axe-core'
 import assert from 'node:assert/strict'
 
 export async function assertAccessible({ page }) {
-  // Colours in the middle of a fade are nobody's real contrast.
+  // Wait for fades to end, or axe would measure the contrast of half-faded colours.
   await page.waitForTimeout(500)
   await page.evaluate(axe.source)
   const { violations } = await page.evaluate(() => window.axe.run())

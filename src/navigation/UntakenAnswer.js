@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import ConfirmDialog from '../components/ConfirmDialog'
 
-/** While no data is open, says that a button pressed on a notification was not taken. It never counts later. */
+/** While no account's data is open, a notification's button cannot be applied, then or later. This dialog says so. */
 export default function UntakenAnswer({ onResponse }) {
   const { t } = useTranslation()
   const [isShown, setIsShown] = useState(false)

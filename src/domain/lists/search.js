@@ -35,11 +35,13 @@ export const termsOf = query => normalise(query).split(/\s+/).filter(Boolean)
 
 const hasAnywhere = (text, term) => text.includes(term)
 
+// Most characters are spaces or a to z, and comparing them first saves the pattern's time.
+const isWordCharacter = character =>
+  character !== ' ' && ((character >= 'a' && character <= 'z') || LETTER_OF_SPACED_SCRIPT.test(character))
+
 function hasAtWordStart(text, term) {
-  for (let at = text.indexOf(term); at !== -1; at = text.indexOf(term, at + 1)) {
-    if (at === 0 || text[at - 1] === ' ') return true
-    if (!LETTER_OF_SPACED_SCRIPT.test(text[at - 1]) || !LETTER_OF_SPACED_SCRIPT.test(term[0])) return true
-  }
+  for (let at = text.indexOf(term); at !== -1; at = text.indexOf(term, at + 1))
+    if (at === 0 || !isWordCharacter(text[at - 1]) || !isWordCharacter(term[0])) return true
   return false
 }
 

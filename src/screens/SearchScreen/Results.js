@@ -1,4 +1,4 @@
-import { memo, useEffect, useMemo, useRef, useState } from 'react'
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
@@ -39,8 +39,12 @@ function Results({ query, person }) {
   const result = useSearch(query, person)
   const [isScrolled, setIsScrolled] = useState(false)
   const list = useRef(null)
+  // Scrolling forces a layout, so a list that is at its top already is left alone.
+  const scrollToTop = useEffectEvent(
+    () => isScrolled && list.current.scrollToOffset({ offset: 0, animated: false }),
+  )
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false })
+    scrollToTop()
   }, [query])
 
   const sections = useMemo(() => {

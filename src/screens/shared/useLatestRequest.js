@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 
-/** One request at a time. Its answer is dropped if `drop` was called, or the screen closed, before it came. */
+/** Sends one request at a time. Its answer is dropped if `drop` was called, or the screen closed, before it came. */
 export function useLatestRequest() {
   const awaited = useRef(null)
   const [isWaiting, setIsWaiting] = useState(false)
