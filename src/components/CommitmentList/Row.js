@@ -122,7 +122,8 @@ const styles = StyleSheet.create({
   actionsLine: { marginTop: -TITLE_OVERLAP, paddingBottom: space.xs },
   text: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   withIcon: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  atEnd: { justifyContent: 'flex-end' },
+  // The icon follows right-aligned text, because before it a gap would open whenever the text wraps.
+  atEnd: { flexDirection: 'row-reverse' },
   startText: { flexShrink: 1 },
   endText: { flexShrink: 1, textAlign: 'right' },
 })

@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react'
+import { memo, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
@@ -39,13 +39,16 @@ function Results({ query, person }) {
   const result = useSearch(query, person)
   const [isScrolled, setIsScrolled] = useState(false)
   const list = useRef(null)
-  // Scrolling forces a layout, so a list that is at its top already is left alone.
-  const scrollToTop = useEffectEvent(
-    () => isScrolled && list.current.scrollToOffset({ offset: 0, animated: false }),
-  )
+  const scrollOffset = useRef(0)
   useEffect(() => {
-    scrollToTop()
+    // Scrolling forces a layout, so a list that is at its top already is left alone.
+    if (scrollOffset.current > 0) list.current.scrollToOffset({ offset: 0, animated: false })
   }, [query])
+
+  function onScroll({ nativeEvent }) {
+    scrollOffset.current = nativeEvent.contentOffset.y
+    setIsScrolled(scrollOffset.current > 0)
+  }
 
   const sections = useMemo(() => {
     const found = result?.found ?? []
@@ -79,7 +82,7 @@ function Results({ query, person }) {
       ListEmptyComponent={emptyState()}
       keyExtractor={byPosition}
       windowSize={isScrolled ? SCREENS_DRAWN.scrolled : SCREENS_DRAWN.atTop}
-      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      onScroll={onScroll}
       onScrollBeginDrag={Keyboard.dismiss}
       renderScrollComponent={renderKeyboardScroll}
       keyboardShouldPersistTaps='handled'
