@@ -100,8 +100,21 @@ describe('with storage full', () => {
     expect(await app.flush()).toBe(true)
   })
 
-  test('a commitment in parts can be deleted just after an upgrade, although its neighbours would grow', async () => {
-    const app = filled(await launch(asFormat2((await launchWith(all)).keyValue)))
+  const asFormat1 = ({ rows }) =>
+    createKeyValue(
+      [...asFormat2({ rows }).rows]
+        .filter(([key]) => /:(page|part):/.test(key))
+        .map(([key, text]) => [
+          key,
+          text.replaceAll('{"v":2,', '{"v":1,').replace(/,"(dueDay|doneAt)":null/g, ''),
+        ]),
+    )
+
+  test.each([
+    [1, asFormat1],
+    [2, asFormat2],
+  ])('a commitment in parts can be deleted just after an upgrade from format %i', async (_, convert) => {
+    const app = filled(await launch(convert((await launchWith(all)).keyValue)))
     app.dispatch(commitmentDeleted(all[2].id))
     expect(await app.flush()).toBe(true)
     expect((await relaunch(app.keyValue)).getState().commitments.ids).not.toContain(all[2].id)

@@ -6,7 +6,6 @@ import { migrate } from '../formats/migrations'
 // A stored commitment has its events last. These marks cannot come from a user's text, where quotes are escaped.
 const START_OF_EVENTS = ',"events":['
 const END_OF_EVENTS = '}]}'
-const MARK_OF_RESOLVED = '"nextCheckinAt":null'
 
 // If the events prove damaged, screens draw this history for the moment until the commitment has left the store.
 const placeholderEvents = ({ id, createdAt, dueAt, dueZone }) => [
@@ -48,10 +47,11 @@ export function createLateEvents({ codec, userId, upgradeZone }) {
     const eventsStart = text.indexOf(START_OF_EVENTS, start)
     if (!format || eventsStart < 0 || eventsStart > end || !text.endsWith(END_OF_EVENTS, end))
       return undefined
-    const fieldsText = text.slice(start + format.opening.length, eventsStart)
-    const stored = fieldsText.includes(MARK_OF_RESOLVED) && parseJson(`{${fieldsText}}`)
-    const fields = stored && migrate(format.steps, 'commitmentFields', stored, migrationContext)
-    return hasValidFields(fields) && !isOpen(fields) ? fields : undefined
+    const stored = parseJson(`{${text.slice(start + format.opening.length, eventsStart)}}`)
+    if (!stored || isOpen(stored)) return undefined
+    const isCurrent = format.steps.length === 0
+    const fields = isCurrent ? stored : migrate(format.steps, 'commitmentFields', stored, migrationContext)
+    return hasValidFields(fields) ? fields : undefined
   }
 
   return {
