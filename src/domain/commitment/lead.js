@@ -1,16 +1,16 @@
 import { inZone, MINUTE, toIso, toMs } from '../time'
 import { dueToStore } from './due'
 
-// The lead is how many minutes before the due time the check-in comes. In names here, MIN means minutes.
+// The lead is how many minutes before the due time the check-in comes. A name that ends in MIN or Min is in minutes.
 
-export const DAY_MIN = 1440
-export const MAX_LEAD_MIN = 7 * DAY_MIN
+export const MINUTES_A_DAY = 1440
+export const MAX_LEAD_MIN = 7 * MINUTES_A_DAY
 
 /** The longest lead that Settings can make the default. */
-export const MAX_DEFAULT_LEAD_MIN = DAY_MIN
+export const MAX_DEFAULT_LEAD_MIN = MINUTES_A_DAY
 
 const LEADS_UNDER_A_DAY = [15, 30, 60, 180]
-const LEADS_IN_DAYS = [1, 2, 3, 7].map(days => days * DAY_MIN)
+const LEADS_IN_DAYS = [1, 2, 3, 7].map(days => days * MINUTES_A_DAY)
 
 export const DEFAULT_LEADS = [0, ...LEADS_UNDER_A_DAY, MAX_DEFAULT_LEAD_MIN]
 
@@ -18,12 +18,12 @@ export const DEFAULT_LEADS = [0, ...LEADS_UNDER_A_DAY, MAX_DEFAULT_LEAD_MIN]
 export const leadsFor = due => [0, ...(due?.dueDay ? [] : LEADS_UNDER_A_DAY), ...LEADS_IN_DAYS]
 
 /** What a lead becomes on this due: a day with no time keeps only its whole days. */
-export const leadFor = (due, leadMin) => (due?.dueDay ? leadMin - (leadMin % DAY_MIN) : leadMin)
+export const leadFor = (due, leadMin) => (due?.dueDay ? leadMin - (leadMin % MINUTES_A_DAY) : leadMin)
 
 /** The instant (ms) that lies the lead before the due time. For a day with no time it is that many mornings earlier. */
 export function leadTime({ dueAt, dueDay, dueZone, leadMin }) {
   if (!dueDay) return toMs(dueAt) - leadMin * MINUTE
-  const days = Math.floor(leadMin / DAY_MIN)
+  const days = Math.floor(leadMin / MINUTES_A_DAY)
   return days === 0 ? toMs(dueAt) : inZone(toMs(dueAt), dueZone).minus({ days }).toMillis()
 }
 

@@ -1,10 +1,11 @@
 import { addDays, countRoundsBefore, dateOfRound } from 'commitment-reader/repeatDates'
-import { DAY_MIN } from './lead'
+import { MINUTES_A_DAY } from './lead'
 import { dueByPattern, patternFrom, roundIdAfter, roundIdBefore } from './patterns'
 import { isRepeating } from './state'
 
-// A repeat is the rule that the user sets, such as "every Friday, 5 times". reader/repeatDates.js has its fields.
-// Each date that it gives is a round.
+// A repeat is the rule that the user sets, such as "every Friday, 5 times". `commitment-reader/repeatDates` has its
+// fields, where -1 means "the last". Each date that it gives is a round. A pattern is a repeat as a commitment stores
+// it, with its start, time and zone. The lead is how many minutes before the due time the app asks.
 
 export const MAX_INTERVAL = 999
 export const MAX_COUNT = 9999
@@ -36,6 +37,7 @@ export function tidyRepeat({ unit, every, weekdays, monthDay, nth, weekday, unti
   const days = {
     week: () => ({ weekdays: [...new Set(weekdays)].sort() }),
     month: () => (nth == null ? { monthDay } : { nth, weekday }),
+    // A yearly repeat has a `monthDay` only to mean 29 February.
     year: () => monthDay === 29 && { monthDay },
   }
   return { unit, every, ...days[unit]?.(), ...(until ? { until } : count && { count }) }
@@ -66,7 +68,7 @@ export function shortestGapInDays(repeat) {
 }
 
 /** A lead as long as the gap would ask about the next round before this one is due. */
-export const fitsLead = (repeat, leadMin) => !repeat || leadMin < shortestGapInDays(repeat) * DAY_MIN
+export const fitsLead = (repeat, leadMin) => !repeat || leadMin < shortestGapInDays(repeat) * MINUTES_A_DAY
 
 /** The default lead for a new commitment, or 0 where that does not fit its repeat. */
 export const defaultLeadFor = (repeat, { defaultLeadMin }) =>

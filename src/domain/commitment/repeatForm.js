@@ -48,6 +48,6 @@ export function withEndKind(repeat, kind, date) {
   const { until, count, ...endless } = repeat
   if (kind === 'never') return endless
   if (kind === 'count') return { ...endless, count: count ?? SUGGESTED_ROUNDS }
-  const lastDay = startOfDay(date, 'UTC').plus({ [repeat.unit]: (SUGGESTED_ROUNDS - 1) * repeat.every })
-  return { ...endless, until: until ?? lastDay.toISODate() ?? '' }
+  const suggestedEnd = startOfDay(date, 'UTC').plus({ [repeat.unit]: (SUGGESTED_ROUNDS - 1) * repeat.every })
+  return { ...endless, until: until ?? suggestedEnd.toISODate() ?? '' }
 }

@@ -19,11 +19,11 @@ import {
 
 /*
 What the user can do to a round, which is one occurrence of a repeating commitment and has its date as its id.
-Each function takes the commitment, the user's action, the start of the event to log, and { now, settings, newId }.
-It returns the changed commitment, or the very same object if the action is not allowed.
+`event` is the event to log, so far with only its kind, `via` and note, and `context` is { now, settings, newId }.
+A function that takes an `action` returns the very same commitment if that action is not allowed.
 */
 
-// Besides past rounds and the present one, the next can be answered, since Done offers it when it is the nearer.
+// The next round can be answered too: shortly before it is due, Done asks whether the user means that one.
 function canAnswer(commitment, { round, isCorrection }, kind, zone) {
   if (!round || !isRoundId(commitment, round)) return false
   if (commitment.round && round > commitment.round) return round === nextRoundOf(commitment, zone)?.round
@@ -31,7 +31,7 @@ function canAnswer(commitment, { round, isCorrection }, kind, zone) {
   return !answer || (Boolean(isCorrection) && answer.kind !== kind)
 }
 
-/** Done or Skip. A Skip with `until` is a pause: it covers every round before that date. */
+/** Done or Skip. A Skip with `until` is a pause: it covers every round before that date, up to its `lastRound`. */
 export function answerRound(commitment, action, event, context) {
   const { now, settings } = context
   const { round, until } = action
@@ -49,8 +49,8 @@ export function answerRound(commitment, action, event, context) {
   if (isPast) return answered
   const next = openRoundIdAfter(answered, round)
   if (next) return atRound(answered, next, settings.timezone)
-  const last = round === commitment.round ? commitment : atRound(commitment, round, settings.timezone)
-  return logChange(last, fieldsOfEndedSeries(answered, toIso(now)), answer, context)
+  const atFinalRound = round === commitment.round ? commitment : atRound(commitment, round, settings.timezone)
+  return logChange(atFinalRound, fieldsOfEndedSeries(answered, toIso(now)), answer, context)
 }
 
 /** Says when a round that is done was done. */
@@ -68,11 +68,11 @@ export function setRoundDoneTime(commitment, { round, doneAt: given }, event, co
 function resumeAt(commitment, id, fields, event, context) {
   const { now, settings } = context
   const { state, resolvedAt } = commitment
-  const round = atRound({ ...commitment, ...fields }, id, settings.timezone)
-  const checkinAt = toMs(round.dueAt) > now ? firstCheckinAt(round, now) : wholeMinute(now + HOUR)
+  const resumed = atRound({ ...commitment, ...fields }, id, settings.timezone)
+  const checkinAt = toMs(resumed.dueAt) > now ? firstCheckinAt(resumed, now) : wholeMinute(now + HOUR)
   const pause = pausesOf(commitment).findLast(({ to }) => to >= id)
   return logChange(
-    { ...round, patterns: commitment.patterns, state, resolvedAt, nextCheckinAt: null },
+    { ...resumed, patterns: commitment.patterns, state, resolvedAt, nextCheckinAt: null },
     { ...fields, state: 'active', resolvedAt: null, nextCheckinAt: toIso(checkinAt) },
     { ...event, ...(pause && { lastRound: pause.to }) },
     context,
@@ -98,13 +98,14 @@ export function resumeSeries(commitment, event, context) {
 
   // The dates that passed while it was stopped were never rounds, so the pattern starts afresh after them.
   const { count, ...pattern } = patterns.at(-1)
-  const isStopped = answerTo(commitment, round)?.kind === 'cancelled'
-  const countLeft = count && count - countRoundsBefore(pattern, isStopped ? round : addDays(round, 1))
+  const wasRoundLeftUnanswered = answerTo(commitment, round)?.kind === 'cancelled'
+  const countLeft =
+    count && count - countRoundsBefore(pattern, wasRoundLeftUnanswered ? round : addDays(round, 1))
   const index = firstIndexAhead(pattern, round, now, zone)
   const id = countLeft !== 0 && roundIdAt(pattern, index)
-  const resumed = [
+  const patternsFromNow = [
     ...patternsBefore(patterns, addDays(round, 1)),
     { ...patternFrom(pattern, index), ...(count && { count: countLeft }) },
   ]
-  return id ? resumeAt(commitment, id, { patterns: resumed }, event, context) : null
+  return id ? resumeAt(commitment, id, { patterns: patternsFromNow }, event, context) : null
 }

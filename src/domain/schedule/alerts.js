@@ -20,7 +20,7 @@ const DAYS_BETWEEN_LATER_NUDGES = 7
 const END_OF_DAY_REMINDER = '17:00'
 
 /** Quiet hours and a change of zone move a notification by less than this. */
-export const MAX_SHIFT = 3 * DAY
+export const MAX_ALERT_SHIFT = 3 * DAY
 
 function endOfDayAlerts({ dueAt, dueDay }, settings) {
   if (!dueDay) return []
@@ -65,7 +65,7 @@ function* nudges(commitment, zone, since) {
   const start = startOfNudges(commitment, zone)
   for (let days = 1; ; days += days < DAILY_NUDGES ? 1 : DAYS_BETWEEN_LATER_NUDGES) {
     const roughlyAt = start.toMillis() + days * DAY
-    if (roughlyAt < since - MAX_SHIFT) continue
+    if (roughlyAt < since - MAX_ALERT_SHIFT) continue
     const at = start.plus({ days }).toMillis()
     const key = commitment.dueDay ? `${commitment.dueDay} nudge ${days}` : toIso(roughlyAt)
     if (at > toMs(commitment.nextCheckinAt)) yield { at, kind: 'nudge', about: 'nudge', key }
@@ -117,10 +117,10 @@ export function* recentAndComingAlerts(commitment, scheduleContext) {
 }
 
 /**
- * Gives a test of whether an alert has yet to notify. An answer settles the alerts that fell before it, even those
+ * Gives a function that tells whether an alert has yet to notify. An answer settles the alerts that fell before it, even those
  * that quiet hours still hold. An overridden alert counts as falling when the override was made (`decidedAt`).
  */
-export function stillToCome(commitment, now) {
+export function createStillToComeTest(commitment, now) {
   const answeredAt = lastAnsweredAt(commitment, now)
   return ({ kind, fireAt, decidedAt }) => fireAt > now && (kind === 'checkin' || decidedAt > answeredAt)
 }
@@ -129,7 +129,7 @@ const IMPORTANCE = { reminder: 0, nudge: 1, checkin: 2 }
 
 /** Every alert still to come, soonest first and without end. Of those that notify together, only the chief one. */
 export function* upcomingAlerts(commitment, scheduleContext) {
-  const isToCome = stillToCome(commitment, scheduleContext.now)
+  const isToCome = createStillToComeTest(commitment, scheduleContext.now)
   let chief
   for (const alert of recentAndComingAlerts(commitment, scheduleContext)) {
     if (!isToCome(alert)) continue

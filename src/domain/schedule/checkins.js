@@ -8,6 +8,7 @@ import { afterQuietHours } from './quietHours'
 
 // What the passing of time does to a commitment: check-ins come due, and rounds take over from each other.
 
+// The event 'checkin_sent' means that the check-in came due, with or without a notification.
 // `changes.fireAt` tells the timeline when the notification comes instead, or with null that there is none.
 function logCheckin(commitment, scheduled, context) {
   const at = commitment.nextCheckinAt
@@ -34,7 +35,7 @@ function withStateByClock(commitment, scheduled, context) {
 }
 
 // A Not yet that was given while the clock ran ahead would otherwise silence the commitment until that date.
-function withFollowUpInReach(commitment, { now, settings }) {
+function withNotYetAtMostADayAway(commitment, { now, settings }) {
   const answer = lastAnswerOf(commitment)
   // Phones correct their clocks by a few seconds all the time.
   if (answer?.kind !== 'not_yet' || toMs(answer.at) <= now + MINUTE) return commitment
@@ -53,7 +54,8 @@ function withRoundByClock(commitment, { now, settings: { timezone } }) {
 }
 
 /**
- * Brings a commitment up to the clock, and logs its notifications that were `shown` (see `splitByDelivery`).
+ * Brings a commitment up to the clock, and logs its notifications that were `shown`.
+ * The `awaited` ones are scheduled but have not been shown yet.
  * The context's settings are those that the notifications were scheduled under.
  */
 export function catchUp(commitment, { shown = [], awaited = [] }, context) {
@@ -62,7 +64,7 @@ export function catchUp(commitment, { shown = [], awaited = [] }, context) {
     const scheduled = [...shown, ...awaited]
     // The round that was the present one has its check-in logged before a later round takes over.
     current = withRoundByClock(withStateByClock(current, scheduled, context), context)
-    current = withStateByClock(withFollowUpInReach(current, context), scheduled, context)
+    current = withStateByClock(withNotYetAtMostADayAway(current, context), scheduled, context)
   }
   return logShownNotifications(current, shown, context)
 }

@@ -29,11 +29,12 @@ function nextCheckinInApp(commitment, zone) {
 
 /**
  * What the user will next hear of an open commitment. Every screen that promises a check-in asks here.
- *   kind        'checkin', 'nudge', 'reminder', or 'waiting': the question is open and nothing more will be sent
- *   about       'lead', 'due', 'endOfDay', 'nudge', 'notYet', 'leadPassed', 'nextRound' for the check-in of the round
- *               after the present one, or 'checkin' where none of these holds
+ *   kind        'checkin' (the question), 'nudge' (the question again), 'reminder' (of a deadline, before the
+ *               question), or 'waiting' (the question is open and nothing more will be sent)
+ *   about       'lead', 'due', 'endOfDay', 'nudge', 'notYet', 'leadPassed' (too late for the lead, so at the due
+ *               time), 'nextRound' (the check-in of the round after the present one), or 'checkin' where none of these holds
  *   round       the round that it asks about, or null
- *   at          when (ms), or null while waiting
+ *   at          when (ms) it reaches the user, after quiet hours; null while waiting
  *   heldFrom    the time from which quiet hours hold it, or null; `isHeldPastDue` if that crosses the deadline
  *   inAppOnly   no notification comes
  */
@@ -67,7 +68,10 @@ export function alertAfterNotYet(commitment, scheduleContext, askAt) {
   )
 }
 
-/** For a due and a lead not yet saved: the first check-in, `{ at, fireAt, isHeldPastDue }`, or null. */
+/**
+ * The first check-in for a due and a lead that are not yet saved, or null. It falls `at` an instant (ms), and notifies
+ * at `fireAt`, after quiet hours.
+ */
 export function previewCheckin(due, leadMin, { settings, notifies, now }) {
   const { timezone } = settings
   if (dueProblem(due, now, timezone)) return null

@@ -6,8 +6,10 @@ import { afterQuietHours } from './quietHours'
 
 // Which alerts are scheduled as notifications. iOS keeps 64 pending ones and drops the rest without a word.
 const MAX_SCHEDULED = 60
+
+// This many are reserved for check-ins and deadlines, among them those of a week of rounds for each repeat.
 const MAX_RESERVED = 45
-const ROUNDS_RESERVED_FOR = 7 * DAY
+const RESERVED_SPAN_MS = 7 * DAY
 
 /** The scheduled alerts, and the one notification that asks the user to open the app. */
 export const MAX_PENDING = MAX_SCHEDULED + 1
@@ -18,7 +20,7 @@ export const REFILL = 'refill'
 /** One id for each commitment and instant, so that scheduling a notification again replaces it. */
 export const notificationId = (commitmentId, fireAt) => `${commitmentId}@${fireAt}`
 
-// Below, an entry is `{ alert, commitment }`. At one instant the commitment with the newest check-in goes first,
+// Below, an entry is `{ alert, commitment }`. At one instant the commitment with the latest `nextCheckinAt` goes first,
 // so that long-ignored commitments cannot crowd it out.
 const soonestFirst = (a, b) =>
   a.alert.fireAt - b.alert.fireAt ||
@@ -29,7 +31,7 @@ const soonestFirst = (a, b) =>
 function essentialAlerts(commitment, scheduleContext) {
   const found = []
   for (const alert of upcomingAlerts(commitment, scheduleContext)) {
-    if (found.length > 0 && alert.fireAt >= found[0].fireAt + ROUNDS_RESERVED_FOR) return found
+    if (found.length > 0 && alert.fireAt >= found[0].fireAt + RESERVED_SPAN_MS) return found
     if (found.length === 0 ? alert.about !== 'nudge' : alert.kind === 'checkin') found.push(alert)
     if (alert.isLastRound) return found
   }
@@ -46,7 +48,8 @@ function reservedEntries(commitments, scheduleContext) {
   return [...next.sort(soonestFirst), ...laterRounds.sort(soonestFirst)].slice(0, MAX_RESERVED)
 }
 
-// The alerts of all the commitments, soonest first, for as far as a plan can reach.
+// Merges the commitments' endless lists of alerts into one, soonest first. Commitments that could not get into a
+// plan are left out.
 function* allEntries(commitments, scheduleContext) {
   const nextOf = ({ commitment, alerts }) => ({ commitment, alerts, alert: alerts.next().value })
   const queue = commitments
@@ -61,7 +64,7 @@ function* allEntries(commitments, scheduleContext) {
   }
 }
 
-// The last morning before the phone may stop an app that has not been opened since today.
+// Android hibernates an app that is not opened for months. This is the last morning on which it surely has not.
 function lastSafeMorning(maxDaysUnopened, { now, settings }) {
   const day = inZone(now, settings.timezone).plus({ days: maxDaysUnopened - 1 })
   return afterQuietHours(atTimeOfDay(day, MORNING).toMillis(), settings)

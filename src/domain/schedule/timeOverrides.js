@@ -1,6 +1,6 @@
 import { isAhead } from '../commitment/due'
 import { toIso, toMs } from '../time'
-import { MAX_SHIFT, recentAndComingAlerts, stillToCome } from './alerts'
+import { MAX_ALERT_SHIFT, recentAndComingAlerts, createStillToComeTest } from './alerts'
 import { afterQuietHours } from './quietHours'
 
 /*
@@ -18,26 +18,26 @@ function alertsNearNow(commitment, scheduleContext) {
   const { now } = scheduleContext
   const alerts = []
   for (const alert of recentAndComingAlerts(commitment, scheduleContext)) {
-    if (alert.at > now + MAX_SHIFT) return alerts
-    if (alert.at > now - MAX_SHIFT) alerts.push(alert)
+    if (alert.at > now + MAX_ALERT_SHIFT) return alerts
+    if (alert.at > now - MAX_ALERT_SHIFT) alerts.push(alert)
   }
 }
 
 /**
  * The overrides that an open commitment needs when `settings` replace those of the `scheduleContext`.
- * `moved` is the same commitment under the new settings: it differs where a day with no time has travelled.
+ * `moved` is the same commitment under the new settings: a date-only due gets new instants in a new zone.
  */
 export function overridesFor(commitment, moved, scheduleContext, settings) {
   const { now } = scheduleContext
   const atOnce = afterQuietHours(now + MOMENT, settings)
-  const isToCome = stillToCome(commitment, now)
+  const isToCome = createStillToComeTest(commitment, now)
   const movedAlerts = alertsNearNow(moved, { now, settings, timeOverrides: [] })
   return alertsNearNow(commitment, scheduleContext).flatMap(alert => {
     const { key, about } = alert
     const counterpart = movedAlerts.find(other => other.key === key && other.about === about)
     const wasToCome = isToCome(alert)
     if (!counterpart || wasToCome === isToCome(counterpart)) return []
-    // The reminder that a day is ending is of no use once that day is over.
+    // The reminder that a day is ending has that day as its key. It is of no use once the day is over.
     if (wasToCome && about === 'endOfDay' && !isAhead({ dueDay: key }, atOnce, settings.timezone)) return []
     const fireAt = toIso(wasToCome ? atOnce : Math.min(now, alert.fireAt))
     return { commitmentId: commitment.id, key, fireAt, since: toIso(now) }
@@ -45,4 +45,5 @@ export function overridesFor(commitment, moved, scheduleContext, settings) {
 }
 
 /** Whether its alert is long past, or the clock has gone back to before it was made. */
-export const hasExpired = ({ fireAt, since }, now) => toMs(fireAt) < now - MAX_SHIFT || toMs(since) > now
+export const hasExpired = ({ fireAt, since }, now) =>
+  toMs(fireAt) < now - MAX_ALERT_SHIFT || toMs(since) > now
