@@ -80,6 +80,10 @@ story(
     await holds(person, 'Done 0 of the last 6')
     await person.openRow('24 rounds with no answer')
     await person.control('button', 'Answer Fri 6 Aug').waitFor()
+    // The oldest entry lies beyond the rows that are worked out at first.
+    await person.control('button', 'Answer Fri 14 May').scrollIntoViewIfNeeded()
+    await person.page.mouse.wheel(0, 3000)
+    await person.sees('Created')
     await doubleTextSize(person)
     await assertFits(person)
   },

@@ -39,6 +39,7 @@ test('Promise again saves a new one a week on, and leaves the old one as it was'
     old,
     expect.objectContaining({
       ...fields,
+      rawText: 'Send the proposal',
       source: 'manual',
       state: 'active',
       dueAt: iso('2027-01-14T10:00Z'),
