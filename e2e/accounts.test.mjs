@@ -42,6 +42,23 @@ async function hideTheDrill(person) {
   await signUpWithAnotherPassword(person)
 }
 
+async function importOne(person, download) {
+  const { page } = person
+  await person.tab('Settings')
+  await person.openRow(/^Import/)
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), person.tap('Choose a file')])
+  await chooser.setFiles(await download.path())
+  await person.tap('Import 1 commitment')
+  await person.tap('Go to Active')
+}
+
+async function answerTheDrill(person, answer) {
+  await person.tab('Active')
+  await person.openRow('Return the drill')
+  await person.tap(answer)
+  await person.tap('Back')
+}
+
 story('someone who forgot their password gets their commitments into a new account', async person => {
   const { page } = person
   await person.signUp()
@@ -66,12 +83,7 @@ story('someone who forgot their password gets their commitments into a new accou
   await person.tap('Close')
   await person.enter('Create account', `new.${person.email}`)
   await person.tap('Continue')
-  await person.tab('Settings')
-  await person.openRow(/^Import/)
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), person.tap('Choose a file')])
-  await chooser.setFiles(await download.path())
-  await person.tap('Import 1 commitment')
-  await person.tap('Go to Active')
+  await importOne(person, download)
   await person.sees('Return the drill')
 })
 
@@ -98,6 +110,33 @@ story('hidden data is announced, and joins the new account for the earlier passw
   await person.page.reload()
   await person.sees('Return the drill')
   await person.misses(/^This phone holds data/)
+})
+
+story('where hidden data and an older export differ, the user picks the version', async person => {
+  const { page } = person
+  await person.signUp()
+  await person.add('Return the drill', '2027-01-08T10:00')
+  await person.tab('Settings')
+  const [download] = await Promise.all([page.waitForEvent('download'), person.openRow(/^Export/)])
+  await answerTheDrill(person, 'Done')
+  await loseAccountAndSignOut(person)
+  await signUpWithAnotherPassword(person)
+  await importOne(person, download)
+  await answerTheDrill(person, 'Not yet')
+
+  await person.tap('Open or erase')
+  await person.type('Earlier password', PASSWORD)
+  await person.tap('Open hidden data')
+  await person.sees('The hidden data is open')
+  await page.reload()
+  await person.sees(/^1 commitment differs/)
+  await person.tap('Compare and choose')
+  await person.press(page.getByRole('radio', { name: /^The earlier one/ }))
+  await assertAccessible(person)
+  await assertFits(person)
+  await person.tap('Save')
+  await person.sees(/^Nothing open/)
+  await person.misses(/^1 commitment differs/)
 })
 
 story(

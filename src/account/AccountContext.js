@@ -3,7 +3,10 @@ import { createContext, use } from 'react'
 /** Holds the open account, which openAccount.js and signingIn.js put together. Each hook gives one part of it. */
 export const AccountContext = createContext(null)
 
-/** Who is signed in, and what the phone knows about their data. `detailsOf` in knownAccounts.js lists the fields. */
+/**
+ * Who is signed in, and what the phone knows about their data: the fields of `detailsOf` in knownAccounts.js, and the
+ * `earlierVersions` of mergeDatasets.js.
+ */
 export const useAccount = () => use(AccountContext).details
 
 /** Signing out, deleting the account, and opening or erasing hidden data. See accountActions.js. */

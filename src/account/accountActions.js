@@ -14,6 +14,17 @@ export function createAccountActions(signIn, { accounts, state, signingOut }, se
     state.updateDetails(signIn, { hiddenData: await accounts.describeHiddenData(signIn) })
   }
 
+  async function merge(account, choice) {
+    const { isSaved, earlierVersions } = await mergeDatasets(
+      account,
+      signIn,
+      { accounts, ...services },
+      choice,
+    )
+    state.updateDetails(signIn, { earlierVersions })
+    if (!isSaved) throw failure('notMerged')
+  }
+
   /** Signing in once more checks the password, so that a typing slip cannot lock the user out of their data. */
   async function signOutWithPassword(password) {
     const authentication = await authenticate('login', { email, password }, { accounts, api })
@@ -34,11 +45,13 @@ export function createAccountActions(signIn, { accounts, state, signingOut }, se
     })
     await signingOut.whileOpen(signIn, async account => {
       if (!(await accounts.takeOverHiddenData(signIn, passwordProof))) throw failure('wrong_password')
-      const isMerged = await mergeDatasets(account, signIn, { accounts, ...services }).catch(() => false)
-      await showHiddenData()
-      if (!isMerged) throw failure('notMerged')
+      await merge(account).finally(showHiddenData)
     })
   }
+
+  /** Settles the earlier versions that were `shown`, and takes those in `chosenIds`. Can reject as 'notMerged'. */
+  const chooseEarlierVersions = (shown, chosenIds) =>
+    signingOut.whileOpen(signIn, account => merge(account, { shown, chosenIds }))
 
   async function eraseHiddenData() {
     await accounts.eraseHiddenData(signIn)
@@ -58,6 +71,7 @@ export function createAccountActions(signIn, { accounts, state, signingOut }, se
     deleteAccount: () => signingOut.deleteAccount(signIn),
     eraseData: () => signingOut.erase(signIn),
     openHiddenData,
+    chooseEarlierVersions,
     eraseHiddenData,
     dismissHiddenData,
   }

@@ -173,23 +173,72 @@ describe('hidden data that joins an account', () => {
     expect(phone.files.copy.text).toMatch('Half a promi')
   })
 
-  test('doubles nothing where both changed one commitment, and keeps the other version for an export', async () => {
-    const phone = await withFirstPasswordAgain()
-    const { rows } = phone.keyValue
-    const [hidden, own] = ['drill', 'Call mum'].map(title => hiddenPage(phone, title))
-    const drill = JSON.parse(rows.get(hidden))
-    const versionWith = action =>
-      JSON.stringify({ v: drill.v, ...withoutOwner(advance(drill, action, contextAt(NOW))) })
-    rows.set(hidden, versionWith({ type: 'cancel', note: 'Lent it on' }))
-    rows.set(own, `${rows.get(own).trimEnd()}\n${versionWith({ type: 'not_yet' })}`)
-    await phone.logIn()
-    await phone.account().storage.exportFile()
-    const { commitments, damaged } = JSON.parse(phone.files.copy.text)
-    expect(commitments.map(({ title, state }) => [title, state])).toEqual(
-      BOTH.map(title => [title, 'active']),
-    )
-    expect(commitments[1].events.map(({ note }) => note)).toContain('Lent it on')
-    expect(damaged.map(text => JSON.parse(text).state)).toEqual(['cancelled'])
+  /** The hidden drill and the account's own copy of it, each after its actions. */
+  async function withTwoDrills(hiddenActions, ownActions) {
+    const phone = await withHiddenDrill()
+    await phone.restart(() => {
+      const { rows } = phone.keyValue
+      const [hidden, own] = ['drill', 'Call mum'].map(title => hiddenPage(phone, title))
+      const { v, ...drill } = JSON.parse(rows.get(hidden))
+      const versions = new Map()
+      const after = (version, action) => {
+        if (!versions.has(action)) versions.set(action, advance(version, action, contextAt(NOW)))
+        return versions.get(action)
+      }
+      const lineAfter = actions => JSON.stringify({ v, ...withoutOwner(actions.reduce(after, drill)) })
+      rows.set(hidden, lineAfter(hiddenActions))
+      rows.set(own, `${rows.get(own).trimEnd()}\n${lineAfter(ownActions)}`)
+    })
+    return phone
+  }
+
+  const DONE = { type: 'done', note: 'Left it in the porch' }
+  const drillOn = phone =>
+    selectAllCommitments(phone.account().store.getState()).find(({ title }) => title === DRILL[0])
+
+  function choose(phone, takesEarlier) {
+    const { earlierVersions } = phone.details()
+    const chosenIds = new Set(takesEarlier ? earlierVersions.map(({ id }) => id) : [])
+    return phone.actions().chooseEarlierVersions(earlierVersions, chosenIds)
+  }
+
+  test.each([
+    ['a conflict', [DONE], [{ type: 'not_yet' }], 'active', { own: 'active', earlier: 'done' }],
+    ['a deletion', [DONE], [], undefined, { own: undefined, earlier: 'done' }],
+    ['a Reopen', [DONE, { type: 'reopen' }], [DONE], 'done', { own: 'active', earlier: 'active' }],
+  ])('leaves %s to the user, however long they take', async (kind, hidden, own, meanwhile, results) => {
+    for (const [choice, state] of Object.entries(results)) {
+      const phone = await withTwoDrills(hidden, own)
+      if (kind === 'a deletion') await deleteDrill(phone)
+      await phone.actions().openHiddenData(ADA.password)
+      await phone.signOut()
+      await phone.logIn(OTHER_PASSWORD)
+      expect([drillOn(phone)?.state, phone.details().earlierVersions.length]).toEqual([meanwhile, 1])
+
+      await choose(phone, choice === 'earlier')
+      await phone.restart()
+      expect([drillOn(phone)?.state, phone.details().earlierVersions]).toEqual([state, []])
+      expect(phone.stores(DONE.note)).toBe(Boolean(state))
+      expect(phone.keys().filter(key => key.startsWith('owners:'))).toHaveLength(1)
+    }
+  })
+
+  test('keeps both versions past a kill at any write, until the choice is saved', async () => {
+    for (let writes = 0, gotThrough = false; !gotThrough; writes++) {
+      const phone = await withTwoDrills([DONE], [{ type: 'not_yet' }])
+      const open = () => phone.actions().openHiddenData(ADA.password)
+      gotThrough = await phone.killedAfter(writes, () => open().then(() => choose(phone, true)))
+      if (phone.details().hiddenData) await open()
+      await choose(phone, true)
+      expect([phone.titles(), drillOn(phone).state]).toEqual([BOTH, 'done'])
+    }
+  })
+
+  test('is erased with the account while a choice is still open', async () => {
+    const phone = await withTwoDrills([DONE], [{ type: 'not_yet' }])
+    await phone.actions().openHiddenData(ADA.password)
+    await phone.deleteAccount()
+    expect(phone.keys()).toEqual([])
   })
 
   test('joins once, also while one of its pages cannot be read', async () => {

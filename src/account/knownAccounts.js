@@ -174,11 +174,11 @@ export function createKnownAccounts({ keyValue, newId }) {
         .map(dataset => dataset.dataId)
         .filter(otherId => otherId !== dataId),
 
-    /** Gives up a dataset that has been merged. One that could not be read completely is kept for another try. */
-    async finishMerge({ user }, dataId, isComplete) {
+    /** Gives up a dataset that has been merged. One that still holds commitments is kept for another try. */
+    async finishMerge({ user }, dataId, isFinished) {
       const dataset = await rows.readDataset(dataId)
       await rows.saveDataset(
-        isComplete ? withoutOwner(dataset, user) : withOwnerChanged(dataset, user, { isMerging: true }),
+        isFinished ? withoutOwner(dataset, user) : withOwnerChanged(dataset, user, { isMerging: true }),
       )
     },
   })

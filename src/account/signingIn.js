@@ -15,10 +15,10 @@ export function createSigningIn({ accounts, state, signingOut }, services) {
   /** `signInOptions` are those of `openAccount`. A launch has none. */
   async function open(signIn, signInOptions) {
     const { user, dataId } = signIn
-    const details = await accounts.detailsOf(signIn)
+    const knownDetails = await accounts.detailsOf(signIn)
     const account = await openAccount({ user, keyPrefix: keyPrefixOf(dataId), ...signInOptions }, services)
-    // Data that cannot be merged now stays the user's, and the next launch tries again.
-    await mergeDatasets(account, signIn, { accounts, ...services }).catch(ignore)
+    const { earlierVersions } = await mergeDatasets(account, signIn, { accounts, ...services })
+    const details = { ...knownDetails, earlierVersions }
     const actions = createAccountActions(signIn, { accounts, state, signingOut }, services)
     const reading = {
       ...createAiReading(account.store, services, actions.expireSignIn),

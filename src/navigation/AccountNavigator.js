@@ -16,6 +16,7 @@ import ConfirmScreen from '../screens/ConfirmScreen/ConfirmScreen'
 import DetailScreen from '../screens/DetailScreen/DetailScreen'
 import RoundScreen from '../screens/DetailScreen/rounds/RoundScreen'
 import EditScreen from '../screens/EditScreen'
+import EarlierVersionsScreen from '../screens/ImportScreen/EarlierVersionsScreen'
 import HiddenDataScreen from '../screens/HiddenDataScreen'
 import ImportScreen from '../screens/ImportScreen/ImportScreen'
 import NoteScreen from '../screens/NoteScreen'
@@ -74,6 +75,7 @@ export default function AccountNavigator({ startsAtHome }) {
               <Stack.Screen name='Import' component={ImportScreen} />
               <Stack.Screen name='Paywall' component={PaywallScreen} />
               <Stack.Screen name='HiddenData' component={HiddenDataScreen} />
+              <Stack.Screen name='EarlierVersions' component={EarlierVersionsScreen} />
               <Stack.Screen name='SignOut' component={SignOutScreen} />
             </Stack.Group>
             <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>

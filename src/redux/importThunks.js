@@ -10,20 +10,30 @@ import {
 import { selectDeletedIds } from './DeletedSlice'
 import { selectOffersImport } from './StorageSlice'
 
+/** What importing these commitments would do now, as `planImport` gives it. */
+export const selectImportPlan = (state, commitments) =>
+  planImport(commitments, selectAllCommitments(state), selectDeletedIds(state))
+
 /**
- * Takes in the commitments of a file, whatever the free limit. `chosenIds` is the Set of those for which the user
- * picked the file's version. Returns the `plan` that it followed, and the commitments that it `stored`.
+ * Stores what the items of a plan call for, whatever the free limit, and returns those commitments. `chosenIds` is the
+ * Set of those for which the user picked the other version over this phone's.
  */
-export const importCommitments =
-  (inFile, chosenIds = new Set()) =>
+export const carryOutImport =
+  (plan, chosenIds) =>
   (dispatch, getState, { newId, userId }) => {
-    const state = getState()
-    const plan = planImport(inFile, selectAllCommitments(state), selectDeletedIds(state))
-    const isIdTaken = id => selectCommitment(state, id) !== undefined
+    const isIdTaken = id => selectCommitment(getState(), id) !== undefined
     const stored = commitmentsToStore(plan, chosenIds, { isIdTaken, newId, userId })
     dispatch(commitmentsImported(stored))
     dispatch(catchUpWithClock())
-    return { plan, stored }
+    return stored
+  }
+
+/** Takes in the commitments of a file. Returns the `plan` that it followed, and the commitments that it `stored`. */
+export const importCommitments =
+  (inFile, chosenIds = new Set()) =>
+  (dispatch, getState) => {
+    const plan = selectImportPlan(getState(), inFile)
+    return { plan, stored: dispatch(carryOutImport(plan, chosenIds)) }
   }
 
 // The user can answer a notification while the import is being saved. That commitment then stays as it is.

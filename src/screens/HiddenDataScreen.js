@@ -23,7 +23,7 @@ const OUTCOMES = {
 export default function HiddenDataScreen({ navigation }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
-  const { user, hiddenData } = useAccount()
+  const { user, hiddenData, earlierVersions } = useAccount()
   const { openHiddenData, eraseHiddenData, dismissHiddenData } = useAccountActions()
   const [outcome, setOutcome] = useState(null)
   const [isAskingToErase, setIsAskingToErase] = useOverlayState()
@@ -47,6 +47,22 @@ export default function HiddenDataScreen({ navigation }) {
   function keepHidden() {
     dismissHiddenData()
     leave()
+  }
+
+  if (outcome === 'opened' && earlierVersions.length > 0) {
+    return (
+      <AccountPage title={t('hiddenData.title')} onBack={leave}>
+        <ScrollView>
+          <MessageCard
+            icon='call-split'
+            message={t('hiddenData.openedInPart')}
+            help={t('earlierVersions.notice', { count: earlierVersions.length })}
+            action={t('earlierVersions.show')}
+            onAction={() => navigation.replace('EarlierVersions')}
+          />
+        </ScrollView>
+      </AccountPage>
+    )
   }
 
   if (outcome) {

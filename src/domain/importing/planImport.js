@@ -65,6 +65,9 @@ export function planImport(inFile, onPhone, deletedIds = []) {
   })
 }
 
+/** Whether an item of a plan could undo something that the user did. The user must see such an item first. */
+export const needsAsking = ({ outcome }) => ['conflict', 'deleted', 'reopened'].includes(outcome)
+
 /** What one item of a plan stores, or undefined. `chosenIds` is the Set of ids, as in the file, that the user chose. */
 export const resultOf = ({ theirs, byDefault, ifChosen }, chosenIds) =>
   (chosenIds.has(theirs.id) && ifChosen) || byDefault

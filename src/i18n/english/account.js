@@ -69,8 +69,26 @@ export default {
     eraseBodyShared:
       'After this, no earlier password opens the hidden data. What another account shares stays on this phone, and the rest is erased for good.',
     opened: 'The hidden commitments are now in this account',
+    openedInPart: 'The hidden data is open',
     moreHidden: 'Data under yet another password is still hidden.',
     erased: 'The hidden data is erased',
+  },
+  earlierVersions: {
+    title: 'Earlier account',
+    notice_one:
+      "1 commitment differs between your earlier account and this one. Until you choose, this account's version is used.",
+    notice_other:
+      "{{count}} commitments differ between your earlier account and this one. Until you choose, this account's versions are used.",
+    show: 'Compare and choose',
+    ours: "This account's",
+    theirs: 'The earlier one',
+    conflict: 'Changed in both accounts',
+    deleted: 'Deleted in this account',
+    deletedHelp: 'Switch on any that you want back. The others are erased for good.',
+    reopened: 'Reopened in the earlier account',
+    reopenedHelp: 'Saving moves these from Resolved back to Active.',
+    save: 'Save',
+    notSaved: "Couldn't save all of this. Free some space on this phone and try again.",
   },
   stopped: {
     unreadable: "Couldn't read your data",

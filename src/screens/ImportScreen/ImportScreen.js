@@ -13,7 +13,7 @@ import { importAndSave } from '../../redux/importThunks'
 import { space } from '../../theme/tokens'
 import AccountPage from '../shared/AccountPage'
 import Preview from './Preview'
-import { ImportedSummary } from './Summary'
+import { ImportedSummary, PlanSummary } from './Summary'
 
 const REFUSALS = {
   foreign: 'importing.refusal.foreign',
@@ -24,6 +24,14 @@ const REFUSALS = {
   tooLarge: 'importing.refusal.tooLarge',
   unreadable: 'importing.refusal.unreadable',
   noRoom: 'importing.refusal.noRoom',
+}
+
+const WORDS = {
+  ours: 'importing.thisPhones',
+  theirs: 'importing.files',
+  conflict: { title: 'importing.named.conflict', help: 'importing.named.conflictHelp' },
+  deleted: { title: 'importing.named.deleted', help: 'importing.named.deletedHelp' },
+  reopened: { title: 'importing.named.reopened', help: 'importing.named.reopenedHelp' },
 }
 
 export default function ImportScreen({ navigation }) {
@@ -56,11 +64,6 @@ export default function ImportScreen({ navigation }) {
       setChosenIds(new Set())
     }
     setIsChoosing(false)
-  }
-
-  function chooseVersion(id, takesFilesVersion) {
-    if (isBusy) return
-    setChosenIds(ids => new Set(takesFilesVersion ? [...ids, id] : [...ids].filter(other => other !== id)))
   }
 
   async function importFile() {
@@ -96,7 +99,13 @@ export default function ImportScreen({ navigation }) {
   return (
     <AccountPage title={t('importing.title')} onBack={() => navigation.goBack()} footer={footer}>
       {plan ? (
-        <Preview file={file} plan={plan} chosenIds={chosenIds} onChoose={chooseVersion} />
+        <Preview
+          header={<PlanSummary file={file} plan={plan} />}
+          words={WORDS}
+          plan={plan}
+          chosenIds={chosenIds}
+          onChoose={ids => isBusy || setChosenIds(ids)}
+        />
       ) : (
         <ScrollView>
           {!file && (

@@ -11,7 +11,6 @@ import { isOpen } from '../../domain/commitment/state'
 import { isDecision } from '../../domain/importing/combineVersions'
 import { selectFormat } from '../../redux/selectors'
 import { space } from '../../theme/tokens'
-import { PlanSummary } from './Summary'
 
 const DECISIONS = {
   created: 'importing.decision.created',
@@ -34,7 +33,7 @@ function useStanding() {
       : t('importing.standing.resolved', { when: format.moment(commitment.resolvedAt) })
 }
 
-function ConflictRow({ item: { ours, theirs, ifChosen }, isChosen, onChoose }) {
+function ConflictRow({ item: { ours, theirs, byDefault, ifChosen }, words, isChosen, onChoose }) {
   const { t } = useTranslation()
   const format = useSelector(selectFormat)
   const standingOf = useStanding()
@@ -50,13 +49,13 @@ function ConflictRow({ item: { ours, theirs, ifChosen }, isChosen, onChoose }) {
       .join('\n')
   }
 
-  const option = (label, caption, isFiles) => (
+  const option = (label, caption, isTheirs) => (
     <Choice
       role='radio'
       label={label}
       caption={caption}
-      isChosen={isChosen === isFiles}
-      onPress={() => onChoose(isFiles)}
+      isChosen={isChosen === isTheirs}
+      onPress={() => onChoose(isTheirs)}
       style={styles.option}
     />
   )
@@ -65,8 +64,8 @@ function ConflictRow({ item: { ours, theirs, ifChosen }, isChosen, onChoose }) {
       <View style={styles.row}>
         <Text variant='bodyLarge'>{ours.title}</Text>
         <View role='radiogroup' aria-label={ours.title} style={styles.options}>
-          {option(t('importing.thisPhones'), describe(ours, ours), false)}
-          {option(t('importing.files'), describe(theirs, ifChosen), true)}
+          {option(t(words.ours), describe(ours, byDefault ?? ours), false)}
+          {option(t(words.theirs), describe(theirs, ifChosen), true)}
         </View>
       </View>
       <Divider />
@@ -92,52 +91,48 @@ function ReopenedRow({ item: { byDefault } }) {
   return <SettingRow icon='flag-outline' title={byDefault.title} help={standingOf(byDefault)} />
 }
 
-// These outcomes could undo something that the user did, so each commitment is named.
-const NAMED_OUTCOMES = [
-  {
-    key: 'conflict',
-    Row: ConflictRow,
-    title: 'importing.named.conflict',
-    help: 'importing.named.conflictHelp',
-  },
-  { key: 'deleted', Row: DeletedRow, title: 'importing.named.deleted', help: 'importing.named.deletedHelp' },
-  {
-    key: 'reopened',
-    Row: ReopenedRow,
-    title: 'importing.named.reopened',
-    help: 'importing.named.reopenedHelp',
-  },
+const SECTIONS = [
+  { key: 'conflict', Row: ConflictRow },
+  { key: 'deleted', Row: DeletedRow },
+  { key: 'reopened', Row: ReopenedRow },
 ]
 
-/** What importing a file will do. `onChoose(id, isChosen)` hears whether the user wants the file's version. */
-export default function Preview({ file, plan, chosenIds, onChoose }) {
+/**
+ * Names each commitment of an import's plan that could undo something that the user did, under the `header`.
+ * `onChoose(chosenIds)` hears the Set of those for which the user wants the other version. `words` has the keys of the
+ * strings: `ours` and `theirs` name the two versions, and each outcome has a `title` and a `help`.
+ */
+export default function Preview({ header, words, plan, chosenIds, onChoose }) {
   const { t } = useTranslation()
   const sections = useMemo(
     () =>
-      NAMED_OUTCOMES.map(section => ({
+      SECTIONS.map(section => ({
         ...section,
         data: plan.filter(item => item.outcome === section.key),
       })).filter(({ data }) => data.length > 0),
     [plan],
   )
+  const choose = (id, isChosen) =>
+    onChoose(new Set(isChosen ? [...chosenIds, id] : [...chosenIds].filter(other => other !== id)))
   return (
     <SectionList
       sections={sections}
       extraData={chosenIds}
       stickySectionHeadersEnabled={false}
       keyExtractor={item => item.theirs.id}
-      ListHeaderComponent={<PlanSummary file={file} plan={plan} />}
+      ListHeaderComponent={header}
       renderSectionHeader={({ section }) => (
         <View style={styles.header}>
-          <Heading>{t(section.title)}</Heading>
-          <Hint>{t(section.help)}</Hint>
+          <Heading>{t(words[section.key].title)}</Heading>
+          <Hint>{t(words[section.key].help)}</Hint>
         </View>
       )}
       renderItem={({ item, section: { Row } }) => (
         <Row
           item={item}
+          words={words}
           isChosen={chosenIds.has(item.theirs.id)}
-          onChoose={isChosen => onChoose(item.theirs.id, isChosen)}
+          onChoose={isChosen => choose(item.theirs.id, isChosen)}
         />
       )}
     />
