@@ -16,7 +16,9 @@ export const hasRound = (commitment, round) =>
  * have keeps our zone, since a file of an older format has no zones and was given that of today.
  */
 export function theirEventsAsKnownHere(theirs, ours) {
-  const ourCheckins = new Map(ours.events.filter(isCheckin).map(event => [event.at, event]))
+  const theirIds = new Set(theirs.events.map(({ id }) => id))
+  const onlyOurCheckins = ours.events.filter(event => isCheckin(event) && !theirIds.has(event.id))
+  const ourCheckins = new Map(onlyOurCheckins.map(event => [event.at, event]))
   const ourZones = new Map(ours.events.map(({ id, zone }) => [id, zone]))
   return theirs.events.map(event => {
     const ourCheckin = isCheckin(event) && !ourZones.has(event.id) && ourCheckins.get(event.at)

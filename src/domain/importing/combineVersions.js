@@ -53,9 +53,12 @@ const sideOf = (commitment, other) => ({
 
 // The file may be rounds behind this phone, or from another zone. Left so, this phone's check-ins would not fit its
 // times and be logged again. This goes as far as the later side's last change, and the clock does the rest.
-function withTimesAsHere(commitment, ours) {
+function withTimesAsHere(commitment, ours, joinedRounds) {
   const timezone = ours.dueDay ? ours.dueZone : commitment.dueZone
-  const current = withPresentRound(commitment, { now: toMs(commitment.updatedAt), settings: { timezone } })
+  const derived = withPresentRound(commitment, { now: toMs(commitment.updatedAt), settings: { timezone } })
+  // The events do not tell all about a round's times, so those of a round that goes on unchanged stay as they are.
+  const isSameRound = isOpen(commitment) && isOpen(derived) && derived.round === commitment.round
+  const current = isSameRound && !joinedRounds.has(derived.round) ? commitment : derived
   return isOpen(current) && current.dueDay === ours.dueDay ? inPhoneZone(current, 0, timezone) : current
 }
 
@@ -88,9 +91,10 @@ export function combineVersions(ours, theirs, { prefersTheirs = false } = {}) {
     ...(noteEdits && { noteEdits }),
     events: withDecisionsAdded(baseEvents, joined),
   }
-  const current = isOursTheBase && joined.length === 0 ? decided : withTimesAsHere(decided, ours)
-
   const joinedRounds = new Set(joined.map(({ round }) => round))
+  const current =
+    isOursTheBase && joined.length === 0 ? decided : withTimesAsHere(decided, ours, joinedRounds)
+
   const isWanted = event => !isCheckin(event) || !isOursTheBase || joinedRounds.has(event.round)
   return { commitment: withNotesAndCheckins(current, otherEvents.filter(isWanted), noteFor), isConflict }
 }

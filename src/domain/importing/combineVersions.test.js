@@ -27,6 +27,7 @@ const rename = (one, context) => advance(one, { ...one, type: 'edit', title: 'Re
 const note = text => (one, context) => addNote(one, text, context)
 const rewrite = text => (one, context) => annotate(one, one.events[1].id, text, context)
 
+const idsOf = events => events.map(({ id }) => id)
 const notesOf = ({ events }) => events.flatMap(event => event.note ?? [])
 const checkinsOf = ({ events }) => events.filter(isCheckin)
 
@@ -157,4 +158,23 @@ describe('a daily repeat of three rounds', () => {
     const stopped = after(start, [cancel])
     expect(combineVersions(stopped, after(stopped, [1, reopen])).commitment.state).toBe('active')
   })
+})
+
+test('no event is there twice where a clock set back had one check-in logged again', () => {
+  const start = aCommitment()
+  const ours = after(start, [48])
+  const [ourCheckin] = checkinsOf(ours)
+  const answered = after(ours, [49, done])
+  const theirs = { ...answered, events: [...answered.events, { ...ourCheckin, id: 'again' }] }
+  expect(idsOf(combineVersions(ours, theirs).commitment.events)).toEqual(idsOf(theirs.events))
+})
+
+test('a new lead in the file leaves the check-in of an overdue round where it was', () => {
+  const ours = after(aCommitment({ repeat: { unit: 'day', every: 7 } }), [9 * 24])
+  const theirs = after(ours, [
+    9 * 24 + 1,
+    (one, context) => advance(one, { ...one, type: 'edit', leadMin: 1440 }, context),
+  ])
+  expect([theirs.state, theirs.leadMin]).toEqual(['needs_checkin', 1440])
+  expect(combineVersions(ours, theirs).commitment).toEqual(theirs)
 })
