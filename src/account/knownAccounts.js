@@ -13,6 +13,18 @@ import {
   withOwnerSignedIn,
 } from './ownership'
 
+/*
+The accounts that have used this phone: this file applies the rules of ownership.js to the keys of accountRows.js.
+
+  dataset         one set of commitments and settings, with its list of owners. Saving one with no owners erases it.
+  signIn          the saved sign-in: { user, dataId, hasPassword, … }
+  authentication  what the server answered to a sign-in: { user, token, hasPassword } and any of
+                    password        { salt, proof }, where the proof is a slow hash and never the password itself
+                    identityProof   a hash that stays the same for one person at Apple or Google
+                    deviceKey       a key by which the server knows that this phone has signed in before
+  hidden data     a dataset whose `formerOwner` had the user's e-mail and another password
+*/
+
 const ownerFrom = ({ user, hasPassword, password, identityProof }) => ({
   id: user.id,
   email: user.email,
@@ -22,11 +34,6 @@ const ownerFrom = ({ user, hasPassword, password, identityProof }) => ({
   ...(identityProof && { identityProof }),
 })
 
-/**
- * The accounts that have used this phone: applies the rules of ownership.js to the keys of accountRows.js.
- * A `signIn` is the saved sign-in, `{ user, dataId, hasPassword, … }`. An `authentication` is what the server's
- * answer to a sign-in tells: `{ user, token, hasPassword, password: { salt, proof }, identityProof, deviceKey }`.
- */
 export function createKnownAccounts({ keyValue, newId }) {
   const rows = openAccountRows(keyValue)
 
@@ -44,7 +51,9 @@ export function createKnownAccounts({ keyValue, newId }) {
     return hidden.length > 0 ? { isShared: hidden.some(({ dataset }) => isShared(dataset)) } : null
   }
 
-  async function plan(authentication, agreesToMove) {
+  // Works out which datasets a sign-in gets, and writes nothing but converted keys. `agreesToMove` says that the user
+  // agreed to move an Apple or Google account's data to this password account.
+  async function planDatasets(authentication, agreesToMove) {
     // A launch that could not read or write has left the old keys as they were.
     await rows.convertOldKeys()
     const { user } = authentication
@@ -103,13 +112,14 @@ export function createKnownAccounts({ keyValue, newId }) {
 
     deviceKeyFor: async email => (await rows.readDeviceKey(email).catch(() => null)) ?? undefined,
 
-    mustAskBeforeMovingData: async authentication => (await plan(authentication, false)).mustAsk,
+    mustAskBeforeMovingData: async authentication => (await planDatasets(authentication, false)).mustAsk,
 
     /** Resolves to the new `signIn`, and to whether the sign-in before it had the same data open. */
     async saveSignIn(authentication, agreesToMove) {
       const { user, hasPassword, deviceKey } = authentication
-      const { previous, ownedDatasets, dataId } = await plan(authentication, agreesToMove)
-      // The previous user's e-mail may be stored nowhere but in the sign-in that is about to be replaced.
+      const { previous, ownedDatasets, dataId } = await planDatasets(authentication, agreesToMove)
+      // If storage was full at the upgrade, the previous user's list of owners exists only in memory, worked out from
+      // the sign-in that is about to be replaced. So that list is saved first.
       if (previous) await rows.saveDataset(await rows.readDataset(previous.dataId))
       for (const dataset of ownedDatasets) await rows.saveDataset(dataset)
       if (deviceKey) await rows.writeDeviceKey(user.email, deviceKey)
@@ -174,7 +184,7 @@ export function createKnownAccounts({ keyValue, newId }) {
         .map(dataset => dataset.dataId)
         .filter(otherId => otherId !== dataId),
 
-    /** Gives up a dataset that has been merged. One that still holds commitments is kept for another try. */
+    /** Gives up a dataset that has been merged. One that still holds commitments is marked to be merged again. */
     async finishMerge({ user }, dataId, isFinished) {
       const dataset = await rows.readDataset(dataId)
       await rows.saveDataset(

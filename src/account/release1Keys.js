@@ -1,7 +1,7 @@
 /*
 Release 1.0.0 stored no lists of owners. It stored these pointer keys, each with a data id as its value:
 
-  home:<user id>      This account took the data over, and the account that first stored it kept it too.
+  home:<user id>      The account with this id also uses the data, which it shares with the account that stored it.
   lockedOut:<e-mail>  The server ended the sign-in of an account with this e-mail (or user id, if it had none).
   signedOut:<e-mail>  A password account with this e-mail signed out.
 

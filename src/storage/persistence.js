@@ -27,17 +27,17 @@ export function createPersistence(options) {
     storage: { getItem: async () => engine.state, setItem: (key, state) => saver.save({ ...state }) },
   }
 
-  function readLateEventsAfter(ms) {
-    if (closing || !engine.lateEvents.hasUnread()) return
+  function readLazyEventsAfter(ms) {
+    if (closing || !engine.lazyEvents.hasUnparsed()) return
     batchTimer = setTimeout(() => {
-      engine.lateEvents.read(BATCH_SIZE)
-      readLateEventsAfter(0)
+      engine.lazyEvents.read(BATCH_SIZE)
+      readLazyEventsAfter(0)
     }, ms)
   }
 
   /** Fills the store. Rejects, having written nothing, with an error whose `kind` is 'newer' or 'unreadable'. */
   async function load(store) {
-    // Damage in late events can be found while a screen is being drawn, when nothing may be dispatched.
+    // Damage in lazy events can be found while a screen is being drawn, when nothing may be dispatched.
     const onLost = id => Promise.resolve(commitmentLost(id)).then(store.dispatch)
     // redux-persist would save the initial state over a read that fails, so it starts only after a good one.
     engine = await openEngine({ ...options, onLost })
@@ -51,7 +51,7 @@ export function createPersistence(options) {
       persistor = persistStore(store, null, resolve)
     })
     engine.strayIds.forEach(id => store.dispatch(strayIdFound(id)))
-    readLateEventsAfter(FIRST_BATCH_MS)
+    readLazyEventsAfter(FIRST_BATCH_MS)
     return { isEmpty: engine.isEmpty }
   }
 

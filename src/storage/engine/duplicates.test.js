@@ -15,7 +15,7 @@ import {
   withNotes,
 } from '../../testing/storedApp'
 import { PAGE_SIZE } from './pageFormat'
-import { MIN_PAGES_FOR_LATE_EVENTS } from './readPages'
+import { MIN_PAGES_FOR_LAZY_EVENTS } from './readPages'
 
 withFakeTimers()
 
@@ -26,7 +26,7 @@ const notesOf = one => one.events.flatMap(event => event.note ?? []).join()
 describe.each([
   ['a short one', 20, same],
   ['one in parts', 20, one => withNotes(one, 50, ' '.repeat(500))],
-  ['one read late', MIN_PAGES_FOR_LATE_EVENTS * PAGE_SIZE, done],
+  ['one read lazily', MIN_PAGES_FOR_LAZY_EVENTS * PAGE_SIZE, done],
 ])('%s that was imported while its page was unreadable', (_, count, prepare) => {
   const [first, ...others] = someCommitments(count)
   const start = prepare(first)

@@ -2,7 +2,7 @@ import { isAnyMissing } from '../../redux/StorageSlice'
 import { createCodec } from '../formats/codec'
 import { MIGRATIONS } from '../formats/migrations'
 import { createDamagedText } from './damagedText'
-import { createLateEvents } from './lateEvents'
+import { createLazyEvents } from './lazyEvents'
 import { openPageCounts, PAGE_COUNTS_ROW } from './pageCounts'
 import { createPageWriter } from './pageWriter'
 import { readPages } from './readPages'
@@ -84,8 +84,8 @@ async function open({ keyValue, keyPrefix, userId, phoneZone = 'UTC', migrations
   const saveVersion = openVersionRow(texts.get('version'), context)
   const smallRows = openSmallRows(texts, { ...context, phoneZone })
   const { upgradeZone } = smallRows
-  const lateEvents = createLateEvents({ codec, userId, upgradeZone })
-  const found = readPages(texts, { ...context, upgradeZone, lateEvents, onLost })
+  const lazyEvents = createLazyEvents({ codec, userId, upgradeZone })
+  const found = readPages(texts, { ...context, upgradeZone, lazyEvents, onLost })
   const writers = {
     saveVersion,
     pageWriter: createPageWriter(found, context),
@@ -93,7 +93,7 @@ async function open({ keyValue, keyPrefix, userId, phoneZone = 'UTC', migrations
     damagedText,
     smallRows,
   }
-  // The getters of late events keep this Map alive, and with it the text of every row.
+  // The getters of lazy events keep this Map alive, and with it the text of every row.
   texts.clear()
 
   const isGone = id => !Object.hasOwn(found.commitments.entities, id)
@@ -105,10 +105,10 @@ async function open({ keyValue, keyPrefix, userId, phoneZone = 'UTC', migrations
     strayIds: isAnyMissing(pageCounts.unreadable) ? [] : smallRows.commitmentIds.filter(isGone),
     /** Resolves to whether all is saved. Calls must not overlap. The next call writes what this one could not. */
     write: state => writeInOrder(state, writers).catch(() => false),
-    lateEvents,
+    lazyEvents,
     keepDamaged: damagedText.setAsideIfNew,
     readDamaged() {
-      lateEvents.read(Infinity)
+      lazyEvents.read(Infinity)
       return damagedText.readAll()
     },
   }

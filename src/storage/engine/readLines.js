@@ -1,5 +1,5 @@
 import { combineVersions, originOf } from '../../domain/importing/combineVersions'
-import { openingOf } from '../formats/codec'
+import { versionPrefixOf } from '../formats/codec'
 import { decodeCommitment, partNamesIn, textOfSpan } from './pageFormat'
 import { isCutIntoRuns } from './parts'
 import { isUnreadable } from './rows'
@@ -18,10 +18,10 @@ const entryFor = (span, partNames) => ({ id: undefined, line: { commitment: null
  * `texts` has the text of every row, by name.
  */
 export function createLineReader(texts, context) {
-  const { codec, damagedText, pageCounts, lateEvents, onLost } = context
+  const { codec, damagedText, pageCounts, lazyEvents, onLost } = context
   const commitments = { ids: [], entities: {} }
   const entries = []
-  const currentOpening = openingOf(codec.version)
+  const currentVersionPrefix = versionPrefixOf(codec.version)
 
   function accept(entry, commitment) {
     const { id } = commitment
@@ -44,7 +44,7 @@ export function createLineReader(texts, context) {
   // A line in the current format can be encoded again, so its text need not stay in memory. One in an older format
   // would come out longer, and then deleting its neighbour could fail when storage is full.
   function releaseText(line) {
-    if (line.span.text.startsWith(currentOpening, line.span.start)) line.span = null
+    if (line.span.text.startsWith(currentVersionPrefix, line.span.start)) line.span = null
   }
 
   // An import can add a commitment again while the page that has it is unreadable. The first entry then takes both
@@ -81,7 +81,7 @@ export function createLineReader(texts, context) {
     if (!commitment) return setAsideAsDamaged(entry)
     if (commitments.entities[commitment.id]) return acceptDuplicate(entry, commitment)
     if (partNames.length === 0) releaseText(entry.line)
-    else if (text.startsWith(currentOpening))
+    else if (text.startsWith(currentVersionPrefix))
       entry.line.hasRuns = isCutIntoRuns(commitment, partNames.length, texts.get(partNames[0]) ?? '')
     return accept(entry, commitment)
   }
@@ -99,12 +99,12 @@ export function createLineReader(texts, context) {
   }
 
   /** Like `read`, but leaves the events of a resolved commitment for later. */
-  function readWithLateEvents(span) {
+  function readWithLazyEvents(span) {
     const entry = entryFor(span, NO_PARTS)
     const { line } = entry
-    const commitment = lateEvents.decode(span, () => readWholeLater(entry, line))
+    const commitment = lazyEvents.decode(span, () => readWholeLater(entry, line))
     return commitment && !commitments.entities[commitment.id] ? accept(entry, commitment) : read(span)
   }
 
-  return { commitments, read, readWithLateEvents }
+  return { commitments, read, readWithLazyEvents }
 }

@@ -8,7 +8,7 @@ pageFormat.js). It finds out what is lost by comparing each page with its stored
 */
 
 // Below about 500 commitments, reading and checking everything at once takes no time that anyone would notice.
-export const MIN_PAGES_FOR_LATE_EVENTS = 32
+export const MIN_PAGES_FOR_LAZY_EVENTS = 32
 
 // Compares a page's lines with its stored count, adds what is missing to the loss, and tells whether there was any.
 function countLoss(name, lines, pageCounts) {
@@ -37,14 +37,14 @@ function countUnreadable(name, pageCounts) {
  */
 export function readPages(texts, context) {
   const { pageRows, partRows, damagedText, pageCounts, onLost } = context
-  const { commitments, read, readWithLateEvents } = createLineReader(texts, context)
-  const canLeaveEvents = Boolean(onLost) && pageRows.names.length >= MIN_PAGES_FOR_LATE_EVENTS
+  const { commitments, read, readWithLazyEvents } = createLineReader(texts, context)
+  const canBeLazy = Boolean(onLost) && pageRows.names.length >= MIN_PAGES_FOR_LAZY_EVENTS
 
   function readPage(name) {
     const spans = spansOfLines(texts.get(name))
     // A page that differs from its count is checked in full now. Damage found later would be counted a second time.
-    const leavesEvents = canLeaveEvents && spans.length === pageCounts.countsAtLaunch[name]
-    return { name, entries: spans.map(leavesEvents ? readWithLateEvents : read) }
+    const isLazy = canBeLazy && spans.length === pageCounts.countsAtLaunch[name]
+    return { name, entries: spans.map(isLazy ? readWithLazyEvents : read) }
   }
 
   const unreadableNames = pageRows.names.filter(name => isUnreadable(texts, name))
@@ -60,9 +60,9 @@ export function readPages(texts, context) {
     .map(page => countLoss(page.name, linesOf(page), pageCounts))
     .includes(true)
 
-  // If the app was killed during a write, there are parts that no line names, and they can go.
-  // After a loss they may be all that is left of a
-  // commitment, so they are set aside first. While a page is unreadable it may name any of them, so all stay.
+  // If the app was killed during a write, there are parts that no line names, and they can go. After a loss they may be
+  // all that is left of a commitment, so they are set aside first. While a page is unreadable it may name any of them,
+  // so all stay.
   function findUnusedParts() {
     if (unreadableNames.length > 0 || partRows.names.length === 0) return []
     const named = new Set(pages.flatMap(linesOf).flatMap(line => line.partNames))

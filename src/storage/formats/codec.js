@@ -59,5 +59,5 @@ export function createCodec(versionRow, migrations) {
   }
 }
 
-/** How every stored value of this format begins. */
-export const openingOf = format => `{"v":${format},`
+/** The text with which every stored value of this format begins. */
+export const versionPrefixOf = format => `{"v":${format},`

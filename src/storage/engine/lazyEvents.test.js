@@ -19,11 +19,11 @@ import {
 } from '../../testing/storedApp'
 import { exportStored } from '../export/exportFile'
 import { PAGE_SIZE } from './pageFormat'
-import { MIN_PAGES_FOR_LATE_EVENTS } from './readPages'
+import { MIN_PAGES_FOR_LAZY_EVENTS } from './readPages'
 
 withFakeTimers()
 
-const all = someCommitments(MIN_PAGES_FOR_LATE_EVENTS * PAGE_SIZE).map((one, index) =>
+const all = someCommitments(MIN_PAGES_FOR_LAZY_EVENTS * PAGE_SIZE).map((one, index) =>
   index % 10 === 0 ? one : done(addNote(one, 'A note with ,"events":[ in it }]}', contextAt(NOW))),
 )
 const others = all.filter(one => one !== all[1])
