@@ -1,6 +1,6 @@
 import { addDays } from 'commitment-reader/repeatDates'
 import { MINUTE, toIso } from '../time'
-import { roundIdBefore } from './patterns'
+import { isRoundId, roundIdBefore } from './patterns'
 import {
   answerTo,
   atRound,
@@ -25,16 +25,13 @@ function latestRoundByClock(commitment, now, zone) {
 }
 
 // The latest round that has been asked about or acted on. Only Reopen can go back behind it.
-function latestRoundByEvents({ events }, now) {
+function latestRoundByEvents(commitment, now) {
   const nowIso = toIso(now)
-  const past = events.filter(({ at }) => at <= nowIso)
-  const sinceReopen = past.slice(
-    Math.max(
-      0,
-      past.findLastIndex(({ kind }) => kind === 'reopened'),
-    ),
-  )
-  return sinceReopen.reduce((latest, { round }) => (round && round > (latest ?? '') ? round : latest), null)
+  const past = commitment.events.filter(({ at }) => at <= nowIso)
+  const reopenIndex = past.findLastIndex(({ kind }) => kind === 'reopened')
+  const dates = past.slice(Math.max(0, reopenIndex)).flatMap(({ round }) => round ?? [])
+  // An edit under a clock that was set back can take a date that has events off the pattern.
+  return dates.sort().findLast(date => isRoundId(commitment, date))
 }
 
 /** The id of the round that is the present one at `now`, or null if the last round has its answer. */

@@ -57,6 +57,17 @@ describe('the present round', () => {
     })
   })
 
+  test('an answer to a date that an edit has since taken off the pattern does not move it', () => {
+    const answered = answeredAt(report(), '2027-01-15T12:00Z', { type: 'done', round: '2027-01-15' })
+    const back = openedAt(answered, '2027-01-07T10:00Z')
+    const edited = answeredAt(back, '2027-01-07T10:00Z', {
+      ...back,
+      type: 'edit',
+      repeat: { unit: 'month', every: 1, monthDay: 9 },
+    })
+    expect(withPresentRound(edited, contextAt('2027-01-16T10:00Z')).round).toBe('2027-01-09')
+  })
+
   test("two phones' answers to different rounds give the round after both", () => {
     const start = tablet()
     const first = answeredAt(start, '2027-01-07T08:05Z', DONE)
