@@ -179,6 +179,16 @@ describe('during a pause', () => {
     expect(resume(edit(paused, TIME, { leadMin: 30 })).nextCheckinAt).toBe(iso('2027-01-11T07:30Z'))
   })
 
+  test('a time that was set during it does not outlast a later edit', () => {
+    const resumed = resume(edit(paused, TIME, { dueAt: iso('2027-03-01T09:00Z') }))
+    const edited = edit(resumed, '2027-01-10T11:00Z', { dueAt: iso('2027-01-11T07:00Z') })
+    expect(openedAt(edited, '2027-03-01T07:00Z')).toMatchObject({
+      round: '2027-03-01',
+      dueAt: iso('2027-03-01T07:00Z'),
+      state: 'needs_checkin',
+    })
+  })
+
   test('a due within it ends it there', () => {
     const edited = edit(paused, TIME, { dueAt: iso('2027-01-12T08:00Z') })
     expect([edited.round, nextRoundOf(edited, LONDON).round]).toEqual(['2027-01-12', '2027-01-13'])

@@ -79,12 +79,20 @@ export function isRoundMoved(commitment, zone) {
   return !isSameDue(commitment, dueByPattern(patternOf(commitment, round), round, zone))
 }
 
+// Once an earlier round has been reopened, as when a pause is ended, a new pattern replaces the times set for this one.
+function eventsThatSetTimes(commitment, id) {
+  const edit = seriesEventsOf(commitment).findLast(
+    ({ kind, round, changes }) => kind === 'edited' && round < id && changes.patterns,
+  )
+  return eventsOfRound(commitment, id).filter(({ at }) => !edit || at >= edit.at)
+}
+
 /** The commitment as it is while this round is the present one: the pattern's times, and the user's changes. */
 export function atRound(commitment, id, zone) {
   const due = dueByPattern(patternOf(commitment, id), id, zone)
   const nextCheckinAt = toIso(checkinByPattern(commitment, id, zone))
   const fields = { ...due, nextCheckinAt, state: 'active', snoozeCount: 0, round: id }
-  for (const event of eventsOfRound(commitment, id)) {
+  for (const event of eventsThatSetTimes(commitment, id)) {
     if (isCheckin(event) || isAnswer(event)) fields.state = isCheckin(event) ? 'needs_checkin' : 'active'
     if (!event.changes || closesRound(event)) continue
     for (const field of ROUND_FIELDS) if (event.changes[field]) fields[field] = event.changes[field].to

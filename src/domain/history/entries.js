@@ -32,19 +32,22 @@ const hasNothingToShow = ({ event, move }) =>
   event.kind === 'edited' && !move && !event.note && !SHOWN_EDITS.some(field => event.changes[field])
 
 /**
- * Yields the rows for `events`, newest first, given the deadline after the last of them. Events keep their logged
- * order, whatever their times say. `isUnfolded` tells by its key whether a run shows each of its check-ins.
+ * Yields the rows for `events`, newest first. `lastDueOf(round)` gives a round's deadline after the last of them.
+ * Events keep their logged order, whatever their times say. `isUnfolded` tells by its key whether a run shows each of
+ * its check-ins.
  */
-export function* entryRows(events, lastDue, isUnfolded) {
+export function* entryRows(events, lastDueOf, isUnfolded) {
   const newestAnswer = events.findLastIndex(isAnswer)
-  let due = lastDue
+  const duesByRound = new Map()
   for (let newest = events.length - 1; newest >= 0; newest--) {
+    const { round } = events[newest]
+    const due = duesByRound.get(round) ?? lastDueOf(round)
     let oldest = newest
     while (oldest > 0 && isCheckin(events[newest]) && isCheckin(events[oldest - 1])) oldest--
     if (oldest === newest) {
       const row = eventRow(events, newest, due)
       if (!hasNothingToShow(row)) yield row
-      due = dueBefore(events[newest], due)
+      duesByRound.set(round, dueBefore(events[newest], due))
       continue
     }
     const key = `run-${events[oldest].id}`

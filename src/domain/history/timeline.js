@@ -21,12 +21,17 @@ headings, and then a line for each earlier round. Besides the rows of entries.js
 The entries of an earlier round have `isInRound`.
 */
 
-// Reopening a round can leave notes on the round after it, so those count as present too.
+// Reopening a round, or ending a pause, can leave events on a later round. They are shown with the present one's.
 const presentEvents = (commitment, now) =>
   eventsAsOf(commitment, now).filter(({ round }) => !round || (commitment.round && round >= commitment.round))
 
+const isLaterRound = (commitment, id) => Boolean(id) && id > commitment.round
+
 /** What the events of a one-off commitment, or of the present round, add up to. */
-export const summaryOf = (commitment, now) => summarise(presentEvents(commitment, now), dueOf(commitment))
+export function summaryOf(commitment, now) {
+  const events = presentEvents(commitment, now).filter(({ round }) => !isLaterRound(commitment, round))
+  return summarise(events, dueOf(commitment))
+}
 
 function nextRow(commitment, scheduleContext) {
   const next = nextRoundOf(commitment, scheduleContext.settings.timezone)
@@ -52,9 +57,11 @@ function* presentRows(commitment, scheduleContext, isUnfolded) {
   const events = presentEvents(commitment, scheduleContext.now)
   const newestAnswer = events.findLast(isAnswer)
   const pendingNotYet = commitment.state === 'active' && newestAnswer?.kind === 'not_yet' && newestAnswer
+  const { timezone } = scheduleContext.settings
+  const lastDueOf = id => dueOf(isLaterRound(commitment, id) ? roundOf(commitment, id, timezone) : commitment)
   let headedDay
-  for (const row of entryRows(events, dueOf(commitment), isUnfolded)) {
-    const day = calendarDay(inZone(row.at, scheduleContext.settings.timezone))
+  for (const row of entryRows(events, lastDueOf, isUnfolded)) {
+    const day = calendarDay(inZone(row.at, timezone))
     if (day !== headedDay) yield { type: 'heading', key: `day-${row.key}`, at: row.at }
     headedDay = day
     yield row.event === pendingNotYet
@@ -68,7 +75,7 @@ const isAboutSeries = ({ kind, changes }) =>
   kind === 'created' || kind === 'cancelled' || Boolean(changes?.patterns || changes?.resolvedAt?.from)
 
 function* rowsUnderLine(round, isLineUnfolded, isUnfolded) {
-  const rows = [...entryRows(round.events, dueOf(round), isUnfolded)].map(row => ({
+  const rows = [...entryRows(round.events, () => dueOf(round), isUnfolded)].map(row => ({
     ...row,
     isInRound: true,
   }))
@@ -102,7 +109,12 @@ function* strayNoteRows(commitment, afterId, beforeId) {
   for (const [id, events] of eventsByRound(commitment)) {
     if (!id || id <= afterId || id >= beforeId) continue
     const notes = events.filter(({ note }) => note).map(event => ({ ...event, kind: 'note', changes: null }))
-    for (const row of entryRows(notes, dueOf(commitment), () => false)) yield { ...row, isInRound: true }
+    const rows = entryRows(
+      notes,
+      () => dueOf(commitment),
+      () => false,
+    )
+    for (const row of rows) yield { ...row, isInRound: true }
   }
 }
 
@@ -131,7 +143,12 @@ function* allRows(commitment, scheduleContext, isUnfolded) {
 export function entryRowOf(commitment, eventId, zone) {
   const round = commitment.events.find(({ id }) => id === eventId)?.round ?? null
   const due = dueOf(round && isRoundId(commitment, round) ? roundOf(commitment, round, zone) : commitment)
-  return [...entryRows(eventsOfRound(commitment, round), due, () => false)].find(({ key }) => key === eventId)
+  const rows = entryRows(
+    eventsOfRound(commitment, round),
+    () => due,
+    () => false,
+  )
+  return [...rows].find(({ key }) => key === eventId)
 }
 
 /**
