@@ -1,4 +1,7 @@
 import { Info } from 'luxon'
+import { withLastDate } from '../domain/commitment/patterns'
+import { repeatOf } from '../domain/commitment/repeat'
+import { isOpen } from '../domain/commitment/state'
 import { atTimeOfDay, inZone, startOfDay } from '../domain/time'
 import i18n from '.'
 import { placeOf } from './format'
@@ -100,6 +103,18 @@ export function repeatInWords(pattern, format, { saysStart } = {}) {
     : t(LONG[pattern.unit], { count: pattern.every, on: daysInWords(pattern) })
   const start = saysStart && t('repeat.from', { date: format.date({ dueDay: pattern.start }) })
   return [days, timeInWords(pattern, format), start, endInWords(pattern, format)].filter(Boolean).join(', ')
+}
+
+/**
+ * The pattern of a repeating commitment as it now stands: "every Friday, 16:00, 3 left". A stored count starts anew
+ * with each edit, so the rounds that are left are named instead, as in Edit. They include the present one.
+ */
+export function presentRepeatInWords(commitment, format) {
+  const pattern = commitment.patterns.at(-1)
+  const { until, count } = repeatOf(commitment)
+  if (!count) return repeatInWords({ ...pattern, until, count }, format)
+  if (!isOpen(commitment)) return repeatInWords(withLastDate(pattern), format)
+  return `${repeatInWords({ ...pattern, count: null }, format)}, ${t('repeat.left', { count })}`
 }
 
 /** For a row or a button: "Fridays 16:00"; "monthly" */

@@ -75,6 +75,12 @@ export function patternFrom(pattern, index) {
   }
 }
 
+/** The same pattern, with a `count` turned into the date of its last round. */
+export function withLastDate({ count, ...pattern }) {
+  if (!count) return pattern
+  return { ...pattern, until: roundIdBefore({ patterns: [{ ...pattern, count }] }, `${YEAR_LIMIT}-01-01`) }
+}
+
 /** The patterns with no round from `date` on. */
 export const patternsBefore = (patterns, date) =>
   patterns

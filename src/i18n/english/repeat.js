@@ -98,6 +98,8 @@ export default {
     timeIn: '{{time}} {{place}} time',
     from: 'from {{date}}',
     until: 'until {{date}}',
+    left_one: 'the last one',
+    left_other: '{{count}} left',
     times_one: '1 time',
     times_other: '{{count}} times',
   },

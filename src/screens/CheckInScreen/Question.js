@@ -11,7 +11,7 @@ import TintedCard from '../../components/TintedCard'
 import { eventsOfRound } from '../../domain/commitment/events'
 import { isRepeating } from '../../domain/commitment/state'
 import { dotted, questionFor } from '../../i18n/phrases'
-import { repeatInWords } from '../../i18n/repeatPhrases'
+import { presentRepeatInWords } from '../../i18n/repeatPhrases'
 import { selectFormat } from '../../redux/selectors'
 import { radius, space } from '../../theme/tokens'
 
@@ -46,10 +46,7 @@ export default function Question({ commitment, presentRound, onDetails }) {
         <Hint>
           {presentRound
             ? t('checkIn.roundPassed', { when: format.when(presentRound) })
-            : dotted(
-                repeatInWords(commitment.patterns.at(-1), format),
-                unansweredRoundInWords(commitment, format),
-              )}
+            : dotted(presentRepeatInWords(commitment, format), unansweredRoundInWords(commitment, format))}
         </Hint>
       )}
       {!presentRound && <StatusChips hidesState commitment={commitment} format={format} />}

@@ -1,13 +1,12 @@
 import { oneLine } from 'commitment-reader/wording'
 import { leadTime } from '../../../domain/commitment/lead'
 import { FREE_NOT_YET } from '../../../domain/commitment/limits'
-import { repeatOf } from '../../../domain/commitment/repeat'
 import { isOpen, isRepeating } from '../../../domain/commitment/state'
 import { pausedThrough } from '../../../domain/history/record'
 import { nextAlert } from '../../../domain/schedule/nextAlert'
 import i18n from '../../../i18n'
 import { capitalised, dotted, leadOf } from '../../../i18n/phrases'
-import { repeatInWords } from '../../../i18n/repeatPhrases'
+import { presentRepeatInWords } from '../../../i18n/repeatPhrases'
 
 // The words above the timeline, for the screen and the shared text alike. A function with nothing to say gives false.
 
@@ -26,12 +25,8 @@ export function describeDue(commitment, { moves }, format) {
   )
 }
 
-export function describePattern(commitment, format) {
-  if (!isRepeating(commitment)) return false
-  const pattern = commitment.patterns.at(-1)
-  // An edit can end a pattern early, and only `repeatOf` turns that into an end that can be worded.
-  return capitalised(repeatInWords({ ...pattern, until: repeatOf(commitment).until }, format))
-}
+export const describePattern = (commitment, format) =>
+  isRepeating(commitment) && capitalised(presentRepeatInWords(commitment, format))
 
 export function describePause(commitment, format) {
   const dueDay = pausedThrough(commitment, format.now, format.zone)

@@ -1,6 +1,6 @@
-import { aCommitment, contextAt, NOW } from '../../../testing/builders'
-import { formatAt, lived, NIGHT, onDay } from '../../../testing/stories'
-import { describeDue, describeLead, describeNotYets, ownWordsOf } from './describeCommitment'
+import { aCommitment, contextAt, FRIDAYS, NOW } from '../../../testing/builders'
+import { EVERY_FRIDAY_AT_16, formatAt, lived, NIGHT, onDay } from '../../../testing/stories'
+import { describeDue, describeLead, describeNotYets, describePattern, ownWordsOf } from './describeCommitment'
 
 test.each([
   ['Europe/London', {}, 'Due tomorrow, 10:00'],
@@ -10,6 +10,17 @@ test.each([
   ['America/New_York', onDay('2027-01-07'), 'Due tomorrow, any time'],
 ])('a deadline that was set in London reads in %s: %#', (timezone, fields, words) => {
   expect(describeDue(aCommitment(fields), { moves: 0 }, formatAt(contextAt(NOW, { timezone })))).toBe(words)
+})
+
+test.each([
+  ['4 left', []],
+  ['2 left', [['2027-01-22T17:00Z']]],
+  ['6 left', [['2027-01-22T17:00Z', { type: 'edit', repeat: { ...FRIDAYS, count: 6 } }]]],
+  ['the last one', [['2027-01-29T17:00Z']]],
+  ['until 29 Jan', [['2027-01-29T17:00Z', { type: 'done' }]]],
+])('a series of four rounds comes to read "%s"', (end, steps) => {
+  const commitment = lived(steps, { ...EVERY_FRIDAY_AT_16, repeat: { ...FRIDAYS, count: 4 } })
+  expect(describePattern(commitment, formatAt(contextAt(NOW)))).toBe(`Every Friday, 16:00, ${end}`)
 })
 
 test('the lead is named only while a check-in will come at it', () => {

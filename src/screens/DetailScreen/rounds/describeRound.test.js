@@ -1,4 +1,4 @@
-import { contextAt, iso } from '../../../testing/builders'
+import { contextAt, FRIDAYS, iso } from '../../../testing/builders'
 import { EVERY_DAY_AT_8, EVERY_FRIDAY_AT_16, formatAt, lived, read } from '../../../testing/stories'
 import { asPlainText } from '../asPlainText'
 
@@ -80,6 +80,34 @@ test('an edit of the pattern stays in view, and leaves the rounds before it as t
       'Due: Fri 15 Jan, 16:00 → Mon 11 Jan, 09:00, 4 days earlier',
     'Fri 8 Jan, Done on time',
   ])
+})
+
+test('an edit of a count shows how the last date moved', () => {
+  const time = '2027-01-22T17:00Z'
+  const commitment = lived([[time, { type: 'edit', repeat: { ...FRIDAYS, count: 3 } }]], {
+    ...EVERY_FRIDAY_AT_16,
+    repeat: { ...FRIDAYS, count: 4 },
+  })
+  expect(read(commitment, time)[2]).toBe(
+    'Edited, 17:00, Repeats: Every Friday, 16:00, until 29 Jan → Every Friday, 16:00, until 5 Feb',
+  )
+})
+
+test('ending a pause rewrites no move that was made during it, and the present round has not moved', () => {
+  const time = '2027-01-12T10:00Z'
+  const commitment = lived(
+    [
+      ['2027-01-07T10:00Z', { type: 'skip', until: '2027-02-01' }],
+      [time, { type: 'reschedule', dueAt: iso('2027-02-05T11:00Z') }],
+      [time, { type: 'reopen_round', round: undefined }],
+    ],
+    EVERY_FRIDAY_AT_16,
+  )
+  expect(read(commitment, time)[3]).toBe(
+    'Rescheduled, 10:00, Fri 5 Feb, 16:00 → Fri 5 Feb, 11:00, 5 hours earlier, picked by hand',
+  )
+  const shared = asPlainText(commitment, contextAt(time), formatAt(contextAt(time)))
+  expect(shared).toContain('\nDue Fri 15 Jan 2027, 16:00\nEvery Friday')
 })
 
 test('a commitment that no longer repeats keeps its rounds', () => {

@@ -1,3 +1,4 @@
+import { withLastDate } from '../../../domain/commitment/patterns'
 import { ON_TIME } from '../../../domain/commitment/state'
 import { dueBefore } from '../../../domain/history/dueHistory'
 import { DAY, toMs } from '../../../domain/time'
@@ -47,8 +48,9 @@ function describeEdit({ event, due, move }, format) {
       from: inWords(event.changes[field].from, dueBefore(event, due)),
       to: inWords(event.changes[field].to, due),
     }
+  // The two patterns count from different rounds, so only their last dates can be compared.
   const repeat = change('patterns', t('timeline.field.repeat'), patterns =>
-    capitalised(describePatterns(patterns, format) ?? t('timeline.once')),
+    capitalised(describePatterns(patterns?.map(withLastDate), format) ?? t('timeline.once')),
   )
   const changes = [
     change('title', t('timeline.field.title'), text => text),
