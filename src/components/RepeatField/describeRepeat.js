@@ -51,7 +51,7 @@ function patternToSave(form, commitment, format) {
 /**
  * What a form says of its repeat. `commitment` is the one being edited, or null.
  *   words, brief   the pattern, for the field and for a small button
- *   dates          the next three rounds
+ *   dates          the first three rounds, without one that is overdue
  *   note           that the first round is not the due that was picked, or that words which repeat are tracked once
  *   problem        why it cannot be saved
  *   firstDue       the due that saving would give
@@ -73,10 +73,11 @@ export function describeRepeat(fields, { commitment = null, hasUnfitWords, forma
 
   const rounds = previewRounds(form, commitment, format.now, format.zone)
   const firstDue = rounds[0] ?? due
+  const ahead = rounds.filter(round => isAhead(round, format.now, format.zone))
   return {
     words: repeatInWords(patternToSave(form, commitment, format), format),
     brief,
-    dates: rounds.length > 0 && t('repeat.dates', { dates: rounds.map(format.exactDay).join(', ') }),
+    dates: ahead.length > 0 && t('repeat.dates', { dates: ahead.map(format.exactDay).join(', ') }),
     note: !isSameDue(firstDue, due) && laterStartInWords(due, firstDue, format),
     problem,
     firstDue,

@@ -57,3 +57,9 @@ test("in Edit, one round that was moved does not lend its time to the pattern's 
     dates: 'Next: Sat 9 Jan, Fri 15 Jan, Fri 22 Jan',
   })
 })
+
+test('a round that is overdue is not among the next dates', () => {
+  const later = createFormat({ now: Date.parse('2027-01-11T10:00Z'), zone: 'Europe/London', uses24h: true })
+  const commitment = aCommitment({ ...FRIDAY, repeat: WEEKLY })
+  expect(describeForm({}, { commitment, format: later }).dates).toBe('Next: Fri 15 Jan, Fri 22 Jan')
+})

@@ -48,10 +48,11 @@ function describeReschedule(commitment, action, { format, scheduleContext }) {
   }
 }
 
-const describeCancel = commitment => ({
-  meaning: t('reply.meaning.cancel'),
-  notes: [isRepeating(commitment) && t('reply.asksSkipOrStop')],
-})
+// "Skip this week" is read as a cancel too, so a repeating commitment must not be said to be cancelled.
+const describeCancel = commitment =>
+  isRepeating(commitment)
+    ? { meaning: t('reply.meaning.skipOrStop'), notes: [t('reply.asksSkipOrStop')] }
+    : { meaning: t('reply.meaning.cancel'), notes: [] }
 
 const DESCRIBERS = {
   done: describeDone,

@@ -36,6 +36,11 @@ test('with no free Not yet left, the reading says so', () => {
   ])
 })
 
+test('only a one-off is said to be cancelled', () => {
+  const meanings = [TENDER, REPORT].map(commitment => reading(commitment, { type: 'cancel' })[0])
+  expect(meanings).toEqual(['cancel it', 'skip or stop'])
+})
+
 test('a reschedule shows the old deadline too', () => {
   expect(reading(TENDER, moveTo('2027-01-12T10:00Z'))).toEqual([
     'reschedule to Tue 10:00',

@@ -43,7 +43,9 @@ function roundAnswerText(commitment, { kind, round, lastRound }, format) {
       })
   // A commitment that no longer repeats still has past rounds that can be answered.
   if (!isRepeating(commitment)) return answered
-  const next = isOpen(commitment) ? t('otherRounds.next', { when: format.when(commitment) }) : t('otherRounds.noneLeft')
+  const next = isOpen(commitment)
+    ? t('otherRounds.next', { when: format.when(commitment) })
+    : t('otherRounds.noneLeft')
   return `${answered}. ${next}`
 }
 
@@ -53,6 +55,8 @@ export function snackbarText({ kind, event, commitment }, scheduleContext, forma
   if (kind === 'not_yet') return notYetText(commitment, scheduleContext, format)
   if (kind === 'skipped' || (kind === 'done' && event.round))
     return roundAnswerText(commitment, event, format)
+  if (kind === 'reopened' && event.lastRound)
+    return t('snackbar.pauseEnded', { due: format.when(commitment) })
   const message = (isRepeating(commitment) && MESSAGES_WHEN_REPEATING[kind]) || MESSAGES[kind]
   return t(message, { due: format.when(commitment) })
 }

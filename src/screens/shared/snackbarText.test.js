@@ -36,3 +36,10 @@ test.each([
   const tablet = aCommitment({ dueAt: '2027-01-07T08:00Z', repeat: DAILY })
   expect(textAfter(tablet, { type: 'not_yet' }, time)).toBe(text)
 })
+
+test('the end of a pause is named as the timeline names it', () => {
+  const paused = answeredAt(report(), '2027-01-07T10:00Z', { type: 'skip', until: '2027-02-01' })
+  expect(textAfter(paused, { type: 'reopen_round', round: undefined })).toBe(
+    'Pause ended. Due Fri 22 Jan, 16:00',
+  )
+})

@@ -17,3 +17,11 @@ test('a past round is answered from the strip, which leaves the present one alon
   await tap('On time')
   expect(control('Fri 8 Jan, Done on time, Show')).toBeOnTheScreen()
 })
+
+test('the strip calls a round "Today" only while it is due today', async () => {
+  await openDetail('2027-01-06T16:00Z', { repeat: { ...FRIDAYS, weekdays: [3] } })
+  expect(control(/^Today, Wed 6 Jan/)).toBeOnTheScreen()
+  await tap('Reschedule')
+  await tap(/^Tomorrow 9:00/)
+  expect(control(/^Wed 6 Jan/)).toBeOnTheScreen()
+})

@@ -19,9 +19,12 @@ const DOT_SIZE = 10
 function useCellLabel(commitment, format) {
   const { t } = useTranslation()
   const pattern = t(commitment.patterns.at(-1).unit === 'year' ? 'rounds.yearPattern' : 'pattern.date')
-  return id => {
+  return (id, due = dateOfRound(id)) => {
     const date = dateOfRound(id)
-    return format.isToday(date) ? format.heading(date) : format.local(date).toFormat(pattern)
+    // "Today" is read as the deadline, which is untrue of a round that was moved to another day.
+    return format.isToday(date) && format.isToday(due)
+      ? format.heading(date)
+      : format.local(date).toFormat(pattern)
   }
 }
 
@@ -93,7 +96,7 @@ export default function RoundStrip({ commitment, format, onOpenRound }) {
           <RoundCell
             key={line.key}
             line={line}
-            label={line.stretch ? t('rounds.pause') : labelOf(line.round.id)}
+            label={line.stretch ? t('rounds.pause') : labelOf(line.round.id, line.round)}
             isPresent={isOpen(commitment) && line.round?.id === commitment.round}
             format={format}
             onOpenRound={onOpenRound}
