@@ -1,5 +1,5 @@
 import { isAhead } from '../commitment/due'
-import { toIso, toMs } from '../time'
+import { HOUR, toIso, toMs } from '../time'
 import { MAX_ALERT_SHIFT, recentAndComingAlerts, createStillToComeTest } from './alerts'
 import { afterQuietHours } from './quietHours'
 
@@ -13,6 +13,9 @@ An override is { commitmentId, key, fireAt, since }. `key` names the alert, and 
 
 /** "At once" is this many ms from now, which is long enough for the phone to accept it as a time ahead. */
 export const MOMENT = 10_000
+
+// After a flight east across the date line, the due day comes a second time, and its deadline must not be silent.
+const isDayLivedAgain = (alert, counterpart) => counterpart.at - alert.at > 12 * HOUR
 
 function alertsNearNow(commitment, scheduleContext) {
   const { now } = scheduleContext
@@ -39,6 +42,7 @@ export function overridesFor(commitment, moved, scheduleContext, settings) {
     if (!counterpart || wasToCome === isToCome(counterpart)) return []
     // The reminder that a day is ending has that day as its key. It is of no use once the day is over.
     if (wasToCome && about === 'endOfDay' && !isAhead({ dueDay: key }, atOnce, settings.timezone)) return []
+    if (!wasToCome && about === 'endOfDay' && isDayLivedAgain(alert, counterpart)) return []
     const fireAt = toIso(wasToCome ? atOnce : Math.min(now, alert.fireAt))
     return { commitmentId: commitment.id, key, fireAt, since: toIso(now) }
   })
