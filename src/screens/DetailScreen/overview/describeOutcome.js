@@ -28,9 +28,12 @@ export const describeFirstDeadline = ({ afterFirstDue, doneAt }) =>
     span: spanOf(afterFirstDue),
   })
 
-/** The phone's clock can seem to contradict a verdict from another zone, so this gives the time there. */
-export function describeAnswerZone({ at, zone }, format) {
-  const timeThere = format.elsewhere(at, zone)
+/**
+ * The phone's clock can seem to contradict a verdict from another zone, so this gives the time there.
+ * "On time" names no time, and that of the tap would be read as when it was done.
+ */
+export function describeAnswerZone({ at, zone, doneAt }, format) {
+  const timeThere = doneAt === ON_TIME ? null : format.elsewhere(at, zone)
   return timeThere && t('outcome.timeThere', { when: timeThere })
 }
 

@@ -108,6 +108,11 @@ test('a verdict from another zone gives the time there', () => {
   expect(endings(commitment)).toEqual(['Done, 01:00, On time, That was Fri 20:00 New York time'])
 })
 
+test('"On time" from another zone does not give the time of the late tap as that of the deed', () => {
+  const commitment = lived([LATE_TAP, saidDoneAt(ON_TIME)], {}, { timezone: 'America/New_York' })
+  expect([...card(commitment), ...endings(commitment)].join()).not.toContain('New York')
+})
+
 test.each([
   ['2027-01-05T23:59Z', 'Pick a time no earlier than Wed 6 Jan, when you made the commitment'],
   ['2027-01-06T00:00Z', null],
