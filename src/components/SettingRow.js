@@ -23,16 +23,18 @@ export default function SettingRow(props) {
           <View style={[styles.line, styles.item]}>
             <Icon name={icon} color={color} />
             <View style={styles.wide}>
-              <Text variant='bodyLarge' style={{ color }}>
-                {title}
-              </Text>
+              <View style={styles.titleAndValue}>
+                <Text variant='bodyLarge' style={[styles.words, { color }]}>
+                  {title}
+                </Text>
+                {Boolean(value) && (
+                  <Text variant='bodyLarge' style={[styles.words, { color: colors.accent }]}>
+                    {value}
+                  </Text>
+                )}
+              </View>
               <Hint>{help}</Hint>
             </View>
-            {Boolean(value) && (
-              <Text variant='bodyLarge' style={[styles.value, { color: colors.accent }]}>
-                {value}
-              </Text>
-            )}
           </View>
         </Item>
         {onToggle && (
@@ -56,6 +58,13 @@ const styles = StyleSheet.create({
   wide: { flex: 1 },
   item: { gap: space.l, paddingHorizontal: space.l, paddingVertical: space.m },
   switch: { alignSelf: 'center', marginRight: space.l },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  // A value that has no room beside its title goes under it, so that large text breaks no word in two.
+  titleAndValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.l,
+  },
+  words: { flexShrink: 1 },
   below: { paddingHorizontal: space.l, paddingBottom: space.l, gap: space.s },
 })

@@ -36,7 +36,7 @@ export default {
       hidden: 'Notifications only say “Commitment check-in”. Previews bring the title and the buttons.',
     },
     quiet: 'Quiet hours',
-    quietHelp: 'Notifications wait until they end.',
+    quietHelp: 'Notifications wait until quiet hours end.',
     quietStart: 'Start',
     quietEnd: 'End',
     quietEqual: 'Start and end must differ',
