@@ -20,9 +20,14 @@ export function moveOf(event, dueAfter) {
   return isSameDue(from, dueAfter) ? null : { from, to: dueAfter }
 }
 
+// Moving a repeat to local time keeps the promise, such as "every day at 8", so it counts as no move of the deadline.
+function isMoveToLocalTime({ changes }) {
+  const [from, to] = [changes?.patterns?.from?.at(-1), changes?.patterns?.to?.at(-1)]
+  return Boolean(from?.time) && from.time === to?.time && from.zone !== to.zone
+}
+
 /** The deadline as it was first set, given the one that held after `events[index]`. */
-export const firstDueOf = (events, index, due) =>
-  events.slice(0, index + 1).reduceRight((dueAfter, event) => dueBefore(event, dueAfter), due)
+export const firstDueOf = (events, index, due) => summarise(events.slice(0, index + 1), due).firstDue
 
 /**
  * The last deadline that the user picked, given the one that held after `events[index]`. Reopen replaces a deadline
@@ -42,6 +47,7 @@ export const isDueFromReopening = (events, index, due) => !isSameDue(chosenDue(e
 export function summarise(events, due) {
   const summary = { firstDue: due, moves: 0, checkins: 0, wasReopened: false }
   for (const event of [...events].reverse()) {
+    if (isMoveToLocalTime(event)) continue
     if (isCheckin(event)) summary.checkins++
     if (moveOf(event, summary.firstDue)) summary.moves++
     if (event.kind === 'reopened') summary.wasReopened = true

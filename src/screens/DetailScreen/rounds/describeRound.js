@@ -1,3 +1,4 @@
+import { dateOf } from '../../../domain/commitment/due'
 import i18n from '../../../i18n'
 import { dotted } from '../../../i18n/phrases'
 import { describeMoves } from '../overview/describeCommitment'
@@ -30,7 +31,11 @@ export function describeRound({ id, status, outcome, moves, ...due }, format) {
     return { look: 'done', title, detail }
   }
   const { look, text } = STATUSES[status]
-  return { look, title, detail: dotted(t(text, { when: format.when(due) }), moved) }
+  // Active names an unanswered round by its due here, which in a distant zone falls on another date than its title.
+  const isUnanswered = status === 'noAnswer' || status === 'notYet'
+  const isOnOtherDate = isUnanswered && dateOf(due.firstDue, format.zone) !== id
+  const dueHere = isOnOtherDate && t('rounds.dueHere', { when: format.exact(due) })
+  return { look, title, detail: dotted(t(text, { when: format.when(due) }), dueHere, moved) }
 }
 
 /** `stretch` is a pause, or several rounds in a row that had no answer. */

@@ -160,3 +160,23 @@ test('Share gives the pattern, the record and the same lines', () => {
     'Every Friday, 16:00',
   ])
 })
+
+describe('in another zone', () => {
+  test('a move to local time is no broken deadline', () => {
+    const settings = { timezone: 'America/Los_Angeles' }
+    const steps = [
+      ['2027-01-06T22:00Z', { type: 'move_to_local_time' }],
+      ['2027-01-07T16:05Z', DONE],
+    ]
+    expect(read(lived(steps, EVERY_DAY_AT_8, settings), '2027-01-07T17:00Z', { settings })).toContain(
+      'Thu 7 Jan, Done on time',
+    )
+  })
+
+  test('an unanswered round that falls on another date here gives that date too', () => {
+    const [now, settings] = ['2027-01-08T09:00Z', { timezone: 'Pacific/Honolulu' }]
+    expect(read(lived([[now]], EVERY_DAY_AT_8, settings), now, { settings })).toContain(
+      'Thu 7 Jan, No answer, it was due Wed 6 Jan, 22:00 here',
+    )
+  })
+})
