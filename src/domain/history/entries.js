@@ -43,7 +43,8 @@ export function* entryRows(events, lastDueOf, isUnfolded) {
     const { round } = events[newest]
     const due = duesByRound.get(round) ?? lastDueOf(round)
     let oldest = newest
-    while (oldest > 0 && isCheckin(events[newest]) && isCheckin(events[oldest - 1])) oldest--
+    const joinsRun = event => isCheckin(event) && event.round === round
+    while (oldest > 0 && isCheckin(events[newest]) && joinsRun(events[oldest - 1])) oldest--
     if (oldest === newest) {
       const row = eventRow(events, newest, due)
       if (!hasNothingToShow(row)) yield row

@@ -15,6 +15,7 @@ export default {
     },
     range: '{{from}} to {{to}}',
     paused: 'Paused · {{count}} skipped',
+    wasDue: 'it was due {{when}}',
     dueHere: 'it was due {{when}} here',
     unanswered: '{{count}} rounds with no answer',
     pause: 'Paused',

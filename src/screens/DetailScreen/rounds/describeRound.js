@@ -31,11 +31,11 @@ export function describeRound({ id, status, outcome, moves, ...due }, format) {
     return { look: 'done', title, detail }
   }
   const { look, text } = STATUSES[status]
-  // Active names an unanswered round by its due here, which in a distant zone falls on another date than its title.
+  // Active names an unanswered round by its due, which a move or a distant zone puts on another date than its title.
   const isUnanswered = status === 'noAnswer' || status === 'notYet'
-  const isOnOtherDate = isUnanswered && dateOf(due.firstDue, format.zone) !== id
-  const dueHere = isOnOtherDate && t('rounds.dueHere', { when: format.exact(due) })
-  return { look, title, detail: dotted(t(text, { when: format.when(due) }), dueHere, moved) }
+  const isOnOtherDate = isUnanswered && dateOf(due, format.zone) !== id
+  const wasDue = isOnOtherDate && t(moved ? 'rounds.wasDue' : 'rounds.dueHere', { when: format.exact(due) })
+  return { look, title, detail: dotted(t(text, { when: format.when(due) }), wasDue, moved) }
 }
 
 /** `stretch` is a pause, or several rounds in a row that had no answer. */

@@ -110,6 +110,21 @@ test('ending a pause rewrites no move that was made during it, and the present r
   expect(shared).toContain('\nDue Fri 15 Jan 2027, 16:00\nEvery Friday')
 })
 
+test('an unanswered round that was moved gives the date by which Active names it', () => {
+  const now = '2027-01-15T17:00Z'
+  const move = ['2027-01-08T16:05Z', { type: 'reschedule', dueAt: iso('2027-01-11T10:00Z') }]
+  expect(read(lived([move, [now]], EVERY_FRIDAY_AT_16), now)).toContain(
+    'Fri 8 Jan, No answer, it was due Mon 11 Jan, 10:00, moved once',
+  )
+})
+
+test('check-ins of two rounds are not one run', () => {
+  const [first, later] = ['2027-01-08T16:05Z', '2027-01-15T16:05Z']
+  // The clock ran a week ahead, was used for an answer, and was put right.
+  const commitment = lived([[first], [later, DONE], [first]], EVERY_FRIDAY_AT_16)
+  expect(read(commitment, first).filter(row => row.startsWith('Check-in, 16:00'))).toHaveLength(2)
+})
+
 test('a commitment that no longer repeats keeps its rounds', () => {
   const commitment = lived(
     [
