@@ -33,6 +33,8 @@ table('weekly patterns', firstAndPattern, {
   'every Wednesday at 9am': ['2027-03-17 09:00', weeks(1, [3])],
   'every Friday at midnight': ['2027-03-12 23:59', weeks(1, [5])],
   'Mon/Wed/Fri 6am': ['2027-03-12 06:00', weeks(1, [1, 3, 5])],
+  'Thursdays 4.30': ['2027-03-11 16:30', weeks(1, [4])],
+  'weekdays 3.15': ['2027-03-10 15:15', weeks(1, [1, 2, 3, 4, 5])],
   'Mon-Thu 7pm': ['2027-03-10 19:00', weeks(1, [1, 2, 3, 4])],
   'weekday evenings': ['2027-03-10 19:00', weeks(1, [1, 2, 3, 4, 5])],
   'on the weekends at 10': ['2027-03-13 10:00', weeks(1, [6, 7])],

@@ -61,5 +61,6 @@ export const COUNTS_SOMETHING = regex`^(?:[%°/+]|[.,:]\d|-[a-z]| (?:(?!(?:this|
 
 export const AFTER_MONTH = regex`\b${MONTH}\.? $`
 export const AFTER_WEEKDAY = regex`\b${WEEKDAY},? $`
+// Normalizing spells "Mondays" as "monday's".
 export const FOLLOWS_A_DATE = regex`\b(?:${DAY_WORD}|${ORDINAL}|${MONTH} \d\d?|\d\d? ${MONTH}
-  |${ORDINAL} (?:of )?${MONTH}|\d/\d\d?),? $`
+  |${ORDINAL} (?:of )?${MONTH}|\d/\d\d?|${WEEKDAY}'s|weekdays|weekends),? $`
