@@ -23,12 +23,15 @@ const Title = ({ children, style }) => (
   </Text>
 )
 
-/** The text under or beside a title. A repeating commitment has an icon, and may have a round with no answer. */
-function Details({ commitment, format, isAtEnd, children }) {
+/**
+ * The text under or beside a title. A repeating commitment has an icon, and may have a round with no answer.
+ * Only a quotation is cut short, because the usual details end with the date, which must never be lost.
+ */
+function Details({ commitment, format, isAtEnd, isQuotation, children }) {
   const { colors } = useTheme()
   const look = isAtEnd ? { variant: 'bodySmall', style: styles.endText } : { style: styles.startText }
   const text = (
-    <Hint numberOfLines={3} {...look}>
+    <Hint numberOfLines={isQuotation ? 3 : undefined} {...look}>
       {children}
     </Hint>
   )
@@ -58,7 +61,7 @@ export const Row = memo(function Row({ commitment, view, line, isUnderToday, onO
       <View style={[styles.line, styles.onlyLine]}>
         <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Title>{commitment.title}</Title>
-          <Details commitment={commitment} format={view.format}>
+          <Details isQuotation={Boolean(line)} commitment={commitment} format={view.format}>
             {line ?? describeRow(commitment, view, isUnderToday)}
           </Details>
         </View>

@@ -64,6 +64,8 @@ export function describeRow(commitment, view, isUnderToday) {
 export function unansweredRoundInWords(commitment, format) {
   const round = unansweredRoundBefore(commitment, format.zone)
   if (!round) return null
-  const day = capitalised(format.day(round))
+  // After a Reschedule or a flight, both rounds can fall on one day, and only the time tells them apart.
+  const isSameDay = format.daysAway(round) === format.daysAway(commitment)
+  const day = isSameDay ? format.stamp(round) : capitalised(format.day(round))
   return t(round.status === 'notYet' ? 'otherRounds.beforeNotYet' : 'otherRounds.beforeNoAnswer', { day })
 }

@@ -59,3 +59,14 @@ test.each([
   const format = createFormat({ now, zone: ZONE, uses24h: true })
   expect(unansweredRoundInWords(openedAt(answered, now), format)).toBe(text)
 })
+
+test('the round before names its time when it was due on the same day as the present one', () => {
+  const tablet = aCommitment({ dueAt: '2027-01-07T08:00Z', repeat: DAILY })
+  const moved = answeredAt(tablet, '2027-01-07T23:00Z', {
+    type: 'reschedule',
+    dueAt: iso('2027-01-08T02:00Z'),
+  })
+  const now = toMs('2027-01-08T08:05Z')
+  const format = createFormat({ now, zone: ZONE, uses24h: true })
+  expect(unansweredRoundInWords(openedAt(moved, now), format)).toBe('Today 02:00: no answer')
+})
