@@ -14,6 +14,14 @@ async function wakeUpToSeven(person) {
 const headingsAndTitles = ({ page }) =>
   page.getByText(/^(Today|Tomorrow|Next 7 days|Later|Row \d)$/).allTextContents()
 
+async function assertWhole(text) {
+  const isCutOff = await text.evaluate(
+    element =>
+      element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 1,
+  )
+  assert.equal(isCutOff, false, `${text} is cut off`)
+}
+
 story(
   'seven rows that need an answer fit, and Add stays put while the snackbar comes and goes',
   async person => {
@@ -112,3 +120,25 @@ story("Reschedule's Save with the time unchanged says why nothing changed", asyn
   await person.tap('Save')
   await person.sees('Due in 2 days')
 })
+
+story(
+  "large text on a narrow phone cuts off neither a row's date nor a button's label",
+  async person => {
+    await person.signUp()
+    await person.tap('Add')
+    await person.type('What did you promise?', 'Pay for swimming')
+    await person.type('Due', '2027-01-07T15:00')
+    await person.tap('Who for')
+    await person.type('Who for', "Mrs O'Neill at the leisure centre")
+    await person.tap('Save')
+    await person.skipTo('2027-01-14T10:00:00Z')
+    await person.sees('Needs you · 1')
+    await doubleTextSize(person)
+    await assertWhole(person.page.getByText(/Thu 7 Jan, 15:00$/))
+    await person.openRow('Pay for swimming')
+    await person.sees('Cancel commitment')
+    await doubleTextSize(person)
+    await assertWhole(person.page.getByText('Cancel commitment'))
+  },
+  { viewport: { width: 280, height: 640 } },
+)

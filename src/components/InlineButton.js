@@ -3,7 +3,7 @@ import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { iconSize, radius, space, TOUCH_TARGET } from '../theme/tokens'
 import Icon from './Icon'
 
-/** A low-emphasis button in a form, with an icon and a label. Unlike in Paper's button, the label can wrap. */
+/** A low-emphasis button in a form, with an icon and a label. */
 export default function InlineButton({ icon, trailingIcon, label, ...props }) {
   const { primary: color } = useTheme().colors
   return (

@@ -13,7 +13,7 @@ import { AddWidthContext } from './AddButton'
 
 const PILL_HEIGHT = 36
 
-// Paper's button is drawn as large as its touch target, which would make a row too tall.
+// The shared Button is drawn as large as its touch target, which would make a row too tall.
 function RowButton({ label, caption, icon, isTonal, ...props }) {
   const { colors } = useTheme()
   const color = isTonal ? colors.onSecondaryContainer : colors.primary

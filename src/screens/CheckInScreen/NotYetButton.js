@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Text, TouchableRipple, useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
-import Hint from '../../components/Hint'
+import Button from '../../components/Button'
 import { alertAfterNotYet } from '../../domain/schedule/nextAlert'
 import { dotted } from '../../i18n/phrases'
 import { selectFormat, selectFreeNotYets, selectScheduleContext } from '../../redux/selectors'
-import { radius, space } from '../../theme/tokens'
 
 function useConsequence(commitment) {
   const { t } = useTranslation()
@@ -25,36 +22,13 @@ function useConsequence(commitment) {
   )
 }
 
-/** Not yet, with a second line that says what it will do. Paper's button has room for only one line. */
+/** Not yet, with a second line that says what it will do. */
 export default function NotYetButton({ commitment, onPress }) {
   const { t } = useTranslation()
-  const { colors } = useTheme()
   const consequence = useConsequence(commitment)
   return (
-    <TouchableRipple
-      role='button'
-      borderless
-      onPress={onPress}
-      style={[styles.button, { borderColor: colors.outline }]}
-    >
-      <View>
-        <Text variant='labelLarge' style={[styles.text, { color: colors.primary }]}>
-          {t('answer.not_yet')}
-        </Text>
-        <Hint variant='bodySmall' style={styles.text}>
-          {consequence}
-        </Hint>
-      </View>
-    </TouchableRipple>
+    <Button mode='outlined' caption={consequence} onPress={onPress}>
+      {t('answer.not_yet')}
+    </Button>
   )
 }
-
-const styles = StyleSheet.create({
-  button: {
-    borderWidth: 1,
-    borderRadius: radius.sheet + space.xs,
-    paddingHorizontal: space.l,
-    paddingVertical: space.s,
-  },
-  text: { textAlign: 'center' },
-})
