@@ -46,7 +46,9 @@ story('Edit adds a pattern, changes it and removes it', async person => {
   await person.openRow('Pay the cleaner')
   await editRepeat('Once', () => person.tap('Monthly', 'radio'))
   await editRepeat('Every month on the 29th, 12:00', async () => {
-    await person.sees('The due sets the time from this round on. To move only this round, use Reschedule.')
+    await person.sees(
+      'A change here holds for this one and all later ones. To move only this one, use Reschedule.',
+    )
     await person.tap('A weekday', 'radio')
     await person.sees('Next: Fri 29 Jan, Fri 26 Feb, Fri 26 Mar')
   })

@@ -39,6 +39,8 @@ export default function PaywallScreen({ navigation, route }) {
   const { getPlan } = useBilling()
   const leave = () => navigation.goBack()
   const reason = route.params?.reason
+  const isAboutOneRound = reason === 'not_yet' && pending?.action.round
+  const reasonKey = isAboutOneRound ? 'paywall.reason.notYetOfRound' : REASONS.get(reason)
   const [price, setPrice] = useState(null)
   const [busyWith, setBusyWith] = useState(null)
   const [problem, setProblem] = useState(null)
@@ -71,8 +73,8 @@ export default function PaywallScreen({ navigation, route }) {
   return (
     <AccountPage title={t('paywall.title')} onBack={leave}>
       <FormScroll>
-        {REASONS.has(reason) && (
-          <Text variant='bodyLarge'>{t(REASONS.get(reason), { open: FREE_OPEN, notYet: FREE_NOT_YET })}</Text>
+        {reasonKey && (
+          <Text variant='bodyLarge'>{t(reasonKey, { open: FREE_OPEN, notYet: FREE_NOT_YET })}</Text>
         )}
         <TintedCard>
           <Heading variant='titleLarge'>{t('paywall.plan')}</Heading>

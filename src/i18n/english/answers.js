@@ -12,6 +12,7 @@ export default {
     left: '{{left}} free left',
     noneLeft: 'Needs Pro · 0 free left',
     askLater: 'Or ask me again, and keep the deadline',
+    askLaterNeedsPro: 'These need Pro too. Reschedule is free.',
     roundPassed: 'This is an earlier one. The present one is due {{when}}.',
   },
   askLater: {

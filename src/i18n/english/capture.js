@@ -58,7 +58,8 @@ export default {
   },
   edit: {
     title: 'Edit',
-    dueOfSeries: 'The due sets the time from this round on. To move only this round, use Reschedule.',
+    dueOfSeries:
+      'A change here holds for this one and all later ones. To move only this one, use Reschedule.',
     discardTitle: 'Discard your changes?',
     discardBody: 'They have not been saved.',
     discard: 'Discard',

@@ -73,6 +73,8 @@ export default {
       add: 'The free plan holds {{open}} open commitments, and yours is full.',
       reopen: 'Reopening would take you past the {{open}} open commitments of the free plan.',
       not_yet: 'You have used all {{notYet}} “not yet” follow-ups that the free plan gives a commitment.',
+      notYetOfRound:
+        'You have used all {{notYet}} “not yet” follow-ups that the free plan gives each round. A new round starts afresh.',
     },
     plan: 'Annual plan',
     price: '{{price}} a year, renewing automatically',

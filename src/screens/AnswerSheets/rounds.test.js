@@ -70,6 +70,7 @@ test('a picked time that needs Pro is applied after the purchase', async () => {
   sees('No free “Not yet” is left, so this needs Pro.')
   await pick('Ask me', '2027-01-07T15:00Z')
   await tap('Save')
+  sees(/the free plan gives each round/)
   await tap('Buy')
   expect(app.latest()).toMatchObject({ snoozeCount: 4, nextCheckinAt: iso('2027-01-07T15:00Z') })
 })

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSelector } from 'react-redux'
 import Button from '../../components/Button'
 import Hint from '../../components/Hint'
 import { isRepeating } from '../../domain/commitment/state'
+import { selectFreeNotYets } from '../../redux/selectors'
 import { space } from '../../theme/tokens'
 import AskLaterOptions from '../shared/AskLaterOptions'
 import { useAnswer } from '../shared/useAnswer'
@@ -15,6 +17,7 @@ const TALL_SCREEN = 700
 export default function Answers({ commitment, hasPassed }) {
   const { t } = useTranslation()
   const isTall = useWindowDimensions().height >= TALL_SCREEN
+  const needsPro = useSelector(state => selectFreeNotYets(state, commitment) === 0)
   const answerCommitment = useAnswer(commitment.id)
   const answer = (type, fields) => answerCommitment({ type, round: commitment.round, ...fields })
   const skip = isRepeating(commitment) && (
@@ -38,7 +41,7 @@ export default function Answers({ commitment, hasPassed }) {
       ) : (
         <>
           <NotYetButton commitment={commitment} onPress={() => answer('not_yet')} />
-          <Hint variant='bodySmall'>{t('checkIn.askLater')}</Hint>
+          <Hint variant='bodySmall'>{t(needsPro ? 'checkIn.askLaterNeedsPro' : 'checkIn.askLater')}</Hint>
           <AskLaterOptions
             commitment={commitment}
             onChoose={askAt => answer('not_yet', { askAt })}
@@ -64,6 +67,6 @@ const styles = StyleSheet.create({
   footer: { flexGrow: 0, maxHeight: '58%' },
   answers: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, rowGap: space.xs },
-  shared: { flexGrow: 1, maxWidth: '100%' },
+  shared: { flexGrow: 1 },
   ownLine: { width: '100%' },
 })

@@ -42,6 +42,7 @@ test.each([
 test('with none left, Not yet promises no check-in and opens the Paywall', async () => {
   await openCheckIn({ snoozeCount: 3 })
   sees('Needs Pro · 0 free left')
+  sees('These need Pro too. Reschedule is free.')
   await tap('Not yet')
   sees('Buy')
 })
