@@ -8,7 +8,7 @@ export function localOf(moment, zone) {
 }
 
 /** A length under a day as `{ unit, count }`, in the one unit that people would say it in. */
-export function inMinutesOrHours(ms) {
+function inMinutesOrHours(ms) {
   const minutes = Math.round(ms / MINUTE)
   const isSaidInMinutes = Math.abs(minutes) < 120 && Math.abs(minutes) !== 60
   const hours = Math.sign(ms) * Math.round(Math.abs(ms) / HOUR)

@@ -61,13 +61,15 @@ test.each([
   expect(app.checkins(id)).toHaveLength(2)
 })
 
-test('deleting a commitment leaves its id in no row', async () => {
+test('deleting a commitment leaves its id only in the list of deleted ones', async () => {
   const app = await ignoredUntil('2027-01-06T23:10Z', NIGHT)
   const [id] = app.state().commitments.ids
   await app.choose(OFF)
   await app.dispatch(commitmentDeleted(id))
   await app.close()
-  expect([...app.keyValue.rows.values()].join()).not.toContain(id)
+  expect([...app.keyValue.rows].filter(([, text]) => text.includes(id)).map(([key]) => key)).toEqual([
+    'user-1:deleted',
+  ])
 })
 
 test('shorter quiet hours bring it forward, and it comes only once', async () => {

@@ -39,7 +39,7 @@ export function describeRound({ id, status, outcome, moves, ...due }, format) {
 }
 
 /** `stretch` is a pause, or several rounds in a row that had no answer. */
-export function describeStretch({ status, oldestId, newestId, count }, format) {
+function describeStretch({ status, oldestId, newestId, count }, format) {
   const [from, to] = [oldestId, newestId].map(id => format.date(dateOfRound(id)))
   const isPause = status === 'skipped'
   return {
