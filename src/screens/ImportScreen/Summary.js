@@ -21,7 +21,7 @@ function Summary({ heading, file, lines, children }) {
   ]
   return (
     <TintedCard style={styles.card}>
-      <Heading variant='titleLarge'>{heading}</Heading>
+      <Heading variant='titleMedium'>{heading}</Heading>
       <Hint>{file.name}</Hint>
       {allLines
         .filter(([, , count]) => count > 0)
