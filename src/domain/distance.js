@@ -1,6 +1,9 @@
 import { calendarDay, DAY, HOUR, inZone, MINUTE, startOfDay, toMs, wholeMinute } from './time'
 
-/** A moment is an instant (ms or ISO text) or a due. This gives it on the zone's clock; a day at its start. */
+/**
+ * A moment is an instant (ms or ISO text) or a deadline, `{ dueAt, dueDay }`. This gives it on the zone's clock.
+ * A deadline that is a date with no time gives the midnight at which that date begins.
+ */
 export function localOf(moment, zone) {
   if (moment.dueDay) return startOfDay(moment.dueDay, zone)
   const instant = moment.dueAt ?? moment

@@ -8,20 +8,21 @@ import { answerDeferred } from '../redux/PendingAnswerSlice'
 import { announced } from '../redux/SnackbarSlice'
 import { selectReplyDraft } from '../redux/WordDraftsSlice'
 
-// A button counts once, and answers the round that its notification asked about.
+// A button counts once, and answers the round (the date of the occurrence) that its notification asked about.
 const pressButton =
   ({ commitmentId, fireAt, round, button }) =>
   (dispatch, getState) => {
     const state = getState()
     const isOpenQuestion = one =>
       isUnanswered(one, selectCommitment(state, one.commitmentId), selectNow(state))
-    // Only a button that was undone needs remembering: any other has its answer in the log.
-    const undone = selectNotifications(state).usedButtons.filter(isOpenQuestion)
-    const isUsed = undone.some(one => one.commitmentId === commitmentId && one.fireAt === fireAt)
+    // The phone can deliver one press twice. An answer in the commitment's events normally stops the second, but Undo
+    // removes that answer, so presses are remembered for as long as their question is open.
+    const earlierPresses = selectNotifications(state).usedButtons.filter(isOpenQuestion)
+    const isUsed = earlierPresses.some(one => one.commitmentId === commitmentId && one.fireAt === fireAt)
     const pressed = { commitmentId, fireAt, round }
     if (isUsed || !isOpenQuestion(pressed)) return 'unchanged'
 
-    dispatch(buttonsUsed([...undone, pressed]))
+    dispatch(buttonsUsed([...earlierPresses, pressed]))
     const action = { type: button, round, via: 'notification' }
     const outcome = dispatch(changeCommitment(commitmentId, action))
     if (outcome === 'needsPro') dispatch(answerDeferred({ id: commitmentId, action }))
@@ -29,7 +30,7 @@ const pressButton =
   }
 
 // The phone has removed the notification, so an answer that is only in memory would look given and then be lost.
-// One that cannot be saved is therefore taken back, with any words that it took from the reply box.
+// One that cannot be saved is therefore taken back, and so is a reply draft that `changeCommitment` made its note.
 async function answerAndSave({ store, flush }, response) {
   const id = response.commitmentId
   store.dispatch(catchUpWithClock())
@@ -53,8 +54,9 @@ async function answerAndSave({ store, flush }, response) {
 export function followResponses(account, listener) {
   const { notifier, owner, sync } = account
   return notifier.onResponse(async response => {
-    // Notifications that release 1.0.0 scheduled name no owner, and have no buttons.
+    // Another account's notification changes nothing. Those of release 1.0.0 name no owner, and have no buttons.
     if (response.owner && response.owner !== owner) return listener({ id: null, outcome: 'unchanged' })
+    // This logs the check-in that the notification was for, so that the answer comes after it.
     await sync.tick()
     listener({
       id: response.commitmentId,

@@ -3,19 +3,19 @@ import { isCommitment, withoutOwner } from '../formats/commitment'
 import { MAX_ROW_LENGTH, PADDED_ROW_LENGTH } from './rows'
 
 /*
-A page is an AsyncStorage row with one line for each of up to 16 commitments. A line is the commitment's JSON. Where that is too
-long, it is cut into "part:<n>" rows, and the line is a JSON list of their names.
+A page is an AsyncStorage row with one line for each of up to 16 commitments. A line is the commitment's JSON.
+Where that is too long, it is cut into "part:<n>" rows, and the line is a JSON list of their names.
 
 In memory a page is { name, entries }, with an entry { id, line } for each commitment that it has or is to have.
-`line` describes what the stored row has for that entry, and is null while it has nothing:
+There `line` is an object that describes the stored line, and is null while none is stored:
 {
-  commitment:   the object that the line stands for. The page needs writing when the store has another one.
-  partNames:    the part rows that the line names
-  hasRuns:      whether a later line can reuse some of those parts (see parts.js)
-  isDuplicate:  whether an earlier line has the same commitment
-  span:         { text, start, end }, where the line's characters are. Without it, they are encoded again.
-  canBeDropped: only on a line that is damaged or a duplicate. Given the store's commitments, it tells whether
-                the line's contents are safe elsewhere.
+  commitment:          the object that the line stands for. The page needs writing when the store has another one.
+  partNames:           the part rows that the line names
+  isCutBetweenEvents:  whether each part holds whole events, so that the next write can reuse some (see parts.js)
+  isDuplicate:         whether an earlier line has the same commitment
+  span:                { text, start, end }, where the line's characters are. Without it, they are encoded again.
+  dropCheck:           a function that only a damaged or duplicate line has. Given the store's commitments, it
+                       tells whether the line's contents are safe elsewhere, so that the line can be dropped.
 }
 An entry has no `id`, and its line no `commitment`, where the line is damaged, is a duplicate, or has unreadable parts.
 */
@@ -38,6 +38,7 @@ export function spansOfLines(paddedText) {
 
 export const encodeCommitment = (commitment, codec) => codec.encode(withoutOwner(commitment))
 
+/** A short page is padded with spaces, because iOS can lose a short value if the app is killed (see rows.js). */
 export const encodePage = (lines, codec) =>
   lines
     .map(({ span, commitment }) => (span ? textOfSpan(span) : encodeCommitment(commitment, codec)))
@@ -55,5 +56,5 @@ export function decodeCommitment(text, { codec, userId, upgradeZone }) {
 
 export const partNamesIn = lineText => (lineText.startsWith('["part:') && parseJson(lineText)) || []
 
-/** How many commitments these lines hold, for the page counts. */
-export const countCommitments = lines => lines.filter(line => line && !line.canBeDropped).length
+/** How many commitments these lines hold. The number is stored for each page, so that a launch can notice a loss. */
+export const countCommitments = lines => lines.filter(line => line && !line.dropCheck).length

@@ -11,19 +11,19 @@ the store's slice, `{ ids, entities }`.
 const partNamesOf = lines => lines.flatMap(line => line?.partNames ?? [])
 const storedLinesOf = page => page.entries.map(entry => entry.line)
 
-const isOutOfDate = ({ id, line }, commitments) =>
-  id === undefined ? Boolean(line?.canBeDropped) : line?.commitment !== commitments.entities[id]
+const needsWriting = ({ id, line }, commitments) =>
+  id === undefined ? Boolean(line?.dropCheck) : line?.commitment !== commitments.entities[id]
 
 const isToBeDropped = ({ id, line }, commitments) =>
-  id === undefined ? line?.canBeDropped?.(commitments) : !commitments.entities[id]
+  id === undefined ? line?.dropCheck?.(commitments) : !commitments.entities[id]
 
 const linesAfterDeletions = (page, commitments) =>
   page.entries.map(entry => (isToBeDropped(entry, commitments) ? null : entry.line))
 
-// Each answer runs this on every page, and on Hermes a plain loop is much quicker than `some`.
-function hasOutOfDateEntry({ entries }, commitments) {
+// Every save runs this on every page, and on Hermes a plain loop is much quicker than `some`.
+function hasEntryToWrite({ entries }, commitments) {
   for (let index = 0; index < entries.length; index++)
-    if (isOutOfDate(entries[index], commitments)) return true
+    if (needsWriting(entries[index], commitments)) return true
   return false
 }
 
@@ -32,11 +32,13 @@ function hasOutOfDateEntry({ entries }, commitments) {
  * room holds up no other. A commitment never leaves its page, so no order of writes can double or lose it.
  */
 export function createPageWriter(found, { rows, pageRows, partRows, codec, pageCounts }) {
+  // `unusedParts` maps the name of each part that no line needs to a function that tells whether it may go yet.
+  // `rows` writes, while `pageRows` and `partRows` only hand out new names.
   const { pages, unusedParts } = found
   // A deleted commitment keeps its entry until the next launch, so that it returns to the same page if imported.
   const idsWithEntry = new Set(found.commitments.ids)
   let lastIds = found.commitments.ids
-  let fullySaved = null
+  let lastSavedCommitments = null
 
   function addEntry(id) {
     if (pages.length === 0 || pages.at(-1).entries.length >= PAGE_SIZE) {
@@ -58,7 +60,7 @@ export function createPageWriter(found, { rows, pageRows, partRows, codec, pageC
   // The line for a commitment, or null if it needs parts and they find no room. New parts take new names, so the old
   // ones stay whole until the page no longer names them.
   async function prepareLine(commitment, storedLine) {
-    const { text, parts, hasRuns } = layOut(commitment, storedLine, codec)
+    const { text, parts, isCutBetweenEvents } = layOut(commitment, storedLine, codec)
     if (!parts) return { commitment, partNames: [], span: spanOver(text) }
     const namedParts = parts.map(part => ({ ...part, name: part.name ?? partRows.nextName() }))
     const newParts = namedParts.filter(part => part.text)
@@ -66,7 +68,8 @@ export function createPageWriter(found, { rows, pageRows, partRows, codec, pageC
       for (const part of newParts) await rows.set(part.name, part.text)
     })
     const partNames = namedParts.map(({ name }) => name)
-    if (arePartsWritten) return { commitment, partNames, hasRuns, span: spanOver(JSON.stringify(partNames)) }
+    if (arePartsWritten)
+      return { commitment, partNames, isCutBetweenEvents, span: spanOver(JSON.stringify(partNames)) }
     markUnused(newParts.map(({ name }) => name))
     await removeUnusedParts()
     return null
@@ -74,7 +77,7 @@ export function createPageWriter(found, { rows, pageRows, partRows, codec, pageC
 
   async function nextLineOf(entry, commitments) {
     if (isToBeDropped(entry, commitments)) return null
-    if (entry.id === undefined || !isOutOfDate(entry, commitments)) return entry.line
+    if (entry.id === undefined || !needsWriting(entry, commitments)) return entry.line
     return (await prepareLine(commitments.entities[entry.id], entry.line)) ?? entry.line
   }
 
@@ -97,10 +100,11 @@ export function createPageWriter(found, { rows, pageRows, partRows, codec, pageC
   function stepsToSave(commitments) {
     if (commitments.ids !== lastIds) commitments.ids.filter(id => !idsWithEntry.has(id)).forEach(addEntry)
     lastIds = commitments.ids
-    const isChanged = page => page.partsInDoubt || hasOutOfDateEntry(page, commitments)
-    const changedPages = commitments === fullySaved ? [] : pages.filter(isChanged)
+    const isChanged = page => page.partsInDoubt || hasEntryToWrite(page, commitments)
+    const changedPages = commitments === lastSavedCommitments ? [] : pages.filter(isChanged)
 
     return {
+      /** Comes first, so that a deletion never looks like a loss if the app is killed before the counts are saved. */
       lowerCounts() {
         for (const page of changedPages)
           pageCounts.set(page.name, countCommitments(linesAfterDeletions(page, commitments)))
@@ -113,7 +117,7 @@ export function createPageWriter(found, { rows, pageRows, partRows, codec, pageC
         await removeUnusedParts()
       },
 
-      /** Resolves to whether every commitment is saved. A damaged line that has to stay does not count against it. */
+      /** Resolves to whether every commitment is saved and every unused part removed. A damaged line may stay. */
       async saveChanges() {
         for (const page of changedPages) {
           const lines = []
@@ -121,12 +125,12 @@ export function createPageWriter(found, { rows, pageRows, partRows, codec, pageC
           await tryWrite(() => writePage(page, lines))
         }
         const arePartsRemoved = await removeUnusedParts()
-        const outOfDate = changedPages
+        const unwritten = changedPages
           .flatMap(page => page.entries)
-          .filter(entry => isOutOfDate(entry, commitments))
+          .filter(entry => needsWriting(entry, commitments))
         const arePagesWritten = !changedPages.some(page => page.partsInDoubt)
-        fullySaved = arePagesWritten && outOfDate.length === 0 ? commitments : null
-        return arePartsRemoved && arePagesWritten && outOfDate.every(entry => entry.id === undefined)
+        lastSavedCommitments = arePagesWritten && unwritten.length === 0 ? commitments : null
+        return arePartsRemoved && arePagesWritten && unwritten.every(entry => entry.id === undefined)
       },
     }
   }

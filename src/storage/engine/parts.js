@@ -16,18 +16,21 @@ const countRuns = ({ events }) => Math.ceil(events.length / EVENTS_PER_PART)
 const runOf = ({ events }, index) => events.slice(index * EVENTS_PER_PART, (index + 1) * EVENTS_PER_PART)
 
 /** Whether stored parts were cut as described above. A run that was too long for one row spoils the count. */
-export const isCutIntoRuns = (commitment, partCount, firstPart) =>
+export const arePartsCutBetweenEvents = (commitment, partCount, firstPart) =>
   partCount === 1 + countRuns(commitment) && firstPart.endsWith(END_OF_FIELDS)
 
 function encodeRun(commitment, index) {
+  // This takes `commitmentId` off each event, as it does for a whole commitment.
   const { events } = withoutOwner({ events: runOf(commitment, index) })
   const isLast = index === countRuns(commitment) - 1
   return `${index > 0 ? ',' : ''}${JSON.stringify(events).slice(1, -1)}${isLast ? ']}' : ''}`
 }
 
-// The last run also closes the JSON, so neither the stored one nor the new one can stand in for another.
+// The stored part that already holds this run of events, or null. A run that is or was the last is never reused,
+// because the last one also closes the JSON.
 function storedPartFor(commitment, index, line) {
-  if (!line?.hasRuns || index + 1 >= Math.min(countRuns(commitment), countRuns(line.commitment))) return null
+  if (!line?.isCutBetweenEvents || index + 1 >= Math.min(countRuns(commitment), countRuns(line.commitment)))
+    return null
   const storedRun = runOf(line.commitment, index)
   const isUnchanged = runOf(commitment, index).every((event, at) => event === storedRun[at])
   return isUnchanged ? { name: line.partNames[index + 1] } : null
@@ -36,13 +39,13 @@ function storedPartFor(commitment, index, line) {
 const asNewParts = text => splitIntoRows(text).map(piece => ({ text: piece }))
 
 /**
- * How to store a commitment in place of `line`: `{ text }` if it fits a line, or else `{ parts, hasRuns }`.
+ * How to store a commitment in place of `line`: `{ text }` if it fits a line, or else `{ parts, isCutBetweenEvents }`.
  * A part is `{ text }` if it must be written, and `{ name }` if a part of the stored line already has its text.
  */
 export function layOut(commitment, line, codec) {
   if (commitment.events.length <= EVENTS_PER_PART) {
     const text = encodeCommitment(commitment, codec)
-    return text.length <= MAX_LINE_LENGTH ? { text } : { parts: asNewParts(text), hasRuns: false }
+    return text.length <= MAX_LINE_LENGTH ? { text } : { parts: asNewParts(text), isCutBetweenEvents: false }
   }
   const fields = encodeCommitment({ ...commitment, events: [] }, codec).slice(0, -']}'.length)
   const runs = Array.from(
@@ -50,5 +53,5 @@ export function layOut(commitment, line, codec) {
     (_, index) => storedPartFor(commitment, index, line) ?? asNewParts(encodeRun(commitment, index)),
   )
   const parts = [...asNewParts(fields), ...runs.flat()]
-  return { parts, hasRuns: isCutIntoRuns(commitment, parts.length, parts[0].text) }
+  return { parts, isCutBetweenEvents: arePartsCutBetweenEvents(commitment, parts.length, parts[0].text) }
 }

@@ -1,7 +1,7 @@
 import { combineVersions, originOf } from '../../domain/importing/combineVersions'
 import { versionPrefixOf } from '../formats/codec'
 import { decodeCommitment, partNamesIn, textOfSpan } from './pageFormat'
-import { isCutIntoRuns } from './parts'
+import { arePartsCutBetweenEvents } from './parts'
 import { isUnreadable } from './rows'
 
 /*
@@ -33,11 +33,12 @@ export function createLineReader(texts, context) {
     return entry
   }
 
-  // The line's parts now count as named by no line, so readPages sets them aside too.
+  // `setAside` copies the text to a row for damaged text, and gives a function that tells when that copy is saved.
+  // The line lets go of its parts, so readPages finds them unused and sets them aside too.
   function setAsideAsDamaged(entry) {
-    const canBeDropped = damagedText.setAside(textOfSpan(entry.line.span))
+    const dropCheck = damagedText.setAside(textOfSpan(entry.line.span))
     entry.id = undefined
-    Object.assign(entry.line, { commitment: null, partNames: NO_PARTS, canBeDropped })
+    Object.assign(entry.line, { commitment: null, partNames: NO_PARTS, dropCheck })
     return entry
   }
 
@@ -53,18 +54,19 @@ export function createLineReader(texts, context) {
     const { id } = commitment
     const first = entries.find(other => other.id === id)
     const firstLine = first.line
-    const isUnchecked = firstLine.span && firstLine.partNames.length === 0
-    const firstVersion = isUnchecked
+    const mayHaveUnreadEvents = firstLine.span && firstLine.partNames.length === 0
+    const firstVersion = mayHaveUnreadEvents
       ? decodeCommitment(textOfSpan(firstLine.span), context)
       : commitments.entities[id]
     if (!firstVersion) {
       setAsideAsDamaged(first)
       return accept(entry, commitment)
     }
+    // Versions of one commitment share their creation event. Anything else with this id is damage.
     if (originOf(firstVersion) !== originOf(commitment)) return setAsideAsDamaged(entry)
     commitments.entities[id] = { ...combineVersions(commitment, firstVersion).commitment }
     entry.line.isDuplicate = true
-    entry.line.canBeDropped = ({ entities }) => first.line !== firstLine || !entities[id]
+    entry.line.dropCheck = ({ entities }) => first.line !== firstLine || !entities[id]
     return entry
   }
 
@@ -82,12 +84,16 @@ export function createLineReader(texts, context) {
     if (commitments.entities[commitment.id]) return acceptDuplicate(entry, commitment)
     if (partNames.length === 0) releaseText(entry.line)
     else if (text.startsWith(currentVersionPrefix))
-      entry.line.hasRuns = isCutIntoRuns(commitment, partNames.length, texts.get(partNames[0]) ?? '')
+      entry.line.isCutBetweenEvents = arePartsCutBetweenEvents(
+        commitment,
+        partNames.length,
+        texts.get(partNames[0]) ?? '',
+      )
     return accept(entry, commitment)
   }
 
   // By now the commitment may have been changed or deleted, and then its entry no longer has this line.
-  function readWholeLater(entry, line) {
+  function finishLazyRead(entry, line) {
     const whole = decodeCommitment(textOfSpan(line.span), context)
     const { id } = entry
     if (whole) releaseText(line)
@@ -102,7 +108,7 @@ export function createLineReader(texts, context) {
   function readWithLazyEvents(span) {
     const entry = entryFor(span, NO_PARTS)
     const { line } = entry
-    const commitment = lazyEvents.decode(span, () => readWholeLater(entry, line))
+    const commitment = lazyEvents.decode(span, () => finishLazyRead(entry, line))
     return commitment && !commitments.entities[commitment.id] ? accept(entry, commitment) : read(span)
   }
 

@@ -11,7 +11,10 @@ export const MAX_FILE_BYTES = MAX_FILE_MB * 1e6
 
 const asLines = items => `[${items.map(item => `\n${JSON.stringify(item)}`).join(',')}\n]`
 
-/** The file's text. It has one commitment a line, so that a person can search it and an editor can open it. */
+/**
+ * The file's text. It has one commitment a line, so that a person can search it and an editor can open it.
+ * `damaged` lists the stored texts that the app could not understand.
+ */
 export function exportText({ commitments, damaged }, now) {
   const all = commitments.ids.map(id => withoutOwner(commitments.entities[id]))
   const head = `"app":"${APP_NAME}","format":${CURRENT_FORMAT},"exportedAt":"${toIso(now)}"`
@@ -27,8 +30,8 @@ const isTooLargeToImport = text =>
 /**
  * Hands the user a file of the `{ state, damaged }` that `readContents` resolves to. Rejects with an error whose
  * `kind` is 'diskFull' or 'unknown', or resolves to:
- *   delivery    what `files.share` answered
- *   unreadable      the commitments that the file lacks, as in the `storage` slice
+ *   delivery    'saved', 'cancelled', or 'handedOver' where the phone cannot tell
+ *   unreadable  `{ count, isUncounted }` of the commitments that could not be read, and so are not in the file
  *   isTooLarge  whether Import would refuse the file for its size
  */
 export async function shareExport(readContents, { clock, files }) {

@@ -19,8 +19,8 @@ function migrateAndCheck(steps, kind, older, isValid, context) {
     if (!isValid(migrated)) throw new Error(`The migration of a stored ${kind} failed`)
     return migrated
   } catch (error) {
-    const wasValid = steps[0].wasValid?.[kind] ?? isValid
-    if (wasValid(older)) throw error
+    const oldChecks = steps[0].oldChecks?.[kind] ?? isValid
+    if (oldChecks(older)) throw error
     return undefined
   }
 }

@@ -74,7 +74,7 @@ export const fromFormat1 = {
   commitment,
   settings,
   notifications,
-  wasValid: {
+  oldChecks: {
     commitment: older =>
       Array.isArray(older.events) && isCommitment(fromFormat2.commitment(older, { upgradeZone: 'UTC' })),
     notifications: shape({

@@ -1,4 +1,4 @@
-// Format 2 is release 1.1.0's. It knew no repeats, and kept no zone but the one in the settings.
+// Format 2 is release 1.1.0's. It knew no repeats (`patterns` and `round`), and kept no zone but the one in the settings.
 
 const commitmentFields = (fields, { upgradeZone }) => ({
   ...fields,
@@ -12,7 +12,9 @@ const commitment = ({ events, ...fields }, context) => ({
   events: events.map(event => ({ ...event, zone: context.upgradeZone, round: null })),
 })
 
-// smallRows.js takes `upgradeZone` and `timeOverrides` out of the settings when it has read them.
+// Two values only pass through the settings, and smallRows.js moves them on. `upgradeZone` is the zone that old events
+// are given. `pinned` held the notification times that a change of zone or quiet hours had fixed, which are now the
+// notifications' `timeOverrides`.
 const settings = ({ pinned = [], ...chosen }) => ({
   ...chosen,
   ...(chosen.timezone && { upgradeZone: chosen.timezone }),

@@ -7,7 +7,7 @@ it changes: `commitment`, or the name of a row. A commitment's function also get
 assume for what was stored without one. A step can have two more members:
 
   commitmentFields  does the same as `commitment` for all but the events, which lets a launch read those later
-  wasValid          the older format's check, for each kind that today's check would judge differently
+  oldChecks         the older format's checks by kind, for each kind that today's check would judge differently
 */
 export const MIGRATIONS = [fromFormat1, fromFormat2]
 
