@@ -2,7 +2,7 @@ import { roundIdAfter, roundIdBefore } from '../commitment/patterns'
 import { answerTo } from '../commitment/rounds'
 import { isOpen, isRepeating } from '../commitment/state'
 import { inZone } from '../time'
-import { earlierLines, lineOfRound, linesInStretch } from './roundLines'
+import { countRounds, earlierLines, lineOfRound, linesInStretch } from './roundLines'
 
 // How a repeating commitment has gone lately.
 
@@ -19,7 +19,10 @@ function* allLines(commitment, zone) {
  * since the oldest of them. A round that was skipped or stopped, or is still open, counts neither way.
  */
 export function recordOf(commitment, zone) {
-  const record = { done: 0, counted: 0, skipped: 0 }
+  // A pause that ended the series also skipped the rounds after the present one, and those have no lines.
+  const lastId = answerTo(commitment, commitment.round)?.lastRound
+  const skippedLater = lastId ? countRounds(commitment, commitment.round, lastId) - 1 : 0
+  const record = { done: 0, counted: 0, skipped: skippedLater }
   for (const { round, stretch } of allLines(commitment, zone)) {
     const { status, count = 1 } = stretch ?? round
     if (status === 'done') record.done++

@@ -132,3 +132,9 @@ test('whatever happens to a series, its lines hold every earlier round once, and
   })
   fc.assert(property, { seed: 2027, numRuns: 200 })
 })
+
+test('a pause that ends the series counts every round that it skips', () => {
+  const fields = { ...EVERY_DAY_AT_8, repeat: { ...EVERY_DAY_AT_8.repeat, count: 10 } }
+  const ended = lived([['2027-01-07T07:00Z', { type: 'skip', until: '2027-02-01' }]], fields)
+  expect(recordOf(ended, 'Europe/London')).toEqual({ done: 0, counted: 0, skipped: 10 })
+})

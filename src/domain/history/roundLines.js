@@ -47,7 +47,8 @@ function latestTouchedBefore(commitment, id) {
   return touchedIds.reduce((latest, one) => (one && one < id && one > (latest ?? '') ? one : latest), null)
 }
 
-function countRounds({ patterns }, oldestId, newestId) {
+/** How many rounds there are from one to another, with both. */
+export function countRounds({ patterns }, oldestId, newestId) {
   const counts = patterns.map(pattern => {
     const lastId = roundIdBefore({ patterns: [pattern] }, addDays(newestId, 1))
     return lastId ? countRoundsBefore(pattern, lastId) + 1 - countRoundsBefore(pattern, oldestId) : 0
