@@ -36,7 +36,11 @@ function findTiming(candidates, wholeText, setting) {
     const isUnclear = repeating.due && hasUnreadDate(repeating.used, wholeText)
     return { ...(isUnclear ? UNCLEAR : repeating), repeats: true }
   }
-  const choice = chooseDue(candidates, setting.now)
+  // A repeat that the task is only about lends it no time: "fix the job that runs every night".
+  const choice = chooseDue(
+    candidates.filter(({ said }) => !said.repeats),
+    setting.now,
+  )
   if (!choice) return NO_TIMING
   const due = !isInDoubt(choice, wholeText) && resolve(choice.said, setting)
   return due ? { ...NO_TIMING, due, used: choice.used } : UNCLEAR

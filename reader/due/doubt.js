@@ -4,9 +4,9 @@ import { LINKING_WORD, MONTH, TASK_VERB } from '../text/vocabulary.js'
 import { isLabel } from './subjects.js'
 
 // Text that no parser read is suspect if it looks like a time or a date: "25:00", "on 13/13", "the week of
-// the fair".
+// the fair". So is an "every" that stands before the date, which would make one promise of a repeat.
 const LOOKS_LIKE_A_DATE = regex`\d:\d\d(?!\d)|\d ?[ap]m\b|\b(?:on|by|due) (?:the )?\d+(?:[-/.]\d|(?:st|nd|rd
-  |th)\W*$)|\bweek (?:of|commencing|\d)|\bw/c\b|\b(?:after next|next next)\b`
+  |th)\W*$)|\bweek (?:of|commencing|\d)|\bw/c\b|\b(?:after next|next next)\b|\bevery $`
 
 // Where only a time of day was read, today would be assumed. These may name another day: a number and
 // a word ("15 mars"), five words with no English among them, a feast that has no rule.
@@ -54,6 +54,9 @@ export function hasUnreadDate(used, wholeText) {
  */
 export function isInDoubt({ said, used, hasRivalDate }, { text, mentions, mentionsElsewhere = [] }) {
   if (hasRivalDate || hasUnreadDate(used, { text, mentions })) return true
+  // In "move the dentist to Friday, ring them at 2" the task's own date may be only what it is about.
+  const isInAnotherStep = ({ kind }) => kind === 'order' || kind === 'promise'
+  if (said.isTopic && mentionsElsewhere.some(isInAnotherStep)) return true
   // "At 6:15" is the evening, but "the 6:15 train" leaves as often in the morning.
   const isEarlyOrLate = [5, 6].includes(said.hour) && !('meridiem' in said) && !said.partOfDay
   if (isEarlyOrLate && used.some(mention => !namesADay(mention.said) && isLabel(mention))) return true

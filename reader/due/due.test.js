@@ -5,6 +5,11 @@ import { all, parse, table } from '../testing.js'
 const due = setting => text => parse(text, setting).due
 
 table('several dates in one sentence', due(), {
+  'buy tulips for Friday, she lands at 6': '2027-03-12 09:00',
+  'move the lesson to Monday, need to do it by 4': '2027-03-10 16:00',
+  'book the hall for Saturday, do it by noon': '2027-03-10 12:00',
+  'Hope to see you Sunday. I will post it Friday': '2027-03-12 09:00',
+  "I meant to ring today but I'll ring tomorrow": '2027-03-11 09:00',
   'order the cake for Saturday by Thursday': '2027-03-11 09:00',
   'remind me tomorrow about the recital on Sunday': '2027-03-11 09:00',
   "ring Noor at 3 about Friday's viewing": '2027-03-10 15:00',
@@ -248,4 +253,14 @@ table(
     'en-US': '2027-03-19',
     'en-GB': '2027-03-14',
   },
+)
+
+table(
+  'a date that may not be the due time is not offered',
+  text => parse(text).due,
+  all(null, [
+    'move the optician to Monday, ring them at 4',
+    'tell Noor the lesson moved to 5pm',
+    'oil the gate every 6pm',
+  ]),
 )

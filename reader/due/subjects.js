@@ -1,6 +1,6 @@
 import { namesADay } from '../phrases/join.js'
 import { anyOf, regex } from '../text/patterns.js'
-import { BEFORE_A_NOUN, DETERMINER, PAST_VERB } from '../text/vocabulary.js'
+import { BEFORE_A_NOUN, DETERMINER, MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
 
 export const EVENT = anyOf(`meeting, party, appointment, appt, class, flight, train, deadline, call, dinner,
   lunch, game, match, exam, test, session, interview, event, demo, presentation, standup, trip, lesson,
@@ -23,6 +23,8 @@ const SUBJECT_CUES = [
     |notify) (?!me\b)${WORDS}{0,5}(?:that (?:the|my)|i'm|i'll|we're|we'll|it's
     |(?<!before |after |when |once )(?:i|we)|is|are|can't|won't) ${WORDS}{0,6}$`,
   regex`\b(?:ask|see|check|find out) ${WORDS}{0,3}(?:if|whether) ${WORDS}{0,6}$`,
+  // "Tell Jo the call moved to 4", "ask about moving to Friday".
+  regex`\b(?:tell|ask|warn|about) (?!me\b)${WORDS}{0,4}${MOVE_VERB} ${WORDS}{0,3}to (?:the )?$`,
   // "A card for Dad's birthday on the 17th".
   regex`\b(?:for|about|re|regarding) (?:${DETERMINER}|\S+'s(?<!day's|morrow's)) ${WORDS}{0,2}${EVENT} (?:on
     |in) (?:the )?$`,

@@ -1,3 +1,4 @@
+import { withoutIntention } from '../task/intentions.js'
 import { withoutDue } from '../task/withoutDue.js'
 import { caseless } from '../text/patterns.js'
 import { splitIntoClauses } from './clauses.js'
@@ -8,6 +9,8 @@ const FUTURE = caseless`\b(?:will|should|owe)\b|'ll\b|^(?:i'?m |i am )?(?!\w*thi
 // "It is due Friday" and "when I get in tonight" are about the task, though they are clauses of their own.
 const GIVES_THE_TASK_ITS_DATE = caseless`\b(?:due|deadline|latest|(?:needs?|wants?) (?:it|them
   |this))\b(?<!was due)|^(?:when|once|after|before|on|at|by|put it|make it|if not)\b`
+// In "book the hall for Saturday, do it by tomorrow" the second clause has the due time.
+const RESTATES_THE_TASK = /^do (?:it|that)\b/i
 const ATTENDS = /\b(?:schedule|attend|join|add|go to|calendar)\b/i
 
 const isDated = ({ mentions }) => mentions.length > 0
@@ -67,7 +70,8 @@ function clausesOfDue(main, clauses, kept) {
   const isPartOfIt = clause => clause.kind !== 'statement' && kept.includes(clause)
   const givesItsDate = clause =>
     GIVES_THE_TASK_ITS_DATE.test(clause.words) || isMeantByThen(clause) || isPartOfIt(clause)
-  const replacesIt = clause => clause.kind === 'order' && /\binstead$/i.test(clause.words)
+  const replacesIt = ({ kind, words }) =>
+    (kind === 'order' && /\binstead$/i.test(words)) || RESTATES_THE_TASK.test(withoutIntention(words))
   const counts = clause =>
     clause.kind === 'empty' || replacesIt(clause) || (!isDated(main) && givesItsDate(clause))
   // A date on a line of its own belongs to the promise wherever it stands, as in an invitation.
@@ -80,7 +84,7 @@ function clausesOfDue(main, clauses, kept) {
  *
  *   titleClauses       the clauses that make the title
  *   dueClauses         those that may give the due time, each with its `mentions`
- *   mentionsElsewhere  the mentions in the other clauses, except in pleasantries
+ *   mentionsElsewhere  the mentions in the other clauses, except in pleasantries, each with its clause's `kind`
  *   hasOwnVerb         whether there is something to do ("print the slides"), and not only something that happens
  */
 export function findPromise(text, mentions) {
@@ -94,7 +98,9 @@ export function findPromise(text, mentions) {
   return {
     titleClauses: kept,
     dueClauses: dated,
-    mentionsElsewhere: others.flatMap(clause => clause.mentions),
+    mentionsElsewhere: others.flatMap(({ kind, mentions: own }) =>
+      own.map(mention => ({ ...mention, kind })),
+    ),
     hasOwnVerb,
   }
 }

@@ -1,18 +1,19 @@
 import { regex } from '../text/patterns.js'
-import { AFTER_WEEKDAY, ENDS_PHRASE, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
+import { AFTER_WEEKDAY, ENDS_PHRASE, LINKING_WORD, WEEKDAY, WEEKDAYS } from '../text/vocabulary.js'
 import { parser } from './parser.js'
 
 const FROM_TODAY = { yesterday: -1, today: 0, tomorrow: 1, overmorrow: 2 }
 
 const DAY_CUE = regex`\b(?:on|by|for|before|until|due|from|to|after|around|starting|beginning|monthly
   |${WEEKDAY},?|month,?) $`
-const PERIOD_AFTER = regex`^ (?:of )?(?:this|next|the|each|every)(?: \w+)? (?:month|quarter)s?\b`
+const PERIOD_AFTER = regex`^,? (?:(?:of (?:this|next|the)|(?:of )?(?:each|every))(?: \w+)? (?:month|quarter)s?\b
+  |(?:month|quarter)ly\b(?! (?!${LINKING_WORD} )[a-z]))`
 const NOUN_AFTER = /^ (?:of|draft|try|go|set|run|visit|test|check|order|call|review|book|post|report|place)\b/
 
 function dayOfMonth([, the, digits, suffix], { before, after }) {
   const day = Number(digits)
   if (day < 1 || day > 31) return null
-  if (suffix && after.startsWith(' of') && PERIOD_AFTER.test(after)) return { day }
+  if (suffix && PERIOD_AFTER.test(after)) return { day }
   if (!ENDS_PHRASE.test(after) || NOUN_AFTER.test(after)) return null
   const isCued = the
     ? DAY_CUE.test(before)

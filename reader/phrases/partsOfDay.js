@@ -37,7 +37,8 @@ const DAILY_EVENT = regex`\b(?:${DAILY_EVENTS.map(([, words]) => `(${words})`).j
 
 const PLAIN_PART = regex`\b(?:(early|late|later|mid)[ -])?(?:(this|last|in the|during the|at|the) )?
   (?:(early|late|mid)[ -])?(${PART_OF_DAY})\b`
-const AFTER_A_CLOCK = /(?:\d:\d\d(?:[ap]m)?|\bevery|\beach|\bby|\b(?:to|until)(?= $)),? $|^$/
+const AFTER_A_CLOCK =
+  /(?:\d:\d\d(?:[ap]m)?|\b(?:every|each)(?: ?day)?|\bdaily|\bby|\b(?:to|until)(?= $)),? $|^$/
 const BEFORE_A_CLOCK = regex`^ (?:(?:at |around |by )?\d\d?:|of\b)`
 
 function partOfDay([, degree, cue, innerDegree, name], { before, after }) {

@@ -34,8 +34,10 @@ function isTimetableRange(weekdays, { before, after, text }) {
   return isWorkingWeek && (/^,? (?:at )?\d\d?:/.test(after) || /:\d\d(?:[ap]m)?,? $/.test(before))
 }
 
-// "They are closed Sundays" and "I usually go on Tuesdays" promise nothing.
-const STATES_A_FACT = /\b(?:closed?s?|shuts?|opens?|usually|normally|used to)\b[a-z ]{0,12}$/
+// "They are closed Sundays", "I usually go on Tuesdays" and "we can't do Fridays" promise nothing.
+const STATES_A_FACT = regex`\b(?:(?:closed?s?|shuts?|opens?|usually|normally|used to)\b[a-z ]{0,12}
+  |(?:can'?t|cannot|(?:he|she|they) can) (?:do|make|come) (?:on )?
+  |(?:'m|'s|'re|am|is|are) (?:busy|free|away) (?:on )?)$`
 const DAYS_OF_WEEK = regex`\b(?:(?:(every|each) (?:(other|alternate|single|2th|2nd) )?)|(alternate
   |alternating) )?(${DAY_LIST})(?: (${PART_OF_DAY})(s)?)?\b(?!')`
 

@@ -22,12 +22,16 @@ function withBounds(mentions) {
   return mentions.map(mention => ({ ...mention, isStart: isStart(mention), isEnd: isEnd(mention) }))
 }
 
-const OPENS_A_TOPIC = /\b(?:about|that|which|because|for(?= $)|(?:the|my) \w+ (?:i|we))\b/
+const OPENS_A_TOPIC = /\b(?:about|that|which|who|because|for(?= $)|(?:the|my) \w+ (?:i|we))\b/
 
 /** In "ask Jo on Friday about swimming every Monday", the repeat is only what the task is about. */
 function isOnlyATopic(repeat, mentions) {
   const isDueTime = ({ said, start, before, isStart, isEnd }) =>
-    !said.repeat && !said.day && !isStart && !isEnd && (start < repeat.start || before.endsWith(' by '))
+    !said.repeat &&
+    !said.day &&
+    !isStart &&
+    !isEnd &&
+    (start < repeat.start || before.endsWith(' by ') || 'fromToday' in said)
   const hasOwnDueTime = mentions.filter(namesADate).some(isDueTime)
   return (
     /\bnot $/.test(repeat.before) ||

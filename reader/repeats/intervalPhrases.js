@@ -66,19 +66,32 @@ function length([, rounds, duration, ...otherCounts], { before, text }) {
   return Boolean(lasts.days || lasts.months) && { repeat: { lasts } }
 }
 
-// "£100 a month" is only a price, until the words say when it starts or for how long it is paid.
-const RATE = /\b(?:a|per) (day|week|fortnight|month)(?=,? (?:for \d|starting|from|until|on the \d))/
+const RATE = /\b(?:a|per) (day|week|fortnight|month)\b/
+const BOUNDS_A_RATE = /^,? (?:for \d|starting|from|until|on the \d)/
+const COUNTS_A_HABIT = regex`\b(?:read|write|walk|run|swim|save|drink|eat|practi[sc]e|study
+  |learn) (?:[$£€]?\d\S*|number) (?:\S+ ){0,2}$`
+
+/** "£100 a month" is only a price, unless the words say when it starts or ends, or it measures a habit. */
+function rate([, unit], { before, after }) {
+  const isBounded = /(?:\d|number) $/.test(before) && BOUNDS_A_RATE.test(after)
+  const isHabit = COUNTS_A_HABIT.test(before) && (/^\W*$/.test(after) || BOUNDS_A_RATE.test(after))
+  return (isBounded || isHabit) && repeating(intervalOf(unit))
+}
+
 const BEFORE_A_DATE = regex`\b(?:every|each)(?= (?:\d\d?(?:st|nd|rd|th)? (?:of )?)?${MONTH}\b
   | ${HOLIDAY_NAME}\b)`
+const BEFORE_A_TIME =
+  /\b(?:every|each)(?= (?:(?:breakfast|lunch|tea|dinner|supper|bed) ?time|noon|mid(?:day|night))\b)/
 const PLURAL_PART = regex`\b(?:in the (${PART_OF_DAY})s|(${PART_OF_DAY})s(?= at \d))\b`
 
 /** How often a repeat comes, and for how long: "every 3 days", "twice a week", "monthly", "for 6 weeks". */
 export const repeatIntervalParsers = [
   parser(INTERVAL, interval),
   parser(ADVERB, adverb),
-  parser(RATE, ([, unit], { before }) => /(?:\d|number) $/.test(before) && repeating(intervalOf(unit))),
+  parser(RATE, rate),
   parser(LENGTH, length),
   parser(BEFORE_A_DATE, () => repeating(intervalOf('year'))),
+  parser(BEFORE_A_TIME, () => repeating(intervalOf('day'))),
   parser(PLURAL_PART, ([, part, otherPart], { text }) => {
     const said = repeating({}, part ?? otherPart)
     return !/\b(?:free|usually|prefers?)\b/.test(text) && said

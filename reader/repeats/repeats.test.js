@@ -20,6 +20,9 @@ table('daily patterns', firstAndPattern, {
   'every morning': ['2027-03-11 09:00', days(1)],
   'nightly at 11': ['2027-03-10 23:00', days(1)],
   'every day at midnight': ['2027-03-11 00:00', days(1)],
+  'every lunchtime': ['2027-03-10 12:00', days(1)],
+  'every noon': ['2027-03-10 12:00', days(1)],
+  ...all(['2027-03-10 19:00', days(1)], ['daily evening', 'every day evening']),
   'on alternate days': ['2027-03-10', days(2)],
   'once every ten days': ['2027-03-10', days(10)],
 })
@@ -27,7 +30,14 @@ table('daily patterns', firstAndPattern, {
 table('weekly patterns', firstAndPattern, {
   ...all(
     ['2027-03-14', weeks(1, [7])],
-    ['every Sunday', 'on Sundays', 'weekly on Sunday', 'Sunday, each week'],
+    [
+      'every Sunday',
+      'on Sundays',
+      'weekly on Sunday',
+      'Sunday, each week',
+      'on a Sunday each week',
+      'ever Sunday',
+    ],
   ),
   'every Wednesday': ['2027-03-10', weeks(1, [3])],
   'every Wednesday at 9am': ['2027-03-17 09:00', weeks(1, [3])],
@@ -47,7 +57,16 @@ table('weekly patterns', firstAndPattern, {
 })
 
 table('monthly and yearly patterns', firstAndPattern, {
-  ...all(['2027-04-02', months(1, { monthDay: 2 })], ['monthly on the 2nd', 'on the second of each month']),
+  ...all(
+    ['2027-04-02', months(1, { monthDay: 2 })],
+    [
+      'monthly on the 2nd',
+      'on the second of each month',
+      '2nd monthly',
+      '2nd each month',
+      'every mo on the 2nd',
+    ],
+  ),
   ...all(['2027-03-31', months(1, { monthDay: -1 })], ['every month end', 'on the last day of every month']),
   'on the 31st of every month starting in April': ['2027-04-30', months(1, { monthDay: 31 })],
   'every third Tuesday': ['2027-03-16', months(1, { nth: 3, weekday: 2 })],
@@ -150,3 +169,29 @@ table(
     ],
   ),
 )
+
+table('an amount for each day or week', text => parse(text).repeat, {
+  'learn 5 words a day': days(1),
+  'save £15 per week': weeks(1, [3]),
+  ...all(null, ['cut the rent to £900 a month', 'save £15 a week by changing supplier']),
+})
+
+table(
+  'words that give no pattern, though they come close',
+  text => parse(text).repeat,
+  all(null, [
+    'oil the gate monthly on a Sunday',
+    'oil the gate this very Sunday',
+    'host our first ever Sunday quiz',
+    "tell Noor we can't do Fridays",
+  ]),
+)
+
+table('a repeat that the task is about gives it no time', text => [parse(text).title, parse(text).dueDay], {
+  'mend the pump that runs every night by Friday': ['Mend the pump that runs every night', '2027-03-12'],
+  'mute the alarm that rings every morning tomorrow': [
+    'Mute the alarm that rings every morning',
+    '2027-03-11',
+  ],
+  'hire a tutor who comes every week by Friday': ['Hire a tutor who comes every week', '2027-03-12'],
+})

@@ -90,6 +90,8 @@ function pieceOfStart(said, unit) {
 /** Whether a date with no "starting" before it can open the pattern. "Tomorrow, then every Monday" may not. */
 function opensPattern({ said, before }, start, pattern) {
   if (said.repeat || isWholePeriod(said)) return true
+  // "Monthly on a Sunday" does not say which Sunday, and the next one's date would fall on other weekdays.
+  if (before.endsWith('on a ')) return false
   const isOneDeadline = /\b(?:by|before) $/.test(before) && !said.day && !said.edge
   return !isOneDeadline && firstMatchFrom(pattern, start.toISODate()) === start.toISODate()
 }

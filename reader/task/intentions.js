@@ -8,10 +8,11 @@ const ADVERB = '(?:(?:really|still|may|might|also|just|do|definitely|probably) )
 
 const INTENDS = String.raw`(?:
   ${I}(?:promised?|told|said|assured|agreed|swore) ${WHO}${I_WOULD}
-  |${I}(?:promised?|agreed|offered|committed|volunteered)(?: [^\s,]+)?? to
+  |${I}(?:have )?(?:promised?|agreed|offered|committed|volunteered|been asked)(?: [^\s,]+)?? to
   |${WHO}(?:asked|wants|needs|told|expects) me to
   |${I}${ADVERB}(?:(?:need|have|got|ought|want|like|plan|planning|going|about|supposed|intend|aim
-    |try)(?: you)? to|gotta|gonna|wanna|must|should|need 2)
+    |try)(?: you)? to|try and|gotta|gonna|wanna|must|should|need 2)
+  |i(?:['’]?m| am) (?:due|meant) to|(?:i|we)(?:['’]d| had)? better|(?:it['’]?s )?my turn to
   |(?:i|we)(?:['’]ll|['’]d| will| shall| would| can)
   |(?:can|could|will|would) (?:you|u)|be able to
   )(?= )`

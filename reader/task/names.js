@@ -7,7 +7,7 @@ import { isTaskVerb, NOUNS_TOO } from './verbs.js'
 const DETERMINERS = wordSet('the my our a an his her their')
 const IS_LINKING = regex`^${LINKING_WORD}$`
 const ORDINARY_ENDING = /\w{3}(?:ing|tion|ment|ance|ness|ed|ly|age|ure|ity|[tpkgmx]s|xx)$/
-const A_GROUP = /^(?:team|council|client|customer|staff|board|company|bank|family)$/
+const A_GROUP = /^(?:team|group|council|client|customer|staff|board|company|bank|family)$/
 const WORD = /([$£€]?[\p{L}\d](?:[\p{L}\p{M}\d'&/_-]|\.(?=\w))*)(\.?)([,;:!?\n)"]?)/gu
 
 /** Which words a place in the sentence accepts as a name. After "text", nearly any word is one. */

@@ -11,18 +11,18 @@ export const ROLES = wordSet(`mum mom mommy mummy mam mama mother dad daddy papa
   girlfriend boyfriend gf bf fiance fiancee aunt auntie aunty uncle cousin niece nephew family in-laws
   mother-in-law father-in-law sister-in-law brother-in-law friend friends mate neighbour neighbours neighbor
   neighbors roommate flatmate housemate boss manager supervisor colleague colleagues coworker co-worker team
-  crew staff board committee client clients customer customers supplier vendor contractor investor investors
-  recruiter intern assistant editor publisher designer developer director ceo cfo cto vp hr qa legal finance
-  marketing sales accounts accounting payroll support ops landlord landlady tenant tenants agent plumber
-  electrician builder gardener cleaner mechanic painter roofer babysitter sitter nanny doctor doc gp dentist
-  vet physio therapist optician pharmacist lawyer solicitor attorney accountant adviser advisor broker
+  crew staff group board committee client clients customer customers supplier vendor contractor investor
+  investors recruiter intern assistant editor publisher designer developer director ceo cfo cto vp hr qa legal
+  finance marketing sales accounts accounting payroll support ops landlord landlady tenant tenants agent
+  plumber electrician builder gardener cleaner mechanic painter roofer babysitter sitter nanny doctor doc gp
+  dentist vet physio therapist optician pharmacist lawyer solicitor attorney accountant adviser advisor broker
   teacher tutor professor coach trainer students caterer florist photographer cook maid driver nurse bank
-  council insurer company amma appa ammi abba dadi dada nani didi bhaiya chachi mami masi abuela abuelo
-  nonno stepdad stepmum stepmom grandson granddaughter grandkids godson goddaughter mentor mentee leadership
+  council insurer company amma appa ammi abba dadi dada nani didi bhaiya chachi mami masi abuela abuelo nonno
+  stepdad stepmum stepmom grandson granddaughter grandkids godson goddaughter mentor mentee leadership
   management auditor bookkeeper realtor surveyor architect handyman decorator locksmith hairdresser barber
   childminder midwife counsellor counselor principal headteacher instructor secretary treasurer trustees
-  governors interns contractors builders teachers doctors volunteers members guests patient owner buyer
-  seller candidate lecturer apprentice boys girls`)
+  governors interns contractors builders teachers doctors volunteers members guests patient owner buyer seller
+  candidate lecturer apprentice boys girls`)
 
 /** Parties only when they are contacted: "call the garage", but not "clean the garage". */
 export const BUSINESSES =
@@ -35,7 +35,8 @@ export const WORDS_TOO = wordSet(
 )
 
 /** Words that stand where a name could, and are none. */
-export const NOT_NAMES = wordSet(`its these those some any all both i'd i'll me him it's us them we'd myself
+export const NOT_NAMES =
+  wordSet(`whether its these those some any all both i'd i'll me him it's us them we'd myself
   everyone everybody someone somebody anyone people of off out up down back into later soon asap are more
   new old last first one two three home work school bed lunch dinner breakfast brunch coffee drinks class
   church town sleep rent bills taxes money card cards fees invoices reports notes minutes slides deck photos

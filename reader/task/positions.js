@@ -17,7 +17,8 @@ const GIVE = anyOf(
 const LOOK_AFTER = anyOf(
   `see, seeing, meeting, calling, visit, help, pick, pick up, collect, fetch, drop, drop off, take, drive,
     let, invoice, wake, interview, (?:check|in|up) on, train, tutor, coach, treat, host,
-    ask, join, surprise, sign, enrol, accompany, refund, reimburse`,
+    ask, join, surprise, sign, enrol, accompany, refund, reimburse, babysit, look after, mind, answer, onboard,
+    loop in`,
 )
 
 const HANDS_OVER = regex`\b(?:send|give|get|hand(?:over)?|return|ship|deliver|submit|forward|transfer|pay|lend
@@ -94,7 +95,10 @@ export const POSITIONS = [
   { cue: regex`\b${CONTACT} $`, accepts: acceptedForContact, isContacted: true },
   { cue: regex`\b${GIVE} $`, accepts: acceptedForGift },
   // "Take Grandad to the optician" is for Grandad, so someone who is taken counts before where they go.
-  { cue: /\b(?:take|drive|drop|walk|run) $/, accepts: beforeWords(/^(?:\S+ ){1,3}to /, ACCEPTS.listedName) },
+  {
+    cue: /\b(?:tak(?:e|ing)|driv(?:e|ing)|drop(?:ping)?|walk(?:ing)?|run) $/,
+    accepts: beforeWords(/^(?:\S+ ){1,3}to /, ACCEPTS.listedName),
+  },
   { cue: /\bintroduce $/, accepts: () => ACCEPTS.capitalized },
   { cue: /\b(?:to|with) $/, accepts: acceptedIfSent, isContacted: true },
   { cue: /(?<!\bgo )\bto $/, accepts: acceptedAfterTo },

@@ -5,7 +5,7 @@ const CHATTER = anyOf(`please, pls, plz, hey, ok, okay, ugh, oh, ah, um, so, yea
   of course, haha, also, and, but, then, just, really, actually, definitely, probably, btw, fyi, oops, hmm,
   omg, lol, alright, sorry(?= (?:i|will)\\b), no wait, alexa, siri, olly, pda,
   google(?= (?:please|set|remind|add|schedule)), note to self,
-  (?:well|right|no|wait|urgent|important|to-?do)(?=[,:!]| -|$)`)
+  (?:well|right|no|wait|urgent|important|to-?do|action(?: item)?|task)(?=[,:!]| -|$)`)
 const CALENDAR = String.raw`(?:(?:my|the|our) )?(?:\w+ )?(?:calend[ae]r|diary|reminders|to-? ?do list)`
 const TOPIC = anyOf('to, that, about, of, for, saying, called')
 const ABOUT = String.raw`(?: (?:for me|up|(?:in|on|to) ${CALENDAR}))*(?: ${TOPIC}\b)?`
@@ -15,6 +15,7 @@ const ASK_FOR = anyOf(`(?:set|make|create|add|put|schedule|open|keep|need|want|l
 /** Words that are addressed to the app. They are removed from the start of a task, again and again. */
 const OPENERS = [
   /^(?:[\s,.:;!?*•>)–—-]|\p{Extended_Pictographic}\ufe0f? (?=[iI]\b))+/u,
+  /^\d\d?[.)] (?=\p{L}{2})/u,
   caseless`^${CHATTER}(?![^\s,.:;!?])`,
   caseless`^(?:be (?:reminded|notified)|(?:remind|alert|notify|inform|tell|ping) me|help me remember
     |is it possible to(?= remind)|remind(?= (?:to|about) )|let me know(?= (?:of|about|the) )
@@ -33,7 +34,7 @@ const OPENERS = [
 const CLOSERS = [
   /(?:[\s,.:;!?(–—-]|(?<=[\s.!]|^)(?:\p{Extended_Pictographic}[\ufe0f\p{Emoji_Modifier}]?|:\))+)+$/u,
   caseless`(?:^| )(?:please|pls|plz|thanks|thx|xx+|lol|though|tho|for sure|without fail|(?:i|^) ?promise
-    |(?:at the |^)latest|^(?:max|tops|hopefully|ideally|maybe))$`,
+    |(?:at the |^)latest|hopefully|ideally|^(?:max|tops|maybe))$`,
   caseless`(?:(?:^| )(?:and|so|can you|please))*(?:^| )(?:remind (?:me|it)(?: (?:of|about) (?:it|this|that))?
     |(?:set|send me) (?:a )?reminder|i need to be reminded(?: of)?|(?:do not|don'?t)(?: let me)? forget|(?:put
     |place|add) (?:it|this) (?:to|in|on) ${CALENDAR})$`,

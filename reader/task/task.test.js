@@ -5,6 +5,14 @@ import { all, parse, table } from '../testing.js'
 const title = text => parse(text).title
 
 table('a title loses the deadline and the words addressed to the app', title, {
+  ...all('Oil the gate', [
+    "I'd better oil the gate tomorrow",
+    "I'm meant to oil the gate tomorrow",
+    "I've been asked to oil the gate tomorrow",
+    "I'll try and oil the gate by Friday hopefully",
+    'Action: oil the gate',
+    '2. oil the gate',
+  ]),
   'Could you please remind me at 5 to water the ferns?': 'Water the ferns',
   "I promised Noor I'd fix her bike by Friday at the latest": 'Fix her bike',
   'gotta QA the build tmrw': 'QA the build',
@@ -54,6 +62,9 @@ table('a word is kept or lost whole, also where a date is part of it', title, {
 })
 
 table('who for', text => parse(text).forWhom, {
+  'look after Tancredi on Friday': 'Tancredi',
+  'driving Grandad to the dentist on Friday': 'Grandad',
+  'ask whether the gate is oiled': null,
   'text oluwaseun tonight': 'oluwaseun',
   'ring Dr. Haddad about the scan': 'Dr. Haddad',
   'send the figures to Globex on Friday': 'Globex',

@@ -4,7 +4,7 @@ import { BEFORE_A_NOUN } from '../text/vocabulary.js'
 const ROUGHLY = '(?:(?:about|around|like|approx|the|this|next|early|late|later|either|every|each) )*'
 const LEADS_INTO_A_DATE = caseless`(?:^|[ (])(?:(?:is|it's|due|deadline(?: is|:)?|sometime|some time
   |start(?:s|ing)?|beginning|commencing|(?:first|next) (?:one|time|payment|due)|effective|ending|ends|latest
-  |repeat(?:s|ing)?|recurring|(?:and )?then|say|maybe|at some point) )*(?:(?<word>on|at|by|for|in|within
+  |repeat(?:s|ing)?|recurring|(?:and )?then|say|maybe|at some point) )*(?:(?<word>on(?: a)?|at|by|for|in|within
   |before|b4|after|until|till?|from|to|over|during|around|between|through|thru|for the (?:rest|remainder) of
   |as of|up (?:to|until)|no later than|on or before) )?${ROUGHLY}$|[@~+] ?$`
 const TRAILS_A_DATE = caseless`^(?:'?s\b| (?:sharp|itself|onwards|thereafter|after that(?=\W*$)

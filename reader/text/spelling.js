@@ -1,7 +1,7 @@
 import { glossary, regex, wordSet } from './patterns.js'
 import { rule } from './rewrite.js'
 import { intendedWord } from './typos.js'
-import { DAY_WORD, DETERMINER, MAY_REPEAT, WEEKDAYS } from './vocabulary.js'
+import { DAY_WORD, DETERMINER, MAY_REPEAT, WEEKDAY, WEEKDAYS } from './vocabulary.js'
 
 const SHORT_FORMS = glossary(`today: 2day tdy tday todya tody toady toda todat; yesterday: yday yest;
   tomorrow: tmrw tmr tmw tmrow tmro tmoro tmrrw tmmrw tmorow tomo tomoz tomm tomor tomoro tomrw tomrow tommo
@@ -9,10 +9,10 @@ const SHORT_FORMS = glossary(`today: 2day tdy tday todya tody toady toda todat; 
   monday: mon mond; tuesday: tue tues tus teus; wednesday: wed weds wedn wensday;
   thursday: thu thur thurs thrs; friday: fri frid; saturday: sat; sunday: sun; morning: morn mrng;
   afternoon: arvo aft aftn; evening: evng; night: nite; next: nxt nex; week: wk weke; weeks: wks;
-  weekend: wknd wkend wkd; mid week: midweek; month: mth mnth; months: mths mnths; quarter: qtr;
-  minutes: mins; hours: hrs huors; before: b4; until: til till untill; christmas: xmas;
-  every: evry evey evrey evert ev; everyday: evryday everday; daily: dialy; weekly: wkly; monthly: mthly montly;
-  weekdays: wkdays; monday/wednesday/friday: mwf`)
+  weekend: wknd wkend wkd; mid week: midweek; month: mth mnth; months: mths mnths mos; quarter: qtr;
+  year: yr; years: yrs; minutes: mins; hours: hrs huors; before: b4; until: til till untill; christmas: xmas;
+  every: evry evey evrey evert eery ev; everyday: evryday everday; daily: dialy; weekly: wkly;
+  monthly: mthly montly; weekdays: wkdays; monday/wednesday/friday: mwf`)
 
 const OFTEN_MISTYPED =
   wordSet(`${WEEKDAYS.join(' ')} tomorrow tonight morning afternoon evening midnight weekend
@@ -37,6 +37,7 @@ function spellOut([word]) {
 const ORDINARY_WORD_BEFORE = regex`\b(?:${DETERMINER}|some|i|we|he|she|they|who|just|has|have|newly|c')\s?$`
 const ORDINARY_WORD_AFTER = regex`^[ -](?:cream|screen|hat|block|lotion|lounger|room|nav|down|exams?|tests?
   |prep|scores?|practice|results?|tutor|essay|registration|ami|cheri)\b`
+const STRESSES_A_WORD = regex`(?:\b(?:${DETERMINER}|this|that|than|as|for|if|first|worst)|est) $`
 
 export const spellingRules = [
   rule(/\b(?:sat|sun|wed|mon)\b/, (match, { before, after }) =>
@@ -46,6 +47,12 @@ export const spellingRules = [
   rule(/\b(\w{3,6}day|tomorrow|tmrw|at|by)(?=\d\d?(?:\b|[ap]m))/, ([word]) => `${word} `),
   rule(/(?<=\d)(?:mins|hrs|wks|mths)\b/, ([unit]) => ` ${unit}`),
   rule(/\b2?[a-z]+4?\b/, spellOut),
+  // These slips for "every" are words too: "this very Sunday", "our first ever week".
+  rule(
+    regex`\b(?:ever|very|ea\.?)(?= (?:${WEEKDAY}|day|week|month)\b)`,
+    (match, { before }) => !STRESSES_A_WORD.test(before) && 'every',
+  ),
+  rule(/(?<=\b(?:every|each) )mo\b/, 'month'),
   rule(/\b(?:mid[ -](?:night|day)|week[ -]end|after noon)\b/, ([words]) => words.replace(/[ -]/, '')),
   rule(/(?<=\b(?:this|next) )(week|month|morning|afternoon|evening)s\b/, ([, unit]) => `${unit}'s`),
   rule(
