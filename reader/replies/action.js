@@ -1,6 +1,6 @@
 import { phrases, regex } from '../text/patterns.js'
-import { MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
-import { actionWithDeed, isClearYes } from './done.js'
+import { MOVES_SOMETHING, MOVE_VERB, PAST_VERB } from '../text/vocabulary.js'
+import { PLANS_IT, actionWithDeed, awaitsAnAnswer, isClearYes } from './done.js'
 import { clausesOf, isOpen } from './signals.js'
 import { GUESS, OPENS_WITH_NO, QUESTION, TAKES_IT_BACK, UNSURE, wordsAfterYes } from './wholeReply.js'
 import { plainWording } from './wording.js'
@@ -16,11 +16,16 @@ const A_NEW_OCCASION = phrases`${MOVE_VERB}, will be, back on, now, new, make ?u
 const ROUTINE_GOES_ON = /\bskip.*\b(?:back|again|resume|as usual|as normal)\b/
 const STILL_MEANS_TO = phrases`i will, will do, yet, later, working on`
 const DONE_AND_NO_MORE_ASKING = /\bdone,|\b(?:already|stop|nothing|list)\b/
+const ABOUT_SOMEONE_ELSE = /^(?:s?he|they)\b/
 const SOMEONE_ELSES_PLAN = /(?<!\b(?:when|once|after|if)\b.*)\b(?:s?he|they)\b/
 
 // A step and then "but" fell short, whatever follows: "got the tin out but the lid beat me".
 const STEP_AND_BUT = regex`\b${PAST_VERB}\b.*\bbut\b(?! (?:it|they)(?:'s|'re| is| are) (?:on|in|up|\w+ed)\b)`
-const EFFORT_AND_BUT = /\b(?:took|hard|tough|easy|late|forgot|think)\b.*\bbut\b/
+const EFFORT_AND_BUT = /\b(?:took|hard|tough|easy|late|awkward|forgot|think)\b.*\bbut\b/
+// These endings suggest that the task is over, without saying whether it was done or dropped.
+const MAY_BE_OVER = /\b(?:all (?:good|fine)|too late(?: now)?|that'?s that|so no)$/
+const TROUBLE_WITH_THE_TASK = phrases`^(?:i|we|not|have|did|will|need|still|just|too|been), yet, forgot,
+  pending, has to, busy, nothing$`
 const ADMITS_IT_IS_OPEN = phrases`but, will, not yet, forgot, know, sorry, started`
 
 function actionWithCancel({ clauses, wording, has, newTime }) {
@@ -38,7 +43,11 @@ function actionWithCancel({ clauses, wording, has, newTime }) {
   return later.some(({ text }) => STILL_MEANS_TO.test(text)) ? 'unknown' : 'cancel'
 }
 
-function actionWithNewTime({ clauses, wording, has, newTime, terms }) {
+function actionWithNewTime({ clauses, wording, afterYes, has, newTime, terms }) {
+  // After a yes, a time may be what follows from the deed: "yes, it should be paid next week".
+  const isOwnPlan = newTime.isBare || PLANS_IT.test(wording) || MOVES_SOMETHING.test(wording)
+  const mayBeNews = afterYes !== null && (!isOwnPlan || ABOUT_SOMEONE_ELSE.test(afterYes))
+  if (mayBeNews && !PROPOSAL.test(wording)) return 'unknown'
   if (has('move') || has('keep') || PLANS_THE_TASK.test(wording)) return 'reschedule'
   if (has('doubt')) return A_NEW_OCCASION.test(newTime.rest) ? 'reschedule' : 'unknown'
   if (!clauses.some(isOpen)) {
@@ -53,12 +62,21 @@ function actionWithNewTime({ clauses, wording, has, newTime, terms }) {
   return wording.startsWith('not yet') ? 'not_yet' : 'unknown'
 }
 
-function actionWithoutNewTime({ clauses, wording, has, afterYes }) {
+/** "Zapped it across, no reply yet" may be the deed in words that no list has, followed by news. */
+function mayBeAnUnknownDeed({ clauses: [first, ...later], terms }) {
+  const isNews = clause =>
+    awaitsAnAnswer(clause, terms) ||
+    (clause.signal === 'obstacle' && !TROUBLE_WITH_THE_TASK.test(clause.text))
+  const troubles = later.filter(isOpen)
+  return troubles.length > 0 && troubles.every(isNews) && !first.signal && first.text.includes(' ')
+}
+
+function actionWithoutNewTime({ clauses, wording, has, afterYes, terms }) {
   const isStillOpen = clauses.some(isOpen) || has('keep')
   if (has('doubt') || (GUESS.test(wording) && !isStillOpen)) return 'unknown'
   if (has('move')) return 'reschedule'
   if (OPENS_WITH_NO.test(wording)) return 'not_yet'
-  if (/\ball (?:good|fine)$/.test(wording)) return 'unknown'
+  if (MAY_BE_OVER.test(wording) || mayBeAnUnknownDeed({ clauses, terms })) return 'unknown'
 
   const isDenied = clauses.some(({ isContrast, signal }) => isContrast && signal === 'negative')
   // After a yes, an obstacle may be other news: "yes, waiting on him".

@@ -6,7 +6,7 @@ const SAYS_DONE = /^(?:(?:it'?s|it is|that'?s|all|already|finally) )*(?:done|did
 
 // Clauses that may follow a deed without speaking against it.
 const AWAITS_AN_ANSWER = phrases`repl(?:y|ied), heard, hear back, respon(?:se|ded), feedback,
-  (?:got|get) back, a?waiting (?:for|on|to hear)`
+  (?:got|get|nothing) back, a?waiting (?:for|on|to hear)`
 const HOW_IT_WENT = /^(?:(?:i )?was|took|(?:they|s?he) will)\b/
 const WHAT_COMES_NEXT = regex`^(?!.*\b(?:not|no|still)\b).*\b(?:will|soon|later|need|have to|going to
   |remind me|waiting)\b`
@@ -17,12 +17,13 @@ const FOLLOW_UP = phrases`again, next 1, too, follow up, chase,
 
 // Clauses that do speak against it.
 const HOLDS_IT_UP = /\b(?:before|until|1th$|still (?:not|no))/
+const STILL_BUSY = /^(?!morning|evening|\w*thing|amazing)\w{3,}ing$|^oops$/
 const CLEARLY_UNDOES = phrases`no (?:answer|joy|luck), voicemail, bounced, still to do, ^not \w+ed$, to go,
   not (?:pick up|answer|go through|find), (?:just|still) (?:need|have) to, left$,
   will send (?:it|after|when|once)`
 
 // A message is sent whether or not it is answered, but a call that nobody answers was not had.
-const awaitsAnAnswer = ({ text }, terms) => !terms.needsAnAnswer && AWAITS_AN_ANSWER.test(text)
+export const awaitsAnAnswer = ({ text }, terms) => !terms.needsAnAnswer && AWAITS_AN_ANSWER.test(text)
 const isTrouble = ({ signal }) => signal === 'obstacle' || signal === 'negative'
 
 /** What the clauses after a deed make of it: "not_yet", "unknown", or "done" if they are only news. */
@@ -34,6 +35,7 @@ function actionAfter(deed, laterClauses, { afterYes, terms }) {
     if (awaitsAnAnswer(clause, terms)) return true
     if (clause.isContrast) return ONLY_A_REMARK.test(clause.text) && !clause.signal
     if (clause.signal === 'unfinished') return isStated && HOW_IT_WENT.test(clause.text)
+    if (!isStated && STILL_BUSY.test(clause.text)) return false
     if (!isTrouble(clause)) return true
     return !HOLDS_IT_UP.test(clause.text) && (isStated || (isOwnVerb && WHAT_COMES_NEXT.test(clause.text)))
   }
@@ -73,7 +75,7 @@ const ENDS_WITH_YES = regex`\byes\W*$|^${A_PAST_TIME}\W*$`
 const ONLY_AGREES = phrases`^(?:sorry|right|sure|so)(?=\W*$),
   ^(?:i know|about that|please|whatever|my bad|oops), ^(?:if|when|once|after|in a|let),
   ^good (?:point|idea|call|shout), ^i (?:should|need|want|must|can|really)`
-const PLANS_IT = phrases`(?<!she |he |they |it )will, do it, going to, instead`
+export const PLANS_IT = phrases`(?<!she |he |they |it )will, do it, going to, instead`
 
 /** Whether a yes with no deed after it means done. People also say "yeah" before an excuse or a plan. */
 export function isClearYes({ clauses, wording, afterYes, newTime, terms }) {
@@ -83,7 +85,7 @@ export function isClearYes({ clauses, wording, afterYes, newTime, terms }) {
   if (isHedged || ONLY_AGREES.test(afterYes)) return false
 
   const isNews = clause => {
-    if (clause.text.startsWith('no ') && awaitsAnAnswer(clause, terms)) return true
+    if (/^no |\b(?:reply|response)$/.test(clause.text) && awaitsAnAnswer(clause, terms)) return true
     if (clause.isContrast) return ONLY_A_REMARK.test(clause.text) && saysNothingMore(clause)
     const isAside = ABOUT_OTHERS.test(clause.text) || FOLLOW_UP.test(clause.text)
     return saysNothingMore(clause) || (isAside && isTrouble(clause))

@@ -10,10 +10,10 @@ const HANDS_IT_OVER = wordSet(`sent paid submitted delivered shipped posted mail
 const LOOSE_VERBS = wordSet('got took gave brought dropped picked put made set')
 
 // Ways to say that any task is done.
-const IDIOM = phrases`dealt with, (?:taken|took) care of, all set,
+const IDIOM = phrases`dealt with, (?:taken|took) care of, all set(?! to),
   (?:tick(?:ed)?|check(?:ed)?|crossed)(?: it| that)? off, wrapped(?: it| that)? up,
   (?:hit|pressed|clicked) (?:send|submit), got a?round to it, (?:nailed|smashed) it, out of the way,
-  up and running, up to date, ^it went (?:this|last|yesterday|on \w+day|earlier),
+  up and running, up to date, gone through$, turned it in, ^it went (?:this|last|yesterday|on \w+day|earlier),
   mark (?:it |this )?(?:as )?(?:done|complete), went (?:out|through|(?:down )?(?:\w+ )?(?:well|great|fine)),
   in (?:the (?:post|mail)|(?:her|his|their) inbox), (?:is|are|'s) (?:now )?live, order (?:is )?placed,
   placed the order, (?:it's|it is) with (?:her|him|them) now, just (?:hung up|got off the phone),
@@ -29,6 +29,10 @@ const BEFORE_OWN_VERB = wordSet(`i i've ive we we've we're it it's its that that
   then also successfully actually oh ok literally only well the my our a this these them thing task job
   totally definitely sure sorry at yesterday today morning afternoon earlier last night`)
 
+// What may stand between that verb and the title's own words.
+const AROUND_AN_OBJECT = phrases`the, an?, my, our, his, her, their, him, them, it, that, those, all, both,
+  some, up, off, out, in, to, for, with, over, back, whole, full, final, new, damn, bloody, \w+ed`
+
 // What may follow that verb without naming something other than the task.
 const AFTER_OWN_VERB = anyOf(String.raw`it, them, this, that, her, him, all, both, everything, done,
   some(?= up| on| at| from|$), and, in, on, at, off, up, out, over, back, to, with, by, via,
@@ -36,12 +40,17 @@ const AFTER_OWN_VERB = anyOf(String.raw`it, them, this, that, her, him, all, bot
   for (?:about|\d\S*|half|ages|an?|the),
   from, through, across, round, last, earlier, already, just, now, ages, finally,
   \d+(?::| min| minutes| hours| days), \d+(?:[ap]m|[hm]), \d+ \d\d$, \w+day, \w+ly, (?:\w+ ){1,6}ago, so,
-  until, too, a (?:while|week|few|minute), as, before, after, around, about (?:\d|an|half), during, online,
-  yes, tonight, 1th thing, right, straight, ok, fine, i, s?he, they, we, while, when, deal, good, nice, way`)
+  until(?! it| i\b), too, a (?:while|week|minute), as, before, after, around, about (?:\d|an|half),
+  during, online, yes, tonight, 1th thing, right, straight, ok, fine, i, s?he, they, we, while, when,
+  deal, good, nice, way`)
 const ABOUT_THE_TASK = regex`^(?:$|${AFTER_OWN_VERB}\b)`
 const ANOTHER_OBJECT = regex`^(?:to (?!her|him|them|(?:the )?\d|next|\w+day)|away|everything else|(?:(?:her
   |him|them|up|off|out|in) )?(?:the|an?|my|some|our|\d) (?!min|morning|afternoon|evening|end|lot|whole|last
-  |rest|post|hour|day|week|while|few|(?:up|on|at|from)\b))`
+  |rest|post|hour|day|week|while|(?:\w+ )+ago|few (?:min|hour|day|time)
+  |(?:up|on|at|from)\b))`
+// The right thing went to the wrong place, or for another purpose: "sent it to Jo to check".
+const ANOTHER_PURPOSE = regex`^(?:it|them|him|her) (?:to (?:my|our)\b|to (?:\w+ ){1,2}to [a-z]|into|out of
+  |with me|in my (?:head|dreams)|for an? (?!hour|while|good|full|whole|week|month|year))`
 const SOMEONE_ELSE = regex`^(?:the )?(?!(?:i|we|just|finally)\b|${PAST_VERB}\b)\w+ ${PAST_VERB}\b`
 const SOMETHING_ELSE = /^(?:up |off |out )?(?:my|myself|an?(?! few| while| .* ago)|his|everything else)\b/
 
@@ -52,9 +61,22 @@ const TAKES_PARTICLES =
 const ANOTHER_SENSE = phrases`${TAKES_PARTICLES} (?:up|out|off|into|over|away|back|behind|home),
   ${TAKES_PARTICLES} in(?! the| time| \d| person),
   (?:they|s?he|i)(?:'re|'s|'m| are| is| am| were| was)(?: all)? booked, booked (?:until|through),
-  called it a, paid (?:no )?attention, took it easy, went (?:off|to (?:sleep|bed)), moved on$, dropped out,
+  called it a, paid (?:no )?attention, took (?:it easy|ages), went (?:off|to (?:sleep|bed)), moved on$, dropped out,
   cleaned out, (?:done|finished) (?:in|for)$, (?:i'm|i am) (?:so )?(?:done|finished) with,
   returned (?:from|home)`
+
+/**
+ * What follows a verb's object, or null unless that object is in the title's words. One such word is not
+ * enough: "paid the phone bill" does not report "Pay the gas bill".
+ */
+function wordsAfterTitleIn(words, terms) {
+  // "Finished writing the report" ends most tasks, but not one of sending it.
+  const start = words[0]?.endsWith('ing') && !terms.past.has('sent') ? 1 : 0
+  const isOutside = word => !(terms.names(word) || terms.isInTitle(word) || AROUND_AN_OBJECT.test(word))
+  const end = words.findIndex((word, index) => index >= start && isOutside(word))
+  const object = end < 0 ? words : words.slice(0, end)
+  return object.some(terms.names) ? words.slice(object.findLastIndex(terms.names) + 1).join(' ') : null
+}
 
 function isOwnDeed(words, index, terms) {
   const [lead, verb, rest] = [words.slice(0, index), words[index], words.slice(index + 1)]
@@ -71,12 +93,20 @@ function isOwnDeed(words, index, terms) {
     word =>
       BEFORE_OWN_VERB.has(word) ||
       /^\d\d?:/.test(word) ||
+      (subject[0] === 'all' && /^\d+$/.test(word)) ||
       terms.names(word) ||
       terms.past.has(word) ||
       word === verb,
   )
   if (!isMine || /^(?:i (?:was|got)\b|(?:just )?(?:got|been)$)/.test(subject.join(' '))) return false
-  if (rest.slice(0, 4).some(word => terms.names(word) || terms.ongoing.includes(word))) return true
+  if (terms.people.has(subject.at(-1))) return false
+  if (terms.ongoing.includes(rest[0])) return true
+  const afterTitle = wordsAfterTitleIn(rest, terms)
+  if (afterTitle !== null) {
+    const isTalk = terms.past.has('told') || terms.past.has('called')
+    return ABOUT_THE_TASK.test(afterTitle) || (isTalk && afterTitle.startsWith('about'))
+  }
+  if (ANOTHER_PURPOSE.test(rest.join(' '))) return false
   const afterObject = rest.slice(LOOSE_VERBS.has(verb) && /^(?:it|them)$/.test(rest[0]) ? 1 : 0)
   return ABOUT_THE_TASK.test(afterObject.join(' ')) && !ANOTHER_OBJECT.test(rest.join(' '))
 }
@@ -84,7 +114,10 @@ function isOwnDeed(words, index, terms) {
 /** On "Take the bins out", "they are out" and "bins are out" report the result. */
 function isInItsPlace(clause, terms) {
   const [, subject = 'it', place] = WHERE_IT_IS.exec(clause) ?? []
-  const isItsPlace = terms.isInTitle(place) || (place === 'in' && terms.past.has('submitted'))
+  const isItsPlace =
+    terms.isInTitle(place) ||
+    (place === 'in' && terms.past.has('submitted')) ||
+    (place === 'off' && terms.endsAThing)
   return isItsPlace && (subject === 'it' || subject === 'they' || terms.names(subject))
 }
 

@@ -307,3 +307,67 @@ table('leaving out one round is a cancel', about('Go swimming'), {
   "don't skip it": 'unknown',
   "skip today, I'll go tomorrow": 'reschedule',
 })
+
+table('a deed for another purpose, or one that did not hold, is not done', actionFor, {
+  ...all('unknown', [
+    'Send the bid: sent it to Maeve to look over',
+    'Move the piano: moved it out of the hall',
+    'Submit the thesis: finished it, formatting',
+    'Fix the radiator: fixed it, hissing again',
+    'Ring the surgery: rang, shut',
+    'Book the hall: all set to book',
+  ]),
+  'Send the bid: sent it to her': 'done',
+  'Fix the radiator: fixed it a few days ago': 'done',
+})
+
+table('a part or a preparation is not yet', actionFor, {
+  ...all('not_yet', [
+    'Weed the garden: weeded one bed',
+    'Write the toast: wrote a few lines',
+    'Tile the shower: bought the grout',
+    'Weed the garden: did as much as my knees allowed',
+  ]),
+  ...all('unknown', ['Finish the quilt: finished the last section', 'Book the ferry: bought the tickets']),
+})
+
+table('what somebody was told says nothing about a task of telling them', actionFor, {
+  ...all('done', [
+    "Tell Ines: told her we're not going",
+    'Text the coach: texted him that it moved to Friday',
+  ]),
+  "Send the bid: told her it's moved to Friday": 'reschedule',
+  "Text Ines the code: told her I'll send it later": 'not_yet',
+})
+
+table('trouble that may be news after the end of the task is not read as not yet', actionFor, {
+  ...all('unknown', [
+    'Email the bursar: zapped it across, no reply yet',
+    "Invite the Okafors: asked them, they can't come",
+    'Enter the raffle: forgot, too late now',
+    'Book the taxi: walking instead',
+  ]),
+  'Book the taxi: went to bed instead': 'not_yet',
+})
+
+table('a move needs a plan of the user', actionFor, {
+  ...all('unknown', ['Submit the claim: yes, should be paid next month', 'Fix the build: pushed a patch']),
+  ...all('reschedule', ["Submit the claim: yes, I'll do it on Friday", 'Fix the build: push a week']),
+})
+
+table('one word of the title does not make a deed the task', actionFor, {
+  ...all('unknown', [
+    'Pay the gas bill: paid the phone bill',
+    'Send Alaric the lease: sent Alaric an apology',
+    'Write the annual review: wrote the review title',
+    'Call Hesper: Hesper called earlier',
+  ]),
+  ...all('done', [
+    'Pay the gas bill: paid the bill online',
+    'Send Alaric the lease: sent him the final lease',
+    'Send Alaric the lease: lease sent',
+    'Call Hesper: called Hesper about the trip',
+    'Finish the memo: finished writing the memo',
+  ]),
+  'Send the memo: finished writing the memo': 'not_yet',
+})

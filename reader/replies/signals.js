@@ -8,7 +8,7 @@ import { CLAUSE_BREAK } from './wording.js'
  *   done, move, cancel
  *   unfinished  the task itself fell short or is still to do, which contradicts a "done"
  *   obstacle    something is ahead or in the way, which means "not yet" alone but is only news after a "done"
- *   step        a preparation was made, which means "not yet" where nothing else is said
+ *   step        a preparation or a part was done, which means "not yet" where nothing else is said
  *   keep        a refused cancel
  *   doubt       a hedged cancel, or a hedged deed
  *   other       something else was finished
@@ -49,6 +49,8 @@ function signalOf(clause, terms) {
   if (outcome && has(cues.UNREAL)) return outcome === 'task' ? 'unfinished' : 'obstacle'
   // "Done for today" ends a daily task, and only a day's work on a long one.
   if (outcome === 'task') return has(/\bfor (?:today|the day)\b/) ? 'doubt' : 'done'
+  // Where any one thing will do, as in buying and booking, "got the first one" is the whole task.
+  if (outcome && has(cues.A_PART) && !terms.isOpenEnded && !terms.setsATime) return 'step'
   if (!outcome && has(cues.PREPARATION)) return 'step'
   if (isNegated) return has(cues.UNDONE) ? 'obstacle' : 'negative'
   return outcome

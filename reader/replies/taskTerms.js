@@ -13,11 +13,11 @@ const FAMILIES = [
   ['call ring phone speak talk', 'called rang rung phoned spoke spoken talked chatted'],
   [
     'tell text message inform ask reply answer notify ping let',
-    'told texted messaged informed replied emailed answered responded wrote asked',
+    'told texted messaged informed replied emailed answered responded wrote asked explained',
   ],
   ['pay transfer repay settle', 'paid transferred settled wired'],
   ['buy order get pick collect fetch', 'bought ordered got purchased picked collected grabbed'],
-  ['book reserve schedule arrange', 'booked reserved scheduled confirmed got'],
+  ['book reserve schedule arrange', 'booked reserved scheduled confirmed got bought'],
   ['submit file hand lodge upload apply', 'submitted filed handed lodged uploaded sent'],
   ['return drop give take bring lend', 'returned dropped gave given took taken brought handed lent'],
   ['sort organise organize', 'booked bought ordered collected'],
@@ -57,6 +57,7 @@ function formsOf(verb, ending) {
  *   result         a pattern for its result, where its kind of task has one: "got back" on "Go for a run"
  *   names          whether a word is one of the title's own, small words aside
  *   isInTitle      the same, small words included
+ *   people         the title's capitalized words, whose deeds are not the user's: "Jo called" on "Call Jo"
  *   needsAnAnswer  whether it is done only once somebody has answered, as a call is
  *   setsATime      whether doing it fixes some other time, as booking does
  *   endsAThing     whether doing it sounds like a cancel, as "call off the trip" does
@@ -82,6 +83,7 @@ export function termsOf(title) {
     past: new Set([...deeds.flatMap(deed => formsOf(deed, 'ed')), `${verb}'d`, ...family, ...irregular]),
     names: word => word.length > 2 && nouns.has(stem(word)),
     isInTitle: word => words.includes(word),
+    people: new Set(title.match(/(?<= )[A-Z][a-z]+/g)?.map(name => name.toLowerCase())),
     needsAnAnswer: NEEDS_AN_ANSWER.has(verb),
     result: RESULTS.find(([verbs]) => verbs.has(verb))?.[1],
     setsATime: SETS_A_TIME.has(verb),
@@ -93,8 +95,16 @@ export function termsOf(title) {
 // Verbs that would otherwise be taken as said to the app: "cancel", "push", "drop".
 const ALSO_A_COMMAND = regex`^(?:cancel|delete|remove|scrap|drop|skip|rebook|defer|${MOVE_VERB})$`
 
-/** On "Cancel the gym", "I'll cancel it" is "I'll do it", and "cancelled it" is "accomplished it". */
+// A message that promises something may be a holding reply, so its words are kept.
+const WHAT_WAS_TOLD = regex`(?<=^(?:i )?(?:told|texted|messaged) (?:him|her|them)) (?:that|i|we|it)\b
+  (?![^,.;]*(?:'ll|'d|\b(?:will|would|later|need|but)\b))[^,.;]*`
+
+/**
+ * On "Cancel the gym", "I'll cancel it" is "I'll do it", and "cancelled it" is "accomplished it". On "Tell
+ * Jo", "told her it's postponed" is "told her", since what she was told says nothing about the task.
+ */
 export function inTaskTerms(text, { plain, ongoing, past }) {
+  if (past.has('told')) return text.replace(WHAT_WAS_TOLD, '')
   if (!ALSO_A_COMMAND.test(plain)) return text
   return text.replace(/[a-z]+/g, word => {
     if (word === plain) return 'do'
