@@ -39,6 +39,6 @@ table(
       repeat: { unit: 'week', every: 2, weekdays: [2], until: '2027-06-30' },
     },
     'twice a day': { dueAt: null, dueDay: null, repeats: true, repeat: null },
-    ...all(null, ['soon', 'yesterday', '30 February']),
+    ...all(null, ['soon', 'yesterday', '30 February', 'the Friday after the wedding']),
   },
 )

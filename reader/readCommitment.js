@@ -91,6 +91,8 @@ export function readCommitment({ text: typed, now: instant, timezone: zone, loca
  * Returns `{ dueAt, dueDay, repeats, repeat }`, or null if the phrase is unclear, impossible or past.
  */
 export function readWhen(request) {
-  const { dueAt, dueDay, repeats, repeat } = readCommitment(request)
-  return dueAt || repeats ? { dueAt, dueDay, repeats, repeat } : null
+  const { dueAt, dueDay, repeats, repeat, confidence } = readCommitment(request)
+  // Words that are left over may change the date, as in "the Friday after the wedding".
+  const hasUnreadWords = confidence === CONFIDENCE.taskAndDate
+  return (dueAt || repeats) && !hasUnreadWords ? { dueAt, dueDay, repeats, repeat } : null
 }

@@ -45,7 +45,9 @@ export function readTimedAction({ action, when, text = '', ...request }) {
   const phrase = normalized(when ?? '')
   const setting = settingOf(request, `${normalized(text)}; ${phrase}`)
   if (action === 'done') return readingOf(action, timeOfDeedIn(phrase, setting), setting)
-  const words = action === 'not_yet' ? inReminderTerms(`remind me ${phrase}`) : phrase
+  // A new deadline of "an hour before" counts back from the old one.
+  const newDeadline = phrase.replace(/ before(?: the deadline)?$/, ' earlier')
+  const words = action === 'not_yet' ? inReminderTerms(`remind me ${phrase}`) : newDeadline
   return readingOf(action, newTimeIn(words, setting), setting)
 }
 

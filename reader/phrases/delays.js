@@ -18,7 +18,7 @@ const TAKES_THAT_LONG = phrases`for, of, an?, run, walk, jog, swim, yoga, gym, r
   meditat\w+, stretch, workout, exercise, piano, cardio, buy, order, get, book, block, meeting`
 
 const MOVES_DUE = regex`\b(?:(?!snooze)${MOVE_VERB}|back|add|forward|out)\b(?: \w+){0,3} $`
-const MOVES_EARLIER = /\b(?:earlier|sooner|bring\b.*\bforward)\b/
+const MOVES_EARLIER = /\b(?:earlier|sooner|(?:bring|brought)\b.*\bforward|(?:mov|push|bump)\w* (?:it )?up)\b/
 const ASKS_FOR_TIME = regex`(?:^|[,.!-] |\b(?:give (?:me|it|us)|gimme|leave it|needs?|snooze(?: it)?(?: for)?
   |wait|be|take|for)\b ?)${ROUGHLY}(?:another |an extra )?$`
 // "Back in 10", "give me 5".

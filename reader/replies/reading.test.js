@@ -95,6 +95,8 @@ table('a booking names the time of the visit', replyOn({ title: 'Book the vet' }
   'booked it yesterday at 4': 'done 03-09 16:00',
 })
 
+table('moving up is moving earlier', replyOn(), { 'deadline moved up a day': 'reschedule 03-11 16:00' })
+
 function timedAction(actionAndWhen) {
   const [action, when, text] = actionAndWhen.split(' / ')
   return summary(readTimedAction, { action, when, text })
@@ -104,6 +106,7 @@ table('an action with its time in plain words', timedAction, {
   'reschedule / tomorrow morning': 'reschedule 03-11 09:00',
   'reschedule / Monday': 'reschedule 03-15 16:00',
   'reschedule / 2 days later': 'reschedule 03-14 16:00',
+  'reschedule / an hour before': 'reschedule 03-12 15:00',
   'reschedule / in 20 minutes': 'not_yet 03-10 11:40',
   'reschedule / Thursday / push it to Thursday': 'reschedule 03-18 16:00',
   'reschedule / 31 February': 'reschedule',

@@ -11,11 +11,11 @@ import Hint from '../components/Hint'
 import Icon from '../components/Icon'
 import TintedCard from '../components/TintedCard'
 import { FREE_NOT_YET, FREE_OPEN } from '../domain/commitment/limits'
-import { changeCommitment } from '../redux/commitmentThunks'
 import { selectHasPro, unlockPro } from '../redux/EntitlementSlice'
 import { selectPendingAnswer } from '../redux/PendingAnswerSlice'
 import { space } from '../theme/tokens'
 import AccountPage from './shared/AccountPage'
+import { useApplyAnswer } from './shared/useAnswer'
 
 // Why the Paywall opened: the Add button, saving a draft, Reopen or Not yet. From Settings there is no reason.
 const REASONS = new Map([
@@ -36,6 +36,7 @@ export default function PaywallScreen({ navigation, route }) {
   const dispatch = useDispatch()
   const hasPro = useSelector(selectHasPro)
   const pending = useSelector(selectPendingAnswer)
+  const applyAnswer = useApplyAnswer(pending?.id)
   const { getPlan } = useBilling()
   const leave = () => navigation.goBack()
   const reason = route.params?.reason
@@ -53,7 +54,9 @@ export default function PaywallScreen({ navigation, route }) {
   function resumeBlockedAction() {
     if (!navigation.isFocused()) return
     if (reason === 'add') return navigation.replace('Capture')
-    if (pending && pending.action.type === reason) dispatch(changeCommitment(pending.id, pending.action))
+    const outcome = pending && pending.action.type === reason && applyAnswer(pending.action)
+    // The time that the user chose for being asked again can pass while they are here.
+    if (outcome === 'past') return navigation.replace('AskLater', { id: pending.id })
     leave()
   }
 

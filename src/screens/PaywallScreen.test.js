@@ -1,5 +1,6 @@
 import { changeCommitment } from '../redux/commitmentThunks'
 import { unlockPro } from '../redux/EntitlementSlice'
+import { openDetail } from '../testing/openDetail'
 import { misses, openTab, reply, sees, tap } from '../testing/person'
 import { openSignedIn } from '../testing/renderApp'
 
@@ -67,4 +68,16 @@ test('Pro survives a restart, is trusted for 7 days without a check, and lapses 
   await app.skipTo('2028-01-07T10:00Z')
   sees('Pro has ended. All 6 commitments are still watched. The free plan has room for 5.')
   expect(new Set(app.phone.pending().map(one => one.data.commitmentId)).size).toBe(6)
+})
+
+test('a time for asking again that passes before Pro is bought is asked for anew', async () => {
+  const app = await openDetail()
+  for (let count = 0; count < 3; count++)
+    await app.dispatch(changeCommitment(app.latest().id, { type: 'not_yet' }))
+  await tap(/Ask me later/)
+  await tap(/^In 1 hour/)
+  await app.skipTo('2027-01-06T11:30Z')
+  await tap('Buy')
+  await tap(/^In 1 hour/)
+  expect(app.latest().nextCheckinAt).toBe('2027-01-06T12:30:00.000Z')
 })

@@ -2,14 +2,17 @@ import { z } from 'zod'
 
 const segmenter = new Intl.Segmenter('en', { granularity: 'word' })
 
-// Case and accents are ignored. An apostrophe ends a word, so that "Ann" is found in "Ann's".
+// Case and accents are ignored, and a symbol such as "£" counts as a word. An apostrophe ends a word, so that
+// "Ann" is found in "Ann's".
 function wordsOf(text) {
   const plain = text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{Diacritic}/gu, '')
     .replace(/['’]/g, ' ')
-  return [...segmenter.segment(plain)].filter(part => part.isWordLike).map(part => part.segment)
+  return [...segmenter.segment(plain)]
+    .filter(part => part.isWordLike || /\p{S}/u.test(part.segment))
+    .map(part => part.segment)
 }
 
 /** Whether `phrase` has words, and the user wrote every one of them in `text`. A model can make words up. */

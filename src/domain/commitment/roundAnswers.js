@@ -36,8 +36,9 @@ export function answerRound(commitment, action, event, context) {
   const { now, settings } = context
   const { round, until } = action
   if (!canAnswer(commitment, action, event.kind, settings.timezone)) return commitment
-  const isPast = !commitment.round || round < commitment.round
-  const lastRound = event.kind === 'skipped' && !isPast && until && roundIdBefore(commitment, until)
+  const lastRound = event.kind === 'skipped' && until && roundIdBefore(commitment, until)
+  // A pause can start with a round that has only just passed, and still covers the present one.
+  const isPast = !commitment.round || (round < commitment.round && !(lastRound >= commitment.round))
   const doneAt = event.kind === 'done' && acceptedDoneAt(commitment, action.doneAt, now, settings.timezone)
   const answer = {
     ...event,

@@ -148,6 +148,11 @@ describe('pausing and reopening a round', () => {
     expect(openedAt(paused, '2027-01-20T09:00Z')).toBe(paused)
   })
 
+  test('a pause that is saved just after the next round took over still holds', () => {
+    const action = { type: 'skip', round: '2027-01-07', until: '2027-01-20' }
+    expect(answeredAt(tablet(), '2027-01-08T08:01Z', action).round).toBe('2027-01-20')
+  })
+
   test('ending a pause resumes with the next round ahead, and the skipped ones stay skipped', () => {
     const resumed = answeredAt(paused, '2027-01-20T09:00Z', { type: 'reopen_round', round: undefined })
     expect(resumed).toMatchObject({ round: '2027-01-21', nextCheckinAt: iso('2027-01-21T08:00Z') })

@@ -9,7 +9,7 @@ import { takeoverTime } from '../../domain/commitment/rounds'
 import { toIso, toMs } from '../../domain/time'
 import { selectFormat, selectFreeNotYets, selectScheduleContext } from '../../redux/selectors'
 import AskLaterOptions from '../shared/AskLaterOptions'
-import { withCommitment } from '../shared/withCommitment'
+import { withOpenCommitment } from '../shared/withOpenCommitment'
 import AnswerSheet from './AnswerSheet'
 import { useAnswerSheet } from './useAnswerSheet'
 
@@ -61,4 +61,4 @@ function AskLaterSheet({ commitment }) {
   )
 }
 
-export default withCommitment(AskLaterSheet)
+export default withOpenCommitment(AskLaterSheet)

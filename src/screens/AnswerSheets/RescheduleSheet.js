@@ -15,7 +15,7 @@ import { takeoverTime } from '../../domain/commitment/rounds'
 import { isRepeating } from '../../domain/commitment/state'
 import { selectFormat, selectScheduleContext } from '../../redux/selectors'
 import { space } from '../../theme/tokens'
-import { withCommitment } from '../shared/withCommitment'
+import { withOpenCommitment } from '../shared/withOpenCommitment'
 import AnswerSheet from './AnswerSheet'
 import { useAnswerSheet } from './useAnswerSheet'
 
@@ -93,4 +93,4 @@ function RescheduleSheet({ commitment, navigation }) {
 
 const styles = StyleSheet.create({ buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } })
 
-export default withCommitment(RescheduleSheet)
+export default withOpenCommitment(RescheduleSheet)

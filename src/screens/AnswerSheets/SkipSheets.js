@@ -8,7 +8,7 @@ import { YEAR_LIMIT } from '../../domain/commitment/due'
 import { advance } from '../../domain/commitment/lifecycle'
 import { isOpen } from '../../domain/commitment/state'
 import { selectFormat, selectScheduleContext } from '../../redux/selectors'
-import { withCommitment } from '../shared/withCommitment'
+import { withOpenSeries } from '../shared/withOpenCommitment'
 import AnswerSheet from './AnswerSheet'
 import { useAnswerSheet } from './useAnswerSheet'
 
@@ -30,7 +30,7 @@ function untilProblem(until, { round }) {
 }
 
 /** What Skip opens: skip this round, or every round until a date. */
-export const SkipSheet = withCommitment(function SkipSheet({ commitment }) {
+export const SkipSheet = withOpenSeries(function SkipSheet({ commitment }) {
   const { t } = useTranslation()
   const format = useSelector(selectFormat)
   const { asked, finish, close } = useAnswerSheet(commitment)
@@ -82,7 +82,7 @@ export const SkipSheet = withCommitment(function SkipSheet({ commitment }) {
 })
 
 /** What Cancel opens on a repeating commitment, where it could mean this round or all of them. */
-export const SkipOrStopSheet = withCommitment(function SkipOrStopSheet({ commitment }) {
+export const SkipOrStopSheet = withOpenSeries(function SkipOrStopSheet({ commitment }) {
   const { t } = useTranslation()
   const { asked, finish, close } = useAnswerSheet(commitment)
   const preview = useSkipPreview(asked)

@@ -9,7 +9,7 @@ import { roundOf } from '../../domain/commitment/rounds'
 import { isRepeating } from '../../domain/commitment/state'
 import { standingOf } from '../../i18n/phrases'
 import { selectFormat } from '../../redux/selectors'
-import { withCommitment } from '../shared/withCommitment'
+import { withOpenSeries } from '../shared/withOpenCommitment'
 import { useAnswerSheet } from './useAnswerSheet'
 
 const PAST_STATUSES = { noAnswer: 'whichRound.noAnswer', notYet: 'whichRound.notYet' }
@@ -46,4 +46,4 @@ function WhichRoundSheet({ commitment }) {
   )
 }
 
-export default withCommitment(WhichRoundSheet)
+export default withOpenSeries(WhichRoundSheet)

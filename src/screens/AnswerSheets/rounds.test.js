@@ -1,3 +1,4 @@
+import { Linking } from 'react-native'
 import { roundOf } from '../../domain/commitment/rounds'
 import { changeCommitment } from '../../redux/commitmentThunks'
 import { DAILY, iso } from '../../testing/builders'
@@ -87,4 +88,28 @@ test.each([
   await app.restart()
   misses(/Your time zone has changed/)
   expect(app.latest().dueAt).toBe(iso(dueAt))
+})
+
+const follow = (app, page) => {
+  const link = `commitments://commitment/${app.latest().id}/${page}`
+  return app.restart(() => jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(link))
+}
+
+test('a link to a question that cannot be asked shows Detail', async () => {
+  const app = await openSignedIn()
+  await app.has('Send the proposal')
+  await follow(app, 'skip')
+  sees('Timeline')
+  misses('This time')
+  await app.dispatch(changeCommitment(app.latest().id, { type: 'done' }))
+  await follow(app, 'check-in')
+  sees('Timeline')
+})
+
+test('a link that names no round asks about the present one, and keeps it overnight', async () => {
+  const app = await withDailyTablet('2027-01-07T08:05Z')
+  await follow(app, 'check-in?round=2027-01-05')
+  await app.skipTo('2027-01-08T08:05Z')
+  await tap('Done')
+  expect(statuses(app, '07', '08')).toEqual(['done', 'open'])
 })

@@ -11,7 +11,7 @@ import ReplyBox from '../shared/ReplyBox'
 import { useAskedRound } from '../shared/useAskedRound'
 import { useHeld } from '../shared/useHeld'
 import { useOnlyWhileOpen } from '../shared/useOnlyWhileOpen'
-import { withCommitment } from '../shared/withCommitment'
+import { withOpenCommitment } from '../shared/withOpenCommitment'
 import Answers from './Answers'
 import Question from './Question'
 
@@ -63,4 +63,4 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1, paddingTop: space.xl, paddingBottom: 0, gap: space.s },
 })
 
-export default withCommitment(CheckInScreen)
+export default withOpenCommitment(CheckInScreen)

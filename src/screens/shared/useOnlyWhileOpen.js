@@ -2,14 +2,15 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { isOpen } from '../../domain/commitment/state'
 
-/** For a screen that changes an open commitment: a resolved one is shown in read-only Detail instead. */
-export function useOnlyWhileOpen(commitment, isExempt = false) {
+export function useLeaveForDetail(id, mustLeave) {
   const navigation = useNavigation()
-  const { id } = commitment
-  const mustLeave = !isOpen(commitment) && !isExempt
   useFocusEffect(
     useCallback(() => {
       if (mustLeave) navigation.popTo('Detail', { id })
     }, [mustLeave, navigation, id]),
   )
 }
+
+/** For a screen that changes an open commitment: once that is resolved, its read-only Detail is shown instead. */
+export const useOnlyWhileOpen = (commitment, isExempt = false) =>
+  useLeaveForDetail(commitment.id, !isOpen(commitment) && !isExempt)
