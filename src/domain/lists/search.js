@@ -70,24 +70,40 @@ export function buildIndex(commitments, limit = Infinity) {
   return { commitments, texts }
 }
 
+// The part of an index that has every term. It can run over every commitment at a keystroke, so it makes no function
+// or array for each.
+function narrow({ commitments, texts }, terms, hasTerm) {
+  const narrowed = { commitments: [], texts: [] }
+  for (let at = 0; at < texts.length; at++) {
+    let matched = 0
+    while (matched < terms.length && hasTerm(texts[at], terms[matched])) matched++
+    if (matched < terms.length) continue
+    narrowed.commitments.push(commitments[at])
+    narrowed.texts.push(texts[at])
+  }
+  return narrowed
+}
+
+// Typing on can only find fewer, so each index remembers its last search and what that found.
+const lastSearches = new WeakMap()
+
+function findAtWordStarts(index, terms) {
+  const last = lastSearches.get(index)
+  const isTypedOn = last?.terms.every((term, at) => terms[at]?.startsWith(term))
+  const narrowed = narrow(isTypedOn ? last.narrowed : index, terms, hasAtWordStart)
+  lastSearches.set(index, { terms, narrowed })
+  return narrowed.commitments
+}
+
 /**
  * The commitments that have every word of the query, in the index's order. A word matches at the start of a word, and
  * inside words only if that finds nothing. The result is `{ found, terms, hasTerm }`, which `reasonFor` takes too.
  */
-export function search({ commitments, texts }, query) {
+export function search(index, query) {
   const terms = termsOf(query)
-  function searchWith(hasTerm) {
-    const found = []
-    // This runs over every commitment at each keystroke, so it makes no function or array per commitment.
-    for (let at = 0; at < texts.length; at++) {
-      let matched = 0
-      while (matched < terms.length && hasTerm(texts[at], terms[matched])) matched++
-      if (matched === terms.length) found.push(commitments[at])
-    }
-    return { found, terms, hasTerm }
-  }
-  const atWordStarts = searchWith(hasAtWordStart)
-  return atWordStarts.found.length > 0 ? atWordStarts : searchWith(hasAnywhere)
+  const found = findAtWordStarts(index, terms)
+  if (found.length > 0) return { found, terms, hasTerm: hasAtWordStart }
+  return { found: narrow(index, terms, hasAnywhere).commitments, terms, hasTerm: hasAnywhere }
 }
 
 /** The commitments made to one person, however the name's case, accents and spaces were typed. */

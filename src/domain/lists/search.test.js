@@ -92,3 +92,16 @@ test('a long note is quoted from just before the match, on one line', () => {
   const long = noted(aCommitment(), `${'and so on '.repeat(20)}then rang\nZoë twice`)
   expect(whyFound(long, 'zoe').text).toBe('…then rang Zoë twice')
 })
+
+test('what a query finds does not depend on the queries before it', () => {
+  const all = ['Call Ann', 'Plan the annual call', 'Pay Hannah'].map(title => aCommitment({ title }))
+  const query = fc.string({ unit: fc.constantFrom('a', 'n', 'c', 'p', ' '), maxLength: 4 })
+  fc.assert(
+    fc.property(fc.array(query), queries => {
+      const index = buildIndex(all)
+      for (const text of queries)
+        expect(search(index, text).found).toEqual(search(buildIndex(all), text).found)
+    }),
+    { seed: 22 },
+  )
+})
